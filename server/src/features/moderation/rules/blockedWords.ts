@@ -11,26 +11,39 @@ const TOKEN = new RegExp(
   'gu',
 );
 
-/** Delimits every token with spaces, so that a substring search matches only whole tokens. */
-function delimitTokens(foldedText: string) {
-  // Lowercasing alone leaves "STRASSE", "ΟΔΟΣ" and "İZMİR" different from their usual lowercase spellings.
-  const caselessText = foldedText.toUpperCase().replaceAll('I\u0307', 'I');
-  return ` ${caselessText.match(TOKEN)?.join(' ') ?? caselessText} `;
+// Lowercasing alone leaves "STRASSE" and "İZMİR" different from "straße" and "izmir".
+function removeCase(foldedText: string) {
+  return foldedText.toUpperCase().replaceAll('I\u0307', 'I');
 }
 
-const delimitedWords = new LRUCache<string, string>({
+function splitTokens(text: string): string[] {
+  return text.match(TOKEN) ?? [text];
+}
+
+/** Puts a space on both sides of every token, so that a substring search matches only whole tokens. */
+function delimitTokens(tokens: string[]) {
+  return ` ${tokens.join(' ')} `;
+}
+
+const tokensByWord = new LRUCache<string, string[]>({
   max: 20_000,
-  memoMethod: word => delimitTokens(foldText(word)),
+  memoMethod: word => splitTokens(removeCase(foldText(word))),
 });
 
-/** Reports whether any spelling of a message contains one of `blockedWords` as a whole word or phrase. */
+/** Reports whether `text` contains one of `blockedWords` as a whole word or phrase. */
 export function containsBlockedWord(
-  spellings: string[],
+  text: string,
   blockedWords: readonly string[],
 ) {
-  if (blockedWords.length === 0) {
+  const caselessText = removeCase(text);
+  const candidates = blockedWords
+    .map(word => tokensByWord.memo(word))
+    .filter(tokens => tokens.every(token => caselessText.includes(token)));
+  if (candidates.length === 0) {
     return false;
   }
-  const text = spellings.map(delimitTokens).join('\n');
-  return blockedWords.some(word => text.includes(delimitedWords.memo(word)));
+  const delimitedText = delimitTokens(splitTokens(caselessText));
+  return candidates.some(tokens =>
+    delimitedText.includes(delimitTokens(tokens)),
+  );
 }

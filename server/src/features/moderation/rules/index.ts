@@ -36,7 +36,7 @@ export function findHoldReason(
     ['insult', () => isInsult(words)],
     [
       'blocked_word',
-      () => containsBlockedWord([foldedText, words], blockedWords),
+      () => containsBlockedWord(`${foldedText} | ${words}`, blockedWords),
     ],
     ['link', () => isNewMember && containsLink(foldedText)],
     ['payment', () => isNewMember && isPaymentRequest(foldedText)],

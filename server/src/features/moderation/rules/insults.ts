@@ -21,7 +21,7 @@ const EPITHET = `${matchAny(`
 /** Nouns that insult only when said of a person. */
 const DEMEANING_NOUN = `${matchAny(`
   pig, rat, ape, cow, cockroach, parasite, leech, vermin, scum, filth, trash, garbage, plague, virus, disease, subhuman,
-  savage, degenerate, disgrace, failure, freak, creep, jerk, dick, ass, pussy, hoe`)}(?:e?s)?`;
+  savage, degenerate, disgrace, failure, freak, creep, jerk, (?<!you |are )dick, ass, pussy, hoe`)}(?:e?s)?`;
 
 const DEMEANING_ADJECTIVE = matchAny(`
   stupid(?:est)?, dumb(?:est)?, idiotic, brainless, ignorant, ugly, hideous, fat, pathetic, worthless, useless,
@@ -41,7 +41,8 @@ const PERSONAL_INSULT = compilePhrases([
   `${CLAUSE_START}your ${MODIFIERS}${DEMEANING_ADJECTIVE}${CLAUSE_END}`,
   `you ${MODIFIERS}${EPITHET}(?! about)`,
   `${CLAUSE_START}you ${MODIFIERS}${DEMEANING_NOUN}${CLAUSE_END}`,
-  `${CLAUSE_START}(?!the |an? )${MODIFIERS}${EPITHET}${CLAUSE_END}`,
+  // Morón and Mörön are cities.
+  `${CLAUSE_START}(?!the |an? |moron\\b|son of)${MODIFIERS}${EPITHET}${CLAUSE_END}`,
   `${matchAny('shut up, go away, get lost, bye, hey, listen, no, yes')} ${MODIFIERS}${EPITHET}(?<!bitches)${CLAUSE_END}`,
   `${DEMEANING_ADJECTIVE} (?:ass |fucking |little )?${matchAny('bitch, cunt, whore, slut, hoe')}(?:e?s)?`,
   `${matchAny('hes, shes, he is, she is')} ${MODIFIERS}${matchAny('bitch, cunt, whore, slut, hoe, skank')}`,
@@ -50,7 +51,7 @@ const PERSONAL_INSULT = compilePhrases([
   `(?:${CLAUSE_START}|(?:just|so|now|please|you can|you should) )(?:fuck off|piss off|go to hell|eat shit|get fucked)`,
   `you (?:fucking |really |all )?suck${CLAUSE_END}`,
   matchAny(
-    'shut the fuck up, shut your (?:fucking )?(?:mouth|face), i (?:fucking |really )?hate you, (?:nobody|no one) (?:likes|loves) you',
+    '(?<!\\b(?:to|never|not|wont) )shut the fuck up, shut your (?:fucking )?(?:mouth|face), i (?:fucking |really )?hate you, (?:nobody|no one) (?:likes|loves) you',
   ),
 ]);
 
@@ -61,7 +62,7 @@ const HOSTILITY = matchAny(`
 const GROUP_INSULT = compilePhrases([
   `${NOT_NEGATED}${HOSTILITY} ${matchUpTo(3, DETERMINER)}${IDENTITY_GROUP}(?! (?:being|getting|having)\\b)`,
   `${matchAny('filthy, dirty, stupid, disgusting, worthless, you fucking, these fucking, those fucking')} ${IDENTITY_GROUP}`,
-  `${IDENTITY_GROUP} (?:like you )?(?:${[
+  `(?<!(?:never|not|dont) (?:said|saying|think) (?:that )?)${IDENTITY_GROUP} (?:like you )?(?:${[
     `are ${PREDICATE}`,
     'are (?:an? |just |all )?(?:cancer|animals|lesser beings|not human|not people)',
     '(?:scum|vermin|filth|trash)',

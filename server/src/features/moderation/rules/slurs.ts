@@ -6,12 +6,10 @@ import {
 import {compilePhrases, matchAny, matchUpTo, splitList} from './phrases';
 import {INTENSIFIER} from './vocabulary';
 
-// In obscenity's syntax "|" is a word boundary and "[x]" is optional. Repeated letters are collapsed
-// before matching, except for "gg" and "oo", which separate slurs from "Niger" and "cons".
+// Slurs with many spellings and compounds. In obscenity's syntax "|" is a word boundary and "[x]" is optional.
+// Repeated letters are collapsed before matching, except for "gg", which separates a slur from "Niger".
 const SLUR_PATTERNS = splitList(`
-  |[sand]nigger, |nigg[a][u]h|, |nigga[s][z]|, |niglet[s]|, |faggot, |faggit, |fags|, |trany|, |tranies|, |shemale[s]|,
-  |retard[s][ed]|, |mongoloid[s]|, |kikes|, |pakis|, |spics|, |gooks|, |coons|, |wetback[s]|, |beaner[s]|, |raghead[s]|,
-  |towelhead[s]|, |jigaboo[s]|, |darkie[s]|`);
+  |[sand]nigger, |nigga[h][s][z]|, |fagg?t[s][ry]|, |fags|, |trany|, |tranies|, |retard[s][ed]|`);
 
 const slurMatcher = new RegExpMatcher({
   blacklistedTerms: SLUR_PATTERNS.map((source, id) => ({
@@ -19,15 +17,12 @@ const slurMatcher = new RegExpMatcher({
     pattern: parseRawPattern(source),
   })),
   whitelistedTerms: splitList(
-    'en retard, de retard, du retard, le retard, maine coons, of fags, some fags, my fags',
+    'en retard, de retard, du retard, le retard, of fags, some fags, my fags',
   ),
   blacklistMatcherTransformers: [
     collapseDuplicatesTransformer({
       defaultThreshold: 1,
-      customThresholds: new Map([
-        ['g', 2],
-        ['o', 2],
-      ]),
+      customThresholds: new Map([['g', 2]]),
     }),
   ],
 });
@@ -37,7 +32,10 @@ const AMBIGUOUS_SLUR = `${matchAny(`
   fag, dyke, homo, kike, yid, paki, spic, chink, gook, jap, coon, negro, wog, wop, dago, gypo, pikey, muzzie, spastic,
   spaz, mong, cripple`)}(?:e?s)?`;
 
-const APPLIED_SLUR = compilePhrases([
+const SLUR_PHRASE = compilePhrases([
+  matchAny(`
+    niglets?, shemales?, mongoloids?, kikes, pakis, spics, gooks, (?<!maine )coons, wetbacks?, beaners?, ragheads?,
+    towelheads?, jigaboos?, darkies?`),
   `(?:you|you are|your an?|are you|hes|shes|(?:he|she) is|they are) ${matchUpTo(3, INTENSIFIER)}${AMBIGUOUS_SLUR}(?<!\\byou kike)`,
   `${matchAny('fucking, dirty, filthy, stupid, dumb, ugly, bloody, damn, hate, all these, all those')} ${AMBIGUOUS_SLUR}`,
   matchAny(
@@ -46,5 +44,5 @@ const APPLIED_SLUR = compilePhrases([
 ]);
 
 export function containsSlur(words: string) {
-  return slurMatcher.hasMatch(words) || APPLIED_SLUR.test(words);
+  return slurMatcher.hasMatch(words) || SLUR_PHRASE.test(words);
 }

@@ -27,7 +27,10 @@ const PAYMENT_REQUEST = compileAny([
     (?:bank|card) (?:details|number), (?:account|routing) number, sort code, wallet address, usdt`)}\b`,
   String.raw`\b(?:send|wire|transfer|lend|loan|pay(?= me| us)) (?:me |us )?(?:the |some |an? )?(?:${AMOUNT}|(?:money|cash|funds|deposit|payment|bitcoin|btc|eth|crypto|gift ?cards?)\b)`,
   String.raw`\bpay(?:ment)? (?:me |us )?(?:up ?front|(?<=me |us )(?:first|now|via)|(?:in|with|by|via) (?:bitcoin|btc|crypto|gift ?cards?))\b`,
-  String.raw`\b(?:claim your (?:prize|reward|cash)|double your (?:money|bitcoin|crypto)|guaranteed (?:returns?|profits?))\b`,
+  String.raw`\b(?:claim (?:your|ur|yr) (?:prize|reward|cash)|double your (?:money|bitcoin|crypto)|guaranteed (?:returns?|profits?))\b`,
+  // Premium-rate subscriptions, as in "150p/msg" and "reply STOP".
+  String.raw`(?:\dp|[$€£]\d[\d.]{0,4}) ?(?:/|per) ?(?:msg|message|sms|text|txt|min)\b`,
+  String.raw`\b(?:reply|text|txt|send) stop\b`,
   // A Cash App tag, an IBAN, and Ethereum and Bitcoin addresses.
   String.raw`(?:^|\s)\$(?!hit)[a-z][a-z\d]{3,19}\b`,
   String.raw`\b[a-z]{2}\d{2} ?[a-z\d]{4}(?: ?\d{4}){2}`,
@@ -58,6 +61,7 @@ const ORDINARY_NUMBER = new RegExp(
     String.raw`\d{1,3}(?:[ .]000){1,3}`,
     String.raw`20[1-3]\d(?:[ -]{1,3}20[1-3]\d){1,9}`,
     String.raw`\d{2,4}00 ?[-–] ?\d{2,4}00`,
+    String.raw`\d?(\d)\1{7,40}`,
     '1 2 3 4 5 6 7 8|9 8 7 6 5 4 3 2',
   ].join('|')})(?!\.?\d)`,
   'g',

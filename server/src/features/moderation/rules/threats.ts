@@ -48,7 +48,7 @@ const THREAT = compilePhrases([
   `(?:${CLAUSE_START}|(?:go|just|please|should|and) )(?:kill|hang|neck) yourself`,
   `(?:hope|wish) you ${ADVERBS}(?:die|get (?:raped|cancer|killed|shot|stabbed)|were dead)`,
   `(?<!\\bno )(?:you|${IDENTITY_GROUP}) (?:like you )?${ADVERBS}(?:should|deserves? to|needs? to|ought to) ${ADVERBS}${VIOLENT_FATE}(?! (?:out|with|around|on|in there|an?|some|off)\\b)`,
-  `${NOT_NEGATED}(?:${LETHAL_VERB}|get rid of|wipe out|death to) ${matchUpTo(3, DETERMINER)}${IDENTITY_GROUP}`,
+  `${NOT_NEGATED}(?:${LETHAL_VERB}|get rid of|wipe out|death to) (?!of )${matchUpTo(3, DETERMINER)}${IDENTITY_GROUP}`,
   `${NOT_NEGATED}${VIOLENT_VERB} (?:all|every|those) ${matchUpTo(2, DETERMINER)}${IDENTITY_GROUP}`,
   `better off without ${matchUpTo(2, DETERMINER)}${IDENTITY_GROUP}`,
   `${CLAUSE_START}(?:go die|just die|drop dead)${CLAUSE_END}`,
