@@ -28,3 +28,28 @@ export const CATEGORY_IDS = [
 ] as const;
 export const categoryIdSchema = z.enum(CATEGORY_IDS);
 export type CategoryId = z.infer<typeof categoryIdSchema>;
+
+/** Why automatic moderation held a tribe message for review. */
+export const holdReasonSchema = z.enum([
+  'slur',
+  'threat',
+  'insult',
+  'sexual',
+  'blocked_word',
+  'link',
+  'phone',
+  'payment',
+]);
+export type HoldReason = z.infer<typeof holdReasonSchema>;
+
+export const reportReasonSchema = z.enum([
+  'spam',
+  'harassment',
+  'inappropriate',
+  'fake',
+  'other',
+]);
+export type ReportReason = z.infer<typeof reportReasonSchema>;
+
+export const tribeRoleSchema = z.enum(['owner', 'moderator', 'member']);
+export type TribeRole = z.infer<typeof tribeRoleSchema>;

@@ -26,3 +26,7 @@ export function createCommaListSchema<Item extends z.ZodType<string, string>>(
     .transform(text => text.split(',').filter(Boolean) as z.input<Item>[])
     .pipe(z.array(itemSchema).max(maxCount));
 }
+
+export const userParamsSchema = z.object({userId: idSchema});
+export const eventParamsSchema = z.object({eventId: idSchema});
+export const tribeParamsSchema = z.object({tribeId: idSchema});

@@ -1,0 +1,65 @@
+import {z} from 'zod';
+import {modeSchema} from '../common/enums';
+import {createPageSchema, pageQuerySchema} from '../common/pagination';
+import {
+  countSchema,
+  emptySchema,
+  idSchema,
+  instantSchema,
+} from '../common/primitives';
+import type {RouteTable} from '../common/route';
+import {sharedEventSchema, userSummarySchema} from '../common/summaries';
+
+/** A connection as one of its two people sees it; the user fields describe the other person. */
+export const connectionSchema = userSummarySchema.extend({
+  id: idSchema,
+  age: countSchema,
+  mode: modeSchema,
+  status: z.enum(['requested', 'accepted', 'declined']),
+  isIncomingRequest: z.boolean(),
+  sharedEvent: sharedEventSchema.nullable(),
+  createdAt: instantSchema,
+});
+export type Connection = z.infer<typeof connectionSchema>;
+
+const connectionParamsSchema = z.object({connectionId: idSchema});
+
+export const connectionRoutes = {
+  createConnection: {
+    method: 'POST',
+    path: '/connections',
+    summary: 'Send Connect to a person',
+    access: 'onboarded',
+    body: z.object({userId: idSchema, mode: modeSchema}),
+    response: connectionSchema,
+  },
+  listConnections: {
+    method: 'GET',
+    path: '/connections',
+    summary: 'List connections and requests',
+    access: 'onboarded',
+    query: pageQuerySchema.extend({
+      filter: z.enum(['all', 'incoming_requests']).default('all'),
+    }),
+    response: createPageSchema(connectionSchema).extend({
+      totalCount: countSchema,
+    }),
+  },
+  answerConnection: {
+    method: 'PATCH',
+    path: '/connections/:connectionId',
+    summary: 'Accept or decline a request',
+    access: 'onboarded',
+    params: connectionParamsSchema,
+    body: z.object({status: z.enum(['accepted', 'declined'])}),
+    response: connectionSchema,
+  },
+  endConnection: {
+    method: 'DELETE',
+    path: '/connections/:connectionId',
+    summary: 'Unmatch, or withdraw a request',
+    access: 'onboarded',
+    params: connectionParamsSchema,
+    response: emptySchema,
+  },
+} as const satisfies RouteTable;

@@ -1,0 +1,34 @@
+CREATE TABLE identities (
+  provider text NOT NULL CHECK (provider IN ('email', 'apple')),
+  -- The normalized e-mail address, or Apple's `sub` claim.
+  subject text NOT NULL,
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  PRIMARY KEY (provider, subject)
+);
+CREATE INDEX identities_by_user ON identities (user_id);
+
+CREATE TABLE sessions (
+  id uuid PRIMARY KEY,
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  refresh_token_hash text NOT NULL,
+  rotated_at timestamptz(3) NOT NULL,
+  revocation_reason text CHECK (revocation_reason IN ('signed_out', 'token_reused', 'signed_in_elsewhere'))
+);
+CREATE INDEX sessions_by_user ON sessions (user_id);
+
+CREATE TABLE profiles (
+  user_id uuid PRIMARY KEY REFERENCES users ON DELETE CASCADE,
+  display_name text NOT NULL CHECK (char_length(display_name) BETWEEN 1 AND 40),
+  birth_date date NOT NULL,
+  city_id text NOT NULL REFERENCES cities,
+  bio text NOT NULL DEFAULT '' CHECK (char_length(bio) <= 500),
+  -- Upload ids in display order; the first is the avatar.
+  photo_ids uuid[] NOT NULL DEFAULT '{}' CHECK (cardinality(photo_ids) <= 6),
+  video_id uuid REFERENCES uploads ON DELETE SET NULL,
+  social_enabled boolean NOT NULL,
+  romantic_enabled boolean NOT NULL,
+  active_mode discovery_mode NOT NULL,
+  last_active_at timestamptz(3) NOT NULL DEFAULT now(),
+  updated_at timestamptz(3) NOT NULL DEFAULT now()
+);
+CREATE INDEX profiles_by_video ON profiles (video_id) WHERE video_id IS NOT NULL;

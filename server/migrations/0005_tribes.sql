@@ -1,0 +1,52 @@
+CREATE TABLE tribes (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  kind text NOT NULL CHECK (kind IN ('event', 'group', 'custom')),
+  name text NOT NULL,
+  description text NOT NULL DEFAULT '',
+  event_id uuid REFERENCES events,
+  city_id text NOT NULL REFERENCES cities,
+  cover_id uuid REFERENCES uploads ON DELETE SET NULL,
+  visibility text NOT NULL CHECK (visibility IN ('open', 'invite')),
+  invite_code text UNIQUE,
+  member_count integer NOT NULL DEFAULT 0 CHECK (member_count >= 0),
+  -- Advanced under the row lock by every change to a message.
+  revision bigint NOT NULL DEFAULT 0,
+  last_message_at timestamptz(3),
+  pinned_message_id uuid,
+  slow_mode_seconds integer NOT NULL DEFAULT 0,
+  is_moderators_only boolean NOT NULL DEFAULT false,
+  blocked_words text[] NOT NULL DEFAULT '{}',
+  closed_at timestamptz(3),
+  created_at timestamptz(3) NOT NULL DEFAULT now(),
+  CHECK (kind = 'custom' OR event_id IS NOT NULL)
+);
+CREATE UNIQUE INDEX tribes_one_per_event ON tribes (event_id) WHERE kind = 'event';
+CREATE INDEX tribes_by_event ON tribes (event_id, kind);
+CREATE INDEX tribes_by_cover ON tribes (cover_id) WHERE cover_id IS NOT NULL;
+
+CREATE TABLE tribe_members (
+  tribe_id uuid NOT NULL REFERENCES tribes ON DELETE CASCADE,
+  -- No cascade: deleting a member must also correct tribes.member_count and the owner.
+  user_id uuid NOT NULL REFERENCES users,
+  role text NOT NULL DEFAULT 'member' CHECK (role IN ('owner', 'moderator', 'member')),
+  -- Messages with a higher sequence are unread. Starts at the tribe's revision on joining.
+  last_read_sequence bigint NOT NULL,
+  muted boolean NOT NULL DEFAULT false,
+  has_approved_message boolean NOT NULL DEFAULT false,
+  joined_at timestamptz(3) NOT NULL DEFAULT now(),
+  PRIMARY KEY (tribe_id, user_id)
+);
+CREATE INDEX tribe_members_by_user ON tribe_members (user_id);
+CREATE UNIQUE INDEX tribe_members_one_owner ON tribe_members (tribe_id) WHERE role = 'owner';
+
+-- Separate from membership, so that leaving and joining again lifts nothing.
+CREATE TABLE tribe_restrictions (
+  tribe_id uuid NOT NULL REFERENCES tribes ON DELETE CASCADE,
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  kind text NOT NULL CHECK (kind IN ('ban', 'timeout')),
+  expires_at timestamptz(3),
+  created_at timestamptz(3) NOT NULL DEFAULT now(),
+  PRIMARY KEY (tribe_id, user_id),
+  CHECK ((kind = 'timeout') = (expires_at IS NOT NULL))
+);
+CREATE INDEX tribe_restrictions_by_user ON tribe_restrictions (user_id);

@@ -1,0 +1,98 @@
+import type {DestinationStream} from 'pino';
+import {createTokenAuthenticator} from './features/auth/authentication';
+import type {Config} from './infrastructure/config';
+import type {AppContext} from './infrastructure/context';
+import {createDatabase} from './infrastructure/database/database';
+import type {FeatureHost} from './infrastructure/featureHost';
+import {createHttpServer} from './infrastructure/http/httpServer';
+import {createRouter} from './infrastructure/http/router';
+import {createJobRunner} from './infrastructure/jobs';
+import {createLogger} from './infrastructure/logger';
+import {createMediaUrls} from './infrastructure/mediaUrls';
+import {createRealtime} from './infrastructure/realtime/realtime';
+import {attachRedisAdapter} from './infrastructure/realtime/redisAdapter';
+import {createSocketRouter} from './infrastructure/realtime/socketRouter';
+import {
+  authenticateSockets,
+  createSocketServer,
+} from './infrastructure/realtime/socketServer';
+import {registerFeatures} from './registerFeatures';
+
+export interface AppDependencies extends Pick<
+  AppContext,
+  'mailer' | 'appleClient'
+> {
+  config: Config;
+  getCurrentTime?: () => Date;
+  logDestination?: DestinationStream;
+}
+
+export interface App extends FeatureHost {
+  /** Starts serving and running jobs. Returns the address. */
+  listen(): Promise<string>;
+  /** Finishes work in progress and releases every connection. */
+  close(): Promise<void>;
+}
+
+/** Assembles the server on a migrated database. */
+export async function buildApp({
+  config,
+  mailer,
+  appleClient,
+  getCurrentTime = () => new Date(),
+  logDestination,
+}: AppDependencies): Promise<App> {
+  const logger = createLogger(config.logLevel, logDestination);
+  const fastify = await createHttpServer(config, logger);
+  const io = createSocketServer(fastify.server);
+  const context: AppContext = {
+    config,
+    mailer,
+    appleClient,
+    logger,
+    getCurrentTime,
+    database: createDatabase(config.databaseUrl, logger),
+    realtime: createRealtime(io),
+    mediaUrls: createMediaUrls(config, getCurrentTime),
+  };
+  const disconnectRedis = config.redisUrl
+    ? await attachRedisAdapter(context, config.redisUrl)
+    : null;
+
+  const authenticateToken = createTokenAuthenticator(context);
+  authenticateSockets(context, authenticateToken);
+  const socketRouter = createSocketRouter(context);
+  const jobRunner = createJobRunner(context);
+  const host = {
+    context,
+    fastify,
+    socketRouter,
+    jobRunner,
+    router: createRouter(fastify, authenticateToken),
+  };
+  await registerFeatures(host);
+
+  return {
+    ...host,
+    async listen() {
+      const address = await fastify.listen({
+        host: config.host,
+        port: config.port,
+      });
+      jobRunner.startPolling();
+      return address;
+    },
+    async close() {
+      fastify.server.removeAllListeners('upgrade');
+      // Closing the transports, unlike disconnecting the sockets, lets clients reconnect by themselves.
+      io.engine.close();
+      await Promise.all([
+        socketRouter.waitUntilIdle(),
+        jobRunner.stopPolling(),
+      ]);
+      await fastify.close();
+      disconnectRedis?.();
+      await context.database.close();
+    },
+  };
+}

@@ -1,0 +1,56 @@
+import {ApiError} from '@samewhere/contract';
+import {jwtVerify, SignJWT} from 'jose';
+import type {AppContext} from '../../infrastructure/context';
+import {
+  addMilliseconds,
+  MINUTE_MS,
+  SECOND_MS,
+} from '../../infrastructure/durations';
+import {computeKeyedHash} from '../../infrastructure/keyedHash';
+import type {Viewer} from '../../infrastructure/viewer';
+
+export const ACCESS_TOKEN_LIFETIME_MS = 15 * MINUTE_MS;
+
+interface TokenContext {
+  config: Pick<AppContext['config'], 'authSecret'>;
+  getCurrentTime: AppContext['getCurrentTime'];
+}
+
+const deriveSigningKey = (authSecret: string) =>
+  Buffer.from(computeKeyedHash(authSecret, 'access-token'), 'base64url');
+
+export function signAccessToken(
+  {config, getCurrentTime}: TokenContext,
+  {userId, sessionId}: Pick<Viewer, 'userId' | 'sessionId'>,
+) {
+  const now = getCurrentTime();
+  return new SignJWT({sid: sessionId})
+    .setProtectedHeader({alg: 'HS256'})
+    .setSubject(userId)
+    .setIssuedAt(now)
+    .setExpirationTime(addMilliseconds(now, ACCESS_TOKEN_LIFETIME_MS))
+    .sign(deriveSigningKey(config.authSecret));
+}
+
+export async function verifyAccessToken(
+  {config, getCurrentTime}: TokenContext,
+  accessToken: string,
+) {
+  try {
+    const {payload} = await jwtVerify<{sub: string; sid: string; exp: number}>(
+      accessToken,
+      deriveSigningKey(config.authSecret),
+      {algorithms: ['HS256'], currentDate: getCurrentTime()},
+    );
+    return {
+      userId: payload.sub,
+      sessionId: payload.sid,
+      tokenExpiresAt: new Date(payload.exp * SECOND_MS),
+    };
+  } catch {
+    throw new ApiError(
+      'unauthenticated',
+      'accessToken is missing, invalid or expired',
+    );
+  }
+}

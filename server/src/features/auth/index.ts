@@ -1,0 +1,3 @@
+import type {FeatureHost} from '../../infrastructure/featureHost';
+
+export function registerAuthFeature(_host: FeatureHost) {}

@@ -1,0 +1,28 @@
+import type {UserSummary} from '@samewhere/contract';
+import sql, {raw} from 'sql-template-tag';
+import type {MediaUrls} from '../../infrastructure/mediaUrls';
+
+export interface UserSummaryRow {
+  userId: string;
+  displayName: string;
+  avatarId: string | null;
+}
+
+/** SQL for a `UserSummaryRow` as JSON; null when an outer join found no profile. */
+export function buildUserSummaryJson(profileAlias: string) {
+  const profile = raw(profileAlias);
+  return sql`CASE WHEN ${profile}.user_id IS NOT NULL THEN json_build_object(
+    'userId', ${profile}.user_id, 'displayName', ${profile}.display_name, 'avatarId', ${profile}.photo_ids[1]) END`;
+}
+
+/** SQL for the age in whole years. Someone born on 29 February turns a year older on 1 March. */
+export function buildAgeExpression(profileAlias: string, now: Date) {
+  return sql`date_part('year', age(${now}::timestamptz::date, ${raw(profileAlias)}.birth_date))::int`;
+}
+
+export function mapUserSummary(
+  mediaUrls: MediaUrls,
+  {userId, displayName, avatarId}: UserSummaryRow,
+): UserSummary {
+  return {userId, displayName, avatar: mediaUrls.signOptionalImage(avatarId)};
+}

@@ -1,0 +1,6 @@
+export interface AppleClient {
+  verifyIdentityToken(
+    identityToken: string,
+    nonce: string,
+  ): Promise<{subject: string; verifiedEmail: string | null}>;
+}

@@ -1,0 +1,43 @@
+import {ApiError, type ErrorCode} from '@samewhere/contract';
+import type {FastifyBaseLogger, FastifyError} from 'fastify';
+import type {z} from 'zod';
+import {DatabaseUnavailableError} from './database/database';
+
+const ERROR_CODE_BY_STATUS_CODE: Record<number, ErrorCode> = {
+  404: 'not_found',
+  413: 'payload_too_large',
+  415: 'unsupported_media_type',
+};
+
+export function createValidationError(field: string, problem: string) {
+  return new ApiError('validation_failed', `${field}: ${problem}`, {field});
+}
+
+/** Describes the first issue. `inputName` names an issue with the input as a whole. */
+export function convertZodError(
+  {issues: [issue]}: z.ZodError,
+  inputName: string,
+) {
+  return createValidationError(
+    String(issue?.path[0] ?? inputName),
+    issue?.message ?? 'is invalid',
+  );
+}
+
+/** Converts any thrown value to what a client may see, and logs faults of the server. */
+export function convertToApiError(error: unknown, logger: FastifyBaseLogger) {
+  if (error instanceof ApiError) {
+    return error;
+  }
+  const {statusCode = 500, message} = error as FastifyError;
+  if (statusCode < 500) {
+    return new ApiError(
+      ERROR_CODE_BY_STATUS_CODE[statusCode] ?? 'validation_failed',
+      message,
+    );
+  }
+  logger.error({err: error}, 'request failed');
+  return error instanceof DatabaseUnavailableError
+    ? new ApiError('service_unavailable', 'the database is unavailable')
+    : new ApiError('internal_error', 'unexpected server error');
+}

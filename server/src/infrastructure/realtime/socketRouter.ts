@@ -1,0 +1,129 @@
+import {
+  ApiError,
+  clientEvents,
+  type Acknowledgement,
+  type ClientEventName,
+  type ClientEventPayload,
+  type ClientEventResult,
+} from '@samewhere/contract';
+import type {z} from 'zod';
+import type {AppContext} from '../context';
+import {convertToApiError, convertZodError} from '../errors';
+import {createTokenBuckets} from '../tokenBuckets';
+import type {ServerSocket} from './realtime';
+
+type EventHandler<Payload, Result> = (input: {
+  userId: string;
+  payload: Payload;
+  socket: ServerSocket;
+}) => Result | Promise<Result>;
+type LifecycleHandler = (socket: ServerSocket) => Promise<unknown>;
+
+export type SocketRouter = ReturnType<typeof createSocketRouter>;
+
+const EVENT_RATE_LIMIT = {capacity: 300, refillPerSecond: 50};
+
+/** Validates, rate-limits and acknowledges client events. Handlers authorize against the database. */
+export function createSocketRouter({
+  realtime: {io},
+  logger,
+  getCurrentTime,
+}: AppContext) {
+  const eventHandlers = new Map<
+    string,
+    (socket: ServerSocket, input: unknown) => object | Promise<object>
+  >();
+  const connectHandlers: LifecycleHandler[] = [];
+  const disconnectHandlers: LifecycleHandler[] = [];
+  const eventBuckets = createTokenBuckets(EVENT_RATE_LIMIT);
+  const pendingWork = new Set<Promise<unknown>>();
+
+  function trackWork(work: Promise<unknown>) {
+    const trackedWork = work
+      .catch(error => logger.error({err: error}, 'socket handler failed'))
+      .finally(() => pendingWork.delete(trackedWork));
+    pendingWork.add(trackedWork);
+  }
+
+  async function dispatchEvent(
+    socket: ServerSocket,
+    name: string,
+    input: unknown,
+  ): Promise<Acknowledgement> {
+    try {
+      const retryAfterSeconds = eventBuckets.takeToken(
+        socket.data.userId,
+        getCurrentTime(),
+      );
+      if (retryAfterSeconds > 0) {
+        throw new ApiError(
+          'rate_limited',
+          `more than ${EVENT_RATE_LIMIT.refillPerSecond} socket events a second`,
+          {retryAfterSeconds},
+        );
+      }
+      const handleEvent = eventHandlers.get(name);
+      if (!handleEvent) {
+        throw new ApiError('not_found', 'unknown socket event name');
+      }
+      return {ok: true, ...(await handleEvent(socket, input))};
+    } catch (error) {
+      return {ok: false, ...convertToApiError(error, logger).toBody()};
+    }
+  }
+
+  io.on('connection', socket => {
+    socket.onAny((name: string, ...args: unknown[]) => {
+      const acknowledge = args.at(-1);
+      trackWork(
+        dispatchEvent(socket, name, args[0]).then(
+          result => typeof acknowledge === 'function' && acknowledge(result),
+        ),
+      );
+    });
+    socket.on('disconnect', () =>
+      trackWork(
+        Promise.all(
+          disconnectHandlers.map(handleDisconnect => handleDisconnect(socket)),
+        ),
+      ),
+    );
+    trackWork(
+      Promise.all(
+        connectHandlers.map(handleConnect => handleConnect(socket)),
+      ).catch(error => {
+        // A socket without its subscriptions would look live and receive nothing. The client reconnects.
+        socket.conn.close();
+        throw error;
+      }),
+    );
+  });
+
+  return {
+    handleEvent<Name extends ClientEventName>(
+      name: Name,
+      handlePayload: EventHandler<
+        ClientEventPayload<Name>,
+        ClientEventResult<Name> & object
+      >,
+    ) {
+      const {payload: payloadSchema}: {payload: z.ZodType} = clientEvents[name];
+      eventHandlers.set(name, (socket, input) => {
+        const result = payloadSchema.safeParse(input);
+        if (!result.success) {
+          throw convertZodError(result.error, 'payload');
+        }
+        return handlePayload({
+          userId: socket.data.userId,
+          payload: result.data as ClientEventPayload<Name>,
+          socket,
+        });
+      });
+    },
+    handleConnect: (handler: LifecycleHandler) => connectHandlers.push(handler),
+    handleDisconnect: (handler: LifecycleHandler) =>
+      disconnectHandlers.push(handler),
+    listEventNames: () => [...eventHandlers.keys()],
+    waitUntilIdle: () => Promise.all(pendingWork),
+  };
+}

@@ -1,0 +1,66 @@
+import type {Server as HttpServer} from 'node:http';
+import {Server} from 'socket.io';
+import type {AppContext} from '../context';
+import {convertToApiError} from '../errors';
+import type {TokenAuthenticator} from '../viewer';
+import {
+  getSessionRoom,
+  getUserRoom,
+  type ServerSocket,
+  type SocketServer,
+} from './realtime';
+
+const MAX_PACKET_BYTES = 64 * 1024;
+export const MAX_BACKLOG_PACKET_COUNT = 500;
+
+export function createSocketServer(httpServer: HttpServer): SocketServer {
+  return new Server(httpServer, {
+    transports: ['websocket'],
+    maxHttpBufferSize: MAX_PACKET_BYTES,
+    serveClient: false,
+  });
+}
+
+/** Engine.IO queues packets without limit for a client that has stopped reading. */
+function closeOnBacklog({conn: connection, request}: ServerSocket) {
+  let backlogPacketCount = 0;
+  connection.on('flush', () => (backlogPacketCount = 0));
+  connection.on('packetCreate', () => {
+    if (++backlogPacketCount > MAX_BACKLOG_PACKET_COUNT) {
+      request.socket.destroy();
+    }
+  });
+}
+
+/** Admits sockets with a valid access token and keeps them no longer than the token lasts. */
+export function authenticateSockets(
+  {realtime: {io}, logger, getCurrentTime}: AppContext,
+  authenticateToken: TokenAuthenticator,
+) {
+  io.use((socket, next) => {
+    const {token} = socket.handshake.auth;
+    // The adapter can send handshakes to other instances.
+    delete socket.handshake.auth.token;
+    authenticateToken(typeof token === 'string' ? token : '').then(
+      ({userId, sessionId, tokenExpiresAt}) => {
+        socket.data = {userId, sessionId, tokenExpiresAt};
+        next();
+      },
+      error => {
+        const body = convertToApiError(error, logger).toBody();
+        next(Object.assign(new Error(body.code), {data: body}));
+      },
+    );
+  });
+
+  io.on('connection', socket => {
+    const {userId, sessionId, tokenExpiresAt} = socket.data;
+    void socket.join([getUserRoom(userId), getSessionRoom(sessionId)]);
+    const expiryTimer = setTimeout(
+      () => socket.disconnect(true),
+      tokenExpiresAt.getTime() - getCurrentTime().getTime(),
+    );
+    socket.on('disconnect', () => clearTimeout(expiryTimer));
+    closeOnBacklog(socket);
+  });
+}

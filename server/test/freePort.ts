@@ -1,0 +1,11 @@
+import {once} from 'node:events';
+import {createServer, type AddressInfo} from 'node:net';
+
+/** Finds a loopback port ahead of listening, for a server whose `PUBLIC_URL` must name it. */
+export async function findFreePort() {
+  const server = createServer().listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  const {port} = server.address() as AddressInfo;
+  await once(server.close(), 'close');
+  return port;
+}
