@@ -1,0 +1,5 @@
+export * from './bidi';
+export * from './counts';
+export * from './durations';
+export * from './eventTimes';
+export * from './timestamps';
