@@ -1,0 +1,53 @@
+import {StyleSheet, type StyleProp, type ViewStyle} from 'react-native';
+import {MIN_TOUCH_SIZE, type IconName} from '../../theme';
+import {TextLink, type Action} from '../buttons/TextLink';
+import {Icon} from '../primitives/Icon';
+import {Row} from '../primitives/Row';
+import {Text} from '../primitives/Text';
+
+interface SectionHeaderProps {
+  title: string;
+  icon?: IconName;
+  /** Plain text at the end of the row. */
+  hint?: string;
+  action?: Action;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** An overline heading with an optional link. Its 44-point height includes the space around it. */
+export function SectionHeader({
+  title,
+  icon,
+  hint,
+  action,
+  style,
+}: SectionHeaderProps) {
+  return (
+    <Row gap={6} style={[styles.header, style]}>
+      {icon && <Icon name={icon} size={14} color="textTertiary" />}
+      <Text
+        role="heading"
+        variant="overline"
+        color="textTertiary"
+        style={styles.title}>
+        {title}
+      </Text>
+      {hint ? (
+        <Text
+          variant="caption"
+          weight="500"
+          color="textTertiary"
+          style={styles.hint}>
+          {hint}
+        </Text>
+      ) : null}
+      {action && <TextLink {...action} />}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {minHeight: MIN_TOUCH_SIZE},
+  title: {flexGrow: 1, flexShrink: 1},
+  hint: {flexShrink: 1},
+});

@@ -1,0 +1,34 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import type {StyleProp, TextStyle} from 'react-native';
+import {
+  resolveForegroundColor,
+  useTheme,
+  type ForegroundColor,
+  type IconName,
+} from '../../theme';
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: ForegroundColor;
+  style?: StyleProp<TextStyle>;
+}
+
+/** A decorative MaterialCommunity icon, hidden from screen readers. */
+export function Icon({
+  name,
+  size = 20,
+  color = 'textPrimary',
+  style,
+}: IconProps) {
+  const theme = useTheme();
+  return (
+    <MaterialCommunityIcons
+      aria-hidden
+      name={name}
+      size={size}
+      color={resolveForegroundColor(theme, color)}
+      style={style}
+    />
+  );
+}

@@ -1,0 +1,61 @@
+import {createContext, useContext} from 'react';
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
+import {
+  resolveForegroundColor,
+  useTheme,
+  type ForegroundColor,
+  type TextVariant,
+} from '../../theme';
+
+const DISPLAY_MAX_FONT_SCALE = 1.5;
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ForegroundColor;
+  weight?: '400' | '500' | '600' | '700' | '800' | '900';
+  /** `auto` aligns a paragraph by its own writing direction. */
+  align?: TextStyle['textAlign'];
+}
+
+const ROOT_DEFAULTS: TextProps = {
+  variant: 'body',
+  color: 'textPrimary',
+  align: 'left',
+};
+const NESTED_DEFAULTS: TextProps = {};
+const DefaultsContext = createContext(ROOT_DEFAULTS);
+
+/** Themed text. A nested Text inherits every prop that it does not set. */
+export function Text(props: TextProps) {
+  const theme = useTheme();
+  const defaults = useContext(DefaultsContext);
+  const {
+    variant = defaults.variant,
+    color = defaults.color,
+    align = defaults.align,
+    weight,
+    style,
+    ...textProps
+  } = props;
+  return (
+    <DefaultsContext value={NESTED_DEFAULTS}>
+      <NativeText
+        maxFontSizeMultiplier={
+          variant === 'display' ? DISPLAY_MAX_FONT_SCALE : undefined
+        }
+        {...textProps}
+        style={[
+          variant && theme.typography[variant],
+          color && {color: resolveForegroundColor(theme, color)},
+          weight && {fontWeight: weight},
+          align && align !== 'auto' && {textAlign: align},
+          style,
+        ]}
+      />
+    </DefaultsContext>
+  );
+}
