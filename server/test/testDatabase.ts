@@ -1,6 +1,8 @@
 import {randomBytes} from 'node:crypto';
 import {userInfo} from 'node:os';
 import pg from 'pg';
+import {storeCities} from '../src/features/cities/storeCities';
+import {createDatabase} from '../src/infrastructure/database/database';
 import {migrateDatabase} from '../src/infrastructure/database/migrate';
 
 /** The cities of every test database, with their real GeoNames ids. */
@@ -90,10 +92,8 @@ export async function createEmptyDatabase() {
 export async function createTestDatabase() {
   const database = await createEmptyDatabase();
   await migrateDatabase(database.databaseUrl);
-  await runStatement(
-    database.databaseUrl,
-    'INSERT INTO cities SELECT * FROM json_populate_recordset(null::cities, $1)',
-    [JSON.stringify(Object.values(TEST_CITIES))],
-  );
+  const connection = createDatabase(database.databaseUrl, console);
+  await storeCities(connection, Object.values(TEST_CITIES));
+  await connection.close();
   return database;
 }

@@ -1,3 +1,9 @@
+import {routes} from '@samewhere/contract';
 import type {FeatureHost} from '../../infrastructure/featureHost';
+import {searchCities} from './searchCities';
 
-export function registerCitiesFeature(_host: FeatureHost) {}
+export function registerCitiesFeature({context, router}: FeatureHost) {
+  router.handleRoute(routes.searchCities, ({query}) =>
+    searchCities(context, query),
+  );
+}

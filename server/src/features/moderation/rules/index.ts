@@ -1,3 +1,4 @@
+import type {HoldReason} from '@samewhere/contract';
 import {containsBlockedWord} from './blockedWords';
 import {isInsult} from './insults';
 import {foldText, normalizeWords} from './normalization';
@@ -5,16 +6,6 @@ import {isSexual} from './sexualContent';
 import {containsSlur} from './slurs';
 import {containsLink, containsPhoneNumber, isPaymentRequest} from './spam';
 import {isThreat} from './threats';
-
-export type HoldReason =
-  | 'slur'
-  | 'threat'
-  | 'insult'
-  | 'sexual'
-  | 'blocked_word'
-  | 'link'
-  | 'phone'
-  | 'payment';
 
 export interface ModerationContext {
   blockedWords: readonly string[];

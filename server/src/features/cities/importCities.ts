@@ -1,0 +1,68 @@
+import sql from 'sql-template-tag';
+import type {
+  Database,
+  Queryable,
+  Transaction,
+} from '../../infrastructure/database/database';
+import {readCityBatches, type GeonamesFiles} from './geonames';
+import {storeCities} from './storeCities';
+
+const BATCH_SIZE = 5000;
+
+async function hasCities(queryable: Queryable) {
+  return (await queryable.execute(sql`SELECT FROM cities LIMIT 1`)) > 0;
+}
+
+/** Runs `work` in one transaction, after any import that another process has begun. */
+async function runExclusiveImport<Result>(
+  database: Database,
+  work: (transaction: Transaction) => Promise<Result>,
+) {
+  const result = await database.runTransaction(async transaction => {
+    await transaction.execute(sql`SET LOCAL statement_timeout = '5min'`);
+    await transaction.execute(
+      sql`SELECT pg_advisory_xact_lock(hashtext('import_cities'))`,
+    );
+    return work(transaction);
+  });
+  // Search relies on index-only scans, which need a current visibility map.
+  await database.execute(sql`VACUUM (ANALYZE, SKIP_LOCKED) cities, city_names`);
+  return result;
+}
+
+async function storeDump(transaction: Transaction, files: GeonamesFiles) {
+  const timezoneRows = await transaction.queryRows<{name: string}>(
+    sql`SELECT name FROM pg_timezone_names`,
+  );
+  const knownTimezones = new Set(timezoneRows.map(row => row.name));
+  const result = {importedCount: 0, unknownTimezoneCount: 0};
+  for await (const batch of readCityBatches(files, BATCH_SIZE)) {
+    // PostgreSQL converts event times, so a zone that it lacks would fail every query about the city.
+    const cities = batch.filter(city => knownTimezones.has(city.timezone));
+    await storeCities(transaction, cities);
+    result.importedCount += cities.length;
+    result.unknownTimezoneCount += batch.length - cities.length;
+  }
+  return result;
+}
+
+/** Adds and updates cities. A city that the dump lacks stays, because profiles and events may refer to it. */
+export function importCities(
+  database: Database,
+  citiesPath: string,
+  regionsPath?: string,
+) {
+  return runExclusiveImport(database, transaction =>
+    storeDump(transaction, {citiesPath, regionsPath}),
+  );
+}
+
+/** Imports the bundled dump into an empty table. Returns null when there are cities already. */
+export async function ensureCitiesImported(database: Database) {
+  if (await hasCities(database)) {
+    return null;
+  }
+  return runExclusiveImport(database, async transaction =>
+    (await hasCities(transaction)) ? null : storeDump(transaction, {}),
+  );
+}
