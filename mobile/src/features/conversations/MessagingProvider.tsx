@@ -1,0 +1,5 @@
+import type {PropsWithChildren} from 'react';
+
+export function MessagingProvider({children}: PropsWithChildren) {
+  return children;
+}

@@ -1,0 +1,31 @@
+import {getErrorMessage, isRetryableError, NetworkError} from '../services';
+import {EmptyState} from '../ui';
+
+/** Takes the place of content that could not be loaded. */
+export function QueryErrorState({
+  error,
+  onRetry,
+}: {
+  error: unknown;
+  onRetry(): unknown;
+}) {
+  if (!isRetryableError(error)) {
+    return (
+      <EmptyState
+        icon="eye-off-outline"
+        tone="neutral"
+        title={getErrorMessage(error)}
+      />
+    );
+  }
+  const isOffline = error instanceof NetworkError;
+  return (
+    <EmptyState
+      icon={isOffline ? 'cloud-off-outline' : 'alert-circle-outline'}
+      tone="warning"
+      title={isOffline ? "You're offline" : "Couldn't load this"}
+      message={getErrorMessage(error)}
+      action={{label: 'Try again', onPress: () => void onRetry()}}
+    />
+  );
+}

@@ -1,0 +1,5 @@
+export * from './MutationErrorBanner';
+export * from './OfflineBanner';
+export * from './PagedList';
+export * from './QueryErrorState';
+export * from './QueryView';

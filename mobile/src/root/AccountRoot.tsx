@@ -1,0 +1,35 @@
+import {ChatProvider} from '../features/chat/ChatProvider';
+import {MessagingProvider} from '../features/conversations/MessagingProvider';
+import {onboardingScreens} from '../features/onboarding/screens';
+import type {PendingLink} from '../navigation/usePendingLink';
+import {QueryErrorState} from '../queryViews';
+import {useAccountQuery} from '../services';
+import {Screen} from '../ui';
+import {LaunchScreen} from './LaunchScreen';
+import {mainScreens} from './mainScreens';
+import {StackNavigator} from './StackNavigator';
+
+/** Leads to onboarding until the account has a profile, then to the tabs. */
+export function AccountRoot({pendingLink}: {pendingLink: PendingLink}) {
+  const {data: account, error, refetch} = useAccountQuery();
+
+  if (!account) {
+    return error ? (
+      <Screen>
+        <QueryErrorState error={error} onRetry={refetch} />
+      </Screen>
+    ) : (
+      <LaunchScreen />
+    );
+  }
+  if (!account.profile) {
+    return <StackNavigator screens={onboardingScreens} />;
+  }
+  return (
+    <MessagingProvider>
+      <ChatProvider>
+        <StackNavigator screens={mainScreens} pendingLink={pendingLink} />
+      </ChatProvider>
+    </MessagingProvider>
+  );
+}

@@ -1,0 +1,4 @@
+/** No answer arrived. The server may or may not have processed the request. */
+export class NetworkError extends Error {
+  override readonly name = 'NetworkError';
+}

@@ -1,0 +1,23 @@
+export type {ApiClient} from './api/apiClient';
+export {getErrorCodeMessage, getErrorMessage} from './api/errorMessages';
+export {NetworkError} from './api/NetworkError';
+export {resetCachedUsers} from './query/cacheSync';
+export {createPagedQueryOptions, usePageItems} from './query/pagedQuery';
+export {invalidateResources} from './query/queryClient';
+export type {RealtimeClient} from './realtimeClient';
+export {
+  useIsAppInForeground,
+  useIsOffline,
+  useServerEvent,
+} from './realtimeHooks';
+export {
+  useAccountSession,
+  useApiClient,
+  useSessionManager,
+  useSessionState,
+} from './session/SessionProvider';
+export {readJsonItem} from './storage';
+export {useDebouncedValue} from './useDebouncedValue';
+export {useCurrentTime} from './useCurrentTime';
+export {isRetryableError} from './api/isRetryableError';
+export {ACCOUNT_KEY, useAccountQuery, useOwnProfile} from './accountQuery';

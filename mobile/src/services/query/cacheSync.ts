@@ -1,0 +1,47 @@
+import type {Resource} from '@samewhere/contract';
+import type {QueryClient} from '@tanstack/react-query';
+import type {Unsubscribe} from '../../platform/types';
+import type {RealtimeClient} from '../realtimeClient';
+import {invalidateResources} from './queryClient';
+
+const RESOURCES_WITH_OTHER_USERS: Resource[] = [
+  'badges',
+  'blocks',
+  'chat',
+  'connections',
+  'conversations',
+  'events',
+  'explore',
+  'groups',
+  'moderation',
+  'notifications',
+  'profiles',
+  'tribes',
+];
+
+/** Drops, rather than refreshes, every cached result that could show a person who is now hidden. */
+export function resetCachedUsers(queryClient: QueryClient) {
+  for (const resource of RESOURCES_WITH_OTHER_USERS) {
+    void queryClient.resetQueries({queryKey: [resource]});
+  }
+}
+
+/** Keeps the query cache current from socket events, and refetches after any gap in them. */
+export function syncQueryCache(
+  queryClient: QueryClient,
+  realtime: RealtimeClient,
+): Unsubscribe {
+  const subscriptions = [
+    realtime.subscribeToEvent('cache:invalidate', ({resources}) =>
+      invalidateResources(queryClient, resources),
+    ),
+    realtime.subscribeToEvent('visibility:change', () =>
+      resetCachedUsers(queryClient),
+    ),
+    realtime.subscribeToConnect(
+      () =>
+        void queryClient.invalidateQueries(undefined, {cancelRefetch: false}),
+    ),
+  ];
+  return () => subscriptions.forEach(unsubscribe => unsubscribe());
+}
