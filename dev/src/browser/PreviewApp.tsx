@@ -1,0 +1,33 @@
+import {App} from '@samewhere/mobile/src/App';
+import type {Platform} from '@samewhere/mobile/src/platform/types';
+import {saveSession} from '@samewhere/mobile/src/services/session/sessionStorage';
+import {takeLaunchSession} from './launchState';
+import {appleSignIn} from './standIns/appleSignIn';
+import {DateTimePicker} from './standIns/DateTimePicker';
+import {links} from './standIns/links';
+import {mediaPicker} from './standIns/mediaPicker';
+import {createFakePushService} from './standIns/pushService';
+import {share} from './standIns/share';
+import {keyValueStorage, secureStorage} from './standIns/storage';
+
+const platform: Platform = {
+  serverUrl: window.location.origin,
+  secureStorage,
+  keyValueStorage,
+  mediaPicker,
+  DateTimePicker,
+  share,
+  links,
+  appleSignIn,
+  crashReporter: {recordError: error => console.error('Crash report', error)},
+  createPushService: createFakePushService,
+};
+
+const launchSession = takeLaunchSession();
+if (launchSession) {
+  await saveSession(secureStorage, launchSession);
+}
+
+export function PreviewApp() {
+  return <App platform={platform} />;
+}

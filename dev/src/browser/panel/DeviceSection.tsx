@@ -1,0 +1,51 @@
+import type {PanelData} from '../../panel/types';
+import {setMediaAccessDenied} from '../standIns/mediaAccess';
+import {emitSystemEvent} from '../systemEvents';
+
+function openLink(formData: FormData) {
+  emitSystemEvent('system:link', String(formData.get('url')).trim());
+}
+
+export function DeviceSection({pushScript}: Pick<PanelData, 'pushScript'>) {
+  return (
+    <section>
+      <h2>Phone</h2>
+      <div className="card">
+        <form className="row" action={openLink}>
+          <input
+            name="url"
+            type="url"
+            required
+            aria-label="Link"
+            placeholder="Paste an event or invite link"
+          />
+          <button className="button">Open link</button>
+        </form>
+        <div className="row actions">
+          <small>Send a notification</small>
+          {pushScript.map(({label, notification}) => (
+            <button
+              key={label}
+              className="button"
+              onClick={() => emitSystemEvent('system:push', notification)}>
+              {label}
+            </button>
+          ))}
+        </div>
+        <div className="row">
+          <div>
+            <small>Camera and photo access</small>
+          </div>
+          <button className="button" onClick={() => setMediaAccessDenied(true)}>
+            Deny
+          </button>
+          <button
+            className="button"
+            onClick={() => setMediaAccessDenied(false)}>
+            Allow
+          </button>
+        </div>
+      </div>
+    </section>
+  );
+}

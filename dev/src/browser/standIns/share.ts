@@ -1,0 +1,22 @@
+import type {ShareService} from '@samewhere/mobile/src/platform/types';
+import {showSystemDialog} from './systemDialog';
+
+export const share: ShareService = {
+  async shareLink({url, title, message}) {
+    const action = await showSystemDialog({
+      title: 'Share',
+      text: `${message ?? title}\n${url}`,
+      actions: ['Close', 'Copy link'],
+    });
+    if (action === 'Copy link') {
+      await navigator.clipboard.writeText(url);
+    }
+  },
+  async shareFile({fileName, mimeType, content}) {
+    const anchor = document.createElement('a');
+    anchor.href = URL.createObjectURL(new Blob([content], {type: mimeType}));
+    anchor.download = fileName;
+    anchor.click();
+    URL.revokeObjectURL(anchor.href);
+  },
+};

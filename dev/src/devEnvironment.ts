@@ -1,0 +1,71 @@
+import path from 'node:path';
+import {buildApp} from '@samewhere/server/app';
+import {loadConfig} from '@samewhere/server/infrastructure/config';
+import {createSmtpMailer} from '@samewhere/server/infrastructure/mail';
+import {
+  startMailInbox,
+  type ReceivedMail,
+} from '@samewhere/server/test/mailInbox';
+import {prepareDevDatabase} from './devDatabase';
+import {startPanelServer} from './panel/panelServer';
+import {
+  allocatePreviewUrl,
+  LOOPBACK_HOST,
+  startSourcePreview,
+} from './preview/previewServer';
+
+const DEFAULT_PREVIEW_PORT = 5173;
+const DEFAULT_MEDIA_DIRECTORY = path.join(
+  import.meta.dirname,
+  '../../.data/media',
+);
+
+function printMail({recipients, signInCode, subject}: ReceivedMail) {
+  console.log(
+    `Mail to ${recipients.join(', ')}: ${signInCode ? `sign-in code ${signInCode}` : subject}`,
+  );
+}
+
+/** Starts the mail inbox, the server, the dev panel's API and the preview. */
+export async function startDevEnvironment() {
+  const databaseUrl = await prepareDevDatabase();
+  const previewUrl = await allocatePreviewUrl(
+    Number(process.env.PORT) || DEFAULT_PREVIEW_PORT,
+  );
+  const inbox = await startMailInbox({onMail: printMail});
+  const config = loadConfig({
+    DATABASE_URL: databaseUrl,
+    // Constant, so that sessions survive a restart.
+    AUTH_SECRET: 'development-only-secret-for-loopback',
+    PUBLIC_URL: previewUrl,
+    MEDIA_DIRECTORY: process.env.MEDIA_DIRECTORY || DEFAULT_MEDIA_DIRECTORY,
+    SUPPORT_EMAIL: 'support@samewhere.example',
+    SMTP_URL: inbox.smtpUrl,
+    MAIL_FROM: 'Samewhere <hello@samewhere.example>',
+    HOST: LOOPBACK_HOST,
+    PORT: '0',
+    LOG_LEVEL: process.env.LOG_LEVEL || 'warn',
+  });
+  const app = await buildApp({
+    config,
+    mailer: createSmtpMailer(config),
+    appleClient: null,
+  });
+  const serverUrl = await app.listen();
+  const panel = await startPanelServer(app.context, inbox, []);
+  const preview = await startSourcePreview({
+    previewUrl,
+    serverUrl,
+    extraProxies: {'/dev/': panel.url},
+  });
+
+  return {
+    previewUrl,
+    async close() {
+      await preview.close();
+      await panel.close();
+      await app.close();
+      await inbox.close();
+    },
+  };
+}

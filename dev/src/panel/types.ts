@@ -1,0 +1,27 @@
+import type {AppNotification} from '@samewhere/contract';
+
+export interface DemoLogin {
+  role: string;
+  email: string;
+  description: string;
+}
+
+export interface PanelLogin extends DemoLogin {
+  displayName: string;
+  avatarUrl: string | null;
+}
+
+export interface PanelMail {
+  recipient: string;
+  subject: string;
+  code: string | null;
+  /** Serves the HTML part. */
+  url: string;
+}
+
+export interface PanelData {
+  logins: PanelLogin[];
+  /** Newest first. */
+  mails: PanelMail[];
+  pushScript: {label: string; notification: AppNotification}[];
+}

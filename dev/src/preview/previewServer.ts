@@ -1,0 +1,61 @@
+import path from 'node:path';
+import getPort from 'get-port';
+import {createServer, preview, type ProxyOptions} from 'vite';
+
+export const PREVIEW_ROOT = path.resolve(import.meta.dirname, '../..');
+export const PREVIEW_BUILD_DIRECTORY = path.join(PREVIEW_ROOT, 'dist');
+export const LOOPBACK_HOST = '127.0.0.1';
+
+/**
+ * The API, socket, media and public pages have no common prefix, so this
+ * matches every path but the preview page and Vite's own files.
+ */
+export const SERVER_PATH_PATTERN =
+  /^\/(?!$|\?|@|__|src\/|node_modules\/|preview\/)/;
+
+interface PreviewOptions {
+  /** From `allocatePreviewUrl`. */
+  previewUrl: string;
+  serverUrl: string;
+  /** Target URLs by path prefix; they take precedence over `serverUrl`. */
+  extraProxies?: Record<string, string>;
+}
+
+/** The server needs this URL as its `PUBLIC_URL` before the preview can start. */
+export async function allocatePreviewUrl(preferredPort?: number) {
+  const port = await getPort({host: LOOPBACK_HOST, port: preferredPort});
+  return `http://${LOOPBACK_HOST}:${port}`;
+}
+
+function createListenOptions({
+  previewUrl,
+  serverUrl,
+  extraProxies,
+}: PreviewOptions) {
+  const proxy: Record<string, string | ProxyOptions> = {
+    ...extraProxies,
+    [SERVER_PATH_PATTERN.source]: {target: serverUrl, ws: true},
+  };
+  const {hostname, port} = new URL(previewUrl);
+  return {host: hostname, port: Number(port), strictPort: true, proxy};
+}
+
+/** Serves the app from source, with hot reload. */
+export async function startSourcePreview(options: PreviewOptions) {
+  const server = await createServer({
+    root: PREVIEW_ROOT,
+    logLevel: 'warn',
+    server: createListenOptions(options),
+  });
+  return server.listen();
+}
+
+/** Serves the output of `buildPreview`. */
+export function startBuiltPreview(options: PreviewOptions) {
+  return preview({
+    root: PREVIEW_ROOT,
+    configFile: false,
+    logLevel: 'silent',
+    preview: createListenOptions(options),
+  });
+}

@@ -1,0 +1,102 @@
+import {
+  test as baseTest,
+  expect,
+  type BrowserContext,
+  type BrowserContextOptions,
+  type Page,
+} from '@playwright/test';
+import type {Session} from '@samewhere/contract';
+import {LAUNCH_SESSION_KEY} from '@samewhere/dev/browser/launchState';
+import {
+  allocatePreviewUrl,
+  startBuiltPreview,
+} from '@samewhere/dev/preview/previewServer';
+import type {Fixtures, TestUser} from '@samewhere/server/test/fixtures';
+import {
+  startTestServer,
+  type TestServer,
+} from '@samewhere/server/test/testServer';
+import {trackWebSockets} from './network';
+import {createErrorCollector} from './pageErrors';
+
+type SignedInUser = Pick<TestUser, 'userId' | 'getAccessToken'>;
+
+interface OpenAppOptions extends BrowserContextOptions {
+  /** Without a user, the app starts signed out. */
+  user?: SignedInUser;
+  deepLink?: string;
+}
+
+interface TestFixtures {
+  fixtures: Fixtures;
+  pageErrors: ReturnType<typeof createErrorCollector>;
+  /** Starts the app on a new phone, which has its own storage and network. */
+  openApp(options?: OpenAppOptions): Promise<Page>;
+}
+
+async function setLaunchSession(page: Page, user: SignedInUser) {
+  const session: Session = {
+    userId: user.userId,
+    accessToken: await user.getAccessToken(),
+    refreshToken: '',
+  };
+  await page.addInitScript(
+    ({key, json}) => {
+      // sessionStorage is empty only before the first start.
+      if (location.protocol === 'http:' && sessionStorage.length === 0) {
+        sessionStorage.setItem(key, json);
+      }
+    },
+    {key: LAUNCH_SESSION_KEY, json: JSON.stringify(session)},
+  );
+}
+
+/** The tests of one worker share `server` and its database. */
+export const test = baseTest.extend<TestFixtures, {server: TestServer}>({
+  server: [
+    async ({}, provide) => {
+      const previewUrl = await allocatePreviewUrl();
+      const server = await startTestServer({
+        environment: {PUBLIC_URL: previewUrl},
+      });
+      const preview = await startBuiltPreview({
+        previewUrl,
+        serverUrl: server.url,
+      });
+      await provide(server);
+      await preview.close();
+      await server.close();
+    },
+    {scope: 'worker'},
+  ],
+
+  fixtures: ({server}, provide) => provide(server.fixtures),
+
+  async pageErrors({}, provide) {
+    const errorCollector = createErrorCollector();
+    await provide(errorCollector);
+    expect(errorCollector.listUnexpectedErrors(), 'page errors').toEqual([]);
+  },
+
+  async openApp({browser, server, pageErrors}, provide) {
+    const contexts: BrowserContext[] = [];
+    await provide(async ({user, deepLink, ...contextOptions} = {}) => {
+      const context = await browser.newContext({
+        colorScheme: 'dark',
+        ...contextOptions,
+      });
+      contexts.push(context);
+      const page = await context.newPage();
+      pageErrors.watchPage(page);
+      await trackWebSockets(page);
+      if (user) {
+        await setLaunchSession(page, user);
+      }
+      const query = deepLink ? `?link=${encodeURIComponent(deepLink)}` : '';
+      await page.goto(`${server.context.config.publicUrl}/${query}`);
+      return page;
+    });
+    await Promise.all(contexts.map(context => context.close()));
+    server.clock.resetTime();
+  },
+});

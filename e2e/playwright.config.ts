@@ -1,0 +1,22 @@
+import path from 'node:path';
+import {defineConfig} from '@playwright/test';
+import {findChromium} from '@samewhere/dev/preview/chromium';
+
+export default defineConfig({
+  testDir: 'tests',
+  outputDir: path.join(import.meta.dirname, '../output/test-results'),
+  globalSetup: path.join(import.meta.dirname, 'harness/globalSetup.ts'),
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  timeout: 120_000,
+  expect: {timeout: 15_000},
+  use: {
+    actionTimeout: 15_000,
+    launchOptions: {executablePath: findChromium()},
+    locale: 'en-US',
+    permissions: ['clipboard-read', 'clipboard-write'],
+    screenshot: 'only-on-failure',
+    viewport: {width: 390, height: 844},
+  },
+});

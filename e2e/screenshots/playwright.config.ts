@@ -1,0 +1,9 @@
+import {defineConfig} from '@playwright/test';
+import baseConfig from '../playwright.config';
+
+export default defineConfig(baseConfig, {
+  testDir: '.',
+  testMatch: '*.screens.ts',
+  timeout: 600_000,
+  use: {deviceScaleFactor: Number(process.env.SCALE_FACTOR ?? 2)},
+});
