@@ -1,5 +1,7 @@
+import {mkdir} from 'node:fs/promises';
 import path from 'node:path';
 import {buildApp} from '@samewhere/server/app';
+import {ensureCitiesImported} from '@samewhere/server/features/cities/importCities';
 import {loadConfig} from '@samewhere/server/infrastructure/config';
 import {createSmtpMailer} from '@samewhere/server/infrastructure/mail';
 import {
@@ -46,6 +48,7 @@ export async function startDevEnvironment() {
     PORT: '0',
     LOG_LEVEL: process.env.LOG_LEVEL || 'warn',
   });
+  await mkdir(config.mediaDirectory, {recursive: true});
   const app = await buildApp({
     config,
     mailer: createSmtpMailer(config),
@@ -58,6 +61,8 @@ export async function startDevEnvironment() {
     serverUrl,
     extraProxies: {'/dev/': panel.url},
   });
+  // Vite bundles the app's dependencies while the data loads.
+  await ensureCitiesImported(app.context.database);
 
   return {
     previewUrl,

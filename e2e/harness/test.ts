@@ -51,6 +51,14 @@ async function setLaunchSession(page: Page, user: SignedInUser) {
   );
 }
 
+/** Reserves the space of an iPhone's status bar and home indicator. */
+async function emulateSafeArea(page: Page) {
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setSafeAreaInsetsOverride', {
+    insets: {top: 47, bottom: 34},
+  });
+}
+
 /** The tests of one worker share `server` and its database. */
 export const test = baseTest.extend<TestFixtures, {server: TestServer}>({
   server: [
@@ -89,6 +97,7 @@ export const test = baseTest.extend<TestFixtures, {server: TestServer}>({
       const page = await context.newPage();
       pageErrors.watchPage(page);
       await trackWebSockets(page);
+      await emulateSafeArea(page);
       if (user) {
         await setLaunchSession(page, user);
       }

@@ -5,6 +5,10 @@ body,
   margin: 0;
 }
 
+html {
+  color-scheme: light dark;
+}
+
 body {
   overflow: hidden;
   -webkit-font-smoothing: antialiased;

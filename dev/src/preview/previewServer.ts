@@ -34,7 +34,8 @@ function createListenOptions({
 }: PreviewOptions) {
   const proxy: Record<string, string | ProxyOptions> = {
     ...extraProxies,
-    [SERVER_PATH_PATTERN.source]: {target: serverUrl, ws: true},
+    '/socket.io/': {target: serverUrl, ws: true},
+    [SERVER_PATH_PATTERN.source]: serverUrl,
   };
   const {hostname, port} = new URL(previewUrl);
   return {host: hostname, port: Number(port), strictPort: true, proxy};

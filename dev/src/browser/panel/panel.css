@@ -6,7 +6,6 @@
   --accent: light-dark(#2955b8, #8aacf8);
   --accent-subtle: light-dark(#e2eafb, #1a2744);
 
-  color-scheme: light dark;
   display: flex;
   flex: 1;
   align-items: center;
@@ -25,7 +24,7 @@
     width: 390px;
     height: min(844px, 100vh - 44px);
     border: 10px solid #000000;
-    border-radius: 34px;
+    border-radius: 28px;
     box-shadow:
       0 0 0 1.5px #3a404d,
       0 24px 64px #00000055;

@@ -1,5 +1,4 @@
 .system-dialog {
-  color-scheme: light dark;
   box-sizing: border-box;
   width: calc(100% - 24px);
   max-width: 420px;
