@@ -3,9 +3,37 @@ CREATE TABLE identities (
   -- The normalized e-mail address, or Apple's `sub` claim.
   subject text NOT NULL,
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  -- Apple's refresh token, kept only to revoke it when the account is deleted.
+  encrypted_token text,
   PRIMARY KEY (provider, subject)
 );
 CREATE INDEX identities_by_user ON identities (user_id);
+
+-- Keyed hashes of a deleted account's identities. The user is a placeholder that holds its sanctions.
+CREATE TABLE retained_identities (
+  identity_hash text PRIMARY KEY,
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE
+);
+CREATE INDEX retained_identities_by_user ON retained_identities (user_id);
+
+-- One row per code. An address's newest sent code is the live one; older rows count towards its limits.
+CREATE TABLE sign_in_codes (
+  id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
+  email_hash text NOT NULL,
+  ip_address_hash text NOT NULL,
+  code_hash text NOT NULL,
+  status text NOT NULL DEFAULT 'sending' CHECK (status IN ('sending', 'sent', 'consumed')),
+  failure_count integer NOT NULL DEFAULT 0,
+  created_at timestamptz(3) NOT NULL
+);
+CREATE INDEX sign_in_codes_by_email ON sign_in_codes (email_hash, created_at);
+CREATE INDEX sign_in_codes_by_ip_address ON sign_in_codes (ip_address_hash, created_at);
+
+-- Nonces of accepted Apple identity tokens, so that none is accepted twice.
+CREATE TABLE apple_nonces (
+  nonce_hash text PRIMARY KEY,
+  expires_at timestamptz(3) NOT NULL
+);
 
 CREATE TABLE sessions (
   id uuid PRIMARY KEY,

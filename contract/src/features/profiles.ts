@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {modeSchema} from '../common/enums';
+import {modeSchema, type Mode} from '../common/enums';
 import {
   countSchema,
   emptySchema,
@@ -33,18 +33,58 @@ export const publicKeySchema = z
   );
 
 const modesSchema = z.object({social: z.boolean(), romantic: z.boolean()});
+export type Modes = z.infer<typeof modesSchema>;
+
+export const MIN_BIRTH_DATE = '1900-01-01';
+
+/** Whole years on the UTC calendar date of `now`. Someone born on 29 February turns a year older on 1 March. */
+export function computeAge(birthDate: string, now: Date) {
+  const hasHadBirthday = now.toISOString().slice(5, 10) >= birthDate.slice(5);
+  const yearCount = now.getUTCFullYear() - Number(birthDate.slice(0, 4));
+  return hasHadBirthday ? yearCount : yearCount - 1;
+}
+
+export function isAdult(birthDate: string, now: Date) {
+  return computeAge(birthDate, now) >= PROFILE_LIMITS.minAge;
+}
+
+/** Returns `requestedMode` if it is enabled, else the enabled mode. With both off, returns `social`. */
+export function resolveActiveMode(modes: Modes, requestedMode: Mode): Mode {
+  if (modes[requestedMode]) {
+    return requestedMode;
+  }
+  return modes.romantic ? 'romantic' : 'social';
+}
 
 export const profileInputSchema = z.object({
   displayName: createRequiredTextSchema(PROFILE_LIMITS.maxDisplayNameLength),
-  birthDate: z.iso.date(),
+  birthDate: z.iso
+    .date()
+    .refine(
+      date => date >= MIN_BIRTH_DATE,
+      `must not be before ${MIN_BIRTH_DATE}`,
+    ),
   cityId: cityIdSchema,
   bio: createTextSchema(PROFILE_LIMITS.maxBioLength).default(''),
-  photoIds: z.array(idSchema).max(PROFILE_LIMITS.maxPhotoCount).default([]),
+  photoIds: z
+    .array(idSchema)
+    .max(PROFILE_LIMITS.maxPhotoCount)
+    .overwrite(ids => [...new Set(ids)])
+    .default([]),
   videoId: idSchema.nullish(),
   modes: modesSchema,
   activeMode: modeSchema,
 });
 export type ProfileInput = z.infer<typeof profileInputSchema>;
+
+const profileSettingsSchema = z
+  .object({
+    cityId: cityIdSchema,
+    modes: modesSchema.partial(),
+    activeMode: modeSchema,
+  })
+  .partial();
+export type ProfileSettings = z.infer<typeof profileSettingsSchema>;
 
 const profileContentSchema = userSummarySchema.extend({
   age: countSchema,
@@ -108,13 +148,7 @@ export const profileRoutes = {
     path: '/me/profile',
     summary: 'Change the city or modes',
     access: 'onboarded',
-    body: z
-      .object({
-        cityId: cityIdSchema,
-        modes: modesSchema.partial(),
-        activeMode: modeSchema,
-      })
-      .partial(),
+    body: profileSettingsSchema,
     response: ownProfileSchema,
   },
   registerPublicKey: {

@@ -1,3 +1,23 @@
+import {routes} from '@samewhere/contract';
 import type {FeatureHost} from '../../infrastructure/featureHost';
+import {getAccount, saveProfile, updateProfileSettings} from './ownProfile';
+import {registerPublicKey} from './publicKey';
+import {getPublicProfile} from './publicProfile';
 
-export function registerProfilesFeature(_host: FeatureHost) {}
+export function registerProfilesFeature({context, router}: FeatureHost) {
+  router.handleRoute(routes.getAccount, ({viewer}) =>
+    getAccount(context, viewer),
+  );
+  router.handleRoute(routes.saveProfile, ({viewer, body}) =>
+    saveProfile(context, viewer.userId, body),
+  );
+  router.handleRoute(routes.updateProfileSettings, ({viewer, body}) =>
+    updateProfileSettings(context, viewer.userId, body),
+  );
+  router.handleRoute(routes.registerPublicKey, ({viewer, body}) =>
+    registerPublicKey(context, viewer, body.publicKey),
+  );
+  router.handleRoute(routes.getProfile, ({viewer, params}) =>
+    getPublicProfile(context, viewer, params.userId),
+  );
+}

@@ -1,0 +1,74 @@
+import {ApiError, type PublicProfile} from '@samewhere/contract';
+import sql from 'sql-template-tag';
+import type {AppContext} from '../../infrastructure/context';
+import type {Queryable} from '../../infrastructure/database/database';
+import type {Viewer} from '../../infrastructure/viewer';
+import {
+  getContactPeriodCutoff,
+  listSharedEventRows,
+  mapSharedEvent,
+} from '../events/eventSummary';
+import {buildVisibilityCondition} from '../safety/visibility';
+import {findProfile} from './repository';
+
+/**
+ * A requester keeps access after a decline, which is silent. The recipient of a one-sided Romantic
+ * Connect gains none, since that would disclose it.
+ */
+async function canOpenProfile(
+  queryable: Queryable,
+  viewerId: string,
+  userId: string,
+) {
+  const rowCount = await queryable.execute(sql`
+    SELECT FROM users person
+     WHERE person.id = ${userId} AND ${buildVisibilityCondition(viewerId, sql`person.id`)}
+       AND (EXISTS (SELECT FROM attendances own JOIN attendances other USING (event_id)
+                     WHERE own.user_id = ${viewerId} AND other.user_id = ${userId})
+         OR EXISTS (SELECT FROM tribe_members own JOIN tribe_members other USING (tribe_id)
+                     WHERE own.user_id = ${viewerId} AND other.user_id = ${userId})
+         OR EXISTS (SELECT FROM connections
+                     WHERE requester_id = ${viewerId} AND recipient_id = ${userId} AND status <> 'ended')
+         OR EXISTS (SELECT FROM connections
+                     WHERE requester_id = ${userId} AND recipient_id = ${viewerId}
+                       AND (status = 'accepted' OR (status = 'requested' AND mode = 'social')))
+         OR EXISTS (SELECT FROM conversation_participants WHERE user_id = ${viewerId} AND peer_id = ${userId})
+         OR EXISTS (SELECT FROM events WHERE host_id = ${userId} AND status = 'approved'))`);
+  return rowCount === 1;
+}
+
+/** Answers alike for a stranger and for a blocked, suspended, deleted or unknown user. Admins open any profile, to review reports. */
+export async function getPublicProfile(
+  context: AppContext,
+  viewer: Viewer,
+  userId: string,
+): Promise<PublicProfile> {
+  const {database, mediaUrls} = context;
+  const hasAccess =
+    viewer.isAdmin ||
+    viewer.userId === userId ||
+    (await canOpenProfile(database, viewer.userId, userId));
+  const profile = hasAccess && (await findProfile(context, database, userId));
+  if (!profile) {
+    throw new ApiError('user_unavailable', `userId=${userId} is not available`);
+  }
+  const now = context.getCurrentTime();
+  const sharedEventRows = await listSharedEventRows(database, {
+    viewerId: viewer.userId,
+    userIds: [userId],
+    endsAfter: getContactPeriodCutoff(now),
+    now,
+  });
+  const {displayName, avatar, age, bio, photos, video, city} = profile;
+  return {
+    userId,
+    displayName,
+    avatar,
+    age,
+    bio,
+    photos,
+    video,
+    cityName: city.name,
+    sharedEvents: sharedEventRows.map(row => mapSharedEvent(mediaUrls, row)),
+  };
+}
