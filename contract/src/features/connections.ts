@@ -10,6 +10,8 @@ import {
 import type {RouteTable} from '../common/route';
 import {sharedEventSchema, userSummarySchema} from '../common/summaries';
 
+export const MAX_DAILY_SOCIAL_REQUEST_COUNT = 50;
+
 /** A connection as one of its two people sees it; the user fields describe the other person. */
 export const connectionSchema = userSummarySchema.extend({
   id: idSchema,
@@ -44,6 +46,14 @@ export const connectionRoutes = {
     response: createPageSchema(connectionSchema).extend({
       totalCount: countSchema,
     }),
+  },
+  getConnection: {
+    method: 'GET',
+    path: '/connections/:connectionId',
+    summary: 'Read a connection',
+    access: 'onboarded',
+    params: connectionParamsSchema,
+    response: connectionSchema,
   },
   answerConnection: {
     method: 'PATCH',

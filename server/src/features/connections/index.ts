@@ -1,3 +1,32 @@
+import {routes} from '@samewhere/contract';
 import type {FeatureHost} from '../../infrastructure/featureHost';
+import {getConnection, listConnections} from './disclosedConnections';
+import {answerConnection, endConnection, requestConnection} from './service';
 
-export function registerConnectionsFeature(_host: FeatureHost) {}
+export function registerConnectionsFeature({context, router}: FeatureHost) {
+  const {database} = context;
+  router.handleRoute(routes.createConnection, ({viewer, body}) =>
+    database.runTransaction(transaction =>
+      requestConnection(context, transaction, {
+        ...body,
+        viewerId: viewer.userId,
+      }),
+    ),
+  );
+  router.handleRoute(routes.listConnections, ({viewer, query}) =>
+    listConnections(context, viewer.userId, query),
+  );
+  router.handleRoute(routes.getConnection, ({viewer, params}) =>
+    getConnection(context, database, {...params, viewerId: viewer.userId}),
+  );
+  router.handleRoute(routes.answerConnection, ({viewer, params, body}) =>
+    answerConnection(
+      context,
+      {...params, viewerId: viewer.userId},
+      body.status,
+    ),
+  );
+  router.handleRoute(routes.endConnection, ({viewer, params}) =>
+    endConnection(context, {...params, viewerId: viewer.userId}),
+  );
+}

@@ -1,0 +1,66 @@
+import {hasErrorCode, type Mode, type Resource} from '@samewhere/contract';
+import {useInfiniteQuery, useMutation} from '@tanstack/react-query';
+import {createPagedQueryOptions, useApiClient} from '../../services';
+
+const CONNECTION_RESOURCES: Resource[] = [
+  'connections',
+  'conversations',
+  'explore',
+  'profiles',
+  'notifications',
+  'badges',
+];
+
+export const INCOMING_REQUESTS_KEY = ['connections', 'incoming'] as const;
+
+/** Social requests that wait for the viewer's answer, newest first. Pages carry `totalCount`. */
+export function useIncomingRequestsQuery() {
+  const apiClient = useApiClient();
+  return useInfiniteQuery(
+    createPagedQueryOptions(INCOMING_REQUESTS_KEY, (cursor, options) =>
+      apiClient.listConnections(
+        {query: {filter: 'incoming_requests', cursor}},
+        options,
+      ),
+    ),
+  );
+}
+
+export function useCreateConnectionMutation() {
+  const apiClient = useApiClient();
+  return useMutation({
+    mutationFn: (body: {userId: string; mode: Mode}) =>
+      apiClient.createConnection({body}),
+    meta: {invalidatedResources: CONNECTION_RESOURCES},
+  });
+}
+
+export function useAnswerConnectionMutation() {
+  const apiClient = useApiClient();
+  return useMutation({
+    mutationFn: ({
+      connectionId,
+      status,
+    }: {
+      connectionId: string;
+      status: 'accepted' | 'declined';
+    }) => apiClient.answerConnection({params: {connectionId}, body: {status}}),
+    meta: {invalidatedResources: CONNECTION_RESOURCES},
+  });
+}
+
+/** Unmatches, or withdraws a request. A connection that has ended already counts as success. */
+export function useEndConnectionMutation() {
+  const apiClient = useApiClient();
+  return useMutation({
+    mutationFn: (connectionId: string) =>
+      apiClient
+        .endConnection({params: {connectionId}})
+        .catch((error: unknown) => {
+          if (!hasErrorCode(error, 'not_found')) {
+            throw error;
+          }
+        }),
+    meta: {invalidatedResources: CONNECTION_RESOURCES},
+  });
+}
