@@ -7,6 +7,14 @@ const proxyAddressSchema = z.union(
   'must list IP addresses or CIDR ranges',
 );
 
+function createListSchema(itemSchema: z.ZodType<string, string>) {
+  return z
+    .string()
+    .transform(list => list.split(',').map(item => item.trim()))
+    .pipe(z.array(itemSchema))
+    .default([]);
+}
+
 const environmentSchema = z.object({
   DATABASE_URL: z
     .string()
@@ -24,11 +32,13 @@ const environmentSchema = z.object({
   LOG_LEVEL: z
     .enum(['fatal', 'error', 'warn', 'info', 'debug', 'trace', 'silent'])
     .default('info'),
-  TRUSTED_PROXIES: z
-    .string()
-    .transform(list => list.split(',').map(address => address.trim()))
-    .pipe(z.array(proxyAddressSchema))
-    .default([]),
+  TRUSTED_PROXIES: createListSchema(proxyAddressSchema),
+  ANDROID_CERTIFICATE_FINGERPRINTS: createListSchema(
+    z
+      .string()
+      .toUpperCase()
+      .regex(/^([\dA-F]{2}:){31}[\dA-F]{2}$/, 'must list SHA-256 fingerprints'),
+  ),
   REDIS_URL: z.url({protocol: /^rediss?$/}).optional(),
 });
 
@@ -104,6 +114,7 @@ export function loadConfig(environment: Environment) {
     metricsPort: variables.METRICS_PORT ?? null,
     logLevel: variables.LOG_LEVEL,
     trustedProxies: variables.TRUSTED_PROXIES,
+    androidCertificateFingerprints: variables.ANDROID_CERTIFICATE_FINGERPRINTS,
     redisUrl: variables.REDIS_URL ?? null,
     apple: loadAppleConfig(environment),
   };

@@ -1,6 +1,7 @@
 import {routes} from '@samewhere/contract';
 import sql from 'sql-template-tag';
 import type {FeatureHost} from '../../infrastructure/featureHost';
+import {registerAppLinkRoutes} from './appLinks';
 
 export function registerSystemFeature({context, router, fastify}: FeatureHost) {
   router.handleRoute(routes.checkHealth, async () => {
@@ -14,4 +15,5 @@ export function registerSystemFeature({context, router, fastify}: FeatureHost) {
   }));
 
   fastify.get('/openapi.json', {schema: {hide: true}}, () => fastify.swagger());
+  registerAppLinkRoutes(fastify, context.config);
 }

@@ -25,7 +25,6 @@ export interface Database extends Queryable {
   ): Promise<Result>;
   getPoolStatistics(): {
     totalCount: number;
-    idleCount: number;
     waitingCount: number;
   };
   close(): Promise<void>;
@@ -146,7 +145,6 @@ export function createDatabase(
     },
     getPoolStatistics: () => ({
       totalCount: pool.totalCount,
-      idleCount: pool.idleCount,
       waitingCount: pool.waitingCount,
     }),
     close: () => pool.end(),

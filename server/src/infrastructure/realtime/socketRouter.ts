@@ -19,6 +19,9 @@ type EventHandler<Payload, Result> = (input: {
 }) => Result | Promise<Result>;
 type LifecycleHandler = (socket: ServerSocket) => Promise<unknown>;
 
+/** `result` is `ok` or an error code. */
+type EventObserver = (name: string, result: string, durationMs: number) => void;
+
 export type SocketRouter = ReturnType<typeof createSocketRouter>;
 
 const EVENT_RATE_LIMIT = {capacity: 300, refillPerSecond: 50};
@@ -35,6 +38,7 @@ export function createSocketRouter({
   >();
   const connectHandlers: LifecycleHandler[] = [];
   const disconnectHandlers: LifecycleHandler[] = [];
+  const eventObservers: EventObserver[] = [];
   const eventBuckets = createTokenBuckets(EVENT_RATE_LIMIT);
   const pendingWork = new Set<Promise<unknown>>();
 
@@ -72,15 +76,30 @@ export function createSocketRouter({
     }
   }
 
-  io.on('connection', socket => {
-    socket.onAny((name: string, ...args: unknown[]) => {
-      const acknowledge = args.at(-1);
-      trackWork(
-        dispatchEvent(socket, name, args[0]).then(
-          result => typeof acknowledge === 'function' && acknowledge(result),
-        ),
+  async function answerEvent(
+    socket: ServerSocket,
+    name: string,
+    args: unknown[],
+  ) {
+    const startedAtMs = performance.now();
+    const acknowledgement = await dispatchEvent(socket, name, args[0]);
+    const acknowledge = args.at(-1);
+    if (typeof acknowledge === 'function') {
+      acknowledge(acknowledgement);
+    }
+    for (const observeEvent of eventObservers) {
+      observeEvent(
+        eventHandlers.has(name) ? name : 'unknown',
+        acknowledgement.ok ? 'ok' : acknowledgement.code,
+        performance.now() - startedAtMs,
       );
-    });
+    }
+  }
+
+  io.on('connection', socket => {
+    socket.onAny((name: string, ...args: unknown[]) =>
+      trackWork(answerEvent(socket, name, args)),
+    );
     socket.on('disconnect', () =>
       trackWork(
         Promise.all(
@@ -123,6 +142,7 @@ export function createSocketRouter({
     handleConnect: (handler: LifecycleHandler) => connectHandlers.push(handler),
     handleDisconnect: (handler: LifecycleHandler) =>
       disconnectHandlers.push(handler),
+    observeEvents: (observer: EventObserver) => eventObservers.push(observer),
     listEventNames: () => [...eventHandlers.keys()],
     waitUntilIdle: () => Promise.all(pendingWork),
   };

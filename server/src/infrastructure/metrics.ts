@@ -1,0 +1,84 @@
+import Fastify from 'fastify';
+import {collectDefaultMetrics, Gauge, Histogram, Registry} from 'prom-client';
+import type {FeatureHost} from './featureHost';
+
+function createRegistry({
+  context: {database, realtime},
+  fastify,
+  socketRouter,
+}: FeatureHost) {
+  const registry = new Registry();
+  const registers = [registry];
+  collectDefaultMetrics({register: registry});
+
+  const requestDuration = new Histogram({
+    name: 'samewhere_http_request_duration_seconds',
+    help: 'Time to answer an HTTP request',
+    labelNames: ['method', 'route', 'status'],
+    registers,
+  });
+  fastify.addHook('onResponse', async (request, reply) => {
+    requestDuration
+      .labels(
+        request.method,
+        request.routeOptions.url ?? 'unmatched',
+        String(reply.statusCode),
+      )
+      .observe(reply.elapsedTime / 1000);
+  });
+
+  const eventDuration = new Histogram({
+    name: 'samewhere_socket_event_duration_seconds',
+    help: 'Time to acknowledge a socket event',
+    labelNames: ['event', 'result'],
+    registers,
+  });
+  socketRouter.observeEvents((name, result, durationMs) =>
+    eventDuration.labels(name, result).observe(durationMs / 1000),
+  );
+
+  function registerGauge(name: string, help: string, readValue: () => number) {
+    registry.registerMetric(
+      new Gauge({
+        name,
+        help,
+        registers: [],
+        collect() {
+          this.set(readValue());
+        },
+      }),
+    );
+  }
+  registerGauge(
+    'samewhere_socket_connections',
+    'Open sockets',
+    () => realtime.io.engine.clientsCount,
+  );
+  registerGauge(
+    'samewhere_database_connections',
+    'Open pool connections',
+    () => database.getPoolStatistics().totalCount,
+  );
+  registerGauge(
+    'samewhere_database_waiting_requests',
+    'Callers waiting for a pool connection',
+    () => database.getPoolStatistics().waitingCount,
+  );
+
+  return registry;
+}
+
+/** Serves Prometheus metrics on a port of their own, so that the public proxy never reaches them. Call it before `app.listen`. */
+export async function startMetricsServer(
+  app: FeatureHost,
+  host: string,
+  port: number,
+) {
+  const registry = createRegistry(app);
+  const metricsServer = Fastify();
+  metricsServer.get('/metrics', async (_request, reply) =>
+    reply.type(registry.contentType).send(await registry.metrics()),
+  );
+  await metricsServer.listen({host, port});
+  return () => metricsServer.close();
+}
