@@ -1,44 +1,60 @@
-import path from 'node:path';
-import type {Page, WebSocketRoute} from '@playwright/test';
-import {
-  PREVIEW_BUILD_DIRECTORY,
-  SERVER_PATH_PATTERN,
-} from '@samewhere/dev/preview/previewServer';
+import {randomUUID} from 'node:crypto';
+import type {IncomingMessage} from 'node:http';
+import type {Socket} from 'node:net';
+import type {Page} from '@playwright/test';
 
-const openSocketsByPage = new WeakMap<Page, WebSocketRoute[]>();
-const offlinePages = new WeakSet<Page>();
+// Chromium's offline mode leaves WebSockets open and blocks the app's own
+// files, so the preview's proxy cuts the connections. Cookies identify a phone.
+const OFFLINE_COOKIE = 'isOffline=true';
+const webSocketsByPhoneId = new Map<string, Socket[]>();
 
-const isAppFile = (url: URL) => !SERVER_PATH_PATTERN.test(url.pathname);
+function parsePhoneId(cookies: string) {
+  return /phoneId=([\w-]+)/.exec(cookies)?.[1] ?? '';
+}
 
-/** Relays the page's WebSockets, which Chromium's offline mode does not close. */
-export async function trackWebSockets(page: Page) {
-  const sockets: WebSocketRoute[] = [];
-  openSocketsByPage.set(page, sockets);
-  await page.routeWebSocket(/socket\.io/, async socket => {
-    if (offlinePages.has(page)) {
-      await socket.close();
-    } else {
-      sockets.push(socket.connectToServer(), socket);
-    }
-  });
+/** The preview calls this before it forwards a request to the server. */
+export function acceptRequest({headers, socket}: IncomingMessage): boolean {
+  const {cookie = '', upgrade} = headers;
+  if (cookie.includes(OFFLINE_COOKIE)) {
+    socket.destroy();
+    return false;
+  }
+  if (upgrade) {
+    webSocketsByPhoneId.get(parsePhoneId(cookie))?.push(socket);
+  }
+  return true;
+}
+
+export async function installNetworkControl(page: Page, url: string) {
+  const phoneId = randomUUID();
+  webSocketsByPhoneId.set(phoneId, []);
+  await page.context().addCookies([{name: 'phoneId', value: phoneId, url}]);
+  await page.addInitScript(offlineCookie => {
+    Object.defineProperty(navigator, 'onLine', {
+      get: () => !document.cookie.includes(offlineCookie),
+    });
+  }, OFFLINE_COOKIE);
+}
+
+/** Returns the page's cookies. */
+function setOfflineState(page: Page, isOffline: boolean) {
+  return page.evaluate(value => {
+    document.cookie = `isOffline=${value}`;
+    window.dispatchEvent(new Event(value ? 'offline' : 'online'));
+    // netinfo listens to the Network Information API, which TypeScript lacks.
+    Reflect.get(navigator, 'connection').dispatchEvent(new Event('change'));
+    return document.cookie;
+  }, isOffline);
 }
 
 /** Cuts HTTP and WebSocket traffic. `page.reload()` still starts the app. */
 export async function goOffline(page: Page) {
-  offlinePages.add(page);
-  for (const socket of openSocketsByPage.get(page)?.splice(0) ?? []) {
-    await socket.close();
+  const phoneId = parsePhoneId(await setOfflineState(page, true));
+  for (const socket of webSocketsByPhoneId.get(phoneId)?.splice(0) ?? []) {
+    socket.destroy();
   }
-  await page.route(isAppFile, route => {
-    const {pathname} = new URL(route.request().url());
-    const fileName = pathname === '/' ? 'index.html' : pathname;
-    return route.fulfill({path: path.join(PREVIEW_BUILD_DIRECTORY, fileName)});
-  });
-  await page.context().setOffline(true);
 }
 
 export async function goOnline(page: Page) {
-  offlinePages.delete(page);
-  await page.context().setOffline(false);
-  await page.unroute(isAppFile);
+  await setOfflineState(page, false);
 }

@@ -2,7 +2,7 @@ import type {Page} from '@playwright/test';
 
 const EXPECTED_ERROR_PATTERNS = [
   // Chromium logs every refused request, and every request made offline.
-  /^Failed to load resource: .*(status of 4\d\d|net::ERR_(INTERNET_DISCONNECTED|FAILED))/,
+  /^Failed to load resource: .*(status of 4\d\d|net::ERR_(CONNECTION_\w+|EMPTY_RESPONSE|SOCKET_NOT_CONNECTED|FAILED))/,
   /^WebSocket connection to .* failed/,
   // react-native-modal subscribes to Android's back button.
   /BackHandler is not supported on web/,

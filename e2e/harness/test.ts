@@ -16,7 +16,7 @@ import {
   startTestServer,
   type TestServer,
 } from '@samewhere/server/test/testServer';
-import {trackWebSockets} from './network';
+import {acceptRequest, installNetworkControl} from './network';
 import {createErrorCollector} from './pageErrors';
 
 type SignedInUser = Pick<TestUser, 'userId' | 'getAccessToken'>;
@@ -70,6 +70,7 @@ export const test = baseTest.extend<TestFixtures, {server: TestServer}>({
       const preview = await startBuiltPreview({
         previewUrl,
         serverUrl: server.url,
+        acceptRequest,
       });
       await provide(server);
       await preview.close();
@@ -87,6 +88,7 @@ export const test = baseTest.extend<TestFixtures, {server: TestServer}>({
   },
 
   async openApp({browser, server, pageErrors}, provide) {
+    const {publicUrl} = server.context.config;
     const contexts: BrowserContext[] = [];
     await provide(async ({user, deepLink, ...contextOptions} = {}) => {
       const context = await browser.newContext({
@@ -96,13 +98,13 @@ export const test = baseTest.extend<TestFixtures, {server: TestServer}>({
       contexts.push(context);
       const page = await context.newPage();
       pageErrors.watchPage(page);
-      await trackWebSockets(page);
+      await installNetworkControl(page, publicUrl);
       await emulateSafeArea(page);
       if (user) {
         await setLaunchSession(page, user);
       }
       const query = deepLink ? `?link=${encodeURIComponent(deepLink)}` : '';
-      await page.goto(`${server.context.config.publicUrl}/${query}`);
+      await page.goto(`${publicUrl}/${query}`);
       return page;
     });
     await Promise.all(contexts.map(context => context.close()));

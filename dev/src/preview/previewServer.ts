@@ -1,3 +1,4 @@
+import type {IncomingMessage} from 'node:http';
 import path from 'node:path';
 import getPort from 'get-port';
 import {createServer, preview, type ProxyOptions} from 'vite';
@@ -10,8 +11,7 @@ export const LOOPBACK_HOST = '127.0.0.1';
  * The API, socket, media and public pages have no common prefix, so this
  * matches every path but the preview page and Vite's own files.
  */
-export const SERVER_PATH_PATTERN =
-  /^\/(?!$|\?|@|__|src\/|node_modules\/|preview\/)/;
+const SERVER_PATH_PATTERN = /^\/(?!$|\?|@|__|src\/|node_modules\/|preview\/)/;
 
 interface PreviewOptions {
   /** From `allocatePreviewUrl`. */
@@ -19,6 +19,8 @@ interface PreviewOptions {
   serverUrl: string;
   /** Target URLs by path prefix; they take precedence over `serverUrl`. */
   extraProxies?: Record<string, string>;
+  /** A request for which this returns false does not reach `serverUrl`. */
+  acceptRequest?: (request: IncomingMessage) => boolean;
 }
 
 /** The server needs this URL as its `PUBLIC_URL` before the preview can start. */
@@ -31,11 +33,14 @@ function createListenOptions({
   previewUrl,
   serverUrl,
   extraProxies,
+  acceptRequest = () => true,
 }: PreviewOptions) {
+  const bypass = (request: IncomingMessage) =>
+    acceptRequest(request) ? undefined : false;
   const proxy: Record<string, string | ProxyOptions> = {
     ...extraProxies,
-    '/socket.io/': {target: serverUrl, ws: true},
-    [SERVER_PATH_PATTERN.source]: serverUrl,
+    '/socket.io/': {target: serverUrl, ws: true, bypass},
+    [SERVER_PATH_PATTERN.source]: {target: serverUrl, bypass},
   };
   const {hostname, port} = new URL(previewUrl);
   return {host: hostname, port: Number(port), strictPort: true, proxy};
