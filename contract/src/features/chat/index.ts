@@ -1,0 +1,5 @@
+export * from './mentions';
+export * from './message';
+export * from './reactions';
+export * from './routes';
+export * from './socketEvents';

@@ -1,0 +1,134 @@
+import {v5 as createNameBasedUuid} from 'uuid';
+import {z} from 'zod';
+import {holdReasonSchema} from '../../common/enums';
+import {countSchema, idSchema, instantSchema} from '../../common/primitives';
+import {imageSchema} from '../../common/summaries';
+import {
+  createRequiredTextSchema,
+  createTextSchema,
+  hasVisibleCharacter,
+} from '../../common/text';
+import {mentionSchema} from './mentions';
+import {reactionEmojiSchema} from './reactions';
+
+export const CHAT_LIMITS = {
+  maxTextLength: 2000,
+  maxMentionCount: 10,
+  minPollOptionCount: 2,
+  maxPollOptionCount: 6,
+  maxPollQuestionLength: 200,
+  maxPollOptionLength: 80,
+  /** A tribe's unread count stops here, and is shown as "99+". */
+  maxUnreadCount: 100,
+} as const;
+
+/** A value of a tribe's change counter. */
+export const revisionSchema = z.int().nonnegative();
+
+export const messageStatusSchema = z.enum([
+  'visible',
+  'held',
+  'hidden',
+  'removed',
+]);
+export type MessageStatus = z.infer<typeof messageStatusSchema>;
+
+export const messageRemoverSchema = z.enum(['author', 'moderator']);
+export type MessageRemover = z.infer<typeof messageRemoverSchema>;
+
+/** Optional fields are absent when empty. A hidden or removed message has no content. */
+export const tribeMessageSchema = z
+  .object({
+    id: idSchema,
+    /** Null once the author's account is deleted. */
+    senderId: idSchema.nullable(),
+    /** For a poll, its question. */
+    text: z.string(),
+    createdAt: instantSchema,
+    /** The revision at which the message was published. Defines the order. */
+    sequence: revisionSchema,
+    /** The revision of the message's latest change. */
+    revision: revisionSchema,
+    status: messageStatusSchema,
+    holdReason: holdReasonSchema.optional(),
+    removedBy: messageRemoverSchema.optional(),
+    image: imageSchema
+      .extend({width: countSchema, height: countSchema})
+      .optional(),
+    replyToId: idSchema.optional(),
+    mentions: z.array(mentionSchema).optional(),
+    pollOptions: z
+      .array(z.object({text: z.string(), voteCount: countSchema}))
+      .optional(),
+    reactions: z
+      .array(z.object({emoji: reactionEmojiSchema, count: countSchema}))
+      .optional(),
+    /** The viewer's reactions and vote. Broadcasts omit it, which leaves the known value in force. */
+    viewerState: z
+      .object({
+        emojis: z.array(reactionEmojiSchema),
+        optionIndex: countSchema.nullable(),
+      })
+      .optional(),
+  })
+  .meta({id: 'Message'});
+export type TribeMessage = z.infer<typeof tribeMessageSchema>;
+
+/** The preview of a tribe's latest message. `text` is shortened, and empty for an image without a caption. */
+export const lastMessageSchema = z
+  .object({
+    id: idSchema,
+    senderId: idSchema.nullable(),
+    /** Null once the author's account is deleted. */
+    senderName: z.string().nullable(),
+    kind: z.enum(['text', 'image', 'poll']),
+    text: z.string(),
+    createdAt: instantSchema,
+  })
+  .meta({id: 'LastMessage'});
+export type LastMessage = z.infer<typeof lastMessageSchema>;
+
+export const pollOptionsSchema = z
+  .array(createRequiredTextSchema(CHAT_LIMITS.maxPollOptionLength))
+  .min(CHAT_LIMITS.minPollOptionCount)
+  .max(CHAT_LIMITS.maxPollOptionCount)
+  .refine(options => new Set(options).size === options.length, {
+    message: 'must not contain the same option twice',
+    params: {rule: 'duplicate'},
+  });
+
+export const tribeMessageInputSchema = z
+  .object({
+    tribeId: idSchema,
+    clientMessageId: idSchema,
+    text: createTextSchema(CHAT_LIMITS.maxTextLength).default(''),
+    imageId: idSchema.nullish(),
+    replyToId: idSchema.nullish(),
+    mentionedUserIds: z
+      .array(idSchema)
+      .max(CHAT_LIMITS.maxMentionCount)
+      .optional(),
+    pollOptions: pollOptionsSchema.optional(),
+  })
+  .refine(input => input.imageId || hasVisibleCharacter(input.text), {
+    path: ['text'],
+    message: 'must contain a visible character unless imageId is set',
+  })
+  .refine(input => !(input.imageId && input.pollOptions), {
+    path: ['pollOptions'],
+    message: 'must not be combined with imageId',
+  });
+export type TribeMessageInput = z.infer<typeof tribeMessageInputSchema>;
+
+const MESSAGE_ID_NAMESPACE = '4f1c7a52-9d3e-4b86-a0c5-6e27d81b93f4';
+
+/** A message's id follows from its sender's input, so a retry names the same row and the sender recognizes its broadcast. */
+export function deriveMessageId(
+  senderId: string,
+  input: Pick<TribeMessageInput, 'tribeId' | 'clientMessageId'>,
+) {
+  return createNameBasedUuid(
+    `${input.tribeId}:${senderId}:${input.clientMessageId}`,
+    MESSAGE_ID_NAMESPACE,
+  );
+}

@@ -1,0 +1,108 @@
+import type {MessageStatus} from '@samewhere/contract';
+import type {AppContext} from '../../../infrastructure/context';
+import type {Realtime} from '../../../infrastructure/realtime/realtime';
+import {mapMessage, type MessageRow} from '../messageRows';
+import {loadAudiences, type TribeAudience} from './audiences';
+import {emitDigests, getVisibleCountDelta, loadPreviews} from './digests';
+import {emitLiveEvents} from './liveEvents';
+import type {MessageChange} from './messageChange';
+import {createThrottledQueue} from './throttledQueue';
+
+/**
+ * The wait after a flush is `costFactor` times the time that its socket writes took, within the bounds. Batches
+ * therefore grow with the audience, and fan-out leaves a fixed share of the event loop to other work.
+ */
+interface Pacing {
+  minDelayMs: number;
+  maxDelayMs: number;
+  costFactor: number;
+}
+
+const LIVE_PACING: Pacing = {minDelayMs: 25, maxDelayMs: 125, costFactor: 1};
+const DIGEST_PACING: Pacing = {
+  minDelayMs: 500,
+  maxDelayMs: 5000,
+  costFactor: 50,
+};
+
+function createFanOutQueue(
+  {database, logger}: AppContext,
+  {minDelayMs, maxDelayMs, costFactor}: Pacing,
+  prepareEmitter: (
+    audiences: TribeAudience[],
+  ) => Promise<(audience: TribeAudience) => void>,
+) {
+  return createThrottledQueue<MessageChange>({
+    async flushItems(changes) {
+      try {
+        const audiences = await loadAudiences(database, changes);
+        const emitToAudience = await prepareEmitter(audiences);
+        const startTimeMs = performance.now();
+        audiences.forEach(emitToAudience);
+        const delayMs = (performance.now() - startTimeMs) * costFactor;
+        return Math.min(maxDelayMs, Math.max(minDelayMs, delayMs));
+      } catch (error) {
+        // Nothing may be sent without the block filter. Clients fetch the revisions that they miss.
+        logger.warn({err: error}, 'dropped a chat broadcast');
+        return minDelayMs;
+      }
+    },
+  });
+}
+
+function createBroadcaster(context: AppContext) {
+  const {io} = context.realtime;
+  const liveQueue = createFanOutQueue(
+    context,
+    LIVE_PACING,
+    async () => audience => emitLiveEvents(io, audience),
+  );
+  const digestQueue = createFanOutQueue(
+    context,
+    DIGEST_PACING,
+    async audiences => {
+      const previewsByTribeId = await loadPreviews(context.database, audiences);
+      return audience => {
+        const previews = previewsByTribeId.get(audience.tribeId);
+        if (previews) {
+          emitDigests(io, audience, previews);
+        }
+      };
+    },
+  );
+
+  return {
+    /** Queues a committed revision for the tribe's members. Returns the message as they will receive it. */
+    publishChange(row: MessageRow, previousStatus: MessageStatus | null) {
+      const change: MessageChange = {
+        tribeId: row.tribeId,
+        message: mapMessage(context.mediaUrls, row),
+        previousStatus,
+        isAuthorOnly: row.holdReason !== null,
+      };
+      liveQueue.enqueueItem(change);
+      if (getVisibleCountDelta(change) !== 0) {
+        digestQueue.enqueueItem(change);
+      }
+      return change.message;
+    },
+    async close() {
+      await Promise.all([liveQueue.close(), digestQueue.close()]);
+    },
+  };
+}
+
+const broadcasters = new WeakMap<
+  Realtime,
+  ReturnType<typeof createBroadcaster>
+>();
+
+/** Returns the one broadcaster of the server instance that `context` belongs to. */
+export function getBroadcaster(context: AppContext) {
+  let broadcaster = broadcasters.get(context.realtime);
+  if (!broadcaster) {
+    broadcaster = createBroadcaster(context);
+    broadcasters.set(context.realtime, broadcaster);
+  }
+  return broadcaster;
+}

@@ -1,0 +1,40 @@
+import {setImmediate, setTimeout} from 'node:timers/promises';
+
+interface ThrottledQueueOptions<Item> {
+  /** Handles one batch and returns how long to wait before the next, in milliseconds. Must not reject. */
+  flushItems(items: Item[]): Promise<number>;
+}
+
+/** Flushes at once when idle. Items that arrive during a flush or the wait after it form the next batch. */
+export function createThrottledQueue<Item>({
+  flushItems,
+}: ThrottledQueueOptions<Item>) {
+  const closeController = new AbortController();
+  const pendingItems: Item[] = [];
+  let activeDrain: Promise<void> | null = null;
+
+  async function drainQueue() {
+    // Collects the items of the current event loop iteration.
+    await setImmediate();
+    while (pendingItems.length > 0) {
+      const delayMs = await flushItems(pendingItems.splice(0));
+      // Rejects only when `close` cuts the wait short.
+      await setTimeout(delayMs, null, {signal: closeController.signal}).catch(
+        () => {},
+      );
+    }
+    activeDrain = null;
+  }
+
+  return {
+    enqueueItem(item: Item) {
+      pendingItems.push(item);
+      activeDrain ??= drainQueue();
+    },
+    /** Flushes the remaining items without waiting between batches. */
+    async close() {
+      closeController.abort();
+      await activeDrain;
+    },
+  };
+}

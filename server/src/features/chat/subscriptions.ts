@@ -1,0 +1,58 @@
+import type {ServerEventName, ServerEventPayload} from '@samewhere/contract';
+import type {Server} from 'socket.io';
+import type {AppContext} from '../../infrastructure/context';
+import {getUserRoom} from '../../infrastructure/realtime/realtime';
+
+/** Every connected member of the tribe. */
+export const getMemberRoom = (tribeId: string) => `tribe:${tribeId}`;
+/** The sockets that have the tribe's chat open. */
+export const getLiveRoom = (tribeId: string) => `chat:${tribeId}`;
+/** One user's part of the live room. Socket.IO cannot address the intersection of two rooms. */
+export const getUserLiveRoom = (tribeId: string, userId: string) =>
+  `chat:${tribeId}:${userId}`;
+
+export function listTribeRooms(tribeId: string, userId: string) {
+  return [
+    getMemberRoom(tribeId),
+    getLiveRoom(tribeId),
+    getUserLiveRoom(tribeId, userId),
+  ];
+}
+
+/** The cluster-wide operator reaches local sockets only through Redis, so they are also addressed directly. */
+function selectUserSockets({realtime: {io}}: AppContext, userId: string) {
+  return [io.local.in(getUserRoom(userId)), io.in(getUserRoom(userId))];
+}
+
+/** Call after the commit that adds the membership. */
+export function subscribeUserToTribe(
+  context: AppContext,
+  userId: string,
+  tribeId: string,
+) {
+  for (const sockets of selectUserSockets(context, userId)) {
+    sockets.socketsJoin(getMemberRoom(tribeId));
+  }
+}
+
+/** Call after the commit that ends the membership. */
+export function unsubscribeUserFromTribe(
+  context: AppContext,
+  userId: string,
+  tribeId: string,
+) {
+  for (const sockets of selectUserSockets(context, userId)) {
+    sockets.socketsLeave(listTribeRooms(tribeId, userId));
+  }
+}
+
+/** Reaches every connected member, whether or not they have the chat open. Applies no block filter. */
+export function emitToTribe<Name extends ServerEventName>(
+  {realtime: {io}}: AppContext,
+  tribeId: string,
+  name: Name,
+  payload: ServerEventPayload<Name>,
+) {
+  // Socket.IO's typed `emit` cannot relate a generic name to its payload.
+  (io as Server).to(getMemberRoom(tribeId)).emit<string>(name, payload);
+}
