@@ -74,7 +74,7 @@ export const chatServerEvents = {
   /** New, approved and restored messages. */
   'tribe:message': messageBatchSchema,
   /** New reaction and vote counts. `skippedRevisions` have nothing for this viewer, so they are not gaps. */
-  'tribe:update': messageBatchSchema.extend({
+  'tribe:changes': messageBatchSchema.extend({
     skippedRevisions: z.array(revisionSchema),
   }),
   'tribe:remove': messageReferenceSchema.extend({

@@ -66,7 +66,7 @@ function emitBatch(
     sockets.emit('tribe:message', {tribeId, messages: newMessages});
   }
   if (updatedMessages.length > 0 || skippedRevisions.length > 0) {
-    sockets.emit('tribe:update', {
+    sockets.emit('tribe:changes', {
       tribeId,
       messages: updatedMessages,
       skippedRevisions,
