@@ -1,3 +1,6 @@
+-- For name searches that ignore accents. A trusted extension, so the database owner can create it.
+CREATE EXTENSION IF NOT EXISTS unaccent;
+
 CREATE TABLE tribes (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   kind text NOT NULL CHECK (kind IN ('event', 'group', 'custom')),
@@ -22,6 +25,7 @@ CREATE TABLE tribes (
 );
 CREATE UNIQUE INDEX tribes_one_per_event ON tribes (event_id) WHERE kind = 'event';
 CREATE INDEX tribes_by_event ON tribes (event_id, kind);
+CREATE INDEX tribes_discoverable ON tribes (city_id) WHERE kind = 'custom' AND visibility = 'open' AND closed_at IS NULL;
 CREATE INDEX tribes_by_cover ON tribes (cover_id) WHERE cover_id IS NOT NULL;
 
 CREATE TABLE tribe_members (
@@ -29,6 +33,7 @@ CREATE TABLE tribe_members (
   -- No cascade: deleting a member must also correct tribes.member_count and the owner.
   user_id uuid NOT NULL REFERENCES users,
   role text NOT NULL DEFAULT 'member' CHECK (role IN ('owner', 'moderator', 'member')),
+  role_order smallint NOT NULL GENERATED ALWAYS AS (CASE role WHEN 'owner' THEN 0 WHEN 'moderator' THEN 1 ELSE 2 END) STORED,
   -- Messages with a higher sequence are unread. Starts at the tribe's revision on joining.
   last_read_sequence bigint NOT NULL,
   muted boolean NOT NULL DEFAULT false,
@@ -37,13 +42,19 @@ CREATE TABLE tribe_members (
   PRIMARY KEY (tribe_id, user_id)
 );
 CREATE INDEX tribe_members_by_user ON tribe_members (user_id);
+-- The order of the member list and of ownership succession.
+CREATE INDEX tribe_members_by_seniority ON tribe_members (tribe_id, role_order, joined_at, user_id);
+CREATE INDEX tribe_members_moderators ON tribe_members (tribe_id, user_id) WHERE role <> 'member';
 CREATE UNIQUE INDEX tribe_members_one_owner ON tribe_members (tribe_id) WHERE role = 'owner';
 
 -- Separate from membership, so that leaving and joining again lifts nothing.
 CREATE TABLE tribe_restrictions (
+  -- Lets a moderator lift a restriction without learning the id of a user hidden by a block.
+  id uuid NOT NULL UNIQUE DEFAULT gen_random_uuid(),
   tribe_id uuid NOT NULL REFERENCES tribes ON DELETE CASCADE,
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   kind text NOT NULL CHECK (kind IN ('ban', 'timeout')),
+  reason text NOT NULL DEFAULT '',
   expires_at timestamptz(3),
   created_at timestamptz(3) NOT NULL DEFAULT now(),
   PRIMARY KEY (tribe_id, user_id),

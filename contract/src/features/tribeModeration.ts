@@ -1,5 +1,45 @@
 import {z} from 'zod';
+import {
+  holdReasonSchema,
+  reportReasonSchema,
+  tribeRoleSchema,
+  type TribeRole,
+} from '../common/enums';
+import {createPageSchema, pageQuerySchema} from '../common/pagination';
+import {
+  countSchema,
+  emptySchema,
+  idSchema,
+  instantSchema,
+  tribeParamsSchema,
+} from '../common/primitives';
 import type {RouteTable} from '../common/route';
+import {imageSchema, userSummarySchema} from '../common/summaries';
+import {createRequiredTextSchema, createTextSchema} from '../common/text';
+
+export const TRIBE_MODERATION_LIMITS = {
+  maxReasonLength: 200,
+  maxTimeoutMinutes: 7 * 24 * 60,
+  maxBlockedWordCount: 200,
+  maxBlockedWordLength: 40,
+  /** A ban can also remove this many of the member's messages from the last 24 hours. */
+  maxPurgedMessageCount: 100,
+} as const;
+
+export const SLOW_MODE_SECONDS = [0, 10, 30, 60, 300] as const;
+
+const RANK_BY_ROLE = {member: 0, moderator: 1, owner: 2};
+
+/** Nobody moderates an equal or higher role; admins moderate everyone. A null role is a non-member. */
+export function canModerateRole(
+  actor: {role: TribeRole | null; isAdmin: boolean},
+  targetRole: TribeRole | null,
+) {
+  return (
+    actor.isAdmin ||
+    RANK_BY_ROLE[actor.role ?? 'member'] > RANK_BY_ROLE[targetRole ?? 'member']
+  );
+}
 
 export const moderationActionTypeSchema = z.enum([
   'approve_event',
@@ -21,10 +61,219 @@ export const moderationActionTypeSchema = z.enum([
   'end_timeout',
   'promote_member',
   'demote_member',
+  'transfer_ownership',
+  'reset_invite',
   'set_slow_mode',
   'set_moderators_only',
   'set_blocked_words',
 ]);
 export type ModerationActionType = z.infer<typeof moderationActionTypeSchema>;
 
-export const tribeModerationRoutes = {} as const satisfies RouteTable;
+/** A user as a moderator sees them. `hidden` covers blocks and suspensions and carries no id. */
+export const moderatedUserSchema = z
+  .discriminatedUnion('status', [
+    userSummarySchema.extend({status: z.literal('visible')}),
+    z.object({status: z.enum(['hidden', 'deleted'])}),
+  ])
+  .meta({id: 'ModeratedUser'});
+export type ModeratedUser = z.infer<typeof moderatedUserSchema>;
+
+/** A member, named directly or as the author of a message. */
+export const memberTargetSchema = z.union([
+  z.strictObject({userId: idSchema}),
+  z.strictObject({messageId: idSchema}),
+]);
+export type MemberTarget = z.infer<typeof memberTargetSchema>;
+
+export const restrictionReasonSchema = createTextSchema(
+  TRIBE_MODERATION_LIMITS.maxReasonLength,
+);
+
+const restrictionInputSchema = z.object({
+  target: memberTargetSchema,
+  reason: restrictionReasonSchema.default(''),
+});
+
+const banInputSchema = restrictionInputSchema.extend({
+  removeRecentMessages: z.boolean().default(false),
+});
+export type BanInput = z.infer<typeof banInputSchema>;
+
+const timeoutInputSchema = restrictionInputSchema.extend({
+  durationMinutes: z
+    .int()
+    .min(1)
+    .max(TRIBE_MODERATION_LIMITS.maxTimeoutMinutes),
+});
+export type TimeoutInput = z.infer<typeof timeoutInputSchema>;
+
+export const tribeRestrictionSchema = z.object({
+  id: idSchema,
+  kind: z.enum(['ban', 'timeout']),
+  user: moderatedUserSchema,
+  reason: z.string(),
+  expiresAt: instantSchema.nullable(),
+  createdAt: instantSchema,
+  canLift: z.boolean(),
+});
+export type TribeRestriction = z.infer<typeof tribeRestrictionSchema>;
+
+export const blockedWordSchema = createRequiredTextSchema(
+  TRIBE_MODERATION_LIMITS.maxBlockedWordLength,
+);
+
+const postingRulesInputSchema = z
+  .object({
+    slowModeSeconds: z.literal(SLOW_MODE_SECONDS),
+    isModeratorsOnly: z.boolean(),
+    blockedWords: z
+      .array(blockedWordSchema)
+      .max(TRIBE_MODERATION_LIMITS.maxBlockedWordCount),
+  })
+  .partial();
+export type PostingRulesInput = z.infer<typeof postingRulesInputSchema>;
+
+export const postingRulesSchema = z.object({
+  slowModeSeconds: countSchema,
+  isModeratorsOnly: z.boolean(),
+  blockedWords: z.array(z.string()),
+});
+export type TribePostingRules = z.infer<typeof postingRulesSchema>;
+
+export const reviewKindSchema = z.enum(['reported', 'held']);
+export type ReviewKind = z.infer<typeof reviewKindSchema>;
+
+export const reviewDecisionSchema = z.enum(['keep', 'approve', 'remove']);
+export type ReviewDecision = z.infer<typeof reviewDecisionSchema>;
+
+/** Holds nothing that could identify a reporter: no id, description or time of a report. */
+export const reviewItemSchema = z.object({
+  messageId: idSchema,
+  author: moderatedUserSchema,
+  /** Null for a former or hidden member. */
+  authorJoinedAt: instantSchema.nullable(),
+  authorRestriction: tribeRestrictionSchema.shape.kind.nullable(),
+  text: z.string(),
+  pollOptions: z.array(z.string()),
+  image: imageSchema.nullable(),
+  createdAt: instantSchema,
+  isAutoHidden: z.boolean(),
+  holdReason: holdReasonSchema.nullable(),
+  reportCount: countSchema,
+  /** The most frequent reason. */
+  reportReason: reportReasonSchema.nullable(),
+});
+export type ReviewItem = z.infer<typeof reviewItemSchema>;
+
+export const tribeActionSchema = z.object({
+  id: idSchema,
+  action: moderationActionTypeSchema,
+  actor: moderatedUserSchema,
+  target: moderatedUserSchema,
+  detail: z.string(),
+  createdAt: instantSchema,
+});
+export type TribeAction = z.infer<typeof tribeActionSchema>;
+
+const memberParamsSchema = tribeParamsSchema.extend({userId: idSchema});
+
+export const tribeModerationRoutes = {
+  removeTribeMember: {
+    method: 'DELETE',
+    path: '/tribes/:tribeId/members/:userId',
+    summary: 'Remove and ban a member',
+    access: 'onboarded',
+    params: memberParamsSchema,
+    response: emptySchema,
+  },
+  setTribeMemberRole: {
+    method: 'PUT',
+    path: '/tribes/:tribeId/members/:userId/role',
+    summary: 'Promote or demote a member, or transfer ownership',
+    access: 'onboarded',
+    params: memberParamsSchema,
+    body: z.object({role: tribeRoleSchema}),
+    response: emptySchema,
+  },
+  banTribeMember: {
+    method: 'POST',
+    path: '/tribes/:tribeId/bans',
+    summary: "Remove and ban a member or a message's author, with a reason",
+    access: 'onboarded',
+    params: tribeParamsSchema,
+    body: banInputSchema,
+    response: emptySchema,
+  },
+  timeOutTribeMember: {
+    method: 'POST',
+    path: '/tribes/:tribeId/timeouts',
+    summary: "Stop a member or a message's author from posting for a time",
+    access: 'onboarded',
+    params: tribeParamsSchema,
+    body: timeoutInputSchema,
+    response: emptySchema,
+  },
+  listTribeRestrictions: {
+    method: 'GET',
+    path: '/tribes/:tribeId/restrictions',
+    summary: 'List bans and running timeouts, newest first',
+    access: 'onboarded',
+    params: tribeParamsSchema,
+    query: pageQuerySchema,
+    response: createPageSchema(tribeRestrictionSchema),
+  },
+  liftTribeRestriction: {
+    method: 'DELETE',
+    path: '/tribes/:tribeId/restrictions/:restrictionId',
+    summary: 'Lift a ban or end a timeout',
+    access: 'onboarded',
+    params: tribeParamsSchema.extend({restrictionId: idSchema}),
+    response: emptySchema,
+  },
+  getPostingRules: {
+    method: 'GET',
+    path: '/tribes/:tribeId/posting-rules',
+    summary: 'Read slow mode, moderators-only posting and blocked words',
+    access: 'onboarded',
+    params: tribeParamsSchema,
+    response: postingRulesSchema,
+  },
+  updatePostingRules: {
+    method: 'PATCH',
+    path: '/tribes/:tribeId/posting-rules',
+    summary: 'Change slow mode, moderators-only posting or blocked words',
+    access: 'onboarded',
+    params: tribeParamsSchema,
+    body: postingRulesInputSchema,
+    response: postingRulesSchema,
+  },
+  listReviewQueue: {
+    method: 'GET',
+    path: '/tribes/:tribeId/review-queue',
+    summary: 'List reported or held messages, oldest first',
+    access: 'onboarded',
+    params: tribeParamsSchema,
+    query: pageQuerySchema.extend({kind: reviewKindSchema}),
+    response: createPageSchema(reviewItemSchema).extend({
+      totalCount: countSchema,
+    }),
+  },
+  reviewTribeMessage: {
+    method: 'POST',
+    path: '/tribes/:tribeId/review-queue/:messageId',
+    summary: 'Keep, approve or remove a message',
+    access: 'onboarded',
+    params: tribeParamsSchema.extend({messageId: idSchema}),
+    body: z.object({decision: reviewDecisionSchema}),
+    response: emptySchema,
+  },
+  listTribeActions: {
+    method: 'GET',
+    path: '/tribes/:tribeId/action-log',
+    summary: 'List moderation actions, newest first',
+    access: 'onboarded',
+    params: tribeParamsSchema,
+    query: pageQuerySchema,
+    response: createPageSchema(tribeActionSchema),
+  },
+} as const satisfies RouteTable;
