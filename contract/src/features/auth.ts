@@ -5,6 +5,14 @@ import type {RouteTable} from '../common/route';
 export const SIGN_IN_CODE_LENGTH = 6;
 export const SIGN_IN_CODE_LIFETIME_MINUTES = 10;
 
+/** The web pages that the app stores require, relative to the server's origin. */
+export const PAGE_PATHS = {
+  terms: '/terms',
+  privacy: '/privacy',
+  childSafety: '/child-safety',
+  deleteAccount: '/delete-account',
+} as const;
+
 export const emailSchema = z
   .string()
   .trim()

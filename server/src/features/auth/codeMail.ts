@@ -1,5 +1,6 @@
 import {SIGN_IN_CODE_LIFETIME_MINUTES} from '@samewhere/contract';
 import html from 'html-template-tag';
+import {renderMailLink} from '../pages/links';
 
 const WORDING_BY_PURPOSE = {
   sign_in: {
@@ -74,9 +75,7 @@ export function buildCodeMail(
             <tr>
               <td style="padding:16px 8px;color:#4a5266;font-size:13px">
                 ${UNREQUESTED_NOTE} Need help? Write to
-                <a href="mailto:${supportEmail}" style="color:inherit"
-                  >${supportEmail}</a
-                >
+                $${renderMailLink(supportEmail)}
               </td>
             </tr>
           </table>

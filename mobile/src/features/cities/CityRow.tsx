@@ -1,0 +1,43 @@
+import type {City} from '@samewhere/contract';
+import {formatCount} from '../../formatting';
+import {RadioRow, Text} from '../../ui';
+
+interface CityRowProps {
+  city: City & {upcomingEventCount?: number};
+  query: string;
+  selected: boolean;
+  onPress: () => void;
+}
+
+function describeCity({
+  name,
+  region,
+  country,
+  upcomingEventCount,
+}: CityRowProps['city']) {
+  const area = region && region !== name ? `${region}, ${country}` : country;
+  if (upcomingEventCount === undefined) {
+    return area;
+  }
+  return `${area} · ${upcomingEventCount > 0 ? `${formatCount(upcomingEventCount, 'event')} coming up` : 'No events yet'}`;
+}
+
+export function CityRow({city, query, selected, onPress}: CityRowProps) {
+  const matchLength = city.name.toLowerCase().startsWith(query.toLowerCase())
+    ? query.length
+    : 0;
+  return (
+    <RadioRow
+      icon="city-variant-outline"
+      title={
+        <>
+          <Text color="accentText">{city.name.slice(0, matchLength)}</Text>
+          {city.name.slice(matchLength)}
+        </>
+      }
+      subtitle={describeCity(city)}
+      selected={selected}
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,2 @@
+export * from './CityPickerSheet';
+export * from './CitySearch';

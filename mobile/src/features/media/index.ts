@@ -1,0 +1,5 @@
+export * from './CoverField';
+export * from './mediaDraft';
+export * from './useMediaUploads';
+export * from './usePickMedia';
+export * from './useUploadFile';
