@@ -100,7 +100,7 @@ const useStyles = createStyleHook(({colors, radii}) => ({
   },
   small: {
     minHeight: MIN_TOUCH_SIZE,
-    paddingHorizontal: 12,
+    paddingHorizontal: 10,
     borderRadius: radii.medium,
   },
   primary: {backgroundColor: colors.accentFill},

@@ -1,9 +1,9 @@
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {typography} from '../../theme';
+import {MIN_TOUCH_SIZE, typography} from '../../theme';
 import {Text} from '../primitives/Text';
 import {BaseInput, type BaseInputProps} from './BaseInput';
 
-const VERTICAL_PADDING = 10;
+const VERTICAL_PADDING = (MIN_TOUCH_SIZE - typography.input.lineHeight) / 2;
 // Gives a trailing line break a line of its own in the measured text.
 const ZERO_WIDTH_SPACE = '\u200B';
 // More than fills `maxLines` at any phone width, and bounds the layout cost of a huge paste.
@@ -23,6 +23,7 @@ export function MultilineInput({
 }: MultilineInputProps) {
   const lineHeight =
     typography.input.lineHeight * useWindowDimensions().fontScale;
+  const visibleText = inputProps.value || inputProps.placeholder || '';
   return (
     <View style={styles.container}>
       <Text
@@ -32,7 +33,7 @@ export function MultilineInput({
           styles.measuredText,
           {minHeight: minLines * lineHeight, maxHeight: maxLines * lineHeight},
         ]}>
-        {inputProps.value.slice(0, MAX_MEASURED_LENGTH) + ZERO_WIDTH_SPACE}
+        {visibleText.slice(0, MAX_MEASURED_LENGTH) + ZERO_WIDTH_SPACE}
       </Text>
       <BaseInput
         {...inputProps}

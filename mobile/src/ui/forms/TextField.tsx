@@ -86,6 +86,6 @@ export function TextField({
 
 const styles = StyleSheet.create({
   input: {flex: 1, minHeight: 52},
-  multilineFrame: {paddingVertical: 4},
+  multilineFrame: {paddingVertical: 2},
   multilineCounter: {marginTop: -6, marginBottom: 8},
 });

@@ -48,14 +48,12 @@ function ImagePager({
           <IconButton
             icon="chevron-left"
             label="Previous photo"
-            variant="onMedia"
             onPress={() => moveIndex(-1)}
           />
           <Tag label={position} tone="onMedia" />
           <IconButton
             icon="chevron-right"
             label="Next photo"
-            variant="onMedia"
             onPress={() => moveIndex(1)}
           />
         </Row>

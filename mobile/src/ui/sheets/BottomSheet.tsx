@@ -85,6 +85,7 @@ export function BottomSheet({
       backdropTransitionOutTiming={durations.sheetOut}
       backdropColor={colors.backdrop}
       backdropOpacity={1}
+      useNativeDriverForBackdrop
       deviceWidth={width}
       deviceHeight={height + insets.top + insets.bottom}
       statusBarTranslucent
@@ -147,11 +148,11 @@ const useStyles = createStyleHook(({colors, radii, spacing}) => ({
     gap: spacing.cardGap,
     paddingHorizontal: spacing.screenGutter,
     paddingTop: 2,
-    paddingBottom: 16,
+    paddingBottom: 12,
   },
   footer: {
     paddingHorizontal: spacing.screenGutter,
-    paddingTop: 4,
+    paddingTop: 8,
     paddingBottom: 12,
   },
 }));

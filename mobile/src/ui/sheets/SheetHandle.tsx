@@ -20,6 +20,7 @@ export function SheetHandle({dragOffset, onDismiss}: SheetHandleProps) {
     return PanResponder.create({
       onStartShouldSetPanResponder: () => true,
       onPanResponderMove: (_, {dy}) => dragOffset.set(Math.max(0, dy)),
+      onPanResponderTerminationRequest: () => false,
       onPanResponderTerminate: resetOffset,
       onPanResponderRelease: (_, {dy, vy}) => {
         // Reset in both cases, because `onDismiss` may keep the sheet open.
