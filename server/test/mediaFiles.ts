@@ -1,3 +1,5 @@
+import {readdir} from 'node:fs/promises';
+import path from 'node:path';
 import {
   BufferTarget,
   EncodedAudioPacketSource,
@@ -186,4 +188,22 @@ async function writeSilence(
       },
     );
   }
+}
+
+export async function downloadFile(url: string) {
+  const response = await fetch(url);
+  if (!response.ok) {
+    throw new Error(`GET ${url} returned status ${response.status}`);
+  }
+  return Buffer.from(await response.arrayBuffer());
+}
+
+export async function listStoredFiles(mediaDirectory: string) {
+  const entries = await readdir(mediaDirectory, {
+    recursive: true,
+    withFileTypes: true,
+  });
+  return entries
+    .filter(entry => entry.isFile())
+    .map(entry => path.join(entry.parentPath, entry.name));
 }

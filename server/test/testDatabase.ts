@@ -1,8 +1,7 @@
 import {randomBytes} from 'node:crypto';
 import {userInfo} from 'node:os';
 import pg from 'pg';
-import {storeCities} from '../src/features/cities/storeCities';
-import {createDatabase} from '../src/infrastructure/database/database';
+import {buildCityUpsert} from '../src/features/cities/cityUpsert';
 import {migrateDatabase} from '../src/infrastructure/database/migrate';
 
 /** The cities of every test database, with their real GeoNames ids. */
@@ -92,8 +91,7 @@ export async function createEmptyDatabase() {
 export async function createTestDatabase() {
   const database = await createEmptyDatabase();
   await migrateDatabase(database.databaseUrl);
-  const connection = createDatabase(database.databaseUrl, console);
-  await storeCities(connection, Object.values(TEST_CITIES));
-  await connection.close();
+  const {text, values} = buildCityUpsert(Object.values(TEST_CITIES));
+  await runStatement(database.databaseUrl, text, values);
   return database;
 }

@@ -2,7 +2,7 @@ import {open} from 'node:fs/promises';
 import {createRequire} from 'node:module';
 import path from 'node:path';
 import {createAreaResolver} from './areas';
-import type {CityRecord} from './storeCities';
+import type {CityRecord} from './cityUpsert';
 
 export interface GeonamesFiles {
   /** A file in the format of `cities500.txt`. Defaults to the bundled copy. */
@@ -26,6 +26,8 @@ const COLUMN_INDEXES = {
 };
 const MIN_POPULATION = 1000;
 const POPULATED_PLACE_CLASS = 'P';
+/** Capitals and administrative seats are kept at any size, because GeoNames often lacks their population. */
+const SEAT_FEATURE_CODES = ['PPLC', 'PPLG', 'PPLA', 'PPLA2', 'PPLA3'];
 /** Sections of a city, and historical, abandoned and destroyed places. */
 const EXCLUDED_FEATURE_CODES = ['PPLX', 'PPLH', 'PPLCH', 'PPLQ', 'PPLW'];
 
@@ -78,7 +80,8 @@ function parseCity(
   const isCity =
     getColumn('featureClass') === POPULATED_PLACE_CLASS &&
     !EXCLUDED_FEATURE_CODES.includes(getColumn('featureCode')) &&
-    population >= MIN_POPULATION;
+    (population >= MIN_POPULATION ||
+      SEAT_FEATURE_CODES.includes(getColumn('featureCode')));
   if (!isCity) {
     return null;
   }

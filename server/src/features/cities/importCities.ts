@@ -1,13 +1,14 @@
-import sql from 'sql-template-tag';
+import {Readable} from 'node:stream';
+import sql, {raw, type Sql} from 'sql-template-tag';
 import type {
   Database,
   Queryable,
   Transaction,
 } from '../../infrastructure/database/database';
+import {buildCityUpsert} from './cityUpsert';
 import {readCityBatches, type GeonamesFiles} from './geonames';
-import {storeCities} from './storeCities';
 
-const BATCH_SIZE = 5000;
+const BATCH_SIZE = 2000;
 
 async function hasCities(queryable: Queryable) {
   return (await queryable.execute(sql`SELECT FROM cities LIMIT 1`)) > 0;
@@ -36,13 +37,35 @@ async function storeDump(transaction: Transaction, files: GeonamesFiles) {
   );
   const knownTimezones = new Set(timezoneRows.map(row => row.name));
   const result = {importedCount: 0, unknownTimezoneCount: 0};
-  for await (const batch of readCityBatches(files, BATCH_SIZE)) {
-    // PostgreSQL converts event times, so a zone that it lacks would fail every query about the city.
-    const cities = batch.filter(city => knownTimezones.has(city.timezone));
-    await storeCities(transaction, cities);
-    result.importedCount += cities.length;
-    result.unknownTimezoneCount += batch.length - cities.length;
+
+  async function* buildStatements() {
+    for await (const batch of readCityBatches(files, BATCH_SIZE)) {
+      // PostgreSQL converts event times, so a zone that it lacks would fail every query about the city.
+      const cities = batch.filter(city => knownTimezones.has(city.timezone));
+      result.importedCount += cities.length;
+      result.unknownTimezoneCount += batch.length - cities.length;
+      yield buildCityUpsert(cities);
+    }
   }
+
+  // The stream reads ahead, so the next batch is parsed while PostgreSQL stores the current one.
+  const statements: AsyncIterable<Sql> = Readable.from(buildStatements(), {
+    highWaterMark: 2,
+  });
+  for await (const statement of statements) {
+    await transaction.execute(statement);
+  }
+  return result;
+}
+
+/** Builds the search index after the load, which is faster than updating it for each of 600,000 names. */
+async function storeBundledDump(transaction: Transaction) {
+  const {definition} = await transaction.queryRow<{definition: string}>(
+    sql`SELECT pg_get_indexdef('city_names_by_key'::regclass) AS definition`,
+  );
+  await transaction.execute(sql`DROP INDEX city_names_by_key`);
+  const result = await storeDump(transaction, {});
+  await transaction.execute(raw(definition));
   return result;
 }
 
@@ -63,6 +86,6 @@ export async function ensureCitiesImported(database: Database) {
     return null;
   }
   return runExclusiveImport(database, async transaction =>
-    (await hasCities(transaction)) ? null : storeDump(transaction, {}),
+    (await hasCities(transaction)) ? null : storeBundledDump(transaction),
   );
 }

@@ -8,8 +8,7 @@ const EXPANSION_BY_ABBREVIATION = new Map([
 ]);
 
 // Accents, and the optional vowel marks of Hebrew and Arabic. Marks in other scripts are part of the spelling.
-const OPTIONAL_MARKS =
-  /(?=\p{M})[\u0300-\u036f\u0591-\u05c7\u064b-\u065f]|\p{Cf}/gu;
+const OPTIONAL_MARKS = /[\u0300-\u036f\u0591-\u05c7\u064b-\u065f]/g;
 
 function foldLetters(text: string) {
   return (

@@ -2,8 +2,10 @@ import type {FastifyMultipartBaseOptions} from '@fastify/multipart';
 import type {FastifyRequest} from 'fastify';
 import {MINUTE_MS} from '../../infrastructure/durations';
 import {createValidationError} from '../../infrastructure/errors';
+import {createTooLargeError, MAX_BYTES_BY_KIND} from './errors';
 
 const FIELD_NAME = 'file';
+const MAX_ENVELOPE_BYTES = 64 * 1024;
 const IDLE_TIMEOUT_MS = MINUTE_MS;
 
 export const MULTIPART_OPTIONS: FastifyMultipartBaseOptions = {
@@ -11,6 +13,16 @@ export const MULTIPART_OPTIONS: FastifyMultipartBaseOptions = {
   limits: {fileSize: Infinity, parts: 20, fieldSize: 1024},
   isPartAFile: fieldName => fieldName === FIELD_NAME,
 };
+
+/** Refuses a body that is too large for any kind of file before reading it. */
+export function assertContentLength(request: FastifyRequest) {
+  if (
+    Number(request.headers['content-length']) >
+    MAX_BYTES_BY_KIND.video + MAX_ENVELOPE_BYTES
+  ) {
+    throw createTooLargeError('video');
+  }
+}
 
 /** Yields the content of the multipart field `file`. A malformed, aborted or stalled body is the client's fault. */
 export async function* readMultipartFile(

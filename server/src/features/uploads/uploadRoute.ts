@@ -3,7 +3,11 @@ import {ApiError, routes} from '@samewhere/contract';
 import type {FeatureHost} from '../../infrastructure/featureHost';
 import {createTokenBuckets} from '../../infrastructure/tokenBuckets';
 import {createUpload} from './createUpload';
-import {MULTIPART_OPTIONS, readMultipartFile} from './multipartFile';
+import {
+  assertContentLength,
+  MULTIPART_OPTIONS,
+  readMultipartFile,
+} from './multipartFile';
 
 const MAX_BURST_UPLOAD_COUNT = 100;
 const SUSTAINED_UPLOADS_PER_MINUTE = 6;
@@ -31,6 +35,7 @@ export async function registerUploadRoute({
         {retryAfterSeconds},
       );
     }
+    assertContentLength(request);
     return createUpload(context, viewer.userId, readMultipartFile(request));
   });
 }

@@ -1,27 +1,32 @@
-import {ApiError, UPLOAD_LIMITS} from '@samewhere/contract';
 import {
   EncodedAudioPacketSource,
   EncodedVideoPacketSource,
   FilePathSource,
   FilePathTarget,
   Input,
+  Logging,
+  LogLevel,
   MP4,
   Mp4OutputFormat,
   Output,
   QTFF,
   WEBM,
   type InputAudioTrack,
-  type InputTrack,
   type InputVideoTrack,
 } from 'mediabunny';
 import {createUnsupportedMediaError, isParserError} from './errors';
 import {copyPackets, type TrackCopy} from './packetCopy';
+import {
+  assertDuration,
+  countPackets,
+  measureTimeRange,
+  readDisplaySize,
+} from './videoInspection';
 
-/** A camera that is told to stop at the limit overshoots it by a few frames. */
-const DURATION_TOLERANCE_SECONDS = 0.5;
-/** Opus's shortest packet is 2.5 ms, and slow-motion video has 240 frames a second. */
-const MAX_PACKET_COUNT = 410 * UPLOAD_LIMITS.maxVideoSeconds;
 const BUFFER_BYTES = 2 ** 20;
+
+// mediabunny reports defects of an input file on the console, outside the structured log.
+Logging.level = LogLevel.Silent;
 
 /**
  * Copies the primary video and audio tracks into a new fast-start MP4 without re-encoding.
@@ -29,7 +34,11 @@ const BUFFER_BYTES = 2 ** 20;
  */
 export async function remuxVideo(sourcePath: string, targetPath: string) {
   const input = new Input({
-    source: new FilePathSource(sourcePath, {maxCacheSize: 2 * BUFFER_BYTES}),
+    source: new FilePathSource(sourcePath, {
+      maxCacheSize: 2 * BUFFER_BYTES,
+      // A failed prefetch would otherwise end the process. A read that is needed reports its own failure.
+      handleUnhandledError: () => {},
+    }),
     formats: [MP4, QTFF, WEBM],
   });
   const output = new Output({
@@ -54,37 +63,22 @@ async function copyPrimaryTracks(input: Input, output: Output) {
   if (!videoTrack) {
     throw createUnsupportedMediaError('a file without a video track');
   }
+  const {startSeconds, durationSeconds} = await measureTimeRange(
+    input,
+    audioTrack ? [videoTrack, audioTrack] : [videoTrack],
+  );
+  assertDuration(durationSeconds);
+  const size = await readDisplaySize(videoTrack);
+
   const copies = [await addVideoTrack(output, videoTrack)];
   if (audioTrack) {
     copies.push(await addAudioTrack(output, audioTrack));
   }
-  const tracks = copies.map(copy => copy.track);
-  // Negative timestamps are kept: they mark frames that were trimmed off and must stay unplayed.
-  const startSeconds = Math.max(await input.getFirstTimestamp(tracks), 0);
-  const durationSeconds = (await input.computeDuration(tracks)) - startSeconds;
-  assertDuration(durationSeconds);
 
   await output.start();
   await copyPackets(copies, startSeconds);
   await output.finalize();
-  return {
-    width: await videoTrack.getDisplayWidth(),
-    height: await videoTrack.getDisplayHeight(),
-    durationSeconds,
-  };
-}
-
-function assertDuration(durationSeconds: number) {
-  if (
-    durationSeconds >
-    UPLOAD_LIMITS.maxVideoSeconds + DURATION_TOLERANCE_SECONDS
-  ) {
-    throw new ApiError(
-      'video_too_long',
-      `a video must be at most ${UPLOAD_LIMITS.maxVideoSeconds} s long, received ${durationSeconds.toFixed(1)} s`,
-      {field: 'file'},
-    );
-  }
+  return {...size, durationSeconds};
 }
 
 async function addVideoTrack(
@@ -117,14 +111,4 @@ async function addAudioTrack(
   const source = new EncodedAudioPacketSource(codec);
   output.addAudioTrack(source, {maximumPacketCount: await countPackets(track)});
   return {track, writePacket: packet => source.add(packet, {decoderConfig})};
-}
-
-async function countPackets(track: InputTrack) {
-  const {packetCount} = await track.computePacketStats(MAX_PACKET_COUNT + 1);
-  if (packetCount > MAX_PACKET_COUNT) {
-    throw createUnsupportedMediaError(
-      `a track of more than ${MAX_PACKET_COUNT} packets`,
-    );
-  }
-  return packetCount;
 }

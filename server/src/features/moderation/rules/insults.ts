@@ -21,10 +21,10 @@ const EPITHET = `${matchAny(`
 /** Nouns that insult only when said of a person. */
 const DEMEANING_NOUN = `${matchAny(`
   pig, rat, ape, cow, cockroach, parasite, leech, vermin, scum, filth, trash, garbage, plague, virus, disease, subhuman,
-  savage, degenerate, disgrace, failure, freak, creep, jerk, (?<!you |are )dick, ass, pussy, hoe`)}(?:e?s)?`;
+  savages, degenerate, disgrace, failure, freak, creep, jerk, (?<!you |are )dick, ass, pussy, hoe`)}(?:e?s)?`;
 
 const DEMEANING_ADJECTIVE = matchAny(`
-  stupid(?:est)?, dumb(?:est)?, idiotic, brainless, ignorant, ugly, hideous, fat, pathetic, worthless, useless,
+  stupid(?:est)?(?! good| fast| early| late), dumb(?:est)?, idiotic, brainless, ignorant, ugly, hideous, fat, pathetic, worthless, useless,
   disgusting, repulsive, repugnant, revolting, despicable, vile, filthy, inferior, uncivili[sz]ed, shitty, full of shit,
   (?<!the )shit(?! hot), fucked in the head`);
 
@@ -39,7 +39,7 @@ const PERSONAL_INSULT = compilePhrases([
   // "your" is also a spelling of "you're".
   `your (?=an? |so |such )${PREDICATE}`,
   `${CLAUSE_START}your ${MODIFIERS}${DEMEANING_ADJECTIVE}${CLAUSE_END}`,
-  `you ${MODIFIERS}${EPITHET}(?! about)`,
+  `(?<!\\b(?:love|miss|see) )you ${MODIFIERS}${EPITHET}(?! about)`,
   `${CLAUSE_START}you ${MODIFIERS}${DEMEANING_NOUN}${CLAUSE_END}`,
   // Morón and Mörön are cities.
   `${CLAUSE_START}(?!the |an? |moron\\b|son of)${MODIFIERS}${EPITHET}${CLAUSE_END}`,

@@ -9,6 +9,8 @@ const confusables = resolveConfusablesTransformer();
 const leetSpeak = resolveLeetSpeakTransformer();
 
 const INVISIBLE_CHARACTERS = /\p{Default_Ignorable_Code_Point}/gu;
+// Unicode normalization sorts a run of combining marks in quadratic time. No language stacks this many.
+const LONG_MARK_RUN = /\p{M}{16,}/gu;
 // A word keeps the symbols that stand for letters; "!" is a letter only between two others.
 const WORD_OR_CLAUSE_BREAK =
   /[\p{L}\p{N}@$*]+(?:![a-z]{1,4}\b)?|[.,;:!?\n()"–—]+/gu;
@@ -18,7 +20,11 @@ const QUANTITY = /^\$?\d+(?:[a-z]{1,2})?$/;
 
 /** Removes differences that a reader does not see as spelling: case, character width and invisible characters. */
 export function foldText(text: string) {
-  return text.replace(INVISIBLE_CHARACTERS, '').normalize('NFKC').toLowerCase();
+  return text
+    .replace(INVISIBLE_CHARACTERS, '')
+    .replace(LONG_MARK_RUN, '')
+    .normalize('NFKC')
+    .toLowerCase();
 }
 
 /**

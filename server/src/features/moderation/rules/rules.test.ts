@@ -13,6 +13,7 @@ const DELIVERED_MESSAGES = {
     'f*ck, I missed the bus',
     "you're the shit",
     'I danced my ass off',
+    'love you bitches',
     'fuck me that was loud',
     'what the fuck you doing here, so good to see you',
   ],
