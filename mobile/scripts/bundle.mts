@@ -27,6 +27,7 @@ function runExpoTool(toolName: 'cli' | 'autolinking', args: string[]) {
     {
       cwd: projectDirectory,
       encoding: 'utf8',
+      stdio: toolName === 'cli' ? 'inherit' : 'pipe',
       env: {...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1'},
     },
   );
@@ -80,7 +81,6 @@ for (const platform of PLATFORMS) {
   const bytecodePath = path.join(outputDirectory, 'main.hbc');
   rmSync(outputDirectory, {recursive: true, force: true});
 
-  console.log(`${platform}: bundling`);
   const sourcePaths = buildJavaScript(platform, bundlePath);
   assertOnlyProductionSources(sourcePaths);
   assertModulesAreLinked(platform, sourcePaths, listLinkedPackages(platform));

@@ -2,6 +2,8 @@
 // Jest has no native modules. These are the mocks that the libraries publish.
 import 'react-native-gesture-handler/jestSetup';
 import '@shopify/flash-list/jestSetup';
+import {NativeModules} from 'react-native';
+import {keychainModule} from './keychainModule';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -24,3 +26,8 @@ jest.mock('react-native-worklets', () =>
 );
 
 require('react-native-reanimated').setUpTests();
+
+// These libraries publish no mock. libsodium has a WebAssembly implementation.
+NativeModules.RNKeychainManager = keychainModule;
+jest.mock('react-native-share', () => ({open: jest.fn()}));
+jest.mock('react-native-libsodium', () => require('libsodium-wrappers'));

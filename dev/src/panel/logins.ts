@@ -32,6 +32,10 @@ export async function signInByEmail(
   inbox: MailInbox,
   email: string,
 ) {
+  // Used codes count towards the hourly limit, which switching roles would reach.
+  await context.database.execute(
+    sql`DELETE FROM sign_in_codes WHERE status = 'consumed'`,
+  );
   const api = createHttpApi(context.config.publicUrl);
   await api.requestEmailCode({body: {email}});
   return api.verifyEmailCode({

@@ -1,28 +1,9 @@
 import {File, Paths} from 'expo-file-system';
-import * as Keychain from 'react-native-keychain';
+import {keychainItems, keychainModule} from '../../../test/keychainModule';
 import {createSecureStorage} from './secureStorage';
 
-const mockItems = new Map();
-
-// Only the native module is replaced; the library's JavaScript runs.
-jest.mock('react-native-keychain', () => {
-  require('react-native').NativeModules.RNKeychainManager = {
-    setGenericPasswordForOptions: async (options, username, password) => {
-      mockItems.set(options.service, {...options, username, password});
-      return {service: options.service};
-    },
-    getGenericPasswordForOptions: async ({service}) =>
-      mockItems.get(service) ?? false,
-    resetGenericPasswordForOptions: async ({service}) =>
-      mockItems.delete(service),
-    getAllGenericPasswordServices: async () => [...mockItems.keys()],
-  };
-  const library = jest.requireActual('react-native-keychain');
-  return {...library, getGenericPassword: jest.fn(library.getGenericPassword)};
-});
-
 function failNextRead(code) {
-  Keychain.getGenericPassword.mockRejectedValueOnce(
+  keychainModule.getGenericPasswordForOptions.mockRejectedValueOnce(
     Object.assign(new Error('read failed'), {code}),
   );
 }
@@ -31,7 +12,7 @@ test('keeps an item across a restart, in a class that cannot migrate to another 
   await createSecureStorage().setItem('privateKey', 'secret');
 
   expect(await createSecureStorage().getItem('privateKey')).toBe('secret');
-  expect(mockItems.get('app.samewhere.privateKey').accessible).toBe(
+  expect(keychainItems.get('app.samewhere.privateKey').accessible).toBe(
     'AccessibleAfterFirstUnlockThisDeviceOnly',
   );
 });
@@ -46,11 +27,11 @@ test('returns null for a removed item', async () => {
 
 test('removes only its own items after a reinstall', async () => {
   await createSecureStorage().setItem('session', 'token');
-  mockItems.set('com.firebase.installations', {password: 'id'});
+  keychainItems.set('com.firebase.installations', {password: 'id'});
   new File(Paths.document, 'installation-marker').delete();
 
   expect(await createSecureStorage().getItem('session')).toBeNull();
-  expect([...mockItems.keys()]).toEqual(['com.firebase.installations']);
+  expect([...keychainItems.keys()]).toEqual(['com.firebase.installations']);
 });
 
 test('returns null for an undecryptable item but rejects when storage is inaccessible', async () => {

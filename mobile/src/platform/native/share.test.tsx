@@ -2,8 +2,6 @@ import {File, Paths} from 'expo-file-system';
 import Share from 'react-native-share';
 import {share} from './share';
 
-jest.mock('react-native-share', () => ({open: jest.fn()}));
-
 test('shares a link without treating dismissal as a failure', async () => {
   await share.shareLink({url: 'https://example.com/e/1', title: 'Jazz night'});
 
