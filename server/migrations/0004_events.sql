@@ -31,13 +31,32 @@ CREATE TABLE events (
   status text NOT NULL DEFAULT 'pending' CHECK (status IN ('pending', 'approved', 'rejected', 'cancelled')),
   reject_reason text,
   attendee_count integer NOT NULL DEFAULT 0 CHECK (attendee_count >= 0),
+  -- Advanced by every change that the host makes, so that a review can name the version it saw.
+  revision integer NOT NULL DEFAULT 1,
+  -- Set while the event or its edit waits for review.
+  review_requested_at timestamptz(3),
+  client_event_id uuid,
   created_at timestamptz(3) NOT NULL DEFAULT now(),
   CHECK (end_at > start_at),
   CHECK (attendee_count <= capacity)
 );
 CREATE INDEX events_upcoming_by_city ON events (city_id, end_at) WHERE status = 'approved';
+CREATE INDEX events_by_city_and_start ON events (city_id, start_at, id, end_at) WHERE status = 'approved';
+CREATE INDEX events_review_queue ON events (review_requested_at, id) WHERE review_requested_at IS NOT NULL;
 CREATE INDEX events_by_host ON events (host_id);
 CREATE INDEX events_by_cover ON events (cover_id) WHERE cover_id IS NOT NULL;
+
+-- The reviewed fields of an approved event, as its host wants them. The approved version stays in events.
+CREATE TABLE event_edits (
+  event_id uuid PRIMARY KEY REFERENCES events ON DELETE CASCADE,
+  title text NOT NULL,
+  category_id text NOT NULL REFERENCES categories,
+  description text NOT NULL,
+  cover_id uuid REFERENCES uploads ON DELETE SET NULL,
+  -- Null while the edit waits for review.
+  reject_reason text
+);
+CREATE INDEX event_edits_by_cover ON event_edits (cover_id) WHERE cover_id IS NOT NULL;
 
 CREATE TABLE attendances (
   event_id uuid NOT NULL REFERENCES events ON DELETE CASCADE,
@@ -49,3 +68,9 @@ CREATE TABLE attendances (
   PRIMARY KEY (event_id, user_id) INCLUDE (intent)
 );
 CREATE INDEX attendances_by_user ON attendances (user_id, event_id) INCLUDE (intent);
+CREATE INDEX attendances_by_join_time ON attendances (event_id, joined_at, user_id) INCLUDE (intent);
+
+CREATE EXTENSION IF NOT EXISTS unaccent;
+-- Removes case and accents, for searching people by name.
+CREATE FUNCTION fold_name(name text) RETURNS text LANGUAGE sql STABLE PARALLEL SAFE
+  RETURN lower(unaccent(normalize(name, NFKC)));

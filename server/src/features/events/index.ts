@@ -1,3 +1,6 @@
 import type {FeatureHost} from '../../infrastructure/featureHost';
+import {registerEventRoutes} from './routes';
 
-export function registerEventsFeature(_host: FeatureHost) {}
+export function registerEventsFeature(host: FeatureHost) {
+  registerEventRoutes(host);
+}

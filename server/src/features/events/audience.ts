@@ -1,0 +1,35 @@
+import sql from 'sql-template-tag';
+import type {AppContext} from '../../infrastructure/context';
+import type {Transaction} from '../../infrastructure/database/database';
+
+/** Refreshes the event on the phones of its attendees and host, and returns their ids. */
+export async function invalidateEventForParticipants(
+  context: AppContext,
+  transaction: Transaction,
+  eventId: string,
+) {
+  const {userIds} = await transaction.queryRow<{userIds: string[]}>(sql`
+    SELECT ARRAY(SELECT user_id FROM attendances WHERE event_id = ${eventId}
+                 UNION SELECT host_id FROM events WHERE id = ${eventId} AND host_id IS NOT NULL) AS user_ids`);
+  transaction.runAfterCommit(() =>
+    context.realtime.invalidateResources(userIds, [
+      'events',
+      'explore',
+      'groups',
+      'tribes',
+    ]),
+  );
+  return userIds;
+}
+
+export async function invalidateAdminQueue(
+  context: AppContext,
+  transaction: Transaction,
+) {
+  const {adminIds} = await transaction.queryRow<{adminIds: string[]}>(
+    sql`SELECT ARRAY(SELECT id FROM users WHERE role = 'admin') AS admin_ids`,
+  );
+  transaction.runAfterCommit(() =>
+    context.realtime.invalidateResources(adminIds, ['admin']),
+  );
+}
