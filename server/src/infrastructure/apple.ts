@@ -1,4 +1,3 @@
-import {createHash} from 'node:crypto';
 import {ApiError} from '@samewhere/contract';
 import {
   createRemoteJWKSet,
@@ -22,7 +21,7 @@ export interface AppleIdentity {
 
 /** Rejects with `unauthenticated` for bad credentials and `service_unavailable` when Apple cannot be reached. */
 export interface AppleClient {
-  /** `nonce` is the raw value; the token holds its SHA-256 digest in hexadecimal. */
+  /** `nonce` must equal the token's claim: the app's library passes it to Apple unhashed. */
   verifyIdentityToken(
     identityToken: string,
     nonce: string,
@@ -125,7 +124,7 @@ export function createAppleClient(
           : createCredentialError('identityToken');
       });
       const claims = identityClaimsSchema.safeParse(payload).data;
-      if (claims?.nonce !== createHash('sha256').update(nonce).digest('hex')) {
+      if (claims?.nonce !== nonce) {
         throw createCredentialError('identityToken');
       }
       const isEmailVerified = String(claims.email_verified) === 'true';

@@ -1,11 +1,9 @@
 import {ApiError} from '@samewhere/contract';
 import sql from 'sql-template-tag';
 import type {AppContext} from '../../infrastructure/context';
-import {addMilliseconds, HOUR_MS} from '../../infrastructure/durations';
 import type {TokenAuthenticator} from '../../infrastructure/viewer';
+import {recordActivity} from '../discovery/activity';
 import {verifyAccessToken} from './accessTokens';
-
-const ACTIVITY_RESOLUTION_MS = HOUR_MS;
 
 interface SessionState {
   revocationReason: string | null;
@@ -33,6 +31,13 @@ export function createRevocationError(revocationReason: string | null) {
     : new ApiError('unauthenticated', 'the session has ended');
 }
 
+/** Tells a phone to erase the account's keys and history. */
+export function createDeletionError() {
+  return new ApiError('unauthenticated', 'the account was deleted', {
+    rule: 'account_deleted',
+  });
+}
+
 export function createTokenAuthenticator(
   context: AppContext,
 ): TokenAuthenticator {
@@ -53,13 +58,11 @@ export function createTokenAuthenticator(
     if (state.isSuspended && !allowsSuspended) {
       throw createSuspensionError(state.suspensionReason);
     }
-    const now = getCurrentTime();
-    if (
-      state.lastActiveAt &&
-      addMilliseconds(state.lastActiveAt, ACTIVITY_RESOLUTION_MS) < now
-    ) {
-      await database.execute(
-        sql`UPDATE profiles SET last_active_at = ${now} WHERE user_id = ${claims.userId}`,
+    if (state.lastActiveAt) {
+      await recordActivity(
+        database,
+        {userId: claims.userId, lastActiveAt: state.lastActiveAt},
+        getCurrentTime(),
       );
     }
     return {...claims, isAdmin: state.isAdmin, cityId: state.cityId};

@@ -1,6 +1,6 @@
 import {SIGN_IN_CODE_LIFETIME_MINUTES} from '@samewhere/contract';
 import html from 'html-template-tag';
-import {renderMailLink} from '../pages/links';
+import {renderMailLink} from '../pages/markup';
 
 const WORDING_BY_PURPOSE = {
   sign_in: {

@@ -1,20 +1,26 @@
 import {randomBytes} from 'node:crypto';
 import {areHashesEqual, computeKeyedHash} from '../../infrastructure/keyedHash';
+import type {Viewer} from '../../infrastructure/viewer';
+
+export type RefreshClaims = Pick<Viewer, 'userId' | 'sessionId'>;
 
 /** The signature proves that a superseded token was really issued, so a forged one cannot revoke a session. */
 function buildRefreshToken(
   authSecret: string,
-  sessionId: string,
+  {userId, sessionId}: RefreshClaims,
   secret: string,
 ) {
-  const payload = `${sessionId}.${secret}`;
+  const payload = `${userId}.${sessionId}.${secret}`;
   return `${payload}.${computeKeyedHash(authSecret, 'refresh-token-signature', payload)}`;
 }
 
-export function generateRefreshToken(authSecret: string, sessionId: string) {
+export function generateRefreshToken(
+  authSecret: string,
+  claims: RefreshClaims,
+) {
   return buildRefreshToken(
     authSecret,
-    sessionId,
+    claims,
     randomBytes(32).toString('base64url'),
   );
 }
@@ -22,12 +28,12 @@ export function generateRefreshToken(authSecret: string, sessionId: string) {
 /** Deterministic, so that a repeated refresh gets the same successor although only hashes are stored. */
 export function deriveNextRefreshToken(
   authSecret: string,
-  sessionId: string,
+  claims: RefreshClaims,
   refreshToken: string,
 ) {
   return buildRefreshToken(
     authSecret,
-    sessionId,
+    claims,
     computeKeyedHash(authSecret, 'refresh-token-successor', refreshToken),
   );
 }
@@ -37,12 +43,13 @@ export function hashRefreshToken(authSecret: string, refreshToken: string) {
 }
 
 /** Returns null unless this server issued `refreshToken`. */
-export function readSessionId(authSecret: string, refreshToken: string) {
-  const [sessionId = '', secret = ''] = refreshToken.split('.');
+export function readRefreshClaims(authSecret: string, refreshToken: string) {
+  const [userId = '', sessionId = '', secret = ''] = refreshToken.split('.');
+  const claims = {userId, sessionId};
   return areHashesEqual(
     refreshToken,
-    buildRefreshToken(authSecret, sessionId, secret),
+    buildRefreshToken(authSecret, claims, secret),
   )
-    ? sessionId
+    ? claims
     : null;
 }

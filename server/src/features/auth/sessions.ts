@@ -14,12 +14,13 @@ import {
 import {areHashesEqual} from '../../infrastructure/keyedHash';
 import type {Viewer} from '../../infrastructure/viewer';
 import {signAccessToken} from './accessTokens';
-import {createRevocationError} from './authentication';
+import {createDeletionError, createRevocationError} from './authentication';
 import {
   deriveNextRefreshToken,
   generateRefreshToken,
   hashRefreshToken,
-  readSessionId,
+  readRefreshClaims,
+  type RefreshClaims,
 } from './refreshTokens';
 
 export const SESSION_IDLE_TIMEOUT_DAYS = 90;
@@ -28,7 +29,6 @@ export const REFRESH_GRACE_PERIOD_MS = MINUTE_MS;
 type RevocationReason = 'signed_out' | 'token_reused' | 'signed_in_elsewhere';
 
 interface SessionRow {
-  userId: string;
   refreshTokenHash: string;
   rotatedAt: string;
   revocationReason: RevocationReason | null;
@@ -44,7 +44,7 @@ export async function createSession(
 ): Promise<Session> {
   const {authSecret} = context.config;
   const sessionId = randomUUID();
-  const refreshToken = generateRefreshToken(authSecret, sessionId);
+  const refreshToken = generateRefreshToken(authSecret, {userId, sessionId});
   await queryable.execute(sql`
     INSERT INTO sessions (id, user_id, refresh_token_hash, rotated_at)
     VALUES (${sessionId}, ${userId}, ${hashRefreshToken(authSecret, refreshToken)}, ${context.getCurrentTime()})`);
@@ -57,14 +57,20 @@ export async function createSession(
 
 async function lockActiveSession(
   transaction: Transaction,
-  sessionId: string,
+  {userId, sessionId}: RefreshClaims,
   now: Date,
 ) {
   const session = await transaction.queryOptionalRow<SessionRow>(sql`
-    SELECT user_id, refresh_token_hash, rotated_at, revocation_reason
+    SELECT refresh_token_hash, rotated_at, revocation_reason
       FROM sessions WHERE id = ${sessionId} AND rotated_at > ${getIdleCutoff(now)} FOR NO KEY UPDATE`);
-  if (!session || session.revocationReason) {
-    throw createRevocationError(session?.revocationReason ?? null);
+  if (!session) {
+    const userCount = await transaction.execute(
+      sql`SELECT FROM users WHERE id = ${userId}`,
+    );
+    throw userCount === 0 ? createDeletionError() : createRevocationError(null);
+  }
+  if (session.revocationReason) {
+    throw createRevocationError(session.revocationReason);
   }
   return session;
 }
@@ -110,42 +116,45 @@ export async function refreshSession(
   refreshToken: string,
 ): Promise<Session> {
   const {authSecret} = context.config;
-  const sessionId = readSessionId(authSecret, refreshToken);
-  if (!sessionId) {
+  const claims = readRefreshClaims(authSecret, refreshToken);
+  if (!claims) {
     throw createRevocationError(null);
   }
-  const nextToken = deriveNextRefreshToken(authSecret, sessionId, refreshToken);
+  const {userId, sessionId} = claims;
+  const nextToken = deriveNextRefreshToken(authSecret, claims, refreshToken);
   const nextTokenHash = hashRefreshToken(authSecret, nextToken);
 
-  const userId = await context.database.runTransaction(async transaction => {
-    const now = context.getCurrentTime();
-    const session = await lockActiveSession(transaction, sessionId, now);
-    if (
-      areHashesEqual(
-        hashRefreshToken(authSecret, refreshToken),
-        session.refreshTokenHash,
-      )
-    ) {
-      await transaction.execute(sql`
+  const isAccepted = await context.database.runTransaction(
+    async transaction => {
+      const now = context.getCurrentTime();
+      const session = await lockActiveSession(transaction, claims, now);
+      if (
+        areHashesEqual(
+          hashRefreshToken(authSecret, refreshToken),
+          session.refreshTokenHash,
+        )
+      ) {
+        await transaction.execute(sql`
         UPDATE sessions SET refresh_token_hash = ${nextTokenHash}, rotated_at = ${now} WHERE id = ${sessionId}`);
-      return session.userId;
-    }
-    const isRecentRepeat =
-      areHashesEqual(nextTokenHash, session.refreshTokenHash) &&
-      now <= addMilliseconds(session.rotatedAt, REFRESH_GRACE_PERIOD_MS);
-    if (isRecentRepeat) {
-      return session.userId;
-    }
-    // Throwing here would roll the revocation back.
-    await revokeSessions(
-      context,
-      transaction,
-      sql`id = ${sessionId}`,
-      'token_reused',
-    );
-    return null;
-  });
-  if (!userId) {
+        return true;
+      }
+      const isRecentRepeat =
+        areHashesEqual(nextTokenHash, session.refreshTokenHash) &&
+        now <= addMilliseconds(session.rotatedAt, REFRESH_GRACE_PERIOD_MS);
+      if (isRecentRepeat) {
+        return true;
+      }
+      // Throwing here would roll the revocation back.
+      await revokeSessions(
+        context,
+        transaction,
+        sql`id = ${sessionId}`,
+        'token_reused',
+      );
+      return false;
+    },
+  );
+  if (!isAccepted) {
     throw createRevocationError('token_reused');
   }
   return {
@@ -157,7 +166,10 @@ export async function refreshSession(
 
 /** Accepts any token that the session ever had, and ignores an unknown one. */
 export async function signOut(context: AppContext, refreshToken: string) {
-  const sessionId = readSessionId(context.config.authSecret, refreshToken);
+  const sessionId = readRefreshClaims(
+    context.config.authSecret,
+    refreshToken,
+  )?.sessionId;
   if (sessionId) {
     await context.database.runTransaction(transaction =>
       revokeSessions(

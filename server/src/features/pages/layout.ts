@@ -2,7 +2,7 @@ import {PAGE_PATHS} from '@samewhere/contract';
 import type {FastifyReply} from 'fastify';
 import html from 'html-template-tag';
 import type {AppContext} from '../../infrastructure/context';
-import {renderMailLink} from './links';
+import {escapeHtml, renderMailLink} from './markup';
 import {STYLESHEET} from './stylesheet';
 
 export interface PageContent {
@@ -39,15 +39,17 @@ export function sendPage(
           <meta charset="utf-8" />
           <meta name="viewport" content="width=device-width, initial-scale=1" />
           <title>${title} · Samewhere</title>
-          <meta name="description" content="${description}" />
+          <meta name="description" content="$${escapeHtml(description)}" />
           <meta property="og:site_name" content="Samewhere" />
           <meta property="og:type" content="website" />
-          <meta property="og:title" content="${title}" />
-          <meta property="og:description" content="${description}" />
+          <meta property="og:title" content="$${escapeHtml(title)}" />
+          <meta
+            property="og:description"
+            content="$${escapeHtml(description)}" />
           <meta
             name="twitter:card"
-            content="${imageUrl ? 'summary_large_image' : 'summary'}" />
-          $${imageUrl ? html`<meta property="og:image" content="${imageUrl}" />` : ''}
+            content="$${imageUrl ? 'summary_large_image' : 'summary'}" />
+          $${imageUrl ? html`<meta property="og:image" content="$${escapeHtml(imageUrl)}" />` : ''}
           $${ICON_LINK} $${STYLE_ELEMENT}
         </head>
         <body>

@@ -11,10 +11,6 @@ import {
 import {buildVisibilityCondition} from '../safety/visibility';
 import {findProfile} from './repository';
 
-/**
- * A requester keeps access after a decline, which is silent. The recipient of a one-sided Romantic
- * Connect gains none, since that would disclose it.
- */
 async function canOpenProfile(
   queryable: Queryable,
   viewerId: string,
@@ -27,11 +23,7 @@ async function canOpenProfile(
                      WHERE own.user_id = ${viewerId} AND other.user_id = ${userId})
          OR EXISTS (SELECT FROM tribe_members own JOIN tribe_members other USING (tribe_id)
                      WHERE own.user_id = ${viewerId} AND other.user_id = ${userId})
-         OR EXISTS (SELECT FROM connections
-                     WHERE requester_id = ${viewerId} AND recipient_id = ${userId} AND status <> 'ended')
-         OR EXISTS (SELECT FROM connections
-                     WHERE requester_id = ${userId} AND recipient_id = ${viewerId}
-                       AND (status = 'accepted' OR (status = 'requested' AND mode = 'social')))
+         OR EXISTS (SELECT FROM disclosed_connections WHERE user_id = ${viewerId} AND other_user_id = ${userId})
          OR EXISTS (SELECT FROM conversation_participants WHERE user_id = ${viewerId} AND peer_id = ${userId})
          OR EXISTS (SELECT FROM events WHERE host_id = ${userId} AND status = 'approved'))`);
   return rowCount === 1;

@@ -13,7 +13,7 @@ import type {
   Queryable,
   Transaction,
 } from '../../infrastructure/database/database';
-import {createRevocationError} from '../auth/authentication';
+import {createDeletionError} from '../auth/authentication';
 
 interface ProfileRow {
   userId: string;
@@ -36,7 +36,7 @@ export async function lockOwnUser(transaction: Transaction, userId: string) {
     sql`SELECT public_key FROM users WHERE id = ${userId} FOR NO KEY UPDATE`,
   );
   if (!user) {
-    throw createRevocationError(null);
+    throw createDeletionError();
   }
   return user;
 }
