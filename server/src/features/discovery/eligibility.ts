@@ -38,7 +38,7 @@ export function buildEligibilityCondition(scope: EligibilityScope) {
   const {viewerId, mode, now} = scope;
   return sql`(
     profile.${ENABLED_COLUMN_BY_MODE[mode]} AND profile.user_id <> ${viewerId}
-    AND ${buildAgeExpression('profile', now)} >= ${PROFILE_LIMITS.minAge}
+    AND profile.birth_date <= (SELECT (${now}::timestamptz::date - make_interval(years => ${PROFILE_LIMITS.minAge}))::date)
     AND ${buildVisibilityCondition(viewerId, sql`profile.user_id`)}
     ${mode === 'romantic' ? sql`AND ${buildMutualPreferencesCondition(scope)}` : empty})`;
 }

@@ -1,0 +1,124 @@
+import type {Intent} from '@samewhere/contract';
+import type {AppContext} from '../../infrastructure/context';
+import type {Transaction} from '../../infrastructure/database/database';
+import {createNotifications} from '../notifications/createNotifications';
+import {addTribeMember, createTribe} from '../tribes/membership';
+import {planPlacements, type GroupPlan} from './planPlacements';
+import {
+  deleteExpiredGroupRequests,
+  deleteGroupRequests,
+  insertGroupRequest,
+  insertPlacements,
+  listEventsWithRequests,
+  listOpenGroups,
+  listWaitingUsers,
+  lockUpcomingEvent,
+  type AttendanceKey,
+  type UpcomingEvent,
+} from './repository';
+
+interface IntentChange extends AttendanceKey {
+  /** Null stands for "not attending". */
+  previousIntent: Intent | null;
+  intent: Intent | null;
+}
+
+async function applyGroupPlan(
+  context: AppContext,
+  transaction: Transaction,
+  event: UpcomingEvent,
+  {tribeId: existingTribeId, memberIds, addedUserIds}: GroupPlan,
+) {
+  const [ownerId] = addedUserIds;
+  if (!ownerId) {
+    return;
+  }
+  const tribeId =
+    existingTribeId ??
+    (await createTribe(context, transaction, {
+      kind: 'group',
+      name: event.title,
+      eventId: event.id,
+      cityId: event.cityId,
+      visibility: 'invite',
+      ownerId,
+    }));
+  for (const userId of addedUserIds) {
+    await addTribeMember(context, transaction, {tribeId, userId});
+  }
+  await insertPlacements(transaction, tribeId, addedUserIds);
+  await deleteGroupRequests(transaction, event.id, addedUserIds);
+  await createNotifications(context, transaction, {
+    userIds: addedUserIds,
+    type: 'group_ready',
+    refId: event.id,
+  });
+  invalidateGroups(context, transaction, memberIds);
+}
+
+export function invalidateGroups(
+  context: AppContext,
+  transaction: Transaction,
+  userIds: string[],
+) {
+  transaction.runAfterCommit(() =>
+    context.realtime.invalidateResources(userIds, ['groups']),
+  );
+}
+
+/** Places everyone who can be placed. `hasListChanged` also refreshes those who keep waiting. */
+export async function placeWaitingUsers(
+  context: AppContext,
+  transaction: Transaction,
+  {eventId, hasListChanged}: {eventId: string; hasListChanged: boolean},
+) {
+  const now = context.getCurrentTime();
+  const event = await lockUpcomingEvent(transaction, eventId, now);
+  if (!event) {
+    return;
+  }
+  const waitingUsers = await listWaitingUsers(transaction, eventId);
+  const plans = planPlacements(
+    waitingUsers,
+    await listOpenGroups(transaction, eventId),
+  );
+  for (const plan of plans) {
+    await applyGroupPlan(context, transaction, event, plan);
+  }
+  if (hasListChanged || plans.length > 0) {
+    const userIds = waitingUsers.map(user => user.userId);
+    invalidateGroups(context, transaction, userIds);
+  }
+}
+
+/** Keeps the waiting list in step with an attendance. Call it after writing the attendance. */
+export async function syncGroupRequest(
+  context: AppContext,
+  transaction: Transaction,
+  {eventId, userId, previousIntent, intent}: IntentChange,
+) {
+  if ((previousIntent === 'group') === (intent === 'group')) {
+    return;
+  }
+  if (intent === 'group') {
+    await insertGroupRequest(transaction, {eventId, userId});
+  } else {
+    await deleteGroupRequests(transaction, eventId, [userId]);
+    invalidateGroups(context, transaction, [userId]);
+  }
+  await placeWaitingUsers(context, transaction, {
+    eventId,
+    hasListChanged: true,
+  });
+}
+
+/** Covers what makes a placement possible without a join: an unblock, a lifted suspension, a removed member. */
+export async function sweepWaitingLists(context: AppContext) {
+  const {database} = context;
+  await deleteExpiredGroupRequests(database, context.getCurrentTime());
+  for (const {eventId} of await listEventsWithRequests(database)) {
+    await database.runTransaction(transaction =>
+      placeWaitingUsers(context, transaction, {eventId, hasListChanged: false}),
+    );
+  }
+}
