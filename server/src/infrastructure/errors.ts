@@ -3,6 +3,8 @@ import type {FastifyBaseLogger, FastifyError} from 'fastify';
 import type {z} from 'zod';
 import {DatabaseUnavailableError} from './database/database';
 
+const FOREIGN_KEY_VIOLATION = '23503';
+
 const ERROR_CODE_BY_STATUS_CODE: Record<number, ErrorCode> = {
   404: 'not_found',
   413: 'payload_too_large',
@@ -29,7 +31,11 @@ export function convertToApiError(error: unknown, logger: FastifyBaseLogger) {
   if (error instanceof ApiError) {
     return error;
   }
-  const {statusCode = 500, message} = error as FastifyError;
+  const {statusCode = 500, code, message} = error as FastifyError;
+  if (code === FOREIGN_KEY_VIOLATION) {
+    logger.warn({err: error}, 'write raced a deletion');
+    return new ApiError('not_found', 'a referenced record no longer exists');
+  }
   if (statusCode < 500) {
     return new ApiError(
       ERROR_CODE_BY_STATUS_CODE[statusCode] ?? 'validation_failed',

@@ -40,6 +40,15 @@ function convertAxiosError(error: unknown) {
       );
 }
 
+function isTransientServerError(error: unknown) {
+  // A failed mail delivery has already waited for the SMTP timeout.
+  return (
+    error instanceof ApiError &&
+    error.statusCode >= 500 &&
+    error.details.rule !== 'mail_delivery'
+  );
+}
+
 /** Rejects with an `ApiError` or a `NetworkError`. Without `credentials`, only public routes work. */
 export function createApiClient(serverUrl: string, credentials?: Credentials) {
   const http = axios.create({baseURL: serverUrl, timeout: REQUEST_TIMEOUT_MS});
@@ -54,7 +63,7 @@ export function createApiClient(serverUrl: string, credentials?: Credentials) {
     } catch (axiosError) {
       const error = convertAxiosError(axiosError);
       if (
-        !(error instanceof ApiError && error.statusCode >= 500) ||
+        !isTransientServerError(error) ||
         failureCount === MAX_SERVER_ERROR_RETRY_COUNT
       ) {
         throw error;

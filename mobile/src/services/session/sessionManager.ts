@@ -1,4 +1,4 @@
-import type {ApiError, Session} from '@samewhere/contract';
+import {ApiError, type Session} from '@samewhere/contract';
 import {createStore} from 'zustand/vanilla';
 import {createApiClient} from '../api/apiClient';
 import {
@@ -16,6 +16,19 @@ export interface SessionState {
 }
 
 export type SessionManager = ReturnType<typeof createSessionManager>;
+
+const DELETION_NOTICE = new ApiError(
+  'unauthenticated',
+  'the account was deleted',
+  {rule: 'account_deleted'},
+);
+
+function isDeletionNotice(error: unknown) {
+  return (
+    error instanceof ApiError &&
+    error.details.rule === DELETION_NOTICE.details.rule
+  );
+}
 
 export function createSessionManager(platform: SessionPlatform) {
   const store = createStore<SessionState>(() => ({
@@ -38,6 +51,9 @@ export function createSessionManager(platform: SessionPlatform) {
     const {account} = store.getState();
     store.setState({account: null, refusal});
     await account?.close();
+    if (isDeletionNotice(refusal)) {
+      await account?.eraseAccountData();
+    }
   }
 
   return {
@@ -61,13 +77,19 @@ export function createSessionManager(platform: SessionPlatform) {
       store.setState({refusal: null});
     },
     async deleteAccount({eraseMessages}: {eraseMessages: boolean}) {
-      // The server's `session:end` can close the account before the response arrives.
-      const {account} = store.getState();
-      await account?.apiClient.deleteAccount({
-        query: {eraseMessages: String(eraseMessages)},
-      });
-      await closeAccount(null);
-      await account?.eraseAccountData();
+      try {
+        await store
+          .getState()
+          .account?.apiClient.deleteAccount({
+            query: {eraseMessages: String(eraseMessages)},
+          });
+      } catch (error) {
+        // A retry after a lost response finds the account gone.
+        if (!isDeletionNotice(error)) {
+          throw error;
+        }
+      }
+      await closeAccount(DELETION_NOTICE);
     },
   };
 }
