@@ -2,6 +2,7 @@ import {ApiError, type AttendanceInput, type Intent} from '@samewhere/contract';
 import sql from 'sql-template-tag';
 import type {AppContext} from '../../infrastructure/context';
 import type {Transaction} from '../../infrastructure/database/database';
+import {syncGroupRequest} from '../groups/placement';
 import {buildVisibilityCondition} from '../safety/visibility';
 import {addTribeMember} from '../tribes/membership';
 import {assertNotCancelled, assertNotEnded} from './eventRules';
@@ -75,12 +76,17 @@ export function joinEvent(
       // A ban or a closed tribe keeps the user out of the tribe, not out of the event.
       await addTribeMember(context, transaction, {tribeId, userId});
     }
+    await syncGroupRequest(context, transaction, {
+      ...key,
+      previousIntent,
+      intent,
+    });
   });
 }
 
 /** Deletes the attendance, if there is one. The caller holds the user and event locks. */
 export async function deleteAttendance(
-  _context: AppContext,
+  context: AppContext,
   transaction: Transaction,
   key: AttendanceKey,
 ) {
@@ -89,7 +95,13 @@ export async function deleteAttendance(
                         RETURNING event_id, intent)
     UPDATE events SET attendee_count = attendee_count - 1 FROM attendance WHERE id = attendance.event_id
     RETURNING attendance.intent`);
-  return attendance;
+  if (attendance) {
+    await syncGroupRequest(context, transaction, {
+      ...key,
+      previousIntent: attendance.intent,
+      intent: null,
+    });
+  }
 }
 
 export function leaveEvent(context: AppContext, key: AttendanceKey) {
