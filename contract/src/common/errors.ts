@@ -24,7 +24,7 @@ const STATUS_CODE_BY_ERROR_CODE = {
 
   event_ended: 422,
   event_cancelled: 422,
-  start_in_past: 422,
+  end_in_past: 422,
   nonexistent_local_time: 422,
   capacity_below_attendance: 422,
   already_reviewed: 422,

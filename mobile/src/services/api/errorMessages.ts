@@ -13,6 +13,11 @@ const formatMegabytes = (byteCount: number) => `${byteCount / 2 ** 20} MB`;
 const formatWait = (seconds = 60) =>
   formatDistanceStrict(seconds * 1000, 0, {roundingMethod: 'ceil'});
 
+const MESSAGE_BY_LIMIT_RULE: Partial<Record<string, string>> = {
+  pending_events:
+    'You have 50 events waiting for review. Submit this one once some are reviewed.',
+};
+
 const MESSAGE_BY_ERROR_CODE: Record<
   ErrorCode,
   string | ((details: ErrorDetails) => string)
@@ -45,7 +50,7 @@ const MESSAGE_BY_ERROR_CODE: Record<
 
   event_ended: 'This event has ended.',
   event_cancelled: 'This event was cancelled.',
-  start_in_past: 'Pick a start time in the future.',
+  end_in_past: 'That time has already passed. Pick a later one.',
   nonexistent_local_time:
     'The clocks skip that time in this city. Pick another one.',
   capacity_below_attendance: 'More people than that are already going.',
@@ -60,7 +65,8 @@ const MESSAGE_BY_ERROR_CODE: Record<
   posting_restricted: 'Only moderators can post right now.',
   tribe_closed: 'This tribe is closed.',
   message_unavailable: "That message isn't available any more.",
-  limit_reached: "You've reached the limit for this.",
+  limit_reached: ({rule = ''}) =>
+    MESSAGE_BY_LIMIT_RULE[rule] ?? "You've reached the limit for this.",
 
   recipient_offline: "Sending when you're both online",
   key_missing: 'This person must open the app to receive messages.',
