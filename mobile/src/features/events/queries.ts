@@ -1,0 +1,121 @@
+import type {
+  CategoryId,
+  DateRange,
+  EventDetails,
+  EventListItem,
+  Intent,
+  OwnEventsFilter,
+  Page,
+} from '@samewhere/contract';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+  useQueryClient,
+  type InfiniteData,
+  type QueryClient,
+} from '@tanstack/react-query';
+import {createPagedQueryOptions, useApiClient} from '../../services';
+
+export interface EventFilter {
+  categoryIds: CategoryId[];
+  dateRange: DateRange;
+}
+
+export interface AttendeeFilter {
+  intent?: Intent;
+  search: string;
+}
+
+export const getEventDetailKey = (eventId: string) =>
+  ['events', 'detail', eventId] as const;
+
+/** The server takes the city from the profile; `cityId` keeps each city's cache apart. */
+export function useEventListQuery(
+  cityId: string,
+  {categoryIds, dateRange}: EventFilter,
+) {
+  const apiClient = useApiClient();
+  const query = {categoryIds: [...categoryIds].sort().join(','), dateRange};
+  // A kind of its own, so that filtered lists never push the start screen out of the stored cache.
+  const kind =
+    categoryIds.length > 0 || dateRange !== 'any' ? 'filteredList' : 'list';
+  return useInfiniteQuery(
+    createPagedQueryOptions(
+      ['events', kind, cityId, query],
+      (cursor, options) =>
+        apiClient.listEvents({query: {...query, cursor}}, options),
+    ),
+  );
+}
+
+export function useOwnEventsQuery(filter: OwnEventsFilter) {
+  const apiClient = useApiClient();
+  return useInfiniteQuery(
+    createPagedQueryOptions(['events', 'ownList', filter], (cursor, options) =>
+      apiClient.listOwnEvents({query: {filter, cursor}}, options),
+    ),
+  );
+}
+
+/** Returns the newest copy of the event in any cached list. */
+function findListedEvent(queryClient: QueryClient, eventId: string) {
+  return ['list', 'filteredList', 'ownList']
+    .flatMap(kind =>
+      queryClient.getQueriesData<InfiniteData<Page<EventListItem>>>({
+        queryKey: ['events', kind],
+      }),
+    )
+    .flatMap(([queryKey, data]) => {
+      const event = data?.pages
+        .flatMap(page => page.items)
+        .find(item => item.id === eventId);
+      const updatedAt = queryClient.getQueryState(queryKey)?.dataUpdatedAt ?? 0;
+      return event ? {event, updatedAt} : [];
+    })
+    .sort((first, second) => second.updatedAt - first.updatedAt)[0];
+}
+
+/** Starts from a list's copy, so that an event opens at once and offline. */
+export function useEventQuery(eventId: string) {
+  const apiClient = useApiClient();
+  const queryClient = useQueryClient();
+  return useQuery({
+    queryKey: getEventDetailKey(eventId),
+    queryFn: ({signal}) => apiClient.getEvent({params: {eventId}}, {signal}),
+    initialData: (): EventDetails | undefined => {
+      const event = findListedEvent(queryClient, eventId)?.event;
+      return event && {...event, intentCounts: null};
+    },
+    initialDataUpdatedAt: () =>
+      findListedEvent(queryClient, eventId)?.updatedAt,
+    refetchOnMount: 'always',
+  });
+}
+
+export function useAttendeesQuery(eventId: string, filter: AttendeeFilter) {
+  const apiClient = useApiClient();
+  const kind = filter.search ? 'attendeeSearch' : 'attendees';
+  return useInfiniteQuery({
+    ...createPagedQueryOptions(
+      ['events', kind, eventId, filter],
+      (cursor, options) =>
+        apiClient.listAttendees(
+          {params: {eventId}, query: {...filter, cursor, limit: 50}},
+          options,
+        ),
+    ),
+    placeholderData: keepPreviousData,
+    // Other people's joins are not broadcast.
+    refetchOnMount: 'always',
+  });
+}
+
+export function usePendingEventsQuery() {
+  const apiClient = useApiClient();
+  return useInfiniteQuery(
+    createPagedQueryOptions(['admin', 'events'], (cursor, options) =>
+      apiClient.listPendingEvents({query: {cursor}}, options),
+    ),
+  );
+}
