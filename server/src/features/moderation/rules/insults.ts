@@ -30,6 +30,9 @@ const DEMEANING_ADJECTIVE = matchAny(`
 
 const MODIFIERS = matchUpTo(4, `(?:${INTENSIFIER}|${DEMEANING_ADJECTIVE})`);
 const PREDICATE = `${matchUpTo(4, INTENSIFIER)}(?:${EPITHET}|${DEMEANING_NOUN}|${DEMEANING_ADJECTIVE})`;
+const NOUN_PHRASE_START = matchAny(
+  'an?, the, some, this, that, these, those, any, no, my, of, to, like, lucky, poor, love, miss, i, we',
+);
 const RELATIVE = matchAny(
   'mom, mum, mother, mama, momma, sister, wife, family',
 );
@@ -41,14 +44,16 @@ const PERSONAL_INSULT = compilePhrases([
   `${CLAUSE_START}your ${MODIFIERS}${DEMEANING_ADJECTIVE}${CLAUSE_END}`,
   `(?<!\\b(?:love|miss|see) )you ${MODIFIERS}${EPITHET}(?! about)`,
   `${CLAUSE_START}you ${MODIFIERS}${DEMEANING_NOUN}${CLAUSE_END}`,
-  // Morón and Mörön are cities.
-  `${CLAUSE_START}(?!the |an? |moron\\b|son of)${MODIFIERS}${EPITHET}${CLAUSE_END}`,
-  `${matchAny('shut up, go away, get lost, bye, hey, listen, no, yes')} ${MODIFIERS}${EPITHET}(?<!bitches)${CLAUSE_END}`,
-  `${DEMEANING_ADJECTIVE} (?:ass |fucking |little )?${matchAny('bitch, cunt, whore, slut, hoe')}(?:e?s)?`,
-  `${matchAny('hes, shes, he is, she is')} ${MODIFIERS}${matchAny('bitch, cunt, whore, slut, hoe, skank')}`,
+  // An epithet that ends a clause without an article is a form of address. Morón and Mörön are cities.
+  `(?!moron\\b|bitches|son of)(?=${EPITHET}${CLAUSE_END})(?<!\\b${NOUN_PHRASE_START} ${matchUpTo(2)})\\w+`,
+  `${DEMEANING_ADJECTIVE} (?:ass |fucking |little )?(?:bitch|hoe)(?:e?s)?`,
+  `${matchAny('hes, shes, he is, she is')} ${MODIFIERS}${EPITHET}`,
+  matchAny('cunts?, whores?, sluts?, skanks, cock ?suckers?'),
+  `you (?:are ${matchUpTo(3, INTENSIFIER)}${matchAny('annoying, boring, lame, lousy, crap, rubbish, thick, fool, liar, joke')}|stink)${CLAUSE_END}`,
+  `^${matchAny('shut up, get lost, bite me, up yours, kiss my ass')}(?: \\.)?$`,
   '(?<!\\b(?:the|as|holy|oh) )(?:fuck|screw) (?:you(?! (?:up|over|are)\\b)|yourself|themselves)',
   `(?:fuck|fucked|fucking|screwed) your ${RELATIVE}`,
-  `(?:${CLAUSE_START}|(?:just|so|now|please|you can|you should) )(?:fuck off|piss off|go to hell|eat shit|get fucked)`,
+  `(?<!\\b(?:to|the|a|big) )${matchAny('fuck off, piss off, go to hell, eat shit, get fucked(?! up)')}`,
   `you (?:fucking |really |all )?suck${CLAUSE_END}`,
   matchAny(
     '(?<!\\b(?:to|never|not|wont) )shut the fuck up, shut your (?:fucking )?(?:mouth|face), i (?:fucking |really )?hate you, (?:nobody|no one) (?:likes|loves) you',

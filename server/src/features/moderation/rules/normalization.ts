@@ -43,7 +43,7 @@ export function normalizeWords(foldedText: string) {
 function joinSpacedLetters(letters: string) {
   // In "u r a b i t c h", the leading letters are words of their own.
   const leadingWords =
-    /^(?:u )?(?:(?<=u )r )?(?:a (?!s s))?/.exec(letters)?.[0] ?? '';
+    /^(?:u r |r u |u )?(?:a (?!s s))?/.exec(letters)?.[0] ?? '';
   return (
     leadingWords + letters.slice(leadingWords.length).replace(/[^a-z]/g, '')
   );

@@ -34,7 +34,7 @@ const AMBIGUOUS_SLUR = `${matchAny(`
 
 const SLUR_PHRASE = compilePhrases([
   matchAny(`
-    niglets?, shemales?, mongoloids?, kikes, pakis, spics, gooks, (?<!maine )coons, wetbacks?, beaners?, ragheads?,
+    niglets?, shemales?, mongoloids?, kikes, (?<!^|\\b(?:in|to|from|at|near) )pakis, spics, gooks, (?<!maine )coons, wetbacks?, beaners?, ragheads?,
     towelheads?, jigaboos?, darkies?`),
   `(?:you|you are|your an?|are you|hes|shes|(?:he|she) is|they are) ${matchUpTo(3, INTENSIFIER)}${AMBIGUOUS_SLUR}(?<!\\byou kike)`,
   `${matchAny('fucking, dirty, filthy, stupid, dumb, ugly, bloody, damn, hate, all these, all those')} ${AMBIGUOUS_SLUR}`,

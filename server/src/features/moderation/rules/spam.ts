@@ -30,7 +30,9 @@ const PAYMENT_REQUEST = compileAny([
   String.raw`\b(?:claim (?:your|ur|yr) (?:prize|reward|cash)|double your (?:money|bitcoin|crypto)|guaranteed (?:returns?|profits?))\b`,
   // Premium-rate subscriptions, as in "150p/msg" and "reply STOP".
   String.raw`(?:\dp|[$€£]\d[\d.]{0,4}) ?(?:/|per) ?(?:msg|message|sms|text|txt|min)\b`,
-  String.raw`\b(?:reply|text|txt|send) stop\b`,
+  String.raw`\b(?:(?:reply|text|txt|send) stop|(?:to|2) (?:opt[ -]?out|unsub(?:scribe)?)[ ,]{1,2}(?:reply|text|txt|send|call)|free ?msg|will be charged)\b`,
+  // Prize bait, which leads to a fee.
+  String.raw`\b(?:you|u)(?: have|['’]ve| are| r) (?:been )?(?:won|awarded|selected to receive)\b.{0,30}(?:[$€£]|prize|award|free)`,
   // A Cash App tag, an IBAN, and Ethereum and Bitcoin addresses.
   String.raw`(?:^|\s)\$(?!hit)[a-z][a-z\d]{3,19}\b`,
   String.raw`\b[a-z]{2}\d{2} ?[a-z\d]{4}(?: ?\d{4}){2}`,
@@ -46,7 +48,7 @@ const PHONE_NUMBER = compileAny([
   String.raw`\+\d(?:[ .()-]{0,2}\d){7}`,
   String.raw`\b(?:call|text|txt|ring|phone|tel|whatsapp|my number)\b[a-z :]{0,12}\d(?:[ .-]?\d){6}`,
   // A premium short code, as in "text WIN to 87121".
-  String.raw`\b(?:text|txt|sms|send|reply)(?:ing)?\b.{0,40} (?:to|2) (?:no: ?)?\d{5,6}\b`,
+  String.raw`\b(?:text|txt|sms|send|reply)(?:ing)?\b.{0,60}\b(?:to|2|on|no)[ :]{0,3}\d{5,6}\b`,
   String.raw`\b(?!one.{1,2}two.{1,2}three)(?<!(?:one|two|three)[ ,-]{1,2})${DIGIT_WORD}(?:[ ,-]{1,2}${DIGIT_WORD}){8}`,
 ]);
 
