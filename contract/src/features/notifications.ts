@@ -61,6 +61,8 @@ export const notificationSchema = z.object({
   actor: userSummarySchema.nullable(),
   /** The title of the event or the name of the tribe that `refId` names. */
   subjectTitle: z.string().nullable(),
+  /** The number of unread messages, on a tribe's entry. That entry's `id` is the tribe id. */
+  unreadCount: countSchema.optional(),
   read: z.boolean(),
   createdAt: instantSchema,
 });
@@ -70,6 +72,8 @@ export const badgesSchema = z.object({
   tribes: countSchema,
   messages: countSchema,
   notifications: countSchema,
+  /** The tribes whose entry `notifications` counts, if any, so that a client can update it from `tribe:digest`. */
+  notifiedTribeIds: z.array(idSchema).optional(),
 });
 export type Badges = z.infer<typeof badgesSchema>;
 

@@ -1,3 +1,4 @@
 import type {ScreenTable} from '../../navigation/types';
+import {BlockedPeopleScreen} from '../safety/BlockedPeopleScreen';
 
-export const adminScreens: ScreenTable = {};
+export const adminScreens: ScreenTable = {BlockedPeople: BlockedPeopleScreen};

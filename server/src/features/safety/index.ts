@@ -1,3 +1,15 @@
+import {routes} from '@samewhere/contract';
 import type {FeatureHost} from '../../infrastructure/featureHost';
+import {blockUser, listBlocks, unblockUser} from './blocks';
 
-export function registerSafetyFeature(_host: FeatureHost) {}
+export function registerSafetyFeature({context, router}: FeatureHost) {
+  router.handleRoute(routes.blockUser, ({viewer, params}) =>
+    blockUser(context, {viewerId: viewer.userId, userId: params.userId}),
+  );
+  router.handleRoute(routes.unblockUser, ({viewer, params}) =>
+    unblockUser(context, {viewerId: viewer.userId, userId: params.userId}),
+  );
+  router.handleRoute(routes.listBlocks, ({viewer, query}) =>
+    listBlocks(context, viewer.userId, query),
+  );
+}

@@ -1,0 +1,82 @@
+import type {BlockedUser} from '@samewhere/contract';
+import {StyleSheet} from 'react-native';
+import {formatRelativeTime, isolateBidi} from '../../formatting';
+import type {StackScreenProps} from '../../navigation/types';
+import {OfflineBanner, PagedList} from '../../queryViews';
+import {usePageItems} from '../../services';
+import {spacing} from '../../theme';
+import {
+  Button,
+  EmptyState,
+  GroupedItem,
+  NavigationBar,
+  PersonRow,
+  Screen,
+  Text,
+} from '../../ui';
+import {UnblockSheet} from './components/UnblockSheet';
+import {useBlocksQuery} from './queries';
+import {useSheetTarget} from './useSheetTarget';
+
+export function BlockedPeopleScreen({
+  navigation,
+}: StackScreenProps<'BlockedPeople'>) {
+  const query = useBlocksQuery();
+  const people = usePageItems(query.data);
+  const {target, sheetProps, openSheet} = useSheetTarget<BlockedUser>();
+
+  return (
+    <Screen>
+      <NavigationBar title="Blocked people" onBack={navigation.goBack} />
+      <PagedList
+        query={query}
+        rows={people}
+        keyExtractor={person => person.userId}
+        ListHeaderComponent={
+          <>
+            <OfflineBanner query={query} style={styles.header} />
+            {people.length > 0 && (
+              <Text
+                variant="footnote"
+                color="textSecondary"
+                style={styles.header}>
+                You and these people are hidden from each other everywhere. They
+                aren't told that you blocked them.
+              </Text>
+            )}
+          </>
+        }
+        renderItem={({item: person, index}) => (
+          <GroupedItem
+            isFirst={index === 0}
+            isLast={index === people.length - 1}>
+            <PersonRow
+              user={person}
+              subtitle={`Blocked ${formatRelativeTime(person.createdAt)}`}
+              trailing={
+                <Button
+                  small
+                  variant="tonal"
+                  label="Unblock"
+                  aria-label={`Unblock ${isolateBidi(person.displayName)}`}
+                  onPress={() => openSheet(person)}
+                />
+              }
+            />
+          </GroupedItem>
+        )}
+        emptyState={
+          <EmptyState
+            icon="cancel"
+            tone="neutral"
+            title="You haven't blocked anyone"
+            message="You can block someone from their profile or your conversation. You then disappear for each other everywhere."
+          />
+        }
+      />
+      {target && <UnblockSheet person={target} {...sheetProps} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({header: {marginBottom: spacing.cardGap}});

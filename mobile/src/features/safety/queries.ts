@@ -1,0 +1,45 @@
+import type {ReportInput} from '@samewhere/contract';
+import {
+  useInfiniteQuery,
+  useMutation,
+  useQueryClient,
+} from '@tanstack/react-query';
+import {
+  createPagedQueryOptions,
+  resetCachedUsers,
+  useApiClient,
+} from '../../services';
+
+/** The people whom the viewer has blocked. Pages carry `totalCount`. */
+export function useBlocksQuery() {
+  const apiClient = useApiClient();
+  return useInfiniteQuery(
+    createPagedQueryOptions(['blocks', 'list'], (cursor, options) =>
+      apiClient.listBlocks({query: {cursor}}, options),
+    ),
+  );
+}
+
+/** `onSuccess` also runs when the change has already unmounted the caller. */
+export function useBlockMutation(
+  operation: 'blockUser' | 'unblockUser',
+  onSuccess: () => void,
+) {
+  const apiClient = useApiClient();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (userId: string) => apiClient[operation]({params: {userId}}),
+    onSuccess() {
+      onSuccess();
+      // `visibility:change` does the same, but only while the socket is connected.
+      resetCachedUsers(queryClient);
+    },
+  });
+}
+
+export function useCreateReportMutation() {
+  const apiClient = useApiClient();
+  return useMutation({
+    mutationFn: (body: ReportInput) => apiClient.createReport({body}),
+  });
+}
