@@ -195,6 +195,15 @@ export const tribeModerationRoutes = {
     body: z.object({role: tribeRoleSchema}),
     response: emptySchema,
   },
+  demoteHiddenModerators: {
+    method: 'DELETE',
+    path: '/tribes/:tribeId/hidden-moderators',
+    summary:
+      'Demote the moderators whom a block or suspension hides from the caller',
+    access: 'onboarded',
+    params: tribeParamsSchema,
+    response: emptySchema,
+  },
   banTribeMember: {
     method: 'POST',
     path: '/tribes/:tribeId/bans',

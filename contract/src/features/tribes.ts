@@ -80,6 +80,8 @@ export const tribeListItemSchema = tribePreviewSchema.extend({
   ...membershipFields,
   role: tribeRoleSchema,
   joinedAt: instantSchema,
+  /** The tribe's revision when `unreadCount` and `lastMessage` were read. */
+  revision: z.int(),
   unreadCount: countSchema,
   lastMessage: lastMessageSchema.nullable(),
 });
@@ -94,6 +96,8 @@ export const tribeSchema = tribePreviewSchema
     inviteCode: z.string().nullable(),
     inviteUrl: z.string().nullable(),
     canModerate: z.boolean(),
+    /** Moderators who are missing from the viewer's member list; 0 unless the viewer is the owner. */
+    hiddenModeratorCount: countSchema,
     /** Whether a non-member can join without an invite code. */
     canJoin: z.boolean(),
     slowModeSeconds: countSchema,

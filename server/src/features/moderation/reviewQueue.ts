@@ -34,7 +34,11 @@ export function buildQueueCountExpression(
   return sql`(SELECT count(*) FROM (${buildReviewQueueQuery(tribeId, kind)}) queue)`;
 }
 
-/** Refreshes the review queue and review count on the phones of the tribe's owner and moderators. */
+export function buildReviewCountExpression(tribeId: Sql) {
+  return sql`${buildQueueCountExpression(tribeId, 'reported')} + ${buildQueueCountExpression(tribeId, 'held')}`;
+}
+
+/** Refreshes the tribe, its review queue and its host tools on the phones of the tribe's owner and moderators. */
 export async function notifyReviewQueueChanged(
   context: AppContext,
   transaction: Transaction,

@@ -6,20 +6,34 @@ import {
 } from '@samewhere/contract';
 import sql from 'sql-template-tag';
 import type {
+  Database,
   Queryable,
   Transaction,
 } from '../../infrastructure/database/database';
 
-/** One user's relation to one tribe. */
-export interface TribeAccess {
+export interface MemberKey {
   tribeId: string;
   userId: string;
+}
+
+/** One user's relation to one tribe. */
+export interface TribeAccess extends MemberKey {
   kind: TribeKind;
   isClosed: boolean;
   role: TribeRole | null;
   isAdmin: boolean;
   /** Null unless the user is banned; empty when the moderator gave no reason. */
   banReason: string | null;
+}
+
+export function getCallerKey({
+  viewer,
+  params,
+}: {
+  viewer: {userId: string};
+  params: {tribeId: string};
+}): MemberKey {
+  return {tribeId: params.tribeId, userId: viewer.userId};
 }
 
 export function createTribeNotFoundError(tribeId: string) {
@@ -121,4 +135,28 @@ export async function assertOutranksUser(
     );
   }
   return target;
+}
+
+export function assertCustomTribe({kind}: TribeAccess) {
+  if (kind !== 'custom') {
+    throw new ApiError(
+      'forbidden',
+      `requires a tribe of kind=custom, received kind=${kind}`,
+    );
+  }
+}
+
+/** Runs `work` under the tribe's lock, so that the caller's role cannot change before the commit. */
+export function runAsTribeModerator<Result>(
+  database: Database,
+  {tribeId, userId}: MemberKey,
+  work: (transaction: Transaction, actor: TribeAccess) => Promise<Result>,
+) {
+  return database.runTransaction(async transaction => {
+    await lockTribe(transaction, tribeId);
+    return work(
+      transaction,
+      await assertTribeModerator(transaction, tribeId, userId),
+    );
+  });
 }

@@ -1,3 +1,6 @@
 import type {FeatureHost} from '../../infrastructure/featureHost';
+import {registerTribeRoutes} from './routes';
 
-export function registerTribesFeature(_host: FeatureHost) {}
+export function registerTribesFeature(host: FeatureHost) {
+  registerTribeRoutes(host);
+}

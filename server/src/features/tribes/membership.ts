@@ -6,7 +6,7 @@ import {
   subscribeUserToTribe,
   unsubscribeUserFromTribe,
 } from '../chat/subscriptions';
-import {getTribeAccess, lockTribe} from './access';
+import {getTribeAccess, lockTribe, type MemberKey} from './access';
 import {generateInviteCode} from './inviteCodes';
 import {ensureActiveOwner} from './ownership';
 
@@ -19,11 +19,6 @@ interface NewTribe {
   cityId: string;
   visibility: TribeVisibility;
   ownerId: string;
-}
-
-export interface MemberKey {
-  tribeId: string;
-  userId: string;
 }
 
 function invalidateMembership(context: AppContext, userId: string) {

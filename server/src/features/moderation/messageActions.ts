@@ -1,0 +1,188 @@
+import {
+  ApiError,
+  type ModerationActionType,
+  type ReviewDecision,
+} from '@samewhere/contract';
+import sql from 'sql-template-tag';
+import type {AppContext} from '../../infrastructure/context';
+import type {Transaction} from '../../infrastructure/database/database';
+import {
+  changeMessageStatus,
+  lockMessage,
+  type LockedMessage,
+} from '../chat/messageStatus';
+import {resolveOpenReports} from '../safety/reportResolution';
+import {
+  assertOutranksUser,
+  assertTribeModerator,
+  runAsTribeModerator,
+  type MemberKey,
+  type TribeAccess,
+} from '../tribes/access';
+import {recordTribeAction} from './tribeActions';
+
+interface MessageDecision {
+  message: LockedMessage;
+  actorId: string;
+}
+
+async function authorizeDecision(
+  transaction: Transaction,
+  {message, actorId}: MessageDecision,
+) {
+  const actor = await assertTribeModerator(
+    transaction,
+    message.tribeId,
+    actorId,
+  );
+  if (message.senderId) {
+    await assertOutranksUser(transaction, actor, message.senderId);
+  }
+  return actor;
+}
+
+/** A small group's owner is only its earliest member, so its reports and held messages are left to admins. */
+export function canReviewMessages({kind, isAdmin}: TribeAccess) {
+  return isAdmin || kind !== 'group';
+}
+
+function assertReviewer(actor: TribeAccess) {
+  if (!canReviewMessages(actor)) {
+    throw new ApiError(
+      'forbidden',
+      'only admins review messages in a tribe of kind=group',
+    );
+  }
+}
+
+function createAlreadyReviewedError({id, status}: LockedMessage) {
+  return new ApiError(
+    'already_reviewed',
+    `messageId=${id} with status=${status} does not await this decision`,
+  );
+}
+
+export function createMessageNotFoundError(tribeId: string, messageId: string) {
+  return new ApiError(
+    'not_found',
+    `no message with messageId=${messageId} in tribeId=${tribeId}`,
+  );
+}
+
+function recordDecision(
+  context: AppContext,
+  transaction: Transaction,
+  action: ModerationActionType,
+  {message, actorId}: MessageDecision,
+) {
+  return recordTribeAction(context, transaction, {
+    action,
+    actorId,
+    tribeId: message.tribeId,
+    targetUserId: message.senderId,
+  });
+}
+
+/** Removes a message for an authorized `actor` and resolves its reports. Returns false when it was already removed. */
+export async function applyMessageRemoval(
+  context: AppContext,
+  transaction: Transaction,
+  actor: TribeAccess,
+  message: LockedMessage,
+) {
+  if (canReviewMessages(actor)) {
+    await resolveOpenReports(transaction, {
+      targetType: 'tribe_message',
+      targetId: message.id,
+      status: 'actioned',
+    });
+  }
+  return changeMessageStatus(context, transaction, {
+    message,
+    status: 'removed',
+    removedBy: 'moderator',
+  });
+}
+
+/** Repeating a removal succeeds and is logged once. */
+export async function removeMessageAsModerator(
+  context: AppContext,
+  transaction: Transaction,
+  decision: MessageDecision,
+) {
+  const actor = await authorizeDecision(transaction, decision);
+  if (
+    await applyMessageRemoval(context, transaction, actor, decision.message)
+  ) {
+    await recordDecision(context, transaction, 'remove_message', decision);
+  }
+}
+
+/** Publishes a held message, which also ends the new-member rules for its author. */
+export async function approveHeldMessage(
+  context: AppContext,
+  transaction: Transaction,
+  decision: MessageDecision,
+) {
+  const {message} = decision;
+  assertReviewer(await authorizeDecision(transaction, decision));
+  if (message.status !== 'held') {
+    throw createAlreadyReviewedError(message);
+  }
+  await changeMessageStatus(context, transaction, {message, status: 'visible'});
+  await recordDecision(context, transaction, 'approve_message', decision);
+}
+
+/** Dismisses a message's open reports, restores it if they hid it, and exempts it from auto-hide. */
+export async function keepReportedMessage(
+  context: AppContext,
+  transaction: Transaction,
+  decision: MessageDecision,
+) {
+  const {message} = decision;
+  assertReviewer(await authorizeDecision(transaction, decision));
+  const openReportCount = await transaction.execute(sql`
+    SELECT FROM reports WHERE target_id = ${message.id} AND target_type = 'tribe_message' AND status = 'open'`);
+  if (openReportCount === 0) {
+    throw createAlreadyReviewedError(message);
+  }
+  await resolveOpenReports(transaction, {
+    targetType: 'tribe_message',
+    targetId: message.id,
+    status: 'dismissed',
+  });
+  await transaction.execute(
+    sql`UPDATE tribe_messages SET is_auto_hide_exempt = true WHERE id = ${message.id}`,
+  );
+  if (message.status === 'hidden') {
+    await changeMessageStatus(context, transaction, {
+      message,
+      status: 'visible',
+    });
+  }
+  await recordDecision(context, transaction, 'dismiss_reports', decision);
+}
+
+const HANDLER_BY_DECISION = {
+  keep: keepReportedMessage,
+  approve: approveHeldMessage,
+  remove: removeMessageAsModerator,
+};
+
+export function reviewMessage(
+  context: AppContext,
+  caller: MemberKey,
+  messageId: string,
+  decision: ReviewDecision,
+) {
+  return runAsTribeModerator(context.database, caller, async transaction => {
+    const message = await lockMessage(transaction, messageId);
+    if (message?.tribeId !== caller.tribeId) {
+      throw createMessageNotFoundError(caller.tribeId, messageId);
+    }
+    await HANDLER_BY_DECISION[decision](context, transaction, {
+      message,
+      actorId: caller.userId,
+    });
+  });
+}

@@ -1,0 +1,244 @@
+import {
+  ApiError,
+  TRIBE_MODERATION_LIMITS,
+  type BanInput,
+  type MemberTarget,
+  type TimeoutInput,
+} from '@samewhere/contract';
+import sql from 'sql-template-tag';
+import type {AppContext} from '../../infrastructure/context';
+import type {Transaction} from '../../infrastructure/database/database';
+import {
+  addMilliseconds,
+  DAY_MS,
+  MINUTE_MS,
+} from '../../infrastructure/durations';
+import {lockMessage} from '../chat/messageStatus';
+import {
+  assertOutranksUser,
+  runAsTribeModerator,
+  type MemberKey,
+  type TribeAccess,
+} from '../tribes/access';
+import {removeTribeMember} from '../tribes/membership';
+import {
+  applyMessageRemoval,
+  canReviewMessages,
+  createMessageNotFoundError,
+} from './messageActions';
+import {recordTribeAction} from './tribeActions';
+
+async function getAuthorId(
+  transaction: Transaction,
+  tribeId: string,
+  messageId: string,
+) {
+  const message = await transaction.queryOptionalRow<{
+    senderId: string | null;
+  }>(sql`
+    SELECT sender_id FROM tribe_messages WHERE id = ${messageId} AND tribe_id = ${tribeId}`);
+  if (!message) {
+    throw createMessageNotFoundError(tribeId, messageId);
+  }
+  if (!message.senderId) {
+    throw new ApiError(
+      'user_unavailable',
+      `the author of messageId=${messageId} has no account`,
+    );
+  }
+  return message.senderId;
+}
+
+async function hasPostedInTribe(
+  transaction: Transaction,
+  {tribeId, userId}: MemberKey,
+) {
+  const messageCount = await transaction.execute(sql`
+    SELECT FROM tribe_messages WHERE sender_id = ${userId} AND tribe_id = ${tribeId} LIMIT 1`);
+  return messageCount > 0;
+}
+
+/**
+ * Accepts a former member who has posted, so that leaving does not avoid a restriction.
+ * No error names the user, who may be hidden from `actor`.
+ */
+async function resolveTarget(
+  transaction: Transaction,
+  actor: TribeAccess,
+  target: MemberTarget,
+) {
+  const userId =
+    'userId' in target
+      ? target.userId
+      : await getAuthorId(transaction, actor.tribeId, target.messageId);
+  if (userId === actor.userId) {
+    throw new ApiError('forbidden', 'target must not be the caller');
+  }
+  const access = await assertOutranksUser(transaction, actor, userId);
+  if (
+    access.role === null &&
+    access.banReason === null &&
+    !(await hasPostedInTribe(transaction, access))
+  ) {
+    throw new ApiError(
+      'not_found',
+      `target is not a member of tribeId=${actor.tribeId}`,
+    );
+  }
+  return access;
+}
+
+/** A null `expiresAt` is a ban. Replaces a timeout but never a ban; returns whether it was stored. */
+async function storeRestriction(
+  transaction: Transaction,
+  {tribeId, userId}: MemberKey,
+  {reason, expiresAt, now}: {reason: string; expiresAt: Date | null; now: Date},
+) {
+  // The new id keeps a late "end timeout" request from lifting the ban that replaced the timeout.
+  const storedCount = await transaction.execute(sql`
+    INSERT INTO tribe_restrictions AS stored (tribe_id, user_id, kind, reason, expires_at, created_at)
+    VALUES (${tribeId}, ${userId}, ${expiresAt ? 'timeout' : 'ban'}, ${reason}, ${expiresAt}, ${now})
+    ON CONFLICT (tribe_id, user_id) DO UPDATE
+      SET id = excluded.id, kind = excluded.kind, reason = excluded.reason,
+          expires_at = excluded.expires_at, created_at = excluded.created_at
+      WHERE stored.kind = 'timeout'`);
+  return storedCount === 1;
+}
+
+async function purgeRecentMessages(
+  context: AppContext,
+  transaction: Transaction,
+  actor: TribeAccess,
+  authorId: string,
+) {
+  // Where only admins review, removing a held message would erase it before they saw it.
+  const rows = await transaction.queryRows<{id: string}>(sql`
+    SELECT id FROM tribe_messages
+     WHERE sender_id = ${authorId} AND tribe_id = ${actor.tribeId}
+       AND created_at > ${addMilliseconds(context.getCurrentTime(), -DAY_MS)}
+       AND status <> 'removed' AND (status <> 'held' OR ${canReviewMessages(actor)})
+     ORDER BY created_at DESC
+     LIMIT ${TRIBE_MODERATION_LIMITS.maxPurgedMessageCount}`);
+  for (const {id} of rows) {
+    const message = await lockMessage(transaction, id);
+    if (message) {
+      await applyMessageRemoval(context, transaction, actor, message);
+    }
+  }
+  if (rows.length > 0) {
+    await recordTribeAction(context, transaction, {
+      action: 'remove_message',
+      tribeId: actor.tribeId,
+      actorId: actor.userId,
+      targetUserId: authorId,
+      detail: `${rows.length} from the last 24 hours`,
+    });
+  }
+}
+
+export function banMember(
+  context: AppContext,
+  caller: MemberKey,
+  {target, reason, removeRecentMessages}: BanInput,
+) {
+  return runAsTribeModerator(
+    context.database,
+    caller,
+    async (transaction, actor) => {
+      const member = await resolveTarget(transaction, actor, target);
+      if (removeRecentMessages) {
+        await purgeRecentMessages(context, transaction, actor, member.userId);
+      }
+      if (
+        await storeRestriction(transaction, member, {
+          reason,
+          expiresAt: null,
+          now: context.getCurrentTime(),
+        })
+      ) {
+        await removeTribeMember(context, transaction, member);
+        await recordTribeAction(context, transaction, {
+          action: 'ban_member',
+          tribeId: actor.tribeId,
+          actorId: actor.userId,
+          targetUserId: member.userId,
+          detail: reason,
+        });
+      }
+    },
+  );
+}
+
+/** "45 minutes", "1 hour", "7 days" */
+function formatMinutes(minutes: number) {
+  const [unit, unitMinutes] = Object.entries({day: 24 * 60, hour: 60}).find(
+    ([, length]) => minutes % length === 0,
+  ) ?? ['minute', 1];
+  return (minutes / unitMinutes).toLocaleString('en', {
+    style: 'unit',
+    unit,
+    unitDisplay: 'long',
+  });
+}
+
+export function timeOutMember(
+  context: AppContext,
+  caller: MemberKey,
+  {target, reason, durationMinutes}: TimeoutInput,
+) {
+  return runAsTribeModerator(
+    context.database,
+    caller,
+    async (transaction, actor) => {
+      const member = await resolveTarget(transaction, actor, target);
+      const now = context.getCurrentTime();
+      const expiresAt = addMilliseconds(now, durationMinutes * MINUTE_MS);
+      if (
+        !(await storeRestriction(transaction, member, {reason, expiresAt, now}))
+      ) {
+        throw new ApiError(
+          'changed_since_viewed',
+          `target is already banned from tribeId=${actor.tribeId}`,
+        );
+      }
+      await recordTribeAction(context, transaction, {
+        action: 'time_out_member',
+        tribeId: actor.tribeId,
+        actorId: actor.userId,
+        targetUserId: member.userId,
+        detail: [formatMinutes(durationMinutes), reason]
+          .filter(Boolean)
+          .join(' · '),
+      });
+    },
+  );
+}
+
+/** Succeeds without effect when the restriction no longer exists. */
+export function liftRestriction(
+  context: AppContext,
+  caller: MemberKey,
+  restrictionId: string,
+) {
+  return runAsTribeModerator(
+    context.database,
+    caller,
+    async (transaction, actor) => {
+      const restriction = await transaction.queryOptionalRow<{
+        userId: string;
+        isBan: boolean;
+      }>(sql`
+      DELETE FROM tribe_restrictions WHERE id = ${restrictionId} AND tribe_id = ${actor.tribeId}
+      RETURNING user_id, kind = 'ban' AS is_ban`);
+      if (restriction) {
+        await assertOutranksUser(transaction, actor, restriction.userId);
+        await recordTribeAction(context, transaction, {
+          action: restriction.isBan ? 'lift_ban' : 'end_timeout',
+          tribeId: actor.tribeId,
+          actorId: actor.userId,
+          targetUserId: restriction.userId,
+        });
+      }
+    },
+  );
+}

@@ -1,0 +1,161 @@
+import {ApiError, TRIBE_LIMITS, type TribeInput} from '@samewhere/contract';
+import sql from 'sql-template-tag';
+import type {AppContext} from '../../infrastructure/context';
+import type {Transaction} from '../../infrastructure/database/database';
+import {createValidationError} from '../../infrastructure/errors';
+import type {OnboardedViewer} from '../../infrastructure/viewer';
+import {notifyReviewQueueChanged} from '../moderation/reviewQueue';
+import {recordTribeAction} from '../moderation/tribeActions';
+import {attachUploads, replaceUploads} from '../uploads/service';
+import {
+  assertCustomTribe,
+  assertTribeOpen,
+  assertTribeOwner,
+  lockTribe,
+  type MemberKey,
+} from './access';
+import {generateInviteCode} from './inviteCodes';
+import {broadcastTribeUpdate, closeTribe} from './lifecycle';
+import {createTribe} from './membership';
+import {getTribeDetails} from './tribeDetails';
+
+const COVER_RULE = {kind: 'photo', field: 'coverId'} as const;
+
+/** A tribe that is linked to an event is listed in that event's city. */
+async function getLinkedEventCityId(transaction: Transaction, eventId: string) {
+  const event = await transaction.queryOptionalRow<{cityId: string}>(sql`
+    SELECT city_id FROM events WHERE id = ${eventId} AND status = 'approved'`);
+  if (!event) {
+    throw createValidationError('eventId', 'must name an approved event');
+  }
+  return event.cityId;
+}
+
+async function assertBelowOwnedTribeLimit(
+  transaction: Transaction,
+  userId: string,
+) {
+  await transaction.execute(
+    sql`SELECT FROM users WHERE id = ${userId} FOR NO KEY UPDATE`,
+  );
+  const ownedCount = await transaction.execute(sql`
+    SELECT FROM tribe_members member JOIN tribes tribe ON tribe.id = member.tribe_id
+     WHERE member.user_id = ${userId} AND member.role = 'owner' AND tribe.kind = 'custom' AND tribe.closed_at IS NULL`);
+  if (ownedCount >= TRIBE_LIMITS.maxOwnedTribeCount) {
+    throw new ApiError(
+      'limit_reached',
+      `a user can own at most ${TRIBE_LIMITS.maxOwnedTribeCount} custom tribes`,
+    );
+  }
+}
+
+async function lockOwnedCustomTribe(
+  transaction: Transaction,
+  {tribeId, userId}: MemberKey,
+) {
+  await lockTribe(transaction, tribeId);
+  const access = await assertTribeOwner(transaction, tribeId, userId);
+  assertCustomTribe(access);
+  return access;
+}
+
+export function createCustomTribe(
+  context: AppContext,
+  {userId: ownerId, cityId}: OnboardedViewer,
+  input: TribeInput,
+) {
+  return context.database.runTransaction(async transaction => {
+    await assertBelowOwnedTribeLimit(transaction, ownerId);
+    await attachUploads(transaction, {
+      ...COVER_RULE,
+      ownerId,
+      uploadIds: [input.coverId],
+    });
+    const tribeId = await createTribe(context, transaction, {
+      ...input,
+      kind: 'custom',
+      ownerId,
+      cityId: input.eventId
+        ? await getLinkedEventCityId(transaction, input.eventId)
+        : cityId,
+    });
+    return getTribeDetails(context, transaction, tribeId, ownerId);
+  });
+}
+
+export function updateCustomTribe(
+  context: AppContext,
+  caller: MemberKey,
+  input: Partial<TribeInput>,
+) {
+  const {tribeId, userId} = caller;
+  return context.database.runTransaction(async transaction => {
+    assertTribeOpen(await lockOwnedCustomTribe(transaction, caller));
+    const previous = await transaction.queryRow<TribeInput>(sql`
+      SELECT name, description, event_id, cover_id, visibility FROM tribes WHERE id = ${tribeId}`);
+    const next = {...previous, ...input};
+    const newCityId =
+      next.eventId && next.eventId !== previous.eventId
+        ? await getLinkedEventCityId(transaction, next.eventId)
+        : null;
+    // Anyone could obtain the code of an open tribe.
+    const newInviteCode =
+      previous.visibility === 'open' && next.visibility === 'invite'
+        ? generateInviteCode()
+        : null;
+    await replaceUploads(transaction, {
+      ...COVER_RULE,
+      ownerId: userId,
+      previousIds: [previous.coverId],
+      nextIds: [next.coverId],
+    });
+    await transaction.execute(sql`
+      UPDATE tribes
+         SET name = ${next.name}, description = ${next.description}, event_id = ${next.eventId},
+             cover_id = ${next.coverId}, visibility = ${next.visibility},
+             city_id = coalesce(${newCityId}, city_id), invite_code = coalesce(${newInviteCode}, invite_code)
+       WHERE id = ${tribeId}`);
+
+    const tribe = await getTribeDetails(context, transaction, tribeId, userId);
+    const {
+      name,
+      description,
+      cover,
+      eventId,
+      event,
+      isEventCancelled,
+      visibility,
+    } = tribe;
+    broadcastTribeUpdate(context, transaction, {
+      tribeId,
+      changes: {
+        name,
+        description,
+        cover,
+        eventId,
+        event,
+        isEventCancelled,
+        visibility,
+      },
+    });
+    if (newInviteCode) {
+      await notifyReviewQueueChanged(context, transaction, tribeId);
+    }
+    return tribe;
+  });
+}
+
+export function closeCustomTribe(context: AppContext, caller: MemberKey) {
+  const {tribeId, userId: actorId} = caller;
+  return context.database.runTransaction(async transaction => {
+    const {isClosed} = await lockOwnedCustomTribe(transaction, caller);
+    if (!isClosed) {
+      await closeTribe(context, transaction, tribeId, actorId);
+      await recordTribeAction(context, transaction, {
+        action: 'close_tribe',
+        tribeId,
+        actorId,
+      });
+    }
+  });
+}
