@@ -19,6 +19,7 @@ import {
   type MemberKey,
   type TribeAccess,
 } from '../tribes/access';
+import {buildHostReviewCondition} from './reviewQueue';
 import {recordTribeAction} from './tribeActions';
 
 interface MessageDecision {
@@ -41,16 +42,28 @@ async function authorizeDecision(
   return actor;
 }
 
-/** A small group's owner is only its earliest member, so its reports and held messages are left to admins. */
-export function canReviewMessages({kind, isAdmin}: TribeAccess) {
-  return isAdmin || kind !== 'group';
+/** A host may remove a message whose reports are left to admins, but cannot resolve those reports. */
+async function canReviewMessage(
+  transaction: Transaction,
+  actor: TribeAccess,
+  messageId: string,
+) {
+  const rowCount = await transaction.execute(sql`
+    SELECT FROM tribe_messages message
+     WHERE message.id = ${messageId} AND (${actor.isAdmin} OR ${buildHostReviewCondition('message')})`);
+  return rowCount === 1;
 }
 
-function assertReviewer(actor: TribeAccess) {
-  if (!canReviewMessages(actor)) {
+async function authorizeReview(
+  transaction: Transaction,
+  decision: MessageDecision,
+) {
+  const messageId = decision.message.id;
+  const actor = await authorizeDecision(transaction, decision);
+  if (!(await canReviewMessage(transaction, actor, messageId))) {
     throw new ApiError(
       'forbidden',
-      'only admins review messages in a tribe of kind=group',
+      `only admins review messageId=${messageId}`,
     );
   }
 }
@@ -90,7 +103,7 @@ export async function applyMessageRemoval(
   actor: TribeAccess,
   message: LockedMessage,
 ) {
-  if (canReviewMessages(actor)) {
+  if (await canReviewMessage(transaction, actor, message.id)) {
     await resolveOpenReports(transaction, {
       targetType: 'tribe_message',
       targetId: message.id,
@@ -125,7 +138,7 @@ export async function approveHeldMessage(
   decision: MessageDecision,
 ) {
   const {message} = decision;
-  assertReviewer(await authorizeDecision(transaction, decision));
+  await authorizeReview(transaction, decision);
   if (message.status !== 'held') {
     throw createAlreadyReviewedError(message);
   }
@@ -140,7 +153,7 @@ export async function keepReportedMessage(
   decision: MessageDecision,
 ) {
   const {message} = decision;
-  assertReviewer(await authorizeDecision(transaction, decision));
+  await authorizeReview(transaction, decision);
   const openReportCount = await transaction.execute(sql`
     SELECT FROM reports WHERE target_id = ${message.id} AND target_type = 'tribe_message' AND status = 'open'`);
   if (openReportCount === 0) {

@@ -23,9 +23,9 @@ import {
 import {removeTribeMember} from '../tribes/membership';
 import {
   applyMessageRemoval,
-  canReviewMessages,
   createMessageNotFoundError,
 } from './messageActions';
+import {buildHostReviewCondition} from './reviewQueue';
 import {recordTribeAction} from './tribeActions';
 
 async function getAuthorId(
@@ -113,10 +113,10 @@ async function purgeRecentMessages(
 ) {
   // Where only admins review, removing a held message would erase it before they saw it.
   const rows = await transaction.queryRows<{id: string}>(sql`
-    SELECT id FROM tribe_messages
+    SELECT id FROM tribe_messages message
      WHERE sender_id = ${authorId} AND tribe_id = ${actor.tribeId}
        AND created_at > ${addMilliseconds(context.getCurrentTime(), -DAY_MS)}
-       AND status <> 'removed' AND (status <> 'held' OR ${canReviewMessages(actor)})
+       AND status <> 'removed' AND (status <> 'held' OR ${actor.isAdmin} OR ${buildHostReviewCondition('message')})
      ORDER BY created_at DESC
      LIMIT ${TRIBE_MODERATION_LIMITS.maxPurgedMessageCount}`);
   for (const {id} of rows) {
