@@ -8,7 +8,7 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
-import type {Connection, Intent} from '@samewhere/contract';
+import type {Intent} from '@samewhere/contract';
 import type {ComponentType} from 'react';
 
 export type TabParamList = {
@@ -35,7 +35,7 @@ export type StackParamList = {
   MyEvents: {section?: 'going' | 'hosting' | 'past'} | undefined;
 
   Profile: {userId: string};
-  Match: {connection: Connection};
+  Match: {connectionId: string};
   RomanticPreferences: undefined;
   SmallGroup: {eventId: string};
 
