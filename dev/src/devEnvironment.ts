@@ -8,6 +8,7 @@ import {
   startMailInbox,
   type ReceivedMail,
 } from '@samewhere/server/test/mailInbox';
+import {startAppleIssuer} from './appleIssuer/issuer';
 import {prepareDevDatabase} from './devDatabase';
 import {startPanelServer} from './panel/panelServer';
 import {
@@ -35,6 +36,7 @@ export async function startDevEnvironment() {
     Number(process.env.PORT) || DEFAULT_PREVIEW_PORT,
   );
   const inbox = await startMailInbox({onMail: printMail});
+  const appleIssuer = await startAppleIssuer();
   const config = loadConfig({
     DATABASE_URL: databaseUrl,
     // Constant, so that sessions survive a restart.
@@ -52,14 +54,14 @@ export async function startDevEnvironment() {
   const app = await buildApp({
     config,
     mailer: createSmtpMailer(config),
-    appleClient: null,
+    appleClient: appleIssuer.client,
   });
   const serverUrl = await app.listen();
   const panel = await startPanelServer(app.context, inbox, []);
   const preview = await startSourcePreview({
     previewUrl,
     serverUrl,
-    extraProxies: {'/dev/': panel.url},
+    extraProxies: {...appleIssuer.proxies, '/dev/': panel.url},
   });
   // Vite bundles the app's dependencies while the data loads.
   await ensureCitiesImported(app.context.database);
@@ -71,6 +73,7 @@ export async function startDevEnvironment() {
       await panel.close();
       await app.close();
       await inbox.close();
+      await appleIssuer.close();
     },
   };
 }

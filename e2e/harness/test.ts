@@ -6,6 +6,7 @@ import {
   type Page,
 } from '@playwright/test';
 import type {Session} from '@samewhere/contract';
+import {startAppleIssuer} from '@samewhere/dev/appleIssuer/issuer';
 import {LAUNCH_SESSION_KEY} from '@samewhere/dev/browser/launchState';
 import {
   allocatePreviewUrl,
@@ -64,17 +65,21 @@ export const test = baseTest.extend<TestFixtures, {server: TestServer}>({
   server: [
     async ({}, provide) => {
       const previewUrl = await allocatePreviewUrl();
+      const appleIssuer = await startAppleIssuer();
       const server = await startTestServer({
+        appleClient: appleIssuer.client,
         environment: {PUBLIC_URL: previewUrl},
       });
       const preview = await startBuiltPreview({
         previewUrl,
         serverUrl: server.url,
+        extraProxies: appleIssuer.proxies,
         acceptRequest,
       });
       await provide(server);
       await preview.close();
       await server.close();
+      await appleIssuer.close();
     },
     {scope: 'worker'},
   ],

@@ -1,5 +1,6 @@
 import {routes} from '@samewhere/contract';
 import type {FeatureHost} from '../../infrastructure/featureHost';
+import {deleteAccount} from './accountDeletion';
 import {getAccount, saveProfile, updateProfileSettings} from './ownProfile';
 import {registerPublicKey} from './publicKey';
 import {getPublicProfile} from './publicProfile';
@@ -7,6 +8,9 @@ import {getPublicProfile} from './publicProfile';
 export function registerProfilesFeature({context, router}: FeatureHost) {
   router.handleRoute(routes.getAccount, ({viewer}) =>
     getAccount(context, viewer),
+  );
+  router.handleRoute(routes.deleteAccount, ({viewer, query}) =>
+    deleteAccount(context, {...query, userId: viewer.userId}),
   );
   router.handleRoute(routes.saveProfile, ({viewer, body}) =>
     saveProfile(context, viewer.userId, body),
