@@ -28,6 +28,8 @@ CREATE TABLE uploads (
   duration_seconds real,
   -- The number of profiles, events, tribes and messages that use the upload.
   attachment_count integer NOT NULL DEFAULT 0,
+  -- The number of reports that keep the upload as evidence; attachment_count includes them.
+  evidence_count integer NOT NULL DEFAULT 0,
   -- A restricted upload is served only through a review URL.
   is_restricted boolean NOT NULL DEFAULT false,
   created_at timestamptz(3) NOT NULL DEFAULT now()

@@ -22,6 +22,7 @@ CREATE TABLE reports (
 CREATE UNIQUE INDEX reports_one_open_per_reporter ON reports (target_id, target_type, reporter_id) WHERE status = 'open';
 CREATE INDEX reports_open_by_time ON reports (created_at, id) WHERE status = 'open';
 CREATE INDEX reports_by_evidence_expiry ON reports (evidence_expires_at) WHERE status <> 'open';
+CREATE INDEX reports_open_by_target ON reports (target_id, created_at, id) WHERE status = 'open';
 CREATE INDEX reports_open_by_tribe ON reports (tribe_id) WHERE status = 'open';
 CREATE INDEX reports_by_target_user ON reports (target_user_id);
 CREATE INDEX reports_by_reporter ON reports (reporter_id, created_at);

@@ -11,6 +11,17 @@ import {
 import {buildVisibilityCondition} from '../safety/visibility';
 import {findProfile} from './repository';
 
+/** SQL condition for "`viewerId` has a reason to know `userId`", whatever blocks and suspensions apply. */
+export function buildRelationshipCondition(viewerId: string, userId: string) {
+  return sql`(EXISTS (SELECT FROM attendances own JOIN attendances other USING (event_id)
+                     WHERE own.user_id = ${viewerId} AND other.user_id = ${userId})
+         OR EXISTS (SELECT FROM tribe_members own JOIN tribe_members other USING (tribe_id)
+                     WHERE own.user_id = ${viewerId} AND other.user_id = ${userId})
+         OR EXISTS (SELECT FROM disclosed_connections WHERE user_id = ${viewerId} AND other_user_id = ${userId})
+         OR EXISTS (SELECT FROM conversation_participants WHERE user_id = ${viewerId} AND peer_id = ${userId})
+         OR EXISTS (SELECT FROM events WHERE host_id = ${userId} AND status = 'approved'))`;
+}
+
 async function canOpenProfile(
   queryable: Queryable,
   viewerId: string,
@@ -19,13 +30,7 @@ async function canOpenProfile(
   const rowCount = await queryable.execute(sql`
     SELECT FROM users person
      WHERE person.id = ${userId} AND ${buildVisibilityCondition(viewerId, sql`person.id`)}
-       AND (EXISTS (SELECT FROM attendances own JOIN attendances other USING (event_id)
-                     WHERE own.user_id = ${viewerId} AND other.user_id = ${userId})
-         OR EXISTS (SELECT FROM tribe_members own JOIN tribe_members other USING (tribe_id)
-                     WHERE own.user_id = ${viewerId} AND other.user_id = ${userId})
-         OR EXISTS (SELECT FROM disclosed_connections WHERE user_id = ${viewerId} AND other_user_id = ${userId})
-         OR EXISTS (SELECT FROM conversation_participants WHERE user_id = ${viewerId} AND peer_id = ${userId})
-         OR EXISTS (SELECT FROM events WHERE host_id = ${userId} AND status = 'approved'))`);
+       AND ${buildRelationshipCondition(viewerId, userId)}`);
   return rowCount === 1;
 }
 

@@ -51,14 +51,35 @@ export async function deleteUploads(
 ) {
   const ids = listDistinctIds(uploadIds);
   if (ids.length > 0) {
-    await transaction.execute(
-      sql`UPDATE uploads SET attachment_count = attachment_count - 1 WHERE id = ANY(${ids})`,
-    );
+    await transaction.execute(sql`
+      UPDATE uploads SET attachment_count = attachment_count - 1,
+                         is_restricted = is_restricted OR attachment_count - 1 <= evidence_count
+       WHERE id = ANY(${ids})`);
     await deleteMatchingUploads(
       transaction,
       sql`id = ANY(${ids}) AND attachment_count <= 0`,
     );
   }
+}
+
+/** Keeps uploads for one report. Once only reports use an upload, it is restricted. */
+export async function retainEvidenceUploads(
+  transaction: Transaction,
+  uploadIds: string[],
+) {
+  await transaction.execute(sql`
+    UPDATE uploads SET attachment_count = attachment_count + 1, evidence_count = evidence_count + 1
+     WHERE id = ANY(${uploadIds})`);
+}
+
+export async function releaseEvidenceUploads(
+  transaction: Transaction,
+  uploadIds: string[],
+) {
+  await transaction.execute(
+    sql`UPDATE uploads SET evidence_count = evidence_count - 1 WHERE id = ANY(${uploadIds})`,
+  );
+  await deleteUploads(transaction, uploadIds);
 }
 
 /** Applies an edit of one row. Ids that stay are not checked again, so they may belong to an earlier editor. */

@@ -1,0 +1,170 @@
+import {ApiError, type PageQuery, type Suspension} from '@samewhere/contract';
+import sql from 'sql-template-tag';
+import type {AppContext} from '../../../infrastructure/context';
+import type {Transaction} from '../../../infrastructure/database/database';
+import {buildPage} from '../../../infrastructure/database/pagination';
+import {buildTimeKeyset} from '../../../infrastructure/database/timeKeyset';
+import {addMilliseconds, DAY_MS} from '../../../infrastructure/durations';
+import {createSuspensionError} from '../../auth/authentication';
+import {invalidateAuthorVisibility} from '../../chat/authorVisibility';
+import {invalidateAdminQueue} from '../../events/audience';
+import {recordModerationAction} from '../../moderation/actionLog';
+import type {UserSummaryRow} from '../../profiles/userSummary';
+import {transferOwnedTribes} from '../../tribes/lifecycle';
+import {ensureActiveOwner} from '../../tribes/ownership';
+import {buildUserLookup, mapOptionalUser} from '../userLookup';
+import {
+  announceVisibilityChange,
+  listRelatedUserIds,
+  refreshWaitingLists,
+} from '../visibilityChanges';
+
+interface SuspensionChange {
+  adminId: string;
+  userId: string;
+}
+
+export function lockAccount(transaction: Transaction, userId: string) {
+  return transaction.queryOptionalRow<{
+    isAdmin: boolean;
+    isSuspended: boolean;
+  }>(sql`
+    SELECT role = 'admin' AS is_admin, suspended_at IS NOT NULL AS is_suspended
+      FROM users WHERE id = ${userId} FOR NO KEY UPDATE`);
+}
+
+/** Locks every tribe that a suspension changes in one statement, which keeps the id order across its steps. */
+export function lockUserTribes(transaction: Transaction, userId: string) {
+  return transaction.queryRows<{tribeId: string}>(sql`
+    SELECT id AS tribe_id FROM tribes
+     WHERE id IN (SELECT tribe_id FROM tribe_members WHERE user_id = ${userId}
+                  UNION SELECT tribe_id FROM tribe_messages WHERE sender_id = ${userId})
+     ORDER BY id FOR NO KEY UPDATE`);
+}
+
+/** A host's events are listed for a whole city, so its recently active users refresh their event lists. */
+async function refreshHostedEvents(
+  context: AppContext,
+  transaction: Transaction,
+  hostId: string,
+) {
+  const now = context.getCurrentTime();
+  const {userIds} = await transaction.queryRow<{userIds: string[]}>(sql`
+    SELECT ARRAY(
+      SELECT user_id FROM profiles WHERE last_active_at > ${addMilliseconds(now, -DAY_MS)}
+         AND city_id IN (SELECT city_id FROM events WHERE host_id = ${hostId} AND status = 'approved' AND end_at > ${now})
+    ) AS user_ids`);
+  transaction.runAfterCommit(() =>
+    context.realtime.invalidateResources(userIds, ['events', 'profiles']),
+  );
+}
+
+async function announceSuspensionChange(
+  context: AppContext,
+  transaction: Transaction,
+  userId: string,
+) {
+  await invalidateAuthorVisibility(context, transaction, userId);
+  const relatedUserIds = await listRelatedUserIds(transaction, userId);
+  announceVisibilityChange(context, transaction, relatedUserIds);
+  await refreshHostedEvents(context, transaction, userId);
+  await invalidateAdminQueue(context, transaction);
+  refreshWaitingLists(context, transaction, [userId]);
+}
+
+/** Returns false, having changed nothing, when the user is already suspended. */
+export async function applySuspension(
+  context: AppContext,
+  transaction: Transaction,
+  {adminId, userId, reason}: SuspensionChange & {reason: string},
+) {
+  const account = await lockAccount(transaction, userId);
+  if (!account) {
+    throw new ApiError('user_unavailable', `no user with userId=${userId}`);
+  }
+  // Otherwise two admins could suspend each other and leave nobody to lift it.
+  if (account.isAdmin) {
+    throw new ApiError(
+      'forbidden',
+      `userId=${userId} has role=admin; revoke the role before suspending`,
+      {rule: 'rank'},
+    );
+  }
+  if (account.isSuspended) {
+    return false;
+  }
+  await transaction.execute(sql`
+    UPDATE users SET suspended_at = ${context.getCurrentTime()}, suspension_reason = ${reason} WHERE id = ${userId}`);
+  transaction.runAfterCommit(() =>
+    context.realtime.disconnectUser(userId, createSuspensionError(reason)),
+  );
+  await recordModerationAction(context, transaction, {
+    action: 'suspend_user',
+    actorId: adminId,
+    targetUserId: userId,
+    detail: reason,
+  });
+  await lockUserTribes(transaction, userId);
+  await transferOwnedTribes(context, transaction, userId);
+  await announceSuspensionChange(context, transaction, userId);
+  return true;
+}
+
+export function suspendUser(
+  context: AppContext,
+  change: SuspensionChange & {reason: string},
+) {
+  return context.database.runTransaction(async transaction => {
+    if (!(await applySuspension(context, transaction, change))) {
+      throw new ApiError(
+        'already_reviewed',
+        `userId=${change.userId} is already suspended`,
+      );
+    }
+  });
+}
+
+/** Tribes that passed to a successor stay with the successor. */
+export function liftSuspension(
+  context: AppContext,
+  {adminId, userId}: SuspensionChange,
+) {
+  return context.database.runTransaction(async transaction => {
+    const rowCount = await transaction.execute(sql`
+      UPDATE users SET suspended_at = NULL, suspension_reason = NULL WHERE id = ${userId} AND suspended_at IS NOT NULL`);
+    if (rowCount === 0) {
+      throw new ApiError(
+        'already_reviewed',
+        `userId=${userId} is not suspended`,
+      );
+    }
+    await recordModerationAction(context, transaction, {
+      action: 'lift_suspension',
+      actorId: adminId,
+      targetUserId: userId,
+    });
+    // A tribe whose other members all left during the suspension has no owner.
+    for (const {tribeId} of await lockUserTribes(transaction, userId)) {
+      await ensureActiveOwner(context, transaction, tribeId);
+    }
+    await announceSuspensionChange(context, transaction, userId);
+  });
+}
+
+export async function listSuspensions(
+  {database, mediaUrls}: AppContext,
+  query: PageQuery,
+) {
+  const keyset = buildTimeKeyset(query, [sql`suspended_at`, sql`id`], 'DESC');
+  const rows = await database.queryRows<
+    Omit<Suspension, 'user'> & {user: UserSummaryRow | null}
+  >(sql`
+    SELECT id AS user_id, ${buildUserLookup(sql`users.id`)} AS "user", coalesce(suspension_reason, '') AS reason, suspended_at
+      FROM users WHERE suspended_at IS NOT NULL AND ${keyset.cursorCondition} ${keyset.orderAndLimit}`);
+  return buildPage(
+    rows,
+    query.limit,
+    row => [row.suspendedAt, row.userId],
+    row => ({...row, user: mapOptionalUser(mediaUrls, row.user)}),
+  );
+}
