@@ -24,12 +24,14 @@ CREATE TABLE tribe_messages (
   hold_reason text,
   removed_by text CHECK (removed_by IN ('author', 'moderator')),
   is_auto_hide_exempt boolean NOT NULL DEFAULT false,
+  -- Approving a held message moves created_at; slow mode counts from sent_at.
+  sent_at timestamptz(3) NOT NULL DEFAULT now(),
   created_at timestamptz(3) NOT NULL,
   CHECK (status <> 'held' OR hold_reason IS NOT NULL)
 );
 CREATE UNIQUE INDEX tribe_messages_by_sequence ON tribe_messages (tribe_id, sequence) INCLUDE (sender_id, status);
 CREATE INDEX tribe_messages_by_revision ON tribe_messages (tribe_id, revision);
-CREATE INDEX tribe_messages_by_sender ON tribe_messages (sender_id, tribe_id, created_at);
+CREATE INDEX tribe_messages_by_sender ON tribe_messages (sender_id, tribe_id, sent_at);
 CREATE INDEX tribe_messages_by_image ON tribe_messages (image_id) WHERE image_id IS NOT NULL;
 CREATE INDEX tribe_messages_held ON tribe_messages (tribe_id, created_at) WHERE status = 'held';
 

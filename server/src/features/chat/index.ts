@@ -1,3 +1,10 @@
 import type {FeatureHost} from '../../infrastructure/featureHost';
+import {getBroadcaster} from './fanOut/broadcaster';
+import {registerChatRoutes} from './routes';
+import {registerChatSocketHandlers} from './socketHandlers';
 
-export function registerChatFeature(_host: FeatureHost) {}
+export function registerChatFeature(host: FeatureHost) {
+  registerChatRoutes(host);
+  registerChatSocketHandlers(host);
+  host.fastify.addHook('onClose', () => getBroadcaster(host.context).close());
+}

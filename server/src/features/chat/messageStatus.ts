@@ -4,6 +4,7 @@ import type {AppContext} from '../../infrastructure/context';
 import type {Transaction} from '../../infrastructure/database/database';
 import {deleteUploads, setUploadsRestricted} from '../uploads/service';
 import {getBroadcaster} from './fanOut/broadcaster';
+import {notifyMentionedMembers} from './mentionNotifications';
 import {
   ERASE_CONTENT_ASSIGNMENTS,
   MESSAGE_COLUMNS,
@@ -63,6 +64,7 @@ async function publishHeldMessage(
   await transaction.execute(sql`
     UPDATE tribe_members SET has_approved_message = true
      WHERE tribe_id = ${message.tribeId} AND user_id = ${message.senderId}`);
+  await notifyMentionedMembers(context, transaction, message);
   return reviseMessage(
     transaction,
     message,

@@ -6,7 +6,7 @@ import {loadAudiences, type TribeAudience} from './audiences';
 import {emitDigests, getVisibleCountDelta, loadPreviews} from './digests';
 import {emitLiveEvents} from './liveEvents';
 import type {MessageChange} from './messageChange';
-import {createThrottledQueue} from './throttledQueue';
+import {createBatchQueue} from '../batchQueue';
 
 /**
  * The wait after a flush is `costFactor` times the time that its socket writes took, within the bounds. Batches
@@ -32,8 +32,8 @@ function createFanOutQueue(
     audiences: TribeAudience[],
   ) => Promise<(audience: TribeAudience) => void>,
 ) {
-  return createThrottledQueue<MessageChange>({
-    async flushItems(changes) {
+  return createBatchQueue<MessageChange>({
+    async flushBatch(changes) {
       try {
         const audiences = await loadAudiences(database, changes);
         const emitToAudience = await prepareEmitter(audiences);

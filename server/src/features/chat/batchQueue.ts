@@ -1,14 +1,16 @@
 import {setImmediate, setTimeout} from 'node:timers/promises';
 
-interface ThrottledQueueOptions<Item> {
+interface BatchQueueOptions<Item> {
+  maxBatchSize?: number;
   /** Handles one batch and returns how long to wait before the next, in milliseconds. Must not reject. */
-  flushItems(items: Item[]): Promise<number>;
+  flushBatch(items: Item[]): Promise<number>;
 }
 
 /** Flushes at once when idle. Items that arrive during a flush or the wait after it form the next batch. */
-export function createThrottledQueue<Item>({
-  flushItems,
-}: ThrottledQueueOptions<Item>) {
+export function createBatchQueue<Item>({
+  maxBatchSize = Infinity,
+  flushBatch,
+}: BatchQueueOptions<Item>) {
   const closeController = new AbortController();
   const pendingItems: Item[] = [];
   let activeDrain: Promise<void> | null = null;
@@ -17,11 +19,13 @@ export function createThrottledQueue<Item>({
     // Collects the items of the current event loop iteration.
     await setImmediate();
     while (pendingItems.length > 0) {
-      const delayMs = await flushItems(pendingItems.splice(0));
-      // Rejects only when `close` cuts the wait short.
-      await setTimeout(delayMs, null, {signal: closeController.signal}).catch(
-        () => {},
-      );
+      const delayMs = await flushBatch(pendingItems.splice(0, maxBatchSize));
+      if (delayMs > 0) {
+        // Rejects only when `close` cuts the wait short.
+        await setTimeout(delayMs, null, {signal: closeController.signal}).catch(
+          () => {},
+        );
+      }
     }
     activeDrain = null;
   }

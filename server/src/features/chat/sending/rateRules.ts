@@ -1,0 +1,74 @@
+import {ApiError} from '@samewhere/contract';
+import {LRUCache} from 'lru-cache';
+import {SECOND_MS} from '../../../infrastructure/durations';
+import {createTokenBuckets} from '../../../infrastructure/tokenBuckets';
+import type {Submission, SubmissionState} from './submission';
+
+export const FLOOD_LIMIT = {capacity: 15, refillPerSecond: 2};
+export const REPEAT_LIMIT = {maxCount: 3, windowSeconds: 30};
+const MAX_TRACKED_SENDER_COUNT = 20_000;
+
+interface RecentText {
+  text: string;
+  /** How many times in a row the sender has posted `text`. */
+  count: number;
+  sentAtMs: number;
+}
+
+function assertNoWait(
+  waitMs: number,
+  rule: 'slow_mode' | 'repeat' | 'flood',
+  message: string,
+) {
+  if (waitMs > 0) {
+    throw new ApiError('rate_limited', message, {
+      rule,
+      retryAfterSeconds: Math.ceil(waitMs / SECOND_MS),
+    });
+  }
+}
+
+/** Slow mode reads the database. The repeat and flood rules count per process, since a sender uses one socket. */
+export function createRateRules() {
+  const floodBuckets = createTokenBuckets(FLOOD_LIMIT);
+  const recentTexts = new LRUCache<string, RecentText>({
+    max: MAX_TRACKED_SENDER_COUNT,
+  });
+
+  /** Counts the submission, or throws `rate_limited` with the rule and the time to wait. */
+  return function applyRateRules(
+    {senderId, input}: Submission,
+    {slowModeSeconds, lastSentAt}: SubmissionState,
+    now: Date,
+  ) {
+    const nowMs = now.getTime();
+    if (slowModeSeconds > 0 && lastSentAt) {
+      assertNoWait(
+        Date.parse(lastSentAt) + slowModeSeconds * SECOND_MS - nowMs,
+        'slow_mode',
+        `slowModeSeconds=${slowModeSeconds} has not elapsed since the caller's last message`,
+      );
+    }
+    const key = `${input.tribeId}:${senderId}`;
+    const text = input.text.toLowerCase() + (input.imageId ?? '');
+    const recent = recentTexts.get(key);
+    const remainingWindowMs =
+      recent?.text === text
+        ? recent.sentAtMs + REPEAT_LIMIT.windowSeconds * SECOND_MS - nowMs
+        : 0;
+    const count = recent && remainingWindowMs > 0 ? recent.count + 1 : 1;
+    if (count > REPEAT_LIMIT.maxCount) {
+      assertNoWait(
+        remainingWindowMs,
+        'repeat',
+        `text: was sent ${REPEAT_LIMIT.maxCount} times in a row`,
+      );
+    }
+    assertNoWait(
+      floodBuckets.takeToken(key, now) * SECOND_MS,
+      'flood',
+      `more than ${FLOOD_LIMIT.refillPerSecond} messages a second`,
+    );
+    recentTexts.set(key, {text, count, sentAtMs: nowMs});
+  };
+}

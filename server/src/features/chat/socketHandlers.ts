@@ -1,0 +1,69 @@
+import type {FeatureHost} from '../../infrastructure/featureHost';
+import {pinMessage, removeMessage} from './messageActions';
+import {assertCanRead, getParticipant} from './participants';
+import {advanceReadMarker} from './repository';
+import {createResponseRecorder} from './responses';
+import {joinLiveRoom, joinMemberRooms, leaveRooms} from './roomMembership';
+import {createMessageSender} from './sending/groupCommit';
+import {getLiveRoom, getUserLiveRoom} from './subscriptions';
+import {createTypingRelay} from './typing';
+
+export function registerChatSocketHandlers({
+  context,
+  socketRouter,
+}: FeatureHost) {
+  const {database} = context;
+  const sendMessage = createMessageSender(context);
+  const recordResponse = createResponseRecorder(context);
+  const relayTyping = createTypingRelay(context);
+
+  socketRouter.handleConnect(socket => joinMemberRooms(database, socket));
+
+  socketRouter.handleEvent('tribe:join', ({socket, payload}) =>
+    joinLiveRoom(database, socket, payload.tribeId),
+  );
+
+  socketRouter.handleEvent(
+    'tribe:leave',
+    ({socket, userId, payload: {tribeId}}) => {
+      leaveRooms(socket, [
+        getLiveRoom(tribeId),
+        getUserLiveRoom(tribeId, userId),
+      ]);
+      return {};
+    },
+  );
+
+  socketRouter.handleEvent('tribe:message', async ({userId, payload}) => ({
+    message: await sendMessage(userId, payload),
+  }));
+
+  socketRouter.handleEvent('tribe:remove', async ({userId, payload}) => {
+    await removeMessage(context, userId, payload);
+    return {};
+  });
+
+  socketRouter.handleEvent('tribe:read', async ({userId, payload}) => {
+    assertCanRead(await getParticipant(database, payload.tribeId, userId));
+    await advanceReadMarker(database, userId, payload);
+    return {};
+  });
+
+  socketRouter.handleEvent('tribe:react', ({userId, payload}) =>
+    recordResponse(userId, payload),
+  );
+
+  socketRouter.handleEvent('tribe:vote', ({userId, payload}) =>
+    recordResponse(userId, payload),
+  );
+
+  socketRouter.handleEvent('tribe:pin', async ({userId, payload}) => {
+    await pinMessage(context, userId, payload);
+    return {};
+  });
+
+  socketRouter.handleEvent('tribe:typing', async ({userId, payload}) => {
+    await relayTyping(userId, payload.tribeId);
+    return {};
+  });
+}
