@@ -150,7 +150,7 @@ test.each([
     const {id} = await noor.sendMessage('Meet at the gate');
     const {revision} = await noor.sendMessage('Held: https://example.com');
 
-    await noor.api.deleteAccount({body: {eraseMessages}});
+    await noor.api.deleteAccount({query: {eraseMessages}});
 
     await ines.socket.waitForEvent('tribe:resync');
     const {items} = await ines.api.listTribeChanges({

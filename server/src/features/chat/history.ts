@@ -83,17 +83,15 @@ export async function listChanges(
   const messages = await queryViewerMessages(
     context,
     viewer,
-    sql`message.revision > ${afterRevision} AND message.revision <= ${syncState.revision}
-        ORDER BY message.revision LIMIT ${limit + 1}`,
+    sql`message.revision > ${afterRevision} ORDER BY message.revision LIMIT ${limit + 1}`,
   );
-  const lastItem = messages.length > limit ? messages[limit - 1] : undefined;
-  return {
-    ...syncState,
-    items: messages.slice(0, limit),
-    hasMore: lastItem !== undefined,
-    revision: lastItem?.revision ?? syncState.revision,
-    latestRevision: syncState.revision,
-  };
+  const items = messages.slice(0, limit);
+  const hasMore = messages.length > limit;
+  // Revisions commit in order under the tribe lock, so none below the last item's is still to come.
+  const lastItemRevision = items.at(-1)?.revision ?? 0;
+  const latestRevision = Math.max(syncState.revision, lastItemRevision);
+  const revision = hasMore ? lastItemRevision : latestRevision;
+  return {...syncState, items, hasMore, revision, latestRevision};
 }
 
 export function createMessageNotFoundError({messageId}: MessageReference) {
