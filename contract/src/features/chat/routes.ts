@@ -22,7 +22,7 @@ export type MessageReference = z.infer<typeof messageReferenceSchema>;
 
 const revisionParameterSchema = z.coerce.number<number>().pipe(revisionSchema);
 
-const chatSyncStateSchema = z.object({
+export const chatSyncStateSchema = z.object({
   /** The next `afterRevision`. */
   revision: revisionSchema,
   pinnedMessageId: idSchema.nullable(),
