@@ -1,4 +1,5 @@
 import type {FeatureHost} from '../../infrastructure/featureHost';
+import {markSubjectNotificationsRead} from '../notifications/createNotifications';
 import {pinMessage, removeMessage} from './messageActions';
 import {assertCanRead, getParticipant} from './participants';
 import {advanceReadMarker} from './repository';
@@ -45,7 +46,13 @@ export function registerChatSocketHandlers({
 
   socketRouter.handleEvent('tribe:read', async ({userId, payload}) => {
     assertCanRead(await getParticipant(database, payload.tribeId, userId));
-    await advanceReadMarker(database, userId, payload);
+    if (await advanceReadMarker(database, userId, payload)) {
+      await markSubjectNotificationsRead(context, database, {
+        userId,
+        type: 'tribe_message',
+        refId: payload.tribeId,
+      });
+    }
     return {};
   });
 
