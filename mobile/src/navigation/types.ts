@@ -40,6 +40,7 @@ export type StackParamList = {
   SmallGroup: {eventId: string};
 
   TribeChat: {tribeId: string};
+  TribeMembers: {tribeId: string};
   TribeDetail: {tribeId: string};
   /** Creates a tribe, optionally linked to `eventId`, or edits the one with `tribeId`. */
   TribeForm: {tribeId?: string; eventId?: string} | undefined;

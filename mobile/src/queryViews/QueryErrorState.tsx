@@ -1,3 +1,4 @@
+import {ApiError} from '@samewhere/contract';
 import {getErrorMessage, isRetryableError, NetworkError} from '../services';
 import {EmptyState} from '../ui';
 
@@ -10,11 +11,13 @@ export function QueryErrorState({
   onRetry(): unknown;
 }) {
   if (!isRetryableError(error)) {
+    const reason = error instanceof ApiError ? error.details.reason : undefined;
     return (
       <EmptyState
         icon="eye-off-outline"
         tone="neutral"
         title={getErrorMessage(error)}
+        message={reason && `Reason: ${reason}`}
       />
     );
   }
