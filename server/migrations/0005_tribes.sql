@@ -1,6 +1,3 @@
--- For name searches that ignore accents. A trusted extension, so the database owner can create it.
-CREATE EXTENSION IF NOT EXISTS unaccent;
-
 CREATE TABLE tribes (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   kind text NOT NULL CHECK (kind IN ('event', 'group', 'custom')),

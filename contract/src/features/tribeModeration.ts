@@ -53,6 +53,7 @@ export const moderationActionTypeSchema = z.enum([
   'approve_message',
   'hide_message',
   'remove_message',
+  'purge_messages',
   'pin_message',
   'unpin_message',
   'ban_member',
@@ -118,27 +119,34 @@ export const tribeRestrictionSchema = z.object({
 });
 export type TribeRestriction = z.infer<typeof tribeRestrictionSchema>;
 
-export const blockedWordSchema = createRequiredTextSchema(
-  TRIBE_MODERATION_LIMITS.maxBlockedWordLength,
-);
-
-const postingRulesInputSchema = z
-  .object({
-    slowModeSeconds: z.literal(SLOW_MODE_SECONDS),
-    isModeratorsOnly: z.boolean(),
-    blockedWords: z
-      .array(blockedWordSchema)
-      .max(TRIBE_MODERATION_LIMITS.maxBlockedWordCount),
-  })
-  .partial();
-export type PostingRulesInput = z.infer<typeof postingRulesInputSchema>;
+/** Returns the stored form of a list: lowercase, single spaces, no repeats. */
+export function normalizeBlockedWords(words: string[]) {
+  return [
+    ...new Set(
+      words.map(word =>
+        word.trim().normalize('NFC').toLowerCase().replace(/\s+/g, ' '),
+      ),
+    ),
+  ];
+}
 
 export const postingRulesSchema = z.object({
-  slowModeSeconds: countSchema,
+  slowModeSeconds: z.literal(SLOW_MODE_SECONDS),
   isModeratorsOnly: z.boolean(),
   blockedWords: z.array(z.string()),
 });
 export type TribePostingRules = z.infer<typeof postingRulesSchema>;
+
+const postingRulesInputSchema = postingRulesSchema
+  .extend({
+    blockedWords: z
+      .array(
+        createRequiredTextSchema(TRIBE_MODERATION_LIMITS.maxBlockedWordLength),
+      )
+      .max(TRIBE_MODERATION_LIMITS.maxBlockedWordCount),
+  })
+  .partial();
+export type PostingRulesInput = z.infer<typeof postingRulesInputSchema>;
 
 export const reviewKindSchema = z.enum(['reported', 'held']);
 export type ReviewKind = z.infer<typeof reviewKindSchema>;

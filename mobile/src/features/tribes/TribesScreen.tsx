@@ -1,11 +1,80 @@
-import {Screen, Text} from '../../ui';
+import {useFocusEffect} from '@react-navigation/native';
+import {useCallback, useMemo} from 'react';
+import {formatBadgeCount} from '../../formatting';
+import {useAppNavigation} from '../../navigation/types';
+import {OfflineBanner, PagedList} from '../../queryViews';
+import {usePageItems} from '../../services';
+import {EmptyState, IconButton, Screen, ScreenHeader} from '../../ui';
+import {NotificationBell} from '../notifications/components/NotificationBell';
+import {useBadgesQuery} from '../notifications/queries';
+import {DiscoverCarousel} from './components/DiscoverCarousel';
+import {createGroupedListProps, listStyles} from './components/listLayout';
+import {OwnTribeRow} from './components/OwnTribeRow';
+import {useDiscoverTribesQuery, useTribeListQuery} from './queries';
+import {sortTribesByActivity} from './tribeText';
 
 export function TribesScreen() {
+  const navigation = useAppNavigation();
+  const query = useTribeListQuery();
+  const items = usePageItems(query.data);
+  const tribes = useMemo(() => sortTribesByActivity(items), [items]);
+  const {data: discoverPages, refetch: refetchDiscover} =
+    useDiscoverTribesQuery();
+  const openTribes = usePageItems(discoverPages);
+  const unreadCount = useBadgesQuery().data?.tribes ?? 0;
+  const openForm = () => navigation.navigate('TribeForm');
+
+  // The tab stays mounted, and no socket event announces other people's new tribes.
+  useFocusEffect(
+    useCallback(
+      () => void refetchDiscover({cancelRefetch: false}),
+      [refetchDiscover],
+    ),
+  );
+
   return (
     <Screen>
-      <Text role="heading" variant="display">
-        Tribes
-      </Text>
+      <ScreenHeader
+        title="Tribes"
+        overline={
+          unreadCount > 0
+            ? `${formatBadgeCount(unreadCount)} unread`
+            : 'Group chats'
+        }
+        trailing={
+          <>
+            <NotificationBell />
+            <IconButton
+              icon="plus"
+              label="Create tribe"
+              variant="accent"
+              onPress={openForm}
+            />
+          </>
+        }
+      />
+      <OfflineBanner query={query} style={listStyles.fixedHeader} />
+      <PagedList
+        query={query}
+        {...createGroupedListProps(
+          tribes,
+          tribe => tribe.id,
+          tribe => <OwnTribeRow tribe={tribe} />,
+        )}
+        ListFooterComponent={<DiscoverCarousel tribes={openTribes} />}
+        emptyState={
+          <EmptyState
+            icon="account-group"
+            title="No tribes yet"
+            message="Every event has a group chat. Join an event to meet its tribe, or start your own."
+            action={{
+              label: 'Browse events',
+              onPress: () => navigation.navigate('Tabs', {screen: 'Events'}),
+            }}
+            secondaryAction={{label: 'Start a tribe', onPress: openForm}}
+          />
+        }
+      />
     </Screen>
   );
 }

@@ -1,6 +1,5 @@
 import {
   canModerateRole,
-  idSchema,
   type Mention,
   type PageQuery,
   type ReviewItem,
@@ -10,13 +9,9 @@ import {
   type TribeRole,
 } from '@samewhere/contract';
 import sql, {raw} from 'sql-template-tag';
-import {z} from 'zod';
 import type {AppContext} from '../../infrastructure/context';
-import {
-  buildPage,
-  cursorInstantSchema,
-  decodeCursor,
-} from '../../infrastructure/database/pagination';
+import {buildPage} from '../../infrastructure/database/pagination';
+import {buildTimeKeyset} from '../../infrastructure/database/timeKeyset';
 import {buildHiddenMentionIds, maskMentions} from '../chat/mentionMasking';
 import {assertTribeModerator, type MemberKey} from '../tribes/access';
 import {
@@ -48,7 +43,6 @@ interface ActionRow extends Omit<TribeAction, 'actor' | 'target'> {
   target: ModeratedUserRow;
 }
 
-const sortKeySchema = z.tuple([cursorInstantSchema, idSchema]);
 const getSortKey = (row: {createdAt: string; id: string}) => [
   row.createdAt,
   row.id,
@@ -58,14 +52,14 @@ const getSortKey = (row: {createdAt: string; id: string}) => [
 function buildPagingClause(
   alias: string,
   direction: 'ASC' | 'DESC',
-  {cursor, limit}: PageQuery,
+  page: PageQuery,
 ) {
-  const table = raw(alias);
-  const sortKey = decodeCursor(cursor, sortKeySchema);
-  const operator = raw(direction === 'ASC' ? '>' : '<');
-  return sql`${sortKey ? sql`(${table}.created_at, ${table}.id) ${operator} (${sortKey[0]}, ${sortKey[1]})` : sql`TRUE`}
-    ORDER BY ${table}.created_at ${raw(direction)}, ${table}.id ${raw(direction)}
-    LIMIT ${limit + 1}`;
+  const {cursorCondition, orderAndLimit} = buildTimeKeyset(
+    page,
+    [raw(`${alias}.created_at`), raw(`${alias}.id`)],
+    direction,
+  );
+  return sql`${cursorCondition} ${orderAndLimit}`;
 }
 
 export async function listReviewQueue(

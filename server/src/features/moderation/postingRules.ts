@@ -1,8 +1,9 @@
 import {isDeepStrictEqual} from 'node:util';
-import type {
-  ModerationActionType,
-  PostingRulesInput,
-  TribePostingRules,
+import {
+  normalizeBlockedWords,
+  type ModerationActionType,
+  type PostingRulesInput,
+  type TribePostingRules,
 } from '@samewhere/contract';
 import sql from 'sql-template-tag';
 import type {AppContext} from '../../infrastructure/context';
@@ -19,16 +20,6 @@ import {recordTribeAction} from './tribeActions';
 function readPostingRules(queryable: Queryable, tribeId: string) {
   return queryable.queryRow<TribePostingRules>(sql`
     SELECT slow_mode_seconds, is_moderators_only, blocked_words FROM tribes WHERE id = ${tribeId}`);
-}
-
-function normalizeBlockedWords(words: string[]) {
-  return [
-    ...new Set(
-      words.map(word =>
-        word.normalize('NFC').toLowerCase().replace(/\s+/g, ' '),
-      ),
-    ),
-  ];
 }
 
 function listChanges(previous: TribePostingRules, next: TribePostingRules) {

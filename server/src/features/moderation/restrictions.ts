@@ -127,11 +127,11 @@ async function purgeRecentMessages(
   }
   if (rows.length > 0) {
     await recordTribeAction(context, transaction, {
-      action: 'remove_message',
+      action: 'purge_messages',
       tribeId: actor.tribeId,
       actorId: actor.userId,
       targetUserId: authorId,
-      detail: `${rows.length} from the last 24 hours`,
+      detail: String(rows.length),
     });
   }
 }

@@ -2,6 +2,7 @@ import type {ReviewKind} from '@samewhere/contract';
 import sql, {raw, type Sql} from 'sql-template-tag';
 import type {AppContext} from '../../infrastructure/context';
 import type {Transaction} from '../../infrastructure/database/database';
+import {invalidateAdminQueue} from '../events/audience';
 
 /**
  * SQL condition for "the tribe's own moderators review this message". Messages in a small group,
@@ -38,12 +39,13 @@ export function buildReviewCountExpression(tribeId: Sql) {
   return sql`${buildQueueCountExpression(tribeId, 'reported')} + ${buildQueueCountExpression(tribeId, 'held')}`;
 }
 
-/** Refreshes the tribe, its review queue and its host tools on the phones of the tribe's owner and moderators. */
+/** Refreshes the tribe, its review queue and its host tools for its moderators, and the admins' queue. */
 export async function notifyReviewQueueChanged(
   context: AppContext,
   transaction: Transaction,
   tribeId: string,
 ) {
+  await invalidateAdminQueue(context, transaction);
   const moderators = await transaction.queryRows<{userId: string}>(sql`
     SELECT user_id FROM tribe_members WHERE tribe_id = ${tribeId} AND role <> 'member'`);
   transaction.runAfterCommit(() =>

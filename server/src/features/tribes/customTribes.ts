@@ -4,6 +4,7 @@ import type {AppContext} from '../../infrastructure/context';
 import type {Transaction} from '../../infrastructure/database/database';
 import {createValidationError} from '../../infrastructure/errors';
 import type {OnboardedViewer} from '../../infrastructure/viewer';
+import {buildListedCondition} from '../events/visibility';
 import {notifyReviewQueueChanged} from '../moderation/reviewQueue';
 import {recordTribeAction} from '../moderation/tribeActions';
 import {attachUploads, replaceUploads} from '../uploads/service';
@@ -22,9 +23,13 @@ import {getTribeDetails} from './tribeDetails';
 const COVER_RULE = {kind: 'photo', field: 'coverId'} as const;
 
 /** A tribe that is linked to an event is listed in that event's city. */
-async function getLinkedEventCityId(transaction: Transaction, eventId: string) {
+async function getLinkedEventCityId(
+  transaction: Transaction,
+  eventId: string,
+  userId: string,
+) {
   const event = await transaction.queryOptionalRow<{cityId: string}>(sql`
-    SELECT city_id FROM events WHERE id = ${eventId} AND status = 'approved'`);
+    SELECT city_id FROM events event WHERE id = ${eventId} AND ${buildListedCondition(userId)}`);
   if (!event) {
     throw createValidationError('eventId', 'must name an approved event');
   }
@@ -76,7 +81,7 @@ export function createCustomTribe(
       kind: 'custom',
       ownerId,
       cityId: input.eventId
-        ? await getLinkedEventCityId(transaction, input.eventId)
+        ? await getLinkedEventCityId(transaction, input.eventId, ownerId)
         : cityId,
     });
     return getTribeDetails(context, transaction, tribeId, ownerId);
@@ -96,7 +101,7 @@ export function updateCustomTribe(
     const next = {...previous, ...input};
     const newCityId =
       next.eventId && next.eventId !== previous.eventId
-        ? await getLinkedEventCityId(transaction, next.eventId)
+        ? await getLinkedEventCityId(transaction, next.eventId, userId)
         : null;
     // Anyone could obtain the code of an open tribe.
     const newInviteCode =

@@ -58,7 +58,7 @@ export function leaveTribe(context: AppContext, caller: MemberKey) {
 }
 
 export async function setTribeMuted(
-  {database}: AppContext,
+  {database, realtime}: AppContext,
   {tribeId, userId}: MemberKey,
   muted: boolean,
 ) {
@@ -66,4 +66,5 @@ export async function setTribeMuted(
   await database.execute(
     sql`UPDATE tribe_members SET muted = ${muted} WHERE tribe_id = ${tribeId} AND user_id = ${userId}`,
   );
+  realtime.invalidateResources([userId], ['badges', 'notifications']);
 }

@@ -1,18 +1,13 @@
 import {
-  idSchema,
   type Page,
   type PageQuery,
   type TribeListItem,
   type TribeRole,
 } from '@samewhere/contract';
 import sql from 'sql-template-tag';
-import {z} from 'zod';
 import type {AppContext} from '../../infrastructure/context';
-import {
-  buildPage,
-  cursorInstantSchema,
-  decodeCursor,
-} from '../../infrastructure/database/pagination';
+import {buildPage} from '../../infrastructure/database/pagination';
+import {buildTimeKeyset} from '../../infrastructure/database/timeKeyset';
 import {
   buildLastMessageJson,
   buildUnreadCount,
@@ -43,24 +38,24 @@ interface OwnTribeRow
   activeAt: string;
 }
 
-const sortKeySchema = z.tuple([cursorInstantSchema, idSchema]);
-
 /** Orders by the last message that the viewer may see, so that a blocked user's message moves nothing. */
 export async function listOwnTribes(
   context: AppContext,
   viewerId: string,
-  {cursor, limit}: PageQuery,
+  page: PageQuery,
 ): Promise<Page<TribeListItem>> {
-  const sortKey = decodeCursor(cursor, sortKeySchema);
+  const {cursorCondition, orderAndLimit} = buildTimeKeyset(
+    page,
+    [sql`active_at`, sql`tribe_id`],
+    'DESC',
+  );
   const rows = await context.database.queryRows<OwnTribeRow>(sql`
     WITH membership AS MATERIALIZED (
       SELECT own.*, ${buildLastMessageJson(viewerId, sql`own.tribe_id`)} AS last_message
         FROM tribe_members own WHERE own.user_id = ${viewerId}),
     member AS MATERIALIZED (
       SELECT * FROM membership, greatest(joined_at, (last_message ->> 'createdAt')::timestamptz) AS active_at
-       WHERE ${sortKey ? sql`(active_at, tribe_id) < (${sortKey[0]}, ${sortKey[1]})` : sql`TRUE`}
-       ORDER BY active_at DESC, tribe_id DESC
-       LIMIT ${limit + 1})
+       WHERE ${cursorCondition} ${orderAndLimit})
     SELECT ${buildTribePreviewColumns(viewerId, context.getCurrentTime())}, tribe.revision,
            member.muted, member.last_read_sequence, member.joined_at, member.last_message, member.active_at,
            ${buildUnreadCount(viewerId, 'member')} AS unread_count,
@@ -69,7 +64,7 @@ export async function listOwnTribes(
      ORDER BY member.active_at DESC, member.tribe_id DESC`);
   return buildPage(
     rows,
-    limit,
+    page.limit,
     row => [row.activeAt, row.id],
     ({activeAt: _activeAt, ...row}) => ({
       ...mapTribePreview(context.mediaUrls, row),

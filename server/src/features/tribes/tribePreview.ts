@@ -6,6 +6,7 @@ import {
   mapEventSummary,
   type EventSummaryRow,
 } from '../events/eventSummary';
+import {buildReadableCondition} from '../events/visibility';
 import {
   buildUserSummaryJson,
   mapUserSummary,
@@ -28,7 +29,9 @@ export function buildTribePreviewColumns(viewerId: string, now: Date) {
     tribe.id, tribe.kind, tribe.name, tribe.description, tribe.cover_id, tribe.event_id, tribe.visibility,
     tribe.member_count, tribe.closed_at IS NOT NULL AS is_closed,
     (SELECT role FROM tribe_members WHERE tribe_id = tribe.id AND user_id = ${viewerId}) AS role,
-    (SELECT ${buildEventSummaryJson('event', now)} FROM events event WHERE event.id = tribe.event_id) AS event,
+    (SELECT ${buildEventSummaryJson('event', now)} FROM events event
+      WHERE event.id = tribe.event_id
+        AND (tribe.kind <> 'custom' OR ${buildReadableCondition({userId: viewerId, isAdmin: false})})) AS event,
     (SELECT status = 'cancelled' FROM events WHERE id = tribe.event_id) IS TRUE AS is_event_cancelled,
     ARRAY(SELECT ${buildUserSummaryJson('profile')}
             FROM tribe_members group_member JOIN profiles profile USING (user_id)

@@ -1,0 +1,51 @@
+import type {TribeAction} from '@samewhere/contract';
+import {formatDayDivider, formatTime, isolateBidi} from '../../formatting';
+import type {StackScreenProps} from '../../navigation/types';
+import {PagedList} from '../../queryViews';
+import {usePageItems} from '../../services';
+import {EmptyState, ListRow} from '../../ui';
+import {createGroupedListProps} from '../tribes/components/listLayout';
+import {useTribeQuery} from '../tribes/queries';
+import {describeModerationAction} from './actionText';
+import {HostToolScreen} from './components/HostToolScreen';
+import {getModeratedUserName} from './moderationText';
+import {useTribeActionsQuery} from './queries';
+
+function renderEntry(entry: TribeAction) {
+  const {detail, ...rowProps} = describeModerationAction(
+    entry,
+    getModeratedUserName(entry.actor),
+    getModeratedUserName(entry.target),
+  );
+  const time = `${formatDayDivider(entry.createdAt)} ${formatTime(entry.createdAt)}`;
+  return (
+    <ListRow
+      {...rowProps}
+      subtitle={detail ? `${time} · ${isolateBidi(detail)}` : time}
+    />
+  );
+}
+
+export function TribeActionLogScreen({
+  route,
+}: StackScreenProps<'TribeActionLog'>) {
+  const {tribeId} = route.params;
+  const tribe = useTribeQuery(tribeId).data;
+  const query = useTribeActionsQuery(tribeId);
+  const entries = usePageItems(query.data);
+  return (
+    <HostToolScreen title="Action log" tribe={tribe} query={query}>
+      <PagedList
+        query={query}
+        {...createGroupedListProps(entries, entry => entry.id, renderEntry)}
+        emptyState={
+          <EmptyState
+            icon="history"
+            title="No actions yet"
+            message="Everything that hosts, moderators and admins do in this tribe is listed here."
+          />
+        }
+      />
+    </HostToolScreen>
+  );
+}

@@ -1,0 +1,32 @@
+import type {Tribe} from '@samewhere/contract';
+import {formatCount} from '../../../formatting';
+import {useErrorToast} from '../../../queryViews/useErrorToast';
+import {Avatar, ListRow, TextLink} from '../../../ui';
+import {useDemoteHiddenModeratorsMutation} from '../queries';
+
+/** Lets an owner take the host tools from moderators who are missing from the member list. */
+export function HiddenModeratorsRow({tribe}: {tribe: Tribe}) {
+  const mutation = useDemoteHiddenModeratorsMutation(tribe.id);
+  const showErrorToast = useErrorToast();
+
+  function demoteModerators() {
+    mutation.mutate(undefined, {
+      onError: error => showErrorToast(error, demoteModerators),
+    });
+  }
+
+  return (
+    <ListRow
+      leading={<Avatar user={null} size={36} />}
+      title={formatCount(tribe.hiddenModeratorCount, 'hidden moderator')}
+      subtitle="Not available to you"
+      trailing={
+        <TextLink
+          label="Remove role"
+          disabled={mutation.isPending}
+          onPress={demoteModerators}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,25 @@
+import type {Tribe} from '@samewhere/contract';
+import {useErrorToast} from '../../../queryViews/useErrorToast';
+import {SwitchRow} from '../../../ui';
+import {useMuteTribeMutation} from '../queries';
+
+export function MuteRow({tribe}: {tribe: Tribe}) {
+  const mutation = useMuteTribeMutation(tribe.id);
+  const showErrorToast = useErrorToast();
+
+  function setMuted(muted: boolean) {
+    mutation.mutate(muted, {
+      onError: error => showErrorToast(error, () => setMuted(muted)),
+    });
+  }
+
+  return (
+    <SwitchRow
+      icon="bell-off-outline"
+      title="Mute tribe"
+      subtitle="No notifications or tab badge"
+      value={mutation.isPending ? mutation.variables : tribe.muted}
+      onValueChange={setMuted}
+    />
+  );
+}
