@@ -65,7 +65,7 @@ export function TribeForm({
     initialValues: {
       name: tribe?.name ?? '',
       description: tribe?.description ?? '',
-      eventId: initialEvent?.id ?? null,
+      eventId: tribe?.eventId ?? initialEvent?.id ?? null,
       visibility: tribe?.visibility ?? 'open',
     },
     messages: {name: 'Give your tribe a name.'},
