@@ -57,7 +57,9 @@ export function resolveActiveMode(modes: Modes, requestedMode: Mode): Mode {
 }
 
 export const profileInputSchema = z.object({
-  displayName: createRequiredTextSchema(PROFILE_LIMITS.maxDisplayNameLength),
+  displayName: createRequiredTextSchema(
+    PROFILE_LIMITS.maxDisplayNameLength,
+  ).overwrite(name => name.replace(/\s+/g, ' ')),
   birthDate: z.iso
     .date()
     .refine(

@@ -6,6 +6,9 @@ import {OfflineBanner} from '../../queryViews';
 import {useAccountQuery} from '../../services';
 import {spacing} from '../../theme';
 import {Banner, GroupedCard, ListRow, Screen, ScreenHeader} from '../../ui';
+import {useAdminQueueCount} from '../admin/queries';
+import {NotificationBell} from '../notifications/components/NotificationBell';
+import {useBlocksQuery} from '../safety/queries';
 import {AccountActions} from './components/AccountActions';
 import {AppearanceRow} from './components/AppearanceRow';
 import {DiscoverySettings} from './components/DiscoverySettings';
@@ -15,12 +18,18 @@ import {ProfileCard} from './components/ProfileCard';
 export function YouScreen() {
   const navigation = useAppNavigation();
   const accountQuery = useAccountQuery();
+  const adminQueueCount = useAdminQueueCount();
+  const blockCount = useBlocksQuery().data?.pages[0]?.totalCount;
   const scrollRef = useRef<ScrollView>(null);
   useScrollToTop(scrollRef);
 
   return (
     <Screen>
-      <ScreenHeader overline="Profile and settings" title="You" />
+      <ScreenHeader
+        overline="Profile and settings"
+        title="You"
+        trailing={<NotificationBell />}
+      />
       <ScrollView ref={scrollRef} contentContainerStyle={styles.content}>
         <OfflineBanner query={accountQuery} />
         <ProfileCard />
@@ -31,6 +40,7 @@ export function YouScreen() {
               icon="shield-check-outline"
               tone="warning"
               title="Admin review"
+              badgeCount={adminQueueCount}
               hasChevron
               onPress={() => navigation.navigate('AdminReview')}
             />
@@ -45,6 +55,7 @@ export function YouScreen() {
           <ListRow
             icon="cancel"
             title="Blocked people"
+            value={blockCount ? String(blockCount) : undefined}
             hasChevron
             onPress={() => navigation.navigate('BlockedPeople')}
           />

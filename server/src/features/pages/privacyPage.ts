@@ -1,6 +1,7 @@
-import {PAGE_PATHS} from '@samewhere/contract';
+import {PAGE_PATHS, REPORT_LIMITS} from '@samewhere/contract';
 import html from 'html-template-tag';
 import {SESSION_IDLE_TIMEOUT_DAYS} from '../auth/sessions';
+import {NOTIFICATION_RETENTION_DAYS} from '../notifications/service';
 import {renderMailLink} from './markup';
 import {buildPolicyPage} from './policyPage';
 
@@ -94,6 +95,12 @@ export function buildPrivacyPage(supportEmail: string) {
         address and your IP address, go after a day. A session goes after
         ${String(SESSION_IDLE_TIMEOUT_DAYS)} days without use, and an upload
         that you never post after a week.
+      </p>
+      <p>
+        Notifications go after ${String(NOTIFICATION_RETENTION_DAYS)} days. The
+        copy of reported text and photos goes
+        ${String(REPORT_LIMITS.evidenceRetentionDays)} days after the report is
+        decided, even if the account was deleted earlier.
       </p>
       <p>
         <a href="$${PAGE_PATHS.deleteAccount}">Deleting your account</a> takes
