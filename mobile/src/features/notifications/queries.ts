@@ -1,5 +1,5 @@
-import {useQuery} from '@tanstack/react-query';
-import {useApiClient} from '../../services';
+import {useInfiniteQuery, useMutation, useQuery} from '@tanstack/react-query';
+import {createPagedQueryOptions, useApiClient} from '../../services';
 
 export const BADGES_KEY = ['badges'] as const;
 
@@ -8,5 +8,24 @@ export function useBadgesQuery() {
   return useQuery({
     queryKey: BADGES_KEY,
     queryFn: ({signal}) => apiClient.getBadges({}, {signal}),
+  });
+}
+
+export function useNotificationsQuery() {
+  const apiClient = useApiClient();
+  return useInfiniteQuery(
+    createPagedQueryOptions(['notifications', 'list'], (cursor, options) =>
+      apiClient.listNotifications({query: {cursor}}, options),
+    ),
+  );
+}
+
+/** Marks the given notifications as read, or all of them for `undefined`. */
+export function useMarkNotificationsReadMutation() {
+  const apiClient = useApiClient();
+  return useMutation({
+    mutationFn: (notificationIds: string[] | undefined) =>
+      apiClient.markNotificationsRead({body: {notificationIds}}),
+    meta: {invalidatedResources: ['notifications', 'badges']},
   });
 }

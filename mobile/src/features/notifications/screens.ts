@@ -1,3 +1,6 @@
 import type {ScreenTable} from '../../navigation/types';
+import {NotificationsScreen} from './NotificationsScreen';
 
-export const notificationScreens: ScreenTable = {};
+export const notificationScreens: ScreenTable = {
+  Notifications: NotificationsScreen,
+};

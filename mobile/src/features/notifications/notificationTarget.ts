@@ -1,0 +1,75 @@
+import type {AppNotification} from '@samewhere/contract';
+import type {StackParamList} from '../../navigation/types';
+
+export type ScreenTarget = {
+  [Name in keyof StackParamList]: {name: Name; params?: StackParamList[Name]};
+}[keyof StackParamList];
+
+function getConversationTarget({actor}: AppNotification): ScreenTarget {
+  return actor
+    ? {name: 'Conversation', params: {userId: actor.userId}}
+    : {name: 'Requests'};
+}
+
+function getConnectionTarget(notification: AppNotification): ScreenTarget {
+  switch (notification.variant) {
+    case 'match':
+      return {name: 'Match', params: {connectionId: notification.refId}};
+    case 'accepted':
+      return getConversationTarget(notification);
+    default:
+      return {name: 'Requests'};
+  }
+}
+
+function getTribeTarget({variant, refId}: AppNotification): ScreenTarget {
+  const params = {tribeId: refId};
+  switch (variant) {
+    case 'banned':
+    case 'ban_lifted':
+    case 'promoted':
+    case 'demoted':
+    case 'ownership_received':
+      return {name: 'TribeDetail', params};
+    default:
+      return {name: 'TribeChat', params};
+  }
+}
+
+/** The screen that shows a notification's subject. */
+export function getNotificationTarget(
+  notification: AppNotification,
+): ScreenTarget {
+  const {type, refId} = notification;
+  switch (type) {
+    case 'message':
+      return getConversationTarget(notification);
+    case 'connection':
+      return getConnectionTarget(notification);
+    case 'event_approved':
+    case 'event_rejected':
+    case 'event_changed':
+    case 'event_cancelled':
+      return {name: 'EventDetail', params: {eventId: refId}};
+    case 'group_ready':
+      return {name: 'SmallGroup', params: {eventId: refId}};
+    case 'tribe_message':
+    case 'tribe_moderation':
+      return getTribeTarget(notification);
+    case 'profile_cleared':
+      return {name: 'EditProfile'};
+  }
+}
+
+export function isSameScreen(
+  route: {name: string; params?: object} | undefined,
+  target: ScreenTarget,
+) {
+  const routeParams = new Map(Object.entries(route?.params ?? {}));
+  return (
+    route?.name === target.name &&
+    Object.entries(target.params ?? {}).every(
+      ([key, value]) => routeParams.get(key) === value,
+    )
+  );
+}
