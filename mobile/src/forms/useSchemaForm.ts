@@ -44,14 +44,18 @@ export function useSchemaForm<
       ? (namedField as FieldName<Values>)
       : null;
 
+  function setValues(changes: Partial<Values>) {
+    if (refusedField) {
+      setFailure(null);
+    }
+    void formik.setValues({...formik.values, ...changes});
+  }
+
   function setValue<Name extends FieldName<Values>>(
     name: Name,
     value: Values[Name],
   ) {
-    if (refusedField) {
-      setFailure(null);
-    }
-    void formik.setFieldValue(name, value);
+    setValues({...formik.values, [name]: value});
   }
 
   function getFieldError(name: FieldName<Values>) {
@@ -70,6 +74,7 @@ export function useSchemaForm<
     /** A failure that belongs to no field; show it with `MutationErrorBanner`. */
     submitError: refusedField ? null : failure,
     setValue,
+    setValues,
     getFieldError,
     resetValues: (values: Values) => formik.resetForm({values}),
     getTextFieldProps: (name: FieldName<Values>) => ({

@@ -1,5 +1,6 @@
 import {ChatProvider} from '../features/chat/ChatProvider';
 import {MessagingProvider} from '../features/conversations/MessagingProvider';
+import {NotificationBanner} from '../features/notifications/components/NotificationBanner';
 import {onboardingScreens} from '../features/onboarding/screens';
 import type {PendingLink} from '../navigation/usePendingLink';
 import {QueryErrorState} from '../queryViews';
@@ -28,7 +29,9 @@ export function AccountRoot({pendingLink}: {pendingLink: PendingLink}) {
   return (
     <MessagingProvider>
       <ChatProvider>
-        <StackNavigator screens={mainScreens} pendingLink={pendingLink} />
+        <StackNavigator screens={mainScreens} pendingLink={pendingLink}>
+          <NotificationBanner />
+        </StackNavigator>
       </ChatProvider>
     </MessagingProvider>
   );

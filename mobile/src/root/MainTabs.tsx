@@ -6,7 +6,6 @@ import {MessagesScreen} from '../features/conversations/MessagesScreen';
 import {ExploreScreen} from '../features/discovery/ExploreScreen';
 import {EventsScreen} from '../features/events/EventsScreen';
 import {useBadgesQuery} from '../features/notifications/queries';
-import {usePushNotifications} from '../features/notifications/usePushNotifications';
 import {YouScreen} from '../features/settings/YouScreen';
 import {TribesScreen} from '../features/tribes/TribesScreen';
 import type {TabParamList} from '../navigation/types';
@@ -59,7 +58,6 @@ function MainTabBar({state, navigation}: BottomTabBarProps) {
 const renderTabBar = (props: BottomTabBarProps) => <MainTabBar {...props} />;
 
 export function MainTabs() {
-  usePushNotifications();
   return (
     <Tabs.Navigator tabBar={renderTabBar} screenOptions={{headerShown: false}}>
       <Tabs.Screen name="Events" component={EventsScreen} />

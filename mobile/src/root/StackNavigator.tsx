@@ -5,7 +5,13 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import {useEffect, useMemo, useState, type ComponentType} from 'react';
+import {
+  useEffect,
+  useMemo,
+  useState,
+  type ComponentType,
+  type PropsWithChildren,
+} from 'react';
 import {StatusBar} from 'react-native';
 import type {ScreenTable} from '../navigation/types';
 import type {PendingLink} from '../navigation/usePendingLink';
@@ -25,14 +31,15 @@ function useNavigationTheme() {
   );
 }
 
-/** A stack that starts on the first of `screens` and opens `pendingLink` on top of it. */
+/** A stack that starts on the first of `screens` and opens `pendingLink` on top of it. `children` overlay every screen. */
 export function StackNavigator({
   screens,
   pendingLink,
-}: {
+  children,
+}: PropsWithChildren<{
   screens: ScreenTable;
   pendingLink?: PendingLink;
-}) {
+}>) {
   const theme = useNavigationTheme();
   const navigation = useNavigationContainerRef();
   const [isReady, setIsReady] = useState(false);
@@ -62,6 +69,7 @@ export function StackNavigator({
           />
         ))}
       </NativeStack.Navigator>
+      {children}
     </NavigationContainer>
   );
 }

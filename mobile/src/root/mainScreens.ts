@@ -6,6 +6,7 @@ import {eventScreens} from '../features/events/screens';
 import {groupScreens} from '../features/groups/screens';
 import {moderationScreens} from '../features/moderation/screens';
 import {notificationScreens} from '../features/notifications/screens';
+import {safetyScreens} from '../features/safety/screens';
 import {settingsScreens} from '../features/settings/screens';
 import {tribeScreens} from '../features/tribes/screens';
 import type {ScreenTable} from '../navigation/types';
@@ -21,6 +22,7 @@ export const mainScreens: ScreenTable = {
   ...groupScreens,
   ...moderationScreens,
   ...notificationScreens,
+  ...safetyScreens,
   ...settingsScreens,
   ...tribeScreens,
 };
