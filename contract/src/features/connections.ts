@@ -24,6 +24,14 @@ export const connectionSchema = userSummarySchema.extend({
 });
 export type Connection = z.infer<typeof connectionSchema>;
 
+const connectionListQuerySchema = pageQuerySchema.extend({
+  /** `unseen_matches`: Romantic matches whose notification is unread. */
+  filter: z.enum(['all', 'incoming_requests', 'unseen_matches']).default('all'),
+  /** Only connections with this person. */
+  userId: idSchema.optional(),
+});
+export type ConnectionListQuery = z.infer<typeof connectionListQuerySchema>;
+
 const connectionParamsSchema = z.object({connectionId: idSchema});
 
 export const connectionRoutes = {
@@ -40,9 +48,7 @@ export const connectionRoutes = {
     path: '/connections',
     summary: 'List connections and requests',
     access: 'onboarded',
-    query: pageQuerySchema.extend({
-      filter: z.enum(['all', 'incoming_requests']).default('all'),
-    }),
+    query: connectionListQuerySchema,
     response: createPageSchema(connectionSchema).extend({
       totalCount: countSchema,
     }),
@@ -63,6 +69,14 @@ export const connectionRoutes = {
     params: connectionParamsSchema,
     body: z.object({status: z.enum(['accepted', 'declined'])}),
     response: connectionSchema,
+  },
+  markConnectionSeen: {
+    method: 'PUT',
+    path: '/connections/:connectionId/seen',
+    summary: "Mark a connection's notification as read",
+    access: 'onboarded',
+    params: connectionParamsSchema,
+    response: emptySchema,
   },
   endConnection: {
     method: 'DELETE',

@@ -1,5 +1,5 @@
 import {hasErrorCode, type Mode, type Resource} from '@samewhere/contract';
-import {useInfiniteQuery, useMutation} from '@tanstack/react-query';
+import {useInfiniteQuery, useMutation, useQuery} from '@tanstack/react-query';
 import {createPagedQueryOptions, useApiClient} from '../../services';
 
 const CONNECTION_RESOURCES: Resource[] = [
@@ -24,6 +24,49 @@ export function useIncomingRequestsQuery() {
       ),
     ),
   );
+}
+
+export const getConnectionKey = (connectionId: string) =>
+  ['connections', 'detail', connectionId] as const;
+
+export function useConnectionQuery(connectionId: string) {
+  const apiClient = useApiClient();
+  return useQuery({
+    queryKey: getConnectionKey(connectionId),
+    queryFn: ({signal}) =>
+      apiClient.getConnection({params: {connectionId}}, {signal}),
+  });
+}
+
+/** The viewer's connections with one person: at most one for each mode. */
+export function usePersonConnectionsQuery(userId: string) {
+  const apiClient = useApiClient();
+  return useQuery({
+    queryKey: ['connections', 'person', userId],
+    queryFn: ({signal}) =>
+      apiClient.listConnections({query: {userId}}, {signal}),
+    select: page => page.items,
+  });
+}
+
+export function useUnseenMatchesQuery(enabled: boolean) {
+  const apiClient = useApiClient();
+  return useQuery({
+    queryKey: ['connections', 'unseenMatches'],
+    queryFn: ({signal}) =>
+      apiClient.listConnections({query: {filter: 'unseen_matches'}}, {signal}),
+    refetchOnMount: 'always',
+    enabled,
+  });
+}
+
+export function useMarkConnectionSeenMutation() {
+  const apiClient = useApiClient();
+  return useMutation({
+    mutationFn: (connectionId: string) =>
+      apiClient.markConnectionSeen({params: {connectionId}}),
+    meta: {invalidatedResources: ['connections', 'notifications', 'badges']},
+  });
 }
 
 export function useCreateConnectionMutation() {

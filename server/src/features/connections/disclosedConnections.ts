@@ -1,18 +1,13 @@
 import {
   ApiError,
-  idSchema,
   type Connection,
-  type PageQuery,
+  type ConnectionListQuery,
 } from '@samewhere/contract';
 import sql, {empty, type Sql} from 'sql-template-tag';
-import {z} from 'zod';
 import type {AppContext} from '../../infrastructure/context';
 import type {Queryable} from '../../infrastructure/database/database';
-import {
-  buildPage,
-  cursorInstantSchema,
-  decodeCursor,
-} from '../../infrastructure/database/pagination';
+import {buildPage} from '../../infrastructure/database/pagination';
+import {buildTimeKeyset} from '../../infrastructure/database/timeKeyset';
 import {listSharedEventRows, mapSharedEvent} from '../events/eventSummary';
 import {
   buildAgeExpression,
@@ -27,7 +22,13 @@ type ConnectionRow = Pick<
   'id' | 'mode' | 'status' | 'isIncomingRequest' | 'createdAt' | 'age'
 > & {user: UserSummaryRow};
 
-const sortKeySchema = z.tuple([cursorInstantSchema, idSchema]);
+const CONDITION_BY_FILTER: Record<ConnectionListQuery['filter'], Sql> = {
+  all: sql`connection.status <> 'declined'`,
+  incoming_requests: sql`connection.is_incoming_request`,
+  unseen_matches: sql`connection.mode = 'romantic' AND EXISTS (
+    SELECT FROM notifications
+     WHERE user_id = connection.user_id AND type = 'connection' AND ref_id = connection.id AND NOT read)`,
+};
 
 function buildViewerCondition(viewerId: string) {
   return sql`connection.user_id = ${viewerId} AND ${buildVisibilityCondition(viewerId, sql`connection.other_user_id`)}`;
@@ -39,8 +40,8 @@ async function queryConnections(
   {
     viewerId,
     condition,
-    limit,
-  }: {viewerId: string; condition: Sql; limit: number},
+    orderAndLimit = empty,
+  }: {viewerId: string; condition: Sql; orderAndLimit?: Sql},
 ): Promise<Connection[]> {
   const now = getCurrentTime();
   const rows = await queryable.queryRows<ConnectionRow>(sql`
@@ -48,7 +49,7 @@ async function queryConnections(
            ${buildUserSummaryJson('profile')} AS user, ${buildAgeExpression('profile', now)} AS age
       FROM disclosed_connections connection JOIN profiles profile ON profile.user_id = connection.other_user_id
      WHERE ${buildViewerCondition(viewerId)} AND ${condition}
-     ORDER BY connection.created_at DESC, connection.id DESC LIMIT ${limit}`);
+     ${orderAndLimit}`);
   const sharedEventRows = await listSharedEventRows(queryable, {
     viewerId,
     userIds: rows.map(row => row.user.userId),
@@ -74,7 +75,6 @@ export async function getConnection(
   const [connection] = await queryConnections(context, queryable, {
     viewerId,
     condition: sql`connection.id = ${connectionId}`,
-    limit: 1,
   });
   if (!connection) {
     throw new ApiError(
@@ -88,21 +88,19 @@ export async function getConnection(
 export async function listConnections(
   context: AppContext,
   viewerId: string,
-  {filter, cursor, limit}: PageQuery & {filter: 'all' | 'incoming_requests'},
+  {filter, userId, cursor, limit}: ConnectionListQuery,
 ) {
-  const sortKey = decodeCursor(cursor, sortKeySchema);
-  const filterCondition =
-    filter === 'all'
-      ? sql`connection.status <> 'declined'`
-      : sql`connection.is_incoming_request`;
-  const cursorCondition = sortKey
-    ? sql`AND (connection.created_at, connection.id) < (${sortKey[0]}, ${sortKey[1]})`
-    : empty;
+  const {cursorCondition, orderAndLimit} = buildTimeKeyset(
+    {cursor, limit},
+    [sql`connection.created_at`, sql`connection.id`],
+    'DESC',
+  );
+  const filterCondition = sql`${CONDITION_BY_FILTER[filter]} ${userId ? sql`AND connection.other_user_id = ${userId}` : empty}`;
   const [connections, {totalCount}] = await Promise.all([
     queryConnections(context, context.database, {
       viewerId,
-      condition: sql`${filterCondition} ${cursorCondition}`,
-      limit: limit + 1,
+      condition: sql`${filterCondition} AND ${cursorCondition}`,
+      orderAndLimit,
     }),
     context.database.queryRow<{totalCount: number}>(sql`
       SELECT count(*) AS total_count FROM disclosed_connections connection

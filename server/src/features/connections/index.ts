@@ -1,5 +1,6 @@
 import {routes} from '@samewhere/contract';
 import type {FeatureHost} from '../../infrastructure/featureHost';
+import {markSubjectNotificationsRead} from '../notifications/createNotifications';
 import {getConnection, listConnections} from './disclosedConnections';
 import {answerConnection, endConnection, requestConnection} from './service';
 
@@ -25,6 +26,13 @@ export function registerConnectionsFeature({context, router}: FeatureHost) {
       {...params, viewerId: viewer.userId},
       body.status,
     ),
+  );
+  router.handleRoute(routes.markConnectionSeen, ({viewer, params}) =>
+    markSubjectNotificationsRead(context, database, {
+      userId: viewer.userId,
+      type: 'connection',
+      refId: params.connectionId,
+    }),
   );
   router.handleRoute(routes.endConnection, ({viewer, params}) =>
     endConnection(context, {...params, viewerId: viewer.userId}),

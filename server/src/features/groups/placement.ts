@@ -10,8 +10,8 @@ import {
   insertGroupRequest,
   insertPlacements,
   listEventsWithRequests,
-  listOpenGroups,
   listWaitingUsers,
+  lockOpenGroups,
   lockUpcomingEvent,
   type AttendanceKey,
   type UpcomingEvent,
@@ -80,7 +80,7 @@ export async function placeWaitingUsers(
   const waitingUsers = await listWaitingUsers(transaction, eventId);
   const plans = planPlacements(
     waitingUsers,
-    await listOpenGroups(transaction, eventId),
+    await lockOpenGroups(transaction, eventId),
   );
   for (const plan of plans) {
     await applyGroupPlan(context, transaction, event, plan);

@@ -83,13 +83,14 @@ export function listWaitingUsers(queryable: Queryable, eventId: string) {
      ORDER BY request.sequence`);
 }
 
-export function listOpenGroups(queryable: Queryable, eventId: string) {
-  return queryable.queryRows<OpenGroup>(sql`
+/** Locks the groups that have room, so that none closes before its new members are added. */
+export function lockOpenGroups(transaction: Transaction, eventId: string) {
+  return transaction.queryRows<OpenGroup>(sql`
     SELECT tribe.id AS tribe_id, ARRAY(SELECT user_id FROM tribe_members WHERE tribe_id = tribe.id) AS member_ids
       FROM tribes tribe
      WHERE tribe.event_id = ${eventId} AND tribe.kind = 'group' AND tribe.closed_at IS NULL
        AND tribe.member_count > 0 AND tribe.member_count < ${GROUP_LIMITS.maxSize}
-     ORDER BY tribe.created_at, tribe.id`);
+     ORDER BY tribe.created_at, tribe.id FOR NO KEY UPDATE`);
 }
 
 export async function insertPlacements(
