@@ -93,4 +93,17 @@ export default defineConfig(
       '@typescript-eslint/no-misused-promises': 'error',
     },
   },
+  {
+    files: ['{contract,mobile}/src/**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        {
+          name: 'Intl',
+          message: 'Hermes lacks parts of Intl and rejects some time zones.',
+        },
+      ],
+    },
+  },
 );

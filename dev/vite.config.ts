@@ -31,6 +31,7 @@ export default defineConfig(({mode}) => {
     appType: 'mpa',
     clearScreen: false,
     plugins: [react()],
+    server: {warmup: {clientFiles: ['src/browser/PreviewApp.tsx']}},
     define,
     resolve: {
       extensions,

@@ -1,7 +1,6 @@
 import {mkdir} from 'node:fs/promises';
 import path from 'node:path';
 import {buildApp} from '@samewhere/server/app';
-import {ensureCitiesImported} from '@samewhere/server/features/cities/importCities';
 import {loadConfig} from '@samewhere/server/infrastructure/config';
 import {createSmtpMailer} from '@samewhere/server/infrastructure/mail';
 import {
@@ -63,8 +62,6 @@ export async function startDevEnvironment() {
     serverUrl,
     extraProxies: {...appleIssuer.proxies, '/dev/': panel.url},
   });
-  // Vite bundles the app's dependencies while the data loads.
-  await ensureCitiesImported(app.context.database);
 
   return {
     previewUrl,

@@ -19,7 +19,7 @@ const queryClient = new QueryClient();
 
 function PanelSections({onSignIn}: {onSignIn(session: Session): void}) {
   const {data, isError} = useQuery({
-    queryKey: ['panel'],
+    queryKey: ['system', 'devPanel'],
     queryFn: fetchPanelData,
     refetchInterval: POLL_INTERVAL_MS,
     retry: false,
