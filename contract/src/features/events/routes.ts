@@ -9,6 +9,7 @@ import {
 } from '../../common/primitives';
 import type {RouteTable} from '../../common/route';
 import {createTextSchema} from '../../common/text';
+import {cityIdSchema} from '../cities';
 import {
   attendanceInputSchema,
   attendeeSchema,
@@ -25,6 +26,8 @@ import {
 } from './schemas';
 
 const eventListQuerySchema = pageQuerySchema.extend({
+  /** Defaults to the profile's city. */
+  cityId: cityIdSchema.optional(),
   categoryIds: createCommaListSchema(
     categoryIdSchema,
     CATEGORY_IDS.length,

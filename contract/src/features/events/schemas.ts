@@ -25,6 +25,8 @@ export const EVENT_LIMITS = {
   maxRejectReasonLength: 500,
   maxSearchLength: 100,
   maxPendingEventsPerHost: 50,
+  /** Who's going and first messages stay open for this long after the end. */
+  contactPeriodDays: 7,
 } as const;
 
 const MAX_DURATION_MS = EVENT_LIMITS.maxDurationDays * 24 * 60 * 60 * 1000;

@@ -30,21 +30,27 @@ export interface AttendeeFilter {
 export const getEventDetailKey = (eventId: string) =>
   ['events', 'detail', eventId] as const;
 
-/** The server takes the city from the profile; `cityId` keeps each city's cache apart. */
+export function isEventFilterActive({categoryIds, dateRange}: EventFilter) {
+  return categoryIds.length > 0 || dateRange !== 'any';
+}
+
 export function useEventListQuery(
   cityId: string,
   {categoryIds, dateRange}: EventFilter,
 ) {
   const apiClient = useApiClient();
-  const query = {categoryIds: [...categoryIds].sort().join(','), dateRange};
+  const query = {
+    cityId,
+    categoryIds: [...categoryIds].sort().join(','),
+    dateRange,
+  };
   // A kind of its own, so that filtered lists never push the start screen out of the stored cache.
-  const kind =
-    categoryIds.length > 0 || dateRange !== 'any' ? 'filteredList' : 'list';
+  const kind = isEventFilterActive({categoryIds, dateRange})
+    ? 'filteredList'
+    : 'list';
   return useInfiniteQuery(
-    createPagedQueryOptions(
-      ['events', kind, cityId, query],
-      (cursor, options) =>
-        apiClient.listEvents({query: {...query, cursor}}, options),
+    createPagedQueryOptions(['events', kind, query], (cursor, options) =>
+      apiClient.listEvents({query: {...query, cursor}}, options),
     ),
   );
 }

@@ -102,7 +102,12 @@ function buildDateRangeCondition(
 export function listCityEvents(
   context: AppContext,
   viewer: OnboardedViewer,
-  {categoryIds = [], dateRange, ...query}: EventListQuery,
+  {
+    cityId = viewer.cityId,
+    categoryIds = [],
+    dateRange,
+    ...query
+  }: EventListQuery,
 ) {
   const now = context.getCurrentTime();
   // Implied by `end_at > now`; it bounds the index scan. The extra day covers clock changes.
@@ -112,10 +117,10 @@ export function listCityEvents(
   );
   return listEventPage(context, viewer, query, {
     condition: sql`
-      event.city_id = ${viewer.cityId} AND event.end_at > ${now} AND event.start_at > ${earliestStart}
+      event.city_id = ${cityId} AND event.end_at > ${now} AND event.start_at > ${earliestStart}
       AND ${buildListedCondition(viewer.userId)}
       ${categoryIds.length > 0 ? sql`AND event.category_id = ANY(${categoryIds})` : empty}
-      ${buildDateRangeCondition(dateRange, viewer.cityId, now)}`,
+      ${buildDateRangeCondition(dateRange, cityId, now)}`,
   });
 }
 

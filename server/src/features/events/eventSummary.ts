@@ -1,4 +1,8 @@
-import type {EventSummary, SharedEvent} from '@samewhere/contract';
+import {
+  EVENT_LIMITS,
+  type EventSummary,
+  type SharedEvent,
+} from '@samewhere/contract';
 import sql, {raw, type Sql} from 'sql-template-tag';
 import type {Queryable} from '../../infrastructure/database/database';
 import {addMilliseconds, DAY_MS} from '../../infrastructure/durations';
@@ -16,7 +20,7 @@ export interface SharedEventRow extends Pick<
   event: EventSummaryRow;
 }
 
-const CONTACT_PERIOD_MS = 7 * DAY_MS;
+const CONTACT_PERIOD_MS = EVENT_LIMITS.contactPeriodDays * DAY_MS;
 
 /** Who's going and first messages stay open for events that end after this instant. */
 export function getContactPeriodCutoff(now: Date) {

@@ -1,0 +1,99 @@
+import type {EventDetails} from '@samewhere/contract';
+import type {UseQueryResult} from '@tanstack/react-query';
+import type {StackScreenProps} from '../../navigation/types';
+import {getDisplayableData, OfflineBanner} from '../../queryViews';
+import {IconButton, Stack, Text} from '../../ui';
+import {SmallGroupStatus} from '../groups/components/SmallGroupStatus';
+import {EventTribes} from '../tribes/components/EventTribes';
+import {EventLoadingScreen} from './components/EventLoadingScreen';
+import {AttendanceCard} from './detail/AttendanceCard';
+import {CoverLayout} from './detail/CoverLayout';
+import {EventActionBar} from './detail/EventActionBar';
+import {EventNotices} from './detail/EventNotices';
+import {EventOverview} from './detail/EventOverview';
+import {EventSheets, useEventMenuActions} from './detail/EventSheets';
+import {IntentMixCard} from './detail/IntentMixCard';
+import {useEventActions} from './detail/useEventActions';
+import {isEventLive} from './eventState';
+import {useEventQuery} from './queries';
+import {useRefetchOnFocus} from './useRefetchOnFocus';
+
+function EventDetail({
+  event,
+  query,
+}: {
+  event: EventDetails;
+  query: UseQueryResult<EventDetails>;
+}) {
+  const actions = useEventActions(event, query.refetch);
+  const menuActions = useEventMenuActions({event, actions});
+  const {shareUrl} = event;
+  const isApproved = event.status === 'approved';
+  return (
+    <CoverLayout
+      event={event}
+      trailing={
+        <>
+          {shareUrl && (
+            <IconButton
+              icon="export-variant"
+              label="Share event"
+              variant="onMedia"
+              onPress={() => actions.shareEvent(shareUrl)}
+            />
+          )}
+          {menuActions.length > 0 && (
+            <IconButton
+              icon="dots-horizontal"
+              label="More options"
+              variant="onMedia"
+              onPress={() => actions.openSheet('menu')}
+            />
+          )}
+        </>
+      }
+      footer={
+        <>
+          <EventActionBar event={event} actions={actions} />
+          <EventSheets
+            event={event}
+            actions={actions}
+            menuActions={menuActions}
+          />
+        </>
+      }>
+      <OfflineBanner query={query} />
+      <EventOverview event={event} />
+      <EventNotices event={event} />
+      {isApproved && (
+        <IntentMixCard event={event} onOpenAttendees={actions.openAttendees} />
+      )}
+      {isApproved && event.viewerAttendance && (
+        <SmallGroupStatus eventId={event.id} />
+      )}
+      {isEventLive(event) && <AttendanceCard event={event} actions={actions} />}
+      {event.description ? (
+        <Stack gap={4}>
+          <Text role="heading" variant="headline">
+            About
+          </Text>
+          <Text selectable color="textSecondary" align="auto">
+            {event.description}
+          </Text>
+        </Stack>
+      ) : null}
+      {isApproved && <EventTribes eventId={event.id} />}
+    </CoverLayout>
+  );
+}
+
+export function EventDetailScreen({route}: StackScreenProps<'EventDetail'>) {
+  const query = useEventQuery(route.params.eventId);
+  useRefetchOnFocus(query);
+  const event = getDisplayableData(query);
+  return event ? (
+    <EventDetail key={event.id} event={event} query={query} />
+  ) : (
+    <EventLoadingScreen query={query} />
+  );
+}

@@ -1,0 +1,94 @@
+import {useIsFocused} from '@react-navigation/native';
+import type {EventSummary} from '@samewhere/contract';
+import {LinearGradient} from 'expo-linear-gradient';
+import {useState, type ReactNode} from 'react';
+import {ScrollView, StatusBar, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useAppNavigation} from '../../../navigation/types';
+import {createStyleHook, useTheme} from '../../../theme';
+import {
+  EventCover,
+  NAVIGATION_BAR_HEIGHT,
+  NavigationBar,
+  Screen,
+  Stack,
+} from '../../../ui';
+
+const COVER_HEIGHT = 276;
+const CONTENT_OVERLAP = 24;
+
+interface CoverLayoutProps {
+  event: EventSummary;
+  trailing: ReactNode;
+  footer: ReactNode;
+  children: ReactNode;
+}
+
+/** Content that scrolls with the cover. The top bar turns opaque before text passes under it. */
+export function CoverLayout({
+  event,
+  trailing,
+  footer,
+  children,
+}: CoverLayoutProps) {
+  const navigation = useAppNavigation();
+  const isFocused = useIsFocused();
+  const {colors} = useTheme();
+  const styles = useStyles();
+  const barHeight = useSafeAreaInsets().top + NAVIGATION_BAR_HEIGHT;
+  const [isBarOpaque, setIsBarOpaque] = useState(false);
+  return (
+    <Screen edges={[]}>
+      {event.cover && isFocused && !isBarOpaque && (
+        <StatusBar barStyle="light-content" />
+      )}
+      {isBarOpaque && (
+        <View style={[styles.barBackground, {height: barHeight}]} />
+      )}
+      <NavigationBar
+        floating
+        onBack={() => navigation.goBack()}
+        trailing={trailing}
+      />
+      <ScrollView
+        scrollEventThrottle={32}
+        onScroll={({nativeEvent}) =>
+          setIsBarOpaque(
+            nativeEvent.contentOffset.y >
+              COVER_HEIGHT - CONTENT_OVERLAP - barHeight,
+          )
+        }>
+        <EventCover event={event} height={COVER_HEIGHT} />
+        {event.cover && (
+          <LinearGradient
+            colors={[colors.backdrop, 'transparent']}
+            style={[styles.scrim, {height: barHeight}]}
+          />
+        )}
+        <Stack gap={16} style={styles.content}>
+          {children}
+        </Stack>
+      </ScrollView>
+      {footer}
+    </Screen>
+  );
+}
+
+const useStyles = createStyleHook(({colors, radii, spacing}) => ({
+  barBackground: {
+    position: 'absolute',
+    zIndex: 1,
+    width: '100%',
+    borderBottomWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.backgroundElevated,
+  },
+  scrim: {position: 'absolute', width: '100%'},
+  content: {
+    marginTop: -CONTENT_OVERLAP,
+    padding: spacing.screenGutter,
+    borderTopLeftRadius: radii.extraLarge,
+    borderTopRightRadius: radii.extraLarge,
+    backgroundColor: colors.background,
+  },
+}));
