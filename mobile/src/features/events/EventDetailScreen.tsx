@@ -1,5 +1,4 @@
 import type {EventDetails} from '@samewhere/contract';
-import type {UseQueryResult} from '@tanstack/react-query';
 import type {StackScreenProps} from '../../navigation/types';
 import {getDisplayableData, OfflineBanner} from '../../queryViews';
 import {IconButton, Stack, Text} from '../../ui';
@@ -15,16 +14,10 @@ import {EventSheets, useEventMenuActions} from './detail/EventSheets';
 import {IntentMixCard} from './detail/IntentMixCard';
 import {useEventActions} from './detail/useEventActions';
 import {isEventLive} from './eventState';
-import {useEventQuery} from './queries';
+import {useEventQuery, type EventQuery} from './queries';
 import {useRefetchOnFocus} from './useRefetchOnFocus';
 
-function EventDetail({
-  event,
-  query,
-}: {
-  event: EventDetails;
-  query: UseQueryResult<EventDetails>;
-}) {
+function EventDetail({event, query}: {event: EventDetails; query: EventQuery}) {
   const actions = useEventActions(event, query.refetch);
   const menuActions = useEventMenuActions({event, actions});
   const {shareUrl} = event;

@@ -1,13 +1,20 @@
 import type {EventDetails} from '@samewhere/contract';
+import {useState} from 'react';
+import {useStoredDraft} from '../../forms/useStoredDraft';
 import type {StackScreenProps} from '../../navigation/types';
 import {Screen} from '../../ui';
 import {EventLoadingScreen} from './components/EventLoadingScreen';
-import {useRestoredDraft} from './form/eventDraft';
+import {eventDraftSchema, getEventDraftKey} from './form/eventDraft';
 import {EventForm} from './form/EventForm';
 import {useEventQuery} from './queries';
 
 function DraftLoader({event}: {event?: EventDetails}) {
-  const {restoredDraft, discardRestoredDraft} = useRestoredDraft(event?.id);
+  const storedDraft = useStoredDraft(
+    getEventDraftKey(event?.id),
+    eventDraftSchema,
+  );
+  const [isDiscarded, setIsDiscarded] = useState(false);
+  const restoredDraft = isDiscarded ? null : storedDraft;
   return restoredDraft === undefined ? (
     <Screen />
   ) : (
@@ -15,7 +22,7 @@ function DraftLoader({event}: {event?: EventDetails}) {
       key={restoredDraft?.clientEventId}
       event={event}
       restoredDraft={restoredDraft}
-      onStartOver={discardRestoredDraft}
+      onStartOver={() => setIsDiscarded(true)}
     />
   );
 }

@@ -1,7 +1,6 @@
 import type {
   CategoryId,
   DateRange,
-  EventDetails,
   EventListItem,
   Intent,
   OwnEventsFilter,
@@ -76,27 +75,27 @@ function findListedEvent(queryClient: QueryClient, eventId: string) {
       const event = data?.pages
         .flatMap(page => page.items)
         .find(item => item.id === eventId);
-      const updatedAt = queryClient.getQueryState(queryKey)?.dataUpdatedAt ?? 0;
-      return event ? {event, updatedAt} : [];
+      const dataUpdatedAt =
+        queryClient.getQueryState(queryKey)?.dataUpdatedAt ?? 0;
+      return event ? {data: {...event, intentCounts: null}, dataUpdatedAt} : [];
     })
-    .sort((first, second) => second.updatedAt - first.updatedAt)[0];
+    .sort((first, second) => second.dataUpdatedAt - first.dataUpdatedAt)[0];
 }
 
-/** Starts from a list's copy, so that an event opens at once and offline. */
+export type EventQuery = ReturnType<typeof useEventQuery>;
+
+/** Falls back to a list's copy, so that an event opens at once and offline. */
 export function useEventQuery(eventId: string) {
   const apiClient = useApiClient();
   const queryClient = useQueryClient();
-  return useQuery({
+  const {data, dataUpdatedAt, error, refetch} = useQuery({
     queryKey: getEventDetailKey(eventId),
     queryFn: ({signal}) => apiClient.getEvent({params: {eventId}}, {signal}),
-    initialData: (): EventDetails | undefined => {
-      const event = findListedEvent(queryClient, eventId)?.event;
-      return event && {...event, intentCounts: null};
-    },
-    initialDataUpdatedAt: () =>
-      findListedEvent(queryClient, eventId)?.updatedAt,
     refetchOnMount: 'always',
   });
+  // Not `initialData`, which would return when a block resets the cache.
+  const listedCopy = data ? undefined : findListedEvent(queryClient, eventId);
+  return {data, dataUpdatedAt, error, refetch, ...listedCopy};
 }
 
 export function useAttendeesQuery(eventId: string, filter: AttendeeFilter) {

@@ -1,6 +1,5 @@
 import {
   EVENT_LIMITS,
-  idSchema,
   type CategoryId,
   type DateRange,
   type EventListQuery,
@@ -10,14 +9,10 @@ import {
   type PendingEvent,
 } from '@samewhere/contract';
 import sql, {empty, type Sql} from 'sql-template-tag';
-import {z} from 'zod';
 import type {AppContext} from '../../infrastructure/context';
 import type {Queryable} from '../../infrastructure/database/database';
-import {
-  buildPage,
-  cursorInstantSchema,
-  decodeCursor,
-} from '../../infrastructure/database/pagination';
+import {buildPage} from '../../infrastructure/database/pagination';
+import {buildTimeKeyset} from '../../infrastructure/database/timeKeyset';
 import {addMilliseconds, DAY_MS} from '../../infrastructure/durations';
 import type {OnboardedViewer} from '../../infrastructure/viewer';
 import {buildEventColumns, mapEventRow, type EventRow} from './eventRows';
@@ -26,44 +21,39 @@ import {buildListedCondition, type EventViewer} from './visibility';
 interface EventSelection {
   condition: Sql;
   sortColumn?: Sql;
-  isDescending?: boolean;
+  direction?: 'ASC' | 'DESC';
   /** Appended to the select list, starting with a comma. */
   extraColumns?: Sql;
 }
 
 const DAY_COUNT_BY_DATE_RANGE = {today: 1, week: 7};
 
-const sortKeySchema = z.tuple([cursorInstantSchema, idSchema]);
-
 /** Selects the page first, so that the columns are computed for its rows only. */
 async function queryEventPage<ExtraFields>(
   context: AppContext,
   viewer: EventViewer,
-  {cursor, limit}: PageQuery,
+  query: PageQuery,
   {
     condition,
     sortColumn = sql`event.start_at`,
-    isDescending,
+    direction = 'ASC',
     extraColumns = empty,
   }: EventSelection,
 ) {
-  const sortKey = decodeCursor(cursor, sortKeySchema);
-  const [direction, comparison] = isDescending
-    ? [sql`DESC`, sql`<`]
-    : [sql`ASC`, sql`>`];
-  const order = sql`ORDER BY ${sortColumn} ${direction}, event.id ${direction}`;
-  const cursorCondition = sortKey
-    ? sql`AND (${sortColumn}, event.id) ${comparison} (${sortKey[0]}, ${sortKey[1]})`
-    : empty;
+  const {cursorCondition, orderAndLimit} = buildTimeKeyset(
+    query,
+    [sortColumn, sql`event.id`],
+    direction,
+  );
   const rows = await context.database.queryRows<
     EventRow & ExtraFields & {sortTime: string}
   >(sql`
     SELECT ${sortColumn} AS sort_time, ${buildEventColumns(viewer, context.getCurrentTime())} ${extraColumns}
-      FROM (SELECT * FROM events event WHERE ${condition} ${cursorCondition} ${order} LIMIT ${limit + 1}) event
-     ${order}`);
+      FROM (SELECT * FROM events event WHERE ${condition} AND ${cursorCondition} ${orderAndLimit}) event
+     ${orderAndLimit}`);
   return buildPage(
     rows,
-    limit,
+    query.limit,
     row => [row.sortTime, row.summary.id],
     row => row,
   );
@@ -140,7 +130,7 @@ export function listOwnEvents(
   };
   return listEventPage(context, viewer, query, {
     condition: conditionByFilter[filter],
-    isDescending: filter === 'past',
+    direction: filter === 'past' ? 'DESC' : 'ASC',
   });
 }
 

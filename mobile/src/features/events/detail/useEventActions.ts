@@ -9,7 +9,7 @@ import {
   isRetryableError,
 } from '../../../services';
 import {useToast} from '../../../ui';
-import {useJoinTribeMutation} from '../../tribes/mutations';
+import {useJoinTribeMutation} from '../../tribes/queries';
 import {getEventState} from '../eventState';
 
 type SheetName = 'intent' | 'menu' | 'leave' | 'cancel' | 'report';

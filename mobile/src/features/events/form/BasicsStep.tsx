@@ -5,7 +5,10 @@ import {Banner, ChipRow, FilterChip, FormField, TextField} from '../../../ui';
 import {CoverField} from '../../media';
 import type {StepProps} from './useEventForm';
 
-export function BasicsStep({state: {form, cover}, isApproved}: StepProps) {
+export function BasicsStep({
+  state: {form, cover, coverError},
+  isApproved,
+}: StepProps) {
   const {categoryId: selectedId} = form.values;
   // An earlier choice comes first, where it is visible without scrolling.
   const [categoryIds] = useState(() =>
@@ -13,7 +16,7 @@ export function BasicsStep({state: {form, cover}, isApproved}: StepProps) {
   );
   return (
     <>
-      <CoverField uploads={cover} isLabelHidden />
+      <CoverField uploads={cover} isLabelHidden error={coverError} />
       <TextField
         label="Title"
         placeholder="What’s happening?"

@@ -48,7 +48,7 @@ export function EventForm({
   const isFirstStep = stepIndex === 0;
 
   function discardAndExit() {
-    state.deleteDraft();
+    void state.deleteDraft();
     confirmExit();
   }
 
@@ -65,7 +65,7 @@ export function EventForm({
       }
       footer={
         <>
-          <MutationErrorBanner error={form.submitError} onRetry={submitStep} />
+          <MutationErrorBanner error={state.submitError} onRetry={submitStep} />
           {uploadMessage ? (
             <Banner tone="warning" message={uploadMessage} />
           ) : null}

@@ -1,16 +1,17 @@
-import {ApiError, type EventDetails} from '@samewhere/contract';
-import {useEffect, useState} from 'react';
+import {ApiError, hasErrorCode, type EventDetails} from '@samewhere/contract';
+import {useState} from 'react';
 import {Keyboard} from 'react-native';
 import {v4 as generateUuid} from 'uuid';
 import {useSchemaForm} from '../../../forms';
-import {useOwnProfile} from '../../../services';
+import {useDraftAutosave} from '../../../forms/useStoredDraft';
+import {getErrorMessage, useOwnProfile} from '../../../services';
 import {
   createAssetDraft,
   getIncompleteUploadMessage,
   useMediaUploads,
 } from '../../media';
 import {useSaveEventMutation} from '../mutations';
-import {useDraftStorage, type EventDraft} from './eventDraft';
+import {getEventDraftKey, type EventDraft} from './eventDraft';
 import {
   convertEventToValues,
   createEmptyValues,
@@ -69,7 +70,6 @@ function useOriginalDraft(event: EventDetails | undefined) {
 export function useEventForm({event, restoredDraft}: EventFormOptions) {
   const originalDraft = useOriginalDraft(event);
   const {clientEventId, ...initial} = restoredDraft ?? originalDraft;
-  const {saveDraft, deleteDraft} = useDraftStorage(event?.id);
   const mutation = useSaveEventMutation(event?.id);
   const cover = useMediaUploads(initial.coverDrafts);
   const [stepIndex, setStepIndex] = useState(0);
@@ -103,21 +103,14 @@ export function useEventForm({event, restoredDraft}: EventFormOptions) {
   const hasUnsavedChanges =
     !mutation.isSuccess &&
     serializeContent({values, coverDrafts}) !== serializeContent(originalDraft);
-
-  useEffect(() => {
-    if (hasUnsavedChanges) {
-      saveDraft({clientEventId, values, coverDrafts});
-    } else {
-      deleteDraft();
-    }
-  }, [
-    hasUnsavedChanges,
-    clientEventId,
-    values,
-    coverDrafts,
-    saveDraft,
-    deleteDraft,
-  ]);
+  const deleteDraft = useDraftAutosave(
+    getEventDraftKey(event?.id),
+    hasUnsavedChanges ? {clientEventId, values, coverDrafts} : null,
+  );
+  // An upload that was never attached expires, so an old draft can hold a cover that the server refuses.
+  const isCoverRefusal = hasErrorCode(form.submitError, 'upload_unavailable');
+  const hasRefusedCover =
+    isCoverRefusal && mutation.variables?.coverId === cover.uploadIds[0];
 
   return {
     form,
@@ -127,6 +120,8 @@ export function useEventForm({event, restoredDraft}: EventFormOptions) {
     hasUnsavedChanges,
     deleteDraft,
     savedEvent: mutation.data,
+    coverError: hasRefusedCover ? getErrorMessage(form.submitError) : undefined,
+    submitError: isLastStep && !isCoverRefusal ? form.submitError : null,
     /** Why the event cannot be submitted yet. */
     uploadMessage: isLastStep ? getIncompleteUploadMessage(cover) : null,
     submitStep: () => {
