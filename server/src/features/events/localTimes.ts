@@ -45,12 +45,9 @@ export async function convertEventTimes(
   const endAt = await convertLocalTime(queryable, times, 'endLocal');
   if (new Date(endAt) <= now) {
     throw new ApiError(
-      'event_ended',
+      'end_in_past',
       `endLocal: ${times.endLocal} is in the past`,
-      {
-        field: 'endLocal',
-        rule: 'end_in_past',
-      },
+      {field: 'endLocal'},
     );
   }
   return {startAt, endAt};
