@@ -1,3 +1,4 @@
 import type {ScreenTable} from '../../navigation/types';
+import {TribeChatScreen} from './TribeChatScreen';
 
-export const chatScreens: ScreenTable = {};
+export const chatScreens: ScreenTable = {TribeChat: TribeChatScreen};

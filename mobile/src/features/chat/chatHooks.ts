@@ -1,0 +1,92 @@
+import {
+  applyResponse,
+  type MessageResponse,
+  type TribeMessage,
+} from '@samewhere/contract';
+import {useEffect} from 'react';
+import {useStore} from 'zustand';
+import {useShallow} from 'zustand/react/shallow';
+import {getErrorMessage, isRetryableError} from '../../services';
+import {useToast} from '../../ui';
+import {useChatClient, useChatSession} from './contexts';
+import type {ChatState} from './sync/chatStore';
+
+export function useChatState<Value>(selectValue: (state: ChatState) => Value) {
+  return useStore(useChatSession().store, selectValue);
+}
+
+/** The tribe's unsent messages, in order. */
+export function useOutboxEntries() {
+  const {tribeId} = useChatSession();
+  return useStore(
+    useChatClient().outbox.store,
+    useShallow(({entries}) =>
+      entries.filter(entry => entry.tribeId === tribeId),
+    ),
+  );
+}
+
+/** The author with `userId`, fetched on first use. `name` is empty until it has loaded. */
+export function useSender(userId: string | null) {
+  const {requestSender} = useChatSession();
+  const sender = useChatState(({sendersById}) =>
+    userId ? sendersById[userId] : null,
+  );
+  useEffect(() => requestSender(userId), [requestSender, userId, sender]);
+  const fallbackName = userId ? 'Member' : 'Deleted user';
+  return {
+    sender: sender ?? null,
+    name: sender === null ? fallbackName : (sender?.displayName ?? ''),
+  };
+}
+
+/** A quoted or pinned message, fetched if necessary: undefined while loading, and null unless it is visible. */
+export function useReferencedMessage(messageId: string) {
+  const {requestMessage} = useChatSession();
+  const message = useChatState(
+    ({timeline, unavailableMessageIds}) =>
+      timeline?.getMessage(messageId) ??
+      (unavailableMessageIds.includes(messageId) ? null : undefined),
+  );
+  const canFetch = useChatState(
+    ({timeline, syncError}) => timeline !== null && !syncError,
+  );
+  useEffect(() => {
+    if (message === undefined && canFetch) {
+      requestMessage(messageId);
+    }
+  }, [canFetch, message, messageId, requestMessage]);
+  return message && message.status !== 'visible' ? null : message;
+}
+
+/** `message` with the viewer's unacknowledged reactions and votes applied. */
+export function useOptimisticMessage(message: TribeMessage) {
+  const responses = useChatState(
+    useShallow(({pendingResponses}) =>
+      pendingResponses.filter(({messageId}) => messageId === message.id),
+    ),
+  );
+  return responses.reduce(applyResponse, message);
+}
+
+/** Returns a function that runs a write and, if it fails, explains why in a toast with Retry. */
+export function useRunWithRetry() {
+  const {showToast} = useToast();
+  return function runWithRetry(runWrite: () => Promise<unknown>) {
+    runWrite().catch(error =>
+      showToast(getErrorMessage(error), {
+        tone: 'danger',
+        action: isRetryableError(error)
+          ? {label: 'Retry', onPress: () => runWithRetry(runWrite)}
+          : undefined,
+      }),
+    );
+  };
+}
+
+export function useSendResponse(messageId: string) {
+  const {sendResponse} = useChatSession();
+  const runWithRetry = useRunWithRetry();
+  return (response: MessageResponse) =>
+    runWithRetry(() => sendResponse({...response, messageId}));
+}

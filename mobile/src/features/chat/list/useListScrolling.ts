@@ -1,0 +1,110 @@
+import type {FlashListRef} from '@shopify/flash-list';
+import {useCallback, useRef, useState} from 'react';
+import type {NativeScrollEvent, NativeSyntheticEvent} from 'react-native';
+import {useRunWithRetry} from '../chatHooks';
+import {useChatSession} from '../contexts';
+import type {ChatRow} from './chatRows';
+
+const END_TOLERANCE = 32;
+/** The space kept above a message that the list jumps to, for its divider and some context. */
+const JUMP_PARAMS = {viewOffset: -120};
+
+function findRowIndex(rows: readonly ChatRow[], sequence: number) {
+  return rows.findIndex(
+    row => row.type === 'message' && row.message.sequence >= sequence,
+  );
+}
+
+/**
+ * Keeps the latest message in view until the user scrolls up, and jumps to messages. FlashList's own autoscroll
+ * judges by distance alone, so one large batch would end it.
+ */
+export function useListScrolling(
+  rows: readonly ChatRow[],
+  hasNewerMessages: boolean,
+) {
+  const session = useChatSession();
+  const runWithRetry = useRunWithRetry();
+  const listRef = useRef<FlashListRef<ChatRow>>(null);
+  const lastScrollRef = useRef({offset: 0, maxOffset: 0});
+  const [isFollowing, setIsFollowing] = useState(true);
+  /** A jump to another range mounts a new list, which starts at `sequence` or at the end. */
+  const [mount, setMount] = useState<{key: number; sequence?: number}>({
+    key: 0,
+  });
+  const isAtLatest = isFollowing && !hasNewerMessages;
+
+  const scrollToEnd = () =>
+    listRef.current?.getNativeScrollRef()?.scrollToEnd({animated: false});
+
+  const handleScroll = useCallback(
+    ({nativeEvent}: NativeSyntheticEvent<NativeScrollEvent>) => {
+      const offset = nativeEvent.contentOffset.y;
+      const maxOffset =
+        nativeEvent.contentSize.height - nativeEvent.layoutMeasurement.height;
+      const last = lastScrollRef.current;
+      lastScrollRef.current = {offset, maxOffset};
+      // Content that shrinks lowers the offset by as much; only the rest is the user's scrolling.
+      const upwardDistance =
+        last.offset - offset - Math.max(0, last.maxOffset - maxOffset);
+      if (maxOffset - offset < END_TOLERANCE) {
+        setIsFollowing(!session.store.getState().hasNewerMessages);
+      } else if (upwardDistance > 1) {
+        setIsFollowing(false);
+      }
+    },
+    [session],
+  );
+
+  function followLatest() {
+    if (isAtLatest) {
+      scrollToEnd();
+    }
+  }
+
+  function jumpToSequence(sequence: number, onArrival?: () => void) {
+    const {start = 0, end = Infinity} =
+      session.store.getState().timeline?.getRange() ?? {};
+    if (sequence >= start && sequence <= end) {
+      void listRef.current?.scrollToIndex({
+        index: findRowIndex(rows, sequence),
+        ...JUMP_PARAMS,
+      });
+      onArrival?.();
+      return;
+    }
+    runWithRetry(async () => {
+      await session.revealSequence(sequence);
+      setIsFollowing(false);
+      setMount(({key}) => ({key: key + 1, sequence}));
+      onArrival?.();
+    });
+  }
+
+  function jumpToLatest() {
+    if (!isAtLatest) {
+      session.revealLatestMessages();
+      lastScrollRef.current = {offset: 0, maxOffset: 0};
+      setIsFollowing(true);
+      setMount(({key}) => ({key: key + 1}));
+    }
+  }
+
+  return {
+    isAtLatest,
+    jumpToSequence,
+    jumpToLatest,
+    listKey: mount.key,
+    listProps: {
+      ref: listRef,
+      onScroll: handleScroll,
+      onContentSizeChange: followLatest,
+      onLayout: followLatest,
+      onLoad: () => setMount(({key}) => ({key})),
+      ...(mount.sequence !== undefined && {
+        initialScrollIndex: findRowIndex(rows, mount.sequence),
+        initialScrollIndexParams: JUMP_PARAMS,
+      }),
+    },
+  };
+}

@@ -1,0 +1,104 @@
+import type {Tribe, TribeMessage} from '@samewhere/contract';
+import {useImperativeHandle, useState, type Ref} from 'react';
+import {Keyboard} from 'react-native';
+import {useAccountSession} from '../../../services';
+import {ImageViewer} from '../../../ui';
+import {BanSheet} from '../../moderation/components/BanSheet';
+import {TimeoutSheet} from '../../moderation/components/TimeoutSheet';
+import {ReportSheet} from '../../safety/components/ReportSheet';
+import {useChatState, useOutboxEntries, useSender} from '../chatHooks';
+import {convertOutboxEntry} from '../list/chatRows';
+import {MessageMenuSheet} from './MessageMenuSheet';
+import {ReactorsSheet} from './ReactorsSheet';
+import {RemoveMessageSheet} from './RemoveMessageSheet';
+import type {MenuOptions, SheetName} from './useMenuActions';
+
+export interface MessageSheetsHandle {
+  openSheet(name: SheetName, messageId: TribeMessage['id']): void;
+}
+
+interface MessageSheetsProps extends Pick<MenuOptions, 'tribe' | 'onCompose'> {
+  ref: Ref<MessageSheetsHandle>;
+}
+
+/** Every sheet about one message. They read it from the store by id, so its removal empties them too. */
+export function MessageSheets({ref, tribe, onCompose}: MessageSheetsProps) {
+  const {userId} = useAccountSession();
+  const [messageId, setMessageId] = useState('');
+  const [visibleSheet, setVisibleSheet] = useState<SheetName | null>(null);
+  const storedMessage = useChatState(({timeline}) =>
+    timeline?.getMessage(messageId),
+  );
+  const outboxEntry = useOutboxEntries().find(
+    entry => entry.messageId === messageId,
+  );
+  const message =
+    storedMessage ?? (outboxEntry && convertOutboxEntry(outboxEntry, userId));
+  const {name} = useSender(message?.senderId ?? null);
+
+  useImperativeHandle(ref, () => ({
+    openSheet(sheetName, id) {
+      Keyboard.dismiss();
+      setMessageId(id);
+      setVisibleSheet(sheetName);
+    },
+  }));
+
+  if (visibleSheet === 'image' && !message?.image) {
+    setVisibleSheet(null);
+  }
+  if (!messageId) {
+    return null;
+  }
+  const getSheetProps = (sheetName: SheetName) => ({
+    visible: visibleSheet === sheetName,
+    onClose: () => setVisibleSheet(null),
+  });
+  const authorProps = {
+    tribeId: tribe.id,
+    target: {messageId},
+    displayName: name,
+  };
+
+  return (
+    <>
+      {message && (
+        <MessageMenuSheet
+          {...getSheetProps('menu')}
+          tribe={tribe}
+          message={message}
+          outboxEntry={outboxEntry}
+          onOpenSheet={setVisibleSheet}
+          onCompose={onCompose}
+        />
+      )}
+      <ImageViewer
+        {...getSheetProps('image')}
+        images={message?.image ? [message.image] : []}
+      />
+      <ReactorsSheet
+        {...getSheetProps('reactors')}
+        tribeId={tribe.id}
+        messageId={messageId}
+      />
+      <RemoveMessageSheet
+        {...getSheetProps('remove')}
+        messageId={messageId}
+        isOwn={message?.senderId === userId}
+      />
+      <ReportSheet
+        key={messageId}
+        {...getSheetProps('report')}
+        targetType="tribe_message"
+        targetId={messageId}
+        targetName={name}
+      />
+      {tribe.canModerate && (
+        <>
+          <TimeoutSheet {...getSheetProps('timeout')} {...authorProps} />
+          <BanSheet {...getSheetProps('ban')} {...authorProps} />
+        </>
+      )}
+    </>
+  );
+}

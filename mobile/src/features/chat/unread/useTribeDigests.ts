@@ -1,0 +1,61 @@
+import type {TribeDigest} from '@samewhere/contract';
+import {useIsFetching, useQueryClient} from '@tanstack/react-query';
+import {useEffect, useEffectEvent, useRef, useState} from 'react';
+import {invalidateResources, useServerEvent} from '../../../services';
+import {BADGES_KEY} from '../../notifications/queries';
+import {TRIBE_LIST_KEY, useTribeListQuery} from '../../tribes/queries';
+import {createDelayedTask} from '../sync/delayedTask';
+import {systemClock} from '../sync/dependencies';
+import {applyDigest} from './applyDigest';
+import {applyReadMarkers, updateTribeItems} from './tribeListCache';
+
+/** Spreads the refetches of a large tribe's members over time: up to 10 seconds for 5,000. */
+const REFETCH_SPREAD_PER_MEMBER_MS = 2;
+const LIST_FILTER = {queryKey: TRIBE_LIST_KEY};
+const BADGES_FILTER = {queryKey: BADGES_KEY};
+
+/** Keeps previews and unread counts current from `tribe:digest`, without a request. Mount it once. */
+export function useTribeDigests(getReadSequence: (tribeId: string) => number) {
+  const queryClient = useQueryClient();
+  const {data: list} = useTribeListQuery();
+  const fetchCount = useIsFetching(LIST_FILTER) + useIsFetching(BADGES_FILTER);
+  const pendingDigestsRef = useRef<TribeDigest[]>([]);
+  const [refetchTask] = useState(() =>
+    createDelayedTask(systemClock, () =>
+      invalidateResources(queryClient, ['tribes', 'badges']),
+    ),
+  );
+
+  /** A response in flight can be older than a digest and would overwrite it, so digests wait for it. */
+  function applyPendingDigests() {
+    if (
+      queryClient.isFetching(LIST_FILTER) ||
+      queryClient.isFetching(BADGES_FILTER)
+    ) {
+      return;
+    }
+    applyReadMarkers(queryClient, getReadSequence);
+    for (const digest of pendingDigestsRef.current.splice(0)) {
+      updateTribeItems(queryClient, item =>
+        item.id === digest.tribeId ? applyDigest(item, digest) : item,
+      );
+    }
+  }
+
+  const handleFetchCountChange = useEffectEvent(applyPendingDigests);
+  useEffect(() => handleFetchCountChange(), [fetchCount]);
+  useEffect(() => refetchTask.cancel, [refetchTask]);
+
+  useServerEvent('tribe:digest', digest => {
+    pendingDigestsRef.current.push(digest);
+    applyPendingDigests();
+  });
+  useServerEvent('tribe:resync', ({tribeId}) => {
+    const tribe = list?.pages
+      .flatMap(page => page.items)
+      .find(({id}) => id === tribeId);
+    refetchTask.schedule(
+      Math.random() * (tribe?.memberCount ?? 0) * REFETCH_SPREAD_PER_MEMBER_MS,
+    );
+  });
+}
