@@ -1,4 +1,3 @@
-import type {Tribe, TribeMessage} from '@samewhere/contract';
 import {useImperativeHandle, useState, type Ref} from 'react';
 import {Keyboard} from 'react-native';
 import {useAccountSession} from '../../../services';
@@ -14,7 +13,7 @@ import {RemoveMessageSheet} from './RemoveMessageSheet';
 import type {MenuOptions, SheetName} from './useMenuActions';
 
 export interface MessageSheetsHandle {
-  openSheet(name: SheetName, messageId: TribeMessage['id']): void;
+  openSheet(name: SheetName, messageId: string): void;
 }
 
 interface MessageSheetsProps extends Pick<MenuOptions, 'tribe' | 'onCompose'> {
