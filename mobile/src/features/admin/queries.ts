@@ -30,11 +30,15 @@ export function useReportsQuery() {
   );
 }
 
-export function useReportQuery(reportId: string) {
+export function useReportQuery(
+  reportId: string,
+  {enabled}: {enabled: boolean},
+) {
   const apiClient = useApiClient();
   return useQuery({
     queryKey: ['admin', 'report', reportId],
     queryFn: ({signal}) => apiClient.getReport({params: {reportId}}, {signal}),
+    enabled,
   });
 }
 

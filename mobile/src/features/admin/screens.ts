@@ -1,4 +1,12 @@
 import type {ScreenTable} from '../../navigation/types';
-import {BlockedPeopleScreen} from '../safety/BlockedPeopleScreen';
+import {AdminActionLogScreen} from './AdminActionLogScreen';
+import {AdminReportScreen} from './AdminReportScreen';
+import {AdminReviewScreen} from './AdminReviewScreen';
+import {AdminSuspensionsScreen} from './AdminSuspensionsScreen';
 
-export const adminScreens: ScreenTable = {BlockedPeople: BlockedPeopleScreen};
+export const adminScreens: ScreenTable = {
+  AdminReview: AdminReviewScreen,
+  AdminReport: AdminReportScreen,
+  AdminSuspensions: AdminSuspensionsScreen,
+  AdminActionLog: AdminActionLogScreen,
+};

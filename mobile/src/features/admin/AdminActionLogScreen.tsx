@@ -1,0 +1,77 @@
+import type {ActionLogScope} from '@samewhere/contract';
+import {useState} from 'react';
+import {StyleSheet} from 'react-native';
+import type {StackScreenProps} from '../../navigation/types';
+import {OfflineBanner, PagedList} from '../../queryViews';
+import {usePageItems} from '../../services';
+import {spacing} from '../../theme';
+import {
+  EmptyState,
+  GroupedItem,
+  NavigationBar,
+  Screen,
+  SegmentedControl,
+  Stack,
+} from '../../ui';
+import {LoggedActionRow} from './components/LoggedActionRow';
+import {useActionLogQuery} from './queries';
+
+const SCOPE_OPTIONS = [
+  {value: 'admins', label: 'Admins'},
+  {value: 'all', label: 'Everyone'},
+] as const;
+
+export function AdminActionLogScreen({
+  navigation,
+}: StackScreenProps<'AdminActionLog'>) {
+  const [scope, setScope] = useState<ActionLogScope>('admins');
+  const query = useActionLogQuery(scope);
+  const entries = usePageItems(query.data);
+
+  return (
+    <Screen>
+      <NavigationBar
+        title="Action log"
+        subtitle="Newest first"
+        onBack={navigation.goBack}
+      />
+      <Stack gap={12} style={styles.header}>
+        <SegmentedControl
+          label="Actions by"
+          role="tablist"
+          options={SCOPE_OPTIONS}
+          value={scope}
+          onChange={setScope}
+        />
+        <OfflineBanner query={query} />
+      </Stack>
+      <PagedList
+        key={scope}
+        query={query}
+        rows={entries}
+        keyExtractor={entry => entry.id}
+        renderItem={({item, index}) => (
+          <GroupedItem isFirst={index === 0} isLast={item === entries.at(-1)}>
+            <LoggedActionRow entry={item} />
+          </GroupedItem>
+        )}
+        emptyState={
+          <EmptyState
+            icon="history"
+            tone="neutral"
+            title="No actions yet"
+            message="Every approval, removal and suspension is recorded here."
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    paddingHorizontal: spacing.screenGutter,
+    paddingTop: 4,
+    paddingBottom: spacing.cardGap,
+  },
+});

@@ -1,0 +1,66 @@
+import {useMutation} from '@tanstack/react-query';
+import {
+  getErrorMessage,
+  isRetryableError,
+  useApiClient,
+  type ApiClient,
+} from '../../services';
+import {useToast} from '../../ui';
+
+export interface AdminDecision {
+  /** Identifies the button that shows a spinner. */
+  key: string;
+  sendRequest: (apiClient: ApiClient) => Promise<void>;
+  successMessage: string;
+}
+
+/** Sends an admin's decisions. `onDecided` runs after one has succeeded. */
+export function useAdminDecision(onDecided?: () => void) {
+  const apiClient = useApiClient();
+  const {showToast} = useToast();
+  const mutation = useMutation({
+    mutationFn: ({sendRequest}: AdminDecision) => sendRequest(apiClient),
+    meta: {
+      invalidatedResources: [
+        'admin',
+        'moderation',
+        'events',
+        'tribes',
+        'profiles',
+      ],
+    },
+  });
+
+  /** Rejects only when a retry can succeed. A refusal is shown as a toast, because its item leaves the queue. */
+  async function submitDecision(decision: AdminDecision) {
+    try {
+      await mutation.mutateAsync(decision);
+      showToast(decision.successMessage);
+      onDecided?.();
+    } catch (error) {
+      if (isRetryableError(error)) {
+        throw error;
+      }
+      showToast(getErrorMessage(error), {tone: 'neutral'});
+    }
+  }
+
+  /** For a decision that has no sheet in which to show a failure. */
+  function submitWithToast(decision: AdminDecision) {
+    submitDecision(decision).catch((error: unknown) =>
+      showToast(getErrorMessage(error), {
+        tone: 'danger',
+        action: {label: 'Retry', onPress: () => submitWithToast(decision)},
+      }),
+    );
+  }
+
+  return {
+    submitDecision,
+    hasSubmitted: mutation.isPending || mutation.isSuccess,
+    getButtonProps: (decision: AdminDecision) => ({
+      busy: mutation.isPending && mutation.variables.key === decision.key,
+      onPress: () => submitWithToast(decision),
+    }),
+  };
+}
