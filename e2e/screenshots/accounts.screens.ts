@@ -1,0 +1,147 @@
+import {readFile} from 'node:fs/promises';
+import path from 'node:path';
+import {PAGE_PATHS} from '@samewhere/contract';
+import {
+  getIncorrectCode,
+  PROFILE_INPUT,
+  requestSignInCode,
+} from '@samewhere/server/test/accounts';
+import {createVideoFile} from '@samewhere/server/test/mediaFiles';
+import {denyMediaAccess, expect, goOffline, goOnline, test} from '../harness';
+import {
+  getButton,
+  pickFromLibrary,
+  submitAboutStep,
+  submitEmail,
+} from '../harness/accounts';
+import {captureScreen} from './captureScreen';
+
+const BIO =
+  'New in town and collecting rooftop views. Will trade restaurant tips for jazz records.';
+const PHOTO_PATHS = [
+  'activityPartnersPortrait',
+  'eventCover',
+  'friendsPortrait',
+].map(name =>
+  path.join(
+    import.meta.dirname,
+    `../../mobile/src/features/auth/assets/${name}.jpg`,
+  ),
+);
+const NARROW = {narrow: true};
+
+test('sign-in screens', async ({openApp, server}) => {
+  const email = 'maya.costa@example.com';
+  const page = await openApp();
+  await expect(getButton(page, 'Continue with Apple')).toBeVisible();
+  await captureScreen(page, 'welcome', NARROW);
+  await submitEmail(page, email);
+  await page
+    .getByLabel('Sign-in code')
+    .fill(getIncorrectCode(server.inbox.getLatestSignInCode(email)));
+  await expect(getButton(page, 'Try again')).toBeVisible();
+  await captureScreen(page, 'sign-in-code', NARROW);
+  await getButton(page, 'Change e-mail').click();
+  await captureScreen(page, 'sign-in-email');
+  await goOffline(page);
+  await page.reload();
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await captureScreen(page, 'welcome-offline');
+});
+
+test('onboarding screens', async ({fixtures, openApp}) => {
+  await fixtures.createApprovedEvent();
+  const page = await openApp({user: await fixtures.createAccount()});
+  await page.getByRole('textbox', {name: 'Bio'}).fill(BIO);
+  await submitAboutStep(page, 'Maya', `${new Date().getFullYear() - 16}-01-01`);
+  await captureScreen(page, 'onboarding-about', NARROW);
+  await submitAboutStep(page);
+  await page.getByLabel('Search cities').fill('Li');
+  await expect(page.getByRole('radio', {name: 'Lima'})).toBeVisible();
+  await page.getByRole('radio', {name: 'Lisbon'}).click();
+  await captureScreen(page, 'onboarding-city');
+
+  await getButton(page, 'Continue with Lisbon').click();
+  await pickFromLibrary(page, 'Add photo 1', PHOTO_PATHS);
+  await expect(getButton(page, /^Edit photo/)).toHaveCount(3);
+  await goOffline(page);
+  await pickFromLibrary(page, 'Add photo 4', PHOTO_PATHS[0]);
+  await expect(getButton(page, 'Retry photo 4')).toBeVisible();
+  await goOnline(page);
+  await pickFromLibrary(page, /^Add a video/, {
+    name: 'hello.mp4',
+    mimeType: 'video/mp4',
+    buffer: Buffer.from(await createVideoFile({durationSeconds: 24})),
+  });
+  await expect(page.getByText('Uploaded', {exact: true})).toBeVisible();
+  await captureScreen(page, 'onboarding-media', NARROW);
+  await denyMediaAccess(page);
+  await getButton(page, 'Add photo 5').click();
+  await getButton(page, 'Take a photo').click();
+  await expect(getButton(page, 'Open Settings')).toBeVisible();
+  await captureScreen(page, 'media-access-denied');
+});
+
+test('settings screens', async ({fixtures, openApp}) => {
+  const user = await fixtures.createUser({
+    role: 'admin',
+    email: 'maya.c@example.com',
+  });
+  const photos = await Promise.all(
+    PHOTO_PATHS.map(async photoPath =>
+      user.api.uploadFile(await readFile(photoPath)),
+    ),
+  );
+  await user.api.saveProfile({
+    body: {
+      ...PROFILE_INPUT,
+      displayName: 'Maya',
+      bio: BIO,
+      photoIds: photos.map(photo => photo.id),
+      modes: {social: true, romantic: true},
+    },
+  });
+  await user.api.blockUser({params: await fixtures.createUser()});
+  await fixtures.createPendingEvent();
+  const page = await openApp({user});
+  await page.getByRole('tab', {name: 'You'}).click();
+  await expect(getButton(page, /^Blocked people\s*1/)).toBeVisible();
+  await captureScreen(page, 'you', NARROW);
+
+  for (const [openLabel, name, closeLabel] of [
+    ['Edit profile', 'you-edit-profile', 'Back'],
+    [/^City/, 'you-change-city', 'Back'],
+    [/^Appearance/, 'you-appearance', 'Done'],
+    ['Credits', 'you-credits', 'Back'],
+    ['Delete account', 'you-delete-account', 'Back'],
+    ['Sign out', 'you-sign-out', 'Cancel'],
+  ] as const) {
+    await getButton(page, openLabel).click();
+    await expect(getButton(page, closeLabel)).toBeVisible();
+    await captureScreen(page, name);
+    await getButton(page, closeLabel).click();
+  }
+});
+
+test('suspended screen', async ({fixtures, openApp}) => {
+  const user = await fixtures.createUser();
+  await (
+    await fixtures.getAdmin()
+  ).api.suspendUser({
+    params: user,
+    body: {reason: 'Repeatedly advertising ticket resales in tribe chats.'},
+  });
+  const page = await openApp({user});
+  await expect(page.getByText('support@samewhere.example')).toBeVisible();
+  await captureScreen(page, 'suspended');
+});
+
+test('policy pages and the sign-in e-mail', async ({page, server}) => {
+  for (const pagePath of Object.values(PAGE_PATHS)) {
+    await page.goto(server.url + pagePath);
+    await captureScreen(page, `page-${pagePath.slice(1)}`);
+  }
+  await requestSignInCode(server, 'noor@example.com');
+  await page.setContent(server.inbox.messages.at(-1).html);
+  await captureScreen(page, 'mail-sign-in-code');
+});
