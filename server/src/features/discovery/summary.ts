@@ -15,15 +15,17 @@ import {
 } from './candidates';
 import {assertModeEnabled, buildEligibilityCondition} from './eligibility';
 
-/** Counts eligible people with an attendance `other` that meets `condition`. The limit bounds the profiles read. */
+/** Counts eligible people with an attendance `other` that meets `condition`. Each event is read only up to the cap. */
 function buildPeopleCountQuery(scope: ExploreScope, condition: Sql) {
+  const maxCount = DISCOVERY_LIMITS.maxExactPeopleCount + 1;
   return sql`
-    SELECT count(*) FROM (
-      SELECT FROM (SELECT DISTINCT other.user_id FROM attendances other
-                    WHERE other.event_id = ANY(ARRAY(SELECT event_id FROM own)) AND ${condition}) candidate
-       WHERE EXISTS (SELECT FROM profiles profile
-                      WHERE profile.user_id = candidate.user_id AND ${buildEligibilityCondition(scope)} OFFSET 0)
-       LIMIT ${DISCOVERY_LIMITS.maxExactPeopleCount + 1}) counted`;
+    SELECT least(count(DISTINCT person.user_id), ${maxCount})
+      FROM own CROSS JOIN LATERAL (
+        SELECT other.user_id FROM attendances other
+         WHERE other.event_id = own.event_id AND ${condition}
+           AND EXISTS (SELECT FROM profiles profile
+                        WHERE profile.user_id = other.user_id AND ${buildEligibilityCondition(scope)} OFFSET 0)
+         LIMIT ${maxCount}) person`;
 }
 
 export async function getExploreSummary(
