@@ -3,3 +3,4 @@ export * from './OfflineBanner';
 export * from './PagedList';
 export * from './QueryErrorState';
 export * from './QueryView';
+export * from './useErrorToast';

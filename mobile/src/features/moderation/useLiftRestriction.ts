@@ -1,6 +1,6 @@
 import type {TribeRestriction} from '@samewhere/contract';
 import {isolateBidi} from '../../formatting';
-import {useErrorToast} from '../../queryViews/useErrorToast';
+import {useErrorToast} from '../../queryViews';
 import {useToast} from '../../ui';
 import {useLiftRestrictionMutation} from './queries';
 

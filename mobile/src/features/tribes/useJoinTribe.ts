@@ -1,5 +1,5 @@
 import {useAppNavigation} from '../../navigation/types';
-import {useErrorToast} from '../../queryViews/useErrorToast';
+import {useErrorToast} from '../../queryViews';
 import {useJoinTribeMutation} from './queries';
 
 /** Joins a tribe that needs no invite code and opens its chat. */

@@ -1,6 +1,6 @@
 import type {Tribe} from '@samewhere/contract';
 import {formatCount} from '../../../formatting';
-import {useErrorToast} from '../../../queryViews/useErrorToast';
+import {useErrorToast} from '../../../queryViews';
 import {Avatar, ListRow, TextLink} from '../../../ui';
 import {useDemoteHiddenModeratorsMutation} from '../queries';
 

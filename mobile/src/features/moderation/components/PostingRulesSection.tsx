@@ -6,7 +6,7 @@ import {
 import {useState} from 'react';
 import {View} from 'react-native';
 import {formatCount, formatDuration} from '../../../formatting';
-import {useErrorToast} from '../../../queryViews/useErrorToast';
+import {useErrorToast} from '../../../queryViews';
 import {
   GroupedCard,
   ListRow,

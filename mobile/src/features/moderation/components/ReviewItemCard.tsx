@@ -1,7 +1,7 @@
 import type {ImageAsset, ReviewDecision, ReviewItem} from '@samewhere/contract';
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
-import {useErrorToast} from '../../../queryViews/useErrorToast';
+import {useErrorToast} from '../../../queryViews';
 import {radii} from '../../../theme';
 import {
   IconLabel,

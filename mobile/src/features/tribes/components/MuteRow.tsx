@@ -1,5 +1,5 @@
 import type {Tribe} from '@samewhere/contract';
-import {useErrorToast} from '../../../queryViews/useErrorToast';
+import {useErrorToast} from '../../../queryViews';
 import {SwitchRow} from '../../../ui';
 import {useMuteTribeMutation} from '../queries';
 
