@@ -28,6 +28,17 @@ jest.mock('react-native-worklets', () =>
 require('react-native-reanimated').setUpTests();
 
 // These libraries publish no mock. libsodium has a WebAssembly implementation.
-NativeModules.RNKeychainManager = keychainModule;
+Object.assign(NativeModules, {
+  RNCDatePicker: {},
+  RNCMaterialDatePicker: {},
+  RNCMaterialTimePicker: {},
+  RNCTimePicker: {},
+  RNKeychainManager: keychainModule,
+});
 jest.mock('react-native-share', () => ({open: jest.fn()}));
 jest.mock('react-native-libsodium', () => require('libsodium-wrappers'));
+jest.mock('expo-apple-authentication', () => ({
+  ...jest.requireActual('expo-apple-authentication'),
+  isAvailableAsync: async () => process.env.EXPO_OS === 'ios',
+  signInAsync: jest.fn(),
+}));

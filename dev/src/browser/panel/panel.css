@@ -82,6 +82,9 @@
     color: var(--accent);
     font-size: 13px;
     text-decoration: none;
+    overflow: hidden;
+    text-overflow: ellipsis;
+    white-space: nowrap;
   }
 
   button,

@@ -1,8 +1,6 @@
 import {signInAsync} from 'expo-apple-authentication';
 import {appleSignIn} from './appleSignIn';
 
-jest.mock('expo-apple-authentication');
-
 test('passes the nonce unchanged and accepts a credential without a name', async () => {
   signInAsync.mockResolvedValue({
     identityToken: 'token',
