@@ -3,16 +3,24 @@ CREATE TABLE conversations (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   first_user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   second_user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
-  first_unread_count integer NOT NULL DEFAULT 0 CHECK (first_unread_count >= 0),
-  second_unread_count integer NOT NULL DEFAULT 0 CHECK (second_unread_count >= 0),
-  last_activity_at timestamptz(3) NOT NULL DEFAULT now(),
   UNIQUE (first_user_id, second_user_id),
   CHECK (first_user_id < second_user_id)
 );
 CREATE INDEX conversations_by_second_user ON conversations (second_user_id);
 
--- Each conversation once per participant.
-CREATE VIEW conversation_participants (conversation_id, user_id, peer_id, unread_count, last_activity_at) AS
-  SELECT id, first_user_id, second_user_id, first_unread_count, last_activity_at FROM conversations
-  UNION ALL
-  SELECT id, second_user_id, first_user_id, second_unread_count, last_activity_at FROM conversations;
+-- Two rows for each conversation.
+CREATE TABLE conversation_participants (
+  conversation_id uuid NOT NULL REFERENCES conversations ON DELETE CASCADE,
+  user_id uuid NOT NULL,
+  peer_id uuid NOT NULL,
+  -- As reported by the phone of user_id.
+  unread_count integer NOT NULL DEFAULT 0 CHECK (unread_count >= 0),
+  has_received_message boolean NOT NULL DEFAULT false,
+  -- The first failed delivery to user_id since the last successful one.
+  pending_since timestamptz(3),
+  last_activity_at timestamptz(3) NOT NULL,
+  PRIMARY KEY (conversation_id, user_id),
+  UNIQUE (user_id, peer_id)
+);
+CREATE INDEX conversation_participants_by_activity
+  ON conversation_participants (user_id, last_activity_at, conversation_id);

@@ -1,5 +1,78 @@
-import type {PropsWithChildren} from 'react';
+import {focusManager} from '@tanstack/react-query';
+import {
+  createContext,
+  use,
+  useEffect,
+  useState,
+  type PropsWithChildren,
+} from 'react';
+import {useStore} from 'zustand';
+import {usePlatform} from '../../platform';
+import {useAccountSession, usePageItems} from '../../services';
+import {loadSodium} from './crypto/loadSodium';
+import {
+  createMessagingEngine,
+  type MessagingEngine,
+} from './engine/messagingEngine';
+import {selectPeerRecord, type MessagingState} from './engine/state';
+import {useConversationsQuery} from './queries';
 
+const EngineContext = createContext<MessagingEngine | null>(null);
+
+/** Runs private messaging for an onboarded account. Children render at once; the keys load in the background. */
 export function MessagingProvider({children}: PropsWithChildren) {
-  return children;
+  const {userId, apiClient, realtime, durableStorage} = useAccountSession();
+  const {secureStorage, crashReporter} = usePlatform();
+  const [engine] = useState(() =>
+    createMessagingEngine({
+      userId,
+      apiClient,
+      realtime,
+      durableStorage,
+      secureStorage,
+      loadSodium,
+      getCurrentTime: () => Date.now(),
+      reportError: error => crashReporter.recordError(error),
+    }),
+  );
+  const {data, dataUpdatedAt} = useConversationsQuery();
+  const conversations = usePageItems(data);
+
+  useEffect(() => engine.start(), [engine]);
+  useEffect(
+    () =>
+      focusManager.subscribe(
+        isFocused => isFocused && engine.retryPendingWork(),
+      ),
+    [engine],
+  );
+  // `dataUpdatedAt` repeats the comparison after a refetch that returned the same rows.
+  useEffect(
+    () => conversations.forEach(engine.reconcileConversation),
+    [engine, conversations, dataUpdatedAt],
+  );
+
+  return <EngineContext value={engine}>{children}</EngineContext>;
+}
+
+export function useMessagingEngine() {
+  const engine = use(EngineContext);
+  if (!engine) {
+    throw new Error('useMessagingEngine requires a MessagingProvider');
+  }
+  return engine;
+}
+
+export function useMessagingState<Value>(
+  selectValue: (state: MessagingState) => Value,
+) {
+  return useStore(useMessagingEngine().store, selectValue);
+}
+
+export function usePeerRecord(peerId: string) {
+  return useMessagingState(state => selectPeerRecord(state, peerId));
+}
+
+export function useIsPeerOnline(peerId: string) {
+  return useMessagingState(state => state.onlineUserIds.includes(peerId));
 }

@@ -1,3 +1,8 @@
 import type {FeatureHost} from '../../infrastructure/featureHost';
+import {registerConversationRoutes} from './routes';
+import {registerConversationSocketHandlers} from './socketHandlers';
 
-export function registerConversationsFeature(_host: FeatureHost) {}
+export function registerConversationsFeature(host: FeatureHost) {
+  registerConversationRoutes(host);
+  registerConversationSocketHandlers(host);
+}

@@ -1,0 +1,3 @@
+export * from './payload';
+export * from './routes';
+export * from './socketEvents';

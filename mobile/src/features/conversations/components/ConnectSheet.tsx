@@ -1,0 +1,133 @@
+import type {
+  MessageContent,
+  SharedEvent,
+  UserSummary,
+} from '@samewhere/contract';
+import {useState} from 'react';
+import {formatEventStart, isolateBidi} from '../../../formatting';
+import {useOwnProfile} from '../../../services';
+import {
+  AvatarStack,
+  BottomSheet,
+  Button,
+  IconLabel,
+  Row,
+  SegmentedControl,
+  Stack,
+  Text,
+  type SheetProps,
+} from '../../../ui';
+import {useOpenerDraft} from '../openers/useOpenerDraft';
+import {PlanFields} from '../plans/PlanFields';
+import {usePlanForm} from '../plans/usePlanForm';
+import {createProposal} from '../plans/planContent';
+import {IntentAdvice} from './IntentAdvice';
+import {OpenerPicker} from './OpenerPicker';
+
+const FORMAT_OPTIONS = [
+  {value: 'opener', label: 'Say hi', icon: 'chat-outline'},
+  {value: 'plan', label: 'Propose a plan', icon: 'calendar-clock'},
+] as const;
+
+interface ConnectSheetProps extends SheetProps {
+  person: UserSummary;
+  sharedEvent: SharedEvent;
+  /** `content` is null for "Connect without a message". */
+  onSubmit(content: MessageContent | null): void;
+}
+
+/** Composes the first message of a Social request. Render it with `key={person.userId}`. */
+export function ConnectSheet({
+  person,
+  sharedEvent,
+  onSubmit,
+  ...sheetProps
+}: ConnectSheetProps) {
+  const {displayName, photos} = useOwnProfile();
+  const [format, setFormat] = useState<'opener' | 'plan'>('opener');
+  const draft = useOpenerDraft('social', sharedEvent);
+  const planForm = usePlanForm(sharedEvent, plan =>
+    submitContent(createProposal(plan)),
+  );
+  const canProposePlan = [
+    sharedEvent.viewerIntent,
+    sharedEvent.intent,
+  ].includes('activity_partners');
+
+  function submitContent(content: MessageContent | null) {
+    // The buttons stay pressable during the closing animation.
+    if (sheetProps.visible) {
+      onSubmit(content);
+    }
+  }
+
+  return (
+    <BottomSheet
+      {...sheetProps}
+      label={`Connect with ${person.displayName}`}
+      footer={
+        <Stack gap={2}>
+          {format === 'plan' ? (
+            <Button
+              label="Connect and send plan"
+              icon="send"
+              onPress={planForm.submitForm}
+            />
+          ) : (
+            <Button
+              label="Connect and send"
+              icon="send"
+              disabled={!draft.content}
+              onPress={() => submitContent(draft.content)}
+            />
+          )}
+          <Button
+            label="Connect without a message"
+            variant="text"
+            small
+            onPress={() => submitContent(null)}
+          />
+          <Row justify="center">
+            <IconLabel icon="lock-outline">End-to-end encrypted</IconLabel>
+          </Row>
+        </Stack>
+      }>
+      <Row gap={10}>
+        <AvatarStack
+          users={[{displayName, avatar: photos[0] ?? null}, person]}
+          size={48}
+          ringColor="backgroundElevated"
+        />
+        <Stack flex={1}>
+          <Text
+            role="heading"
+            variant="title2"
+            numberOfLines={
+              2
+            }>{`Say hi to ${isolateBidi(person.displayName)}`}</Text>
+          <Text variant="footnote" color="textSecondary" numberOfLines={2}>
+            {`${isolateBidi(sharedEvent.title)} · ${formatEventStart(sharedEvent)}`}
+          </Text>
+        </Stack>
+      </Row>
+      <IntentAdvice
+        displayName={person.displayName}
+        sharedEvent={sharedEvent}
+      />
+      {canProposePlan && (
+        <SegmentedControl
+          label="First message"
+          role="tablist"
+          options={FORMAT_OPTIONS}
+          value={format}
+          onChange={setFormat}
+        />
+      )}
+      {format === 'plan' ? (
+        <PlanFields form={planForm} sharedEvent={sharedEvent} />
+      ) : (
+        <OpenerPicker draft={draft} />
+      )}
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,37 @@
+import {createStore} from 'zustand/vanilla';
+import {EMPTY_PEER_RECORD, type HistoryEntry, type PeerRecord} from './records';
+
+/** The decrypted end of a conversation, oldest entry first. */
+export interface Timeline {
+  startIndex: number;
+  entries: HistoryEntry[];
+}
+
+/** Keyed by the peer's user id, since a block and an unblock give the same pair a new conversation id. */
+export interface MessagingState {
+  isLoaded: boolean;
+  peers: Record<string, PeerRecord>;
+  timelines: Partial<Record<string, Timeline>>;
+  onlineUserIds: string[];
+  /** The peer whose conversation is on screen. */
+  focusedPeerId: string | null;
+}
+
+export type MessagingStore = ReturnType<typeof createMessagingStore>;
+
+export function createMessagingStore() {
+  return createStore<MessagingState>(() => ({
+    isLoaded: false,
+    peers: {},
+    timelines: {},
+    onlineUserIds: [],
+    focusedPeerId: null,
+  }));
+}
+
+export function selectPeerRecord(
+  {peers}: Pick<MessagingState, 'peers'>,
+  peerId: string,
+) {
+  return peers[peerId] ?? EMPTY_PEER_RECORD;
+}
