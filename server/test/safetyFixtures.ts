@@ -127,7 +127,7 @@ export async function readPeopleListsAsText(
     await Promise.all([
       api.getEvent({params}),
       api.listAttendees({params}),
-      api.listExploreCandidates({query: {mode: 'social'}}),
+      api.listExploreCards({query: {mode: 'social'}}),
       api.listTribes(),
       api.getTribe({params}),
       api.listTribeMembers({params}),

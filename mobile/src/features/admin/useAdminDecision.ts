@@ -1,4 +1,5 @@
 import {useMutation} from '@tanstack/react-query';
+import {useErrorToast} from '../../queryViews';
 import {
   getErrorMessage,
   isRetryableError,
@@ -18,6 +19,7 @@ export interface AdminDecision {
 export function useAdminDecision(onDecided?: () => void) {
   const apiClient = useApiClient();
   const {showToast} = useToast();
+  const showErrorToast = useErrorToast();
   const mutation = useMutation({
     mutationFn: ({sendRequest}: AdminDecision) => sendRequest(apiClient),
     meta: {
@@ -48,10 +50,7 @@ export function useAdminDecision(onDecided?: () => void) {
   /** For a decision that has no sheet in which to show a failure. */
   function submitWithToast(decision: AdminDecision) {
     submitDecision(decision).catch((error: unknown) =>
-      showToast(getErrorMessage(error), {
-        tone: 'danger',
-        action: {label: 'Retry', onPress: () => submitWithToast(decision)},
-      }),
+      showErrorToast(error, () => submitWithToast(decision)),
     );
   }
 

@@ -111,7 +111,10 @@ test.each(['removed', 'muted', 'blocked', 'left'] as const)(
     await {
       removed: () => host.removeMessage(message),
       muted: () =>
-        lena.api.setTribeMuted({params: {tribeId}, body: {muted: true}}),
+        lena.api.updateTribeMembership({
+          params: {tribeId},
+          body: {muted: true},
+        }),
       blocked: () => ivo.api.blockUser(buildUserRequest(lena)),
       left: () => lena.api.leaveTribe({params: {tribeId}}),
     }[cause]();

@@ -212,8 +212,10 @@ test("keeps a deleted account's reported photo for admins until the retention pe
       SELECT FROM uploads WHERE id = ${photo.id}
       UNION ALL SELECT FROM reports WHERE target_id = ${nico.userId} AND text || content_text || content_title <> ''`);
   };
+  // The period starts in the past, because a future run would also expire the admin's session.
+  clock.advanceTime(-REPORT_LIMITS.evidenceRetentionDays * DAY_MS);
   expect(await countEvidenceRows()).toBe(2);
-  clock.advanceTime(REPORT_LIMITS.evidenceRetentionDays * DAY_MS);
+  clock.resetTime();
   expect(await countEvidenceRows()).toBe(0);
 });
 
