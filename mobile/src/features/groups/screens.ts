@@ -1,3 +1,4 @@
 import type {ScreenTable} from '../../navigation/types';
+import {SmallGroupScreen} from './SmallGroupScreen';
 
-export const groupScreens: ScreenTable = {};
+export const groupScreens: ScreenTable = {SmallGroup: SmallGroupScreen};

@@ -1,0 +1,123 @@
+import type {ExploreCard, Mode} from '@samewhere/contract';
+import {memo} from 'react';
+import {ScrollView, View} from 'react-native';
+import {useAppNavigation} from '../../../navigation/types';
+import {createStyleHook} from '../../../theme';
+import {
+  Icon,
+  IconButton,
+  PersonName,
+  Row,
+  SharedEventPanel,
+  Stack,
+  Text,
+  TextLink,
+} from '../../../ui';
+import {formatIntroduction, formatRankingReason} from '../cardText';
+import {PhotoPager} from './PhotoPager';
+
+interface PersonCardProps {
+  card: ExploreCard;
+  mode: Mode;
+  /** Keeps keyboard focus out of a card that is not on top. */
+  disabled: boolean;
+  onOpenOptions(card: ExploreCard): void;
+}
+
+function PersonCardView({
+  card,
+  mode,
+  disabled,
+  onOpenOptions,
+}: PersonCardProps) {
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const {userId, displayName} = card;
+  const [event] = card.sharedEvents;
+  const introduction = formatIntroduction(card);
+  return (
+    <View style={styles.card}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        contentContainerStyle={styles.content}>
+        <View style={styles.photo}>
+          <PhotoPager card={card} disabled={disabled} />
+          <IconButton
+            icon="dots-horizontal"
+            label={`More options for ${displayName}`}
+            variant="onMedia"
+            disabled={disabled}
+            style={styles.optionsButton}
+            onPress={() => onOpenOptions(card)}
+          />
+        </View>
+        <Stack gap={2} style={styles.details}>
+          <Row gap={12}>
+            <PersonName
+              role="heading"
+              name={displayName}
+              age={card.age}
+              variant="title1"
+              numberOfLines={2}
+              style={styles.fill}
+            />
+            <TextLink
+              label="Profile"
+              hasChevron
+              inline
+              disabled={disabled}
+              onPress={() => navigation.navigate('Profile', {userId})}
+            />
+          </Row>
+          {introduction ? (
+            <Text align="auto" numberOfLines={event?.note ? 6 : 2}>
+              {introduction}
+            </Text>
+          ) : null}
+          {event && (
+            <SharedEventPanel
+              event={event}
+              displayName={displayName}
+              style={styles.event}
+            />
+          )}
+        </Stack>
+        <Row gap={8} style={styles.reason}>
+          <Icon name="creation" size={16} color="accentText" />
+          <Text
+            variant="footnote"
+            weight="600"
+            color="accentText"
+            style={styles.fill}>
+            {formatRankingReason(card.reason, mode)}
+          </Text>
+        </Row>
+      </ScrollView>
+    </View>
+  );
+}
+
+export const PersonCard = memo(PersonCardView);
+
+const useStyles = createStyleHook(({colors, radii}) => ({
+  card: {
+    flex: 1,
+    overflow: 'hidden',
+    borderRadius: radii.extraLarge,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  content: {flexGrow: 1},
+  photo: {flexGrow: 1, minHeight: 160},
+  optionsButton: {position: 'absolute', top: 20, right: 8},
+  details: {paddingHorizontal: 16, paddingTop: 10, paddingBottom: 12},
+  fill: {flex: 1},
+  event: {marginTop: 8},
+  reason: {
+    minHeight: 36,
+    paddingHorizontal: 16,
+    paddingVertical: 8,
+    backgroundColor: colors.accentSubtle,
+  },
+}));

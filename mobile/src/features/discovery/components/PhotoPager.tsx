@@ -1,0 +1,87 @@
+import type {ExploreCard} from '@samewhere/contract';
+import {useState} from 'react';
+import {Pressable, StyleSheet, View} from 'react-native';
+import {createStyleHook} from '../../../theme';
+import {RemoteImage, Row} from '../../../ui';
+import {PhotoPlaceholder} from './PhotoPlaceholder';
+
+interface PhotoPagerProps {
+  card: ExploreCard;
+  disabled: boolean;
+}
+
+/** Fills its parent with a person's photos. A tap on either half shows the previous or next one. */
+export function PhotoPager({card, disabled}: PhotoPagerProps) {
+  const styles = useStyles();
+  const [selectedIndex, setSelectedIndex] = useState(0);
+  const {photos} = card;
+  const index = Math.min(selectedIndex, photos.length - 1);
+  if (photos.length === 0) {
+    return <PhotoPlaceholder user={card} />;
+  }
+
+  const renderStepButton = (label: string, step: number) => (
+    <Pressable
+      role="button"
+      aria-label={label}
+      disabled={disabled}
+      style={styles.stepButton}
+      onPress={() =>
+        setSelectedIndex((index + step + photos.length) % photos.length)
+      }
+    />
+  );
+
+  return (
+    <>
+      {/* The next photo is mounted too, so that it has loaded before the tap. */}
+      {photos.slice(0, index + 2).map((photo, photoIndex) => (
+        <RemoteImage
+          key={photo.id}
+          image={photo}
+          label={
+            photoIndex === index ? `Photo ${index + 1} of ${photos.length}` : ''
+          }
+          contentPosition={{top: '35%'}}
+          style={[
+            StyleSheet.absoluteFill,
+            photoIndex !== index && styles.hidden,
+          ]}
+        />
+      ))}
+      {photos.length > 1 && (
+        <Row align="stretch" style={StyleSheet.absoluteFill}>
+          {renderStepButton('Previous photo', -1)}
+          {renderStepButton('Next photo', 1)}
+          <Row gap={4} style={styles.indicator}>
+            {photos.map((photo, photoIndex) => (
+              <View
+                key={photo.id}
+                style={[styles.bar, photoIndex !== index && styles.inactiveBar]}
+              />
+            ))}
+          </Row>
+        </Row>
+      )}
+    </>
+  );
+}
+
+const useStyles = createStyleHook(({colors, radii}) => ({
+  hidden: {opacity: 0},
+  stepButton: {flex: 1},
+  indicator: {
+    position: 'absolute',
+    top: 10,
+    left: 16,
+    right: 16,
+    pointerEvents: 'none',
+  },
+  bar: {
+    flex: 1,
+    height: 3,
+    borderRadius: radii.full,
+    backgroundColor: colors.textOnFill,
+  },
+  inactiveBar: {opacity: 0.4},
+}));

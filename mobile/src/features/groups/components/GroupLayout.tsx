@@ -1,0 +1,68 @@
+import type {EventSummary} from '@samewhere/contract';
+import type {ComponentProps, ReactNode} from 'react';
+import {ScrollView, StyleSheet} from 'react-native';
+import {formatEventStart, isolateBidi} from '../../../formatting';
+import {useOwnProfile} from '../../../services';
+import {INTENT_DESCRIPTORS, spacing} from '../../../theme';
+import {BottomBar, IconLabel, Text, TitleBlock} from '../../../ui';
+import {formatGroupSubject, GROUP_SIZE_RANGE} from '../groupText';
+import {GroupRing} from './GroupRing';
+
+interface GroupLayoutProps {
+  title: string;
+  event: EventSummary;
+  otherMembers: ComponentProps<typeof GroupRing>['members'];
+  openSpotCount?: number;
+  actions: ReactNode;
+  children: ReactNode;
+}
+
+/** The frame that every state of the Small group screen shares. */
+export function GroupLayout({
+  title,
+  event,
+  otherMembers,
+  openSpotCount,
+  actions,
+  children,
+}: GroupLayoutProps) {
+  const viewer = useOwnProfile();
+  const subtitle = (
+    <>
+      {`${formatGroupSubject(otherMembers.length)} chose `}
+      <Text weight="700" color="group">
+        {INTENT_DESCRIPTORS.group.label}
+      </Text>
+      {' for\n'}
+      <Text weight="700" color="textPrimary">
+        {isolateBidi(event.title)}
+      </Text>
+      {`, ${formatEventStart(event)}.`}
+    </>
+  );
+  return (
+    <>
+      <ScrollView contentContainerStyle={styles.content}>
+        <GroupRing
+          event={event}
+          members={[viewer, ...otherMembers]}
+          openSpotCount={openSpotCount}
+        />
+        <TitleBlock title={title} subtitle={subtitle} align="center" />
+        {children}
+      </ScrollView>
+      <BottomBar variant="plain" style={styles.actions}>
+        <IconLabel icon="lock-outline" style={styles.privacyNote}>
+          {`A private tribe for ${GROUP_SIZE_RANGE} people`}
+        </IconLabel>
+        {actions}
+      </BottomBar>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {paddingHorizontal: spacing.screenGutter, gap: 12},
+  actions: {gap: 4},
+  privacyNote: {alignSelf: 'center', marginBottom: 6},
+});
