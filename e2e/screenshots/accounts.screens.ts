@@ -1,6 +1,5 @@
-import {readFile} from 'node:fs/promises';
-import path from 'node:path';
 import {PAGE_PATHS} from '@samewhere/contract';
+import {readDemoImage} from '@samewhere/dev/demo/demoImages';
 import {
   getIncorrectCode,
   PROFILE_INPUT,
@@ -15,19 +14,11 @@ import {
   submitEmail,
 } from '../harness/accounts';
 import {captureScreen} from './captureScreen';
+import {uploadDemoImage} from './demoContent';
 
 const BIO =
   'New in town and collecting rooftop views. Will trade restaurant tips for jazz records.';
-const PHOTO_PATHS = [
-  'activityPartnersPortrait',
-  'eventCover',
-  'friendsPortrait',
-].map(name =>
-  path.join(
-    import.meta.dirname,
-    `../../mobile/src/features/auth/assets/${name}.jpg`,
-  ),
-);
+const PHOTO_NAMES = ['portraits/maya', 'covers/hike', 'covers/clay'] as const;
 const NARROW = {narrow: true};
 
 test('sign-in screens', async ({openApp, server}) => {
@@ -62,10 +53,17 @@ test('onboarding screens', async ({fixtures, openApp}) => {
   await captureScreen(page, 'onboarding-city');
 
   await getButton(page, 'Continue with Lisbon').click();
-  await pickFromLibrary(page, 'Add photo 1', PHOTO_PATHS);
+  const photos = await Promise.all(
+    PHOTO_NAMES.map(async name => ({
+      name: 'photo.jpg',
+      mimeType: 'image/jpeg',
+      buffer: await readDemoImage(name),
+    })),
+  );
+  await pickFromLibrary(page, 'Add photo 1', photos);
   await expect(getButton(page, /^Edit photo/)).toHaveCount(3);
   await goOffline(page);
-  await pickFromLibrary(page, 'Add photo 4', PHOTO_PATHS[0]);
+  await pickFromLibrary(page, 'Add photo 4', photos[0]);
   await expect(getButton(page, 'Retry photo 4')).toBeVisible();
   await goOnline(page);
   await pickFromLibrary(page, /^Add a video/, {
@@ -87,17 +85,15 @@ test('settings screens', async ({fixtures, openApp}) => {
     role: 'admin',
     email: 'maya.c@example.com',
   });
-  const photos = await Promise.all(
-    PHOTO_PATHS.map(async photoPath =>
-      user.api.uploadFile(await readFile(photoPath)),
-    ),
+  const photoIds = await Promise.all(
+    PHOTO_NAMES.map(name => uploadDemoImage(user, name)),
   );
   await user.api.saveProfile({
     body: {
       ...PROFILE_INPUT,
       displayName: 'Maya',
       bio: BIO,
-      photoIds: photos.map(photo => photo.id),
+      photoIds,
       modes: {social: true, romantic: true},
     },
   });

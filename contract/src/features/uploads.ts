@@ -6,6 +6,7 @@ export const UPLOAD_LIMITS = {
   maxPhotoBytes: 10 * 1024 * 1024,
   maxVideoBytes: 100 * 1024 * 1024,
   maxVideoSeconds: 60,
+  unattachedRetentionDays: 7,
 } as const;
 
 export const uploadKindSchema = z.enum(['photo', 'video']);

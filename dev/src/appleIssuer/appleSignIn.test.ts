@@ -143,6 +143,20 @@ test('keeps a suspension for both identities of a deleted account', async () => 
   ).toEqual(['suspended', 'suspended']);
 });
 
+test('keeps a block for the Apple identity when the e-mail identity signs up and is deleted again', async () => {
+  const [blocker, {api, email, userId}] = await server.fixtures.createUsers(2);
+  const sub = randomUUID();
+  await signIn({sub, email, email_verified: true});
+  await blocker.api.blockUser({params: {userId}});
+
+  await api.deleteAccount();
+  await (await signInByEmail(server, email)).api.deleteAccount();
+
+  expect(
+    await findTablesContaining(server, (await signIn({sub})).userId),
+  ).toContain('blocks');
+});
+
 // Stops the issuer, so it runs last.
 test('answers 503 while Apple is down, and deletes an account with its revocation left for retry', async () => {
   await server.app.jobRunner.runDueJobs();

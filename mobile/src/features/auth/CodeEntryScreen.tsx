@@ -90,7 +90,7 @@ export function CodeEntryScreen({
             <Text weight="700" color="textPrimary">
               {email}
             </Text>
-            . It works for {SIGN_IN_CODE_LIFETIME_MINUTES} minutes.
+            .{'\n'}It works for {SIGN_IN_CODE_LIFETIME_MINUTES} minutes.
           </>
         }
       />

@@ -1,4 +1,5 @@
 import {
+  ApiError,
   imageSchema,
   uploadKindSchema,
   type ImageAsset,
@@ -24,10 +25,16 @@ export const mediaDraftSchema = z.object({
   key: z.string(),
   file: pickedFileSchema.nullable(),
   uploadId: z.string().nullable(),
+  /** When the server may delete the upload; absent if something already uses it. */
+  expiresAtMs: z.number().optional(),
   image: imageSchema.nullable(),
   durationSeconds: z.number().nullable(),
 });
 export type MediaDraft = z.infer<typeof mediaDraftSchema>;
+
+export function createMissingFileError() {
+  return new ApiError('upload_unavailable', 'the picked file no longer exists');
+}
 
 export function createFileDraft(file: PickedFile): MediaDraft {
   return {

@@ -8,10 +8,8 @@ export interface PickProblem {
 }
 
 const DENIAL_MESSAGES: Record<MediaSource, string> = {
-  camera:
-    "Samewhere can't use your camera. Allow camera access in Settings, then try again.",
-  library:
-    "Samewhere can't see your photos. Allow photo access in Settings, then try again.",
+  camera: 'Allow camera access in Settings, then try again.',
+  library: 'Allow photo access in Settings, then try again.',
 };
 
 function findLimitMessage({kind, sizeBytes, durationSeconds}: PickedFile) {

@@ -1,7 +1,12 @@
-import type {Upload} from '@samewhere/contract';
+import {UPLOAD_LIMITS, type Upload} from '@samewhere/contract';
+import {addDays} from 'date-fns/addDays';
 import {createStore} from 'zustand/vanilla';
 import type {MediaPicker, PickedFile} from '../../platform';
-import {createFileDraft, type MediaDraft} from './mediaDraft';
+import {
+  createFileDraft,
+  createMissingFileError,
+  type MediaDraft,
+} from './mediaDraft';
 import type {useUploadFile} from './useUploadFile';
 
 export interface Transfer {
@@ -23,6 +28,11 @@ interface UploadListDependencies {
 function mapUpload({id, url, thumbnailUrl, durationSeconds}: Upload) {
   return {
     uploadId: id,
+    // A day early, which leaves time to finish the form.
+    expiresAtMs: addDays(
+      Date.now(),
+      UPLOAD_LIMITS.unattachedRetentionDays - 1,
+    ).getTime(),
     image: thumbnailUrl ? {id, url, thumbnailUrl} : null,
     durationSeconds,
   };
@@ -55,6 +65,7 @@ export function createUploadList(
 
   function startUpload({key, file}: MediaDraft) {
     if (!file) {
+      setTransfer(key, 0, createMissingFileError());
       return;
     }
     const controller = new AbortController();
@@ -73,7 +84,8 @@ export function createUploadList(
   }
 
   async function restoreDraft(draft: MediaDraft) {
-    if (!draft.uploadId) {
+    if (!draft.uploadId || (draft.expiresAtMs ?? Infinity) < Date.now()) {
+      updateDraft(draft.key, {uploadId: null});
       startUpload(draft);
     } else if (draft.file && !(await mediaPicker.isFileAvailable(draft.file))) {
       updateDraft(draft.key, {file: null});

@@ -1,7 +1,7 @@
-import {ApiError} from '@samewhere/contract';
 import {useCallback} from 'react';
 import {usePlatform, type PickedFile} from '../../platform';
 import {useApiClient, type ApiClient} from '../../services';
+import {createMissingFileError} from './mediaDraft';
 
 /** Returns a function that uploads one file. It rejects with `upload_unavailable` once the system has deleted the file. */
 export function useUploadFile() {
@@ -13,10 +13,7 @@ export function useUploadFile() {
       options?: Parameters<ApiClient['uploadFile']>[1],
     ) => {
       if (!(await mediaPicker.isFileAvailable(file))) {
-        throw new ApiError(
-          'upload_unavailable',
-          'the picked file no longer exists',
-        );
+        throw createMissingFileError();
       }
       return apiClient.uploadFile(
         await mediaPicker.createFormData('file', file),

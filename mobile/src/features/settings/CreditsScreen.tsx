@@ -22,7 +22,7 @@ const CREDITS = [
     icon: 'draw',
     tone: 'art',
     title: 'Open Peeps',
-    subtitle: 'Illustrated people by Pablo Stanley · CC0 1.0',
+    subtitle: 'Figures by Pablo Stanley · CC0 1.0',
     url: 'https://www.openpeeps.com',
   },
   {

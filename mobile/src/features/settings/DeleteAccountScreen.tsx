@@ -86,9 +86,8 @@ export function DeleteAccountScreen({
       </GroupedCard>
       <GroupedCard>
         <SwitchRow
-          icon="eraser"
           title="Also erase my tribe messages"
-          subtitle={'Otherwise they stay, under "Deleted user"'}
+          subtitle={'Or they stay, under "Deleted user"'}
           value={eraseMessages}
           onValueChange={setEraseMessages}
         />

@@ -1,5 +1,6 @@
 import {profileInputSchema} from '@samewhere/contract';
-import {useState} from 'react';
+import {useRef, useState} from 'react';
+import type {KeyboardAwareScrollViewRef} from 'react-native-keyboard-controller';
 import {useSchemaForm} from '../../forms';
 import {useDiscardGuard} from '../../forms/useDiscardGuard';
 import type {StackScreenProps} from '../../navigation/types';
@@ -36,6 +37,7 @@ export function EditProfileScreen({
     modes,
     activeMode,
   } = useOwnProfile();
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const {showToast} = useToast();
   const profileSave = useSaveProfileMutation();
   const [initialDrafts] = useState({
@@ -66,13 +68,16 @@ export function EditProfileScreen({
   );
 
   function saveProfile() {
-    if (media.validateUploads()) {
+    if (!form.validateFields(['displayName', 'bio'])) {
+      scrollRef.current?.scrollTo({y: 0});
+    } else if (media.validateUploads()) {
       form.submitForm();
     }
   }
 
   return (
     <FormScreen
+      scrollRef={scrollRef}
       header={<NavigationBar title="Edit profile" onBack={navigation.goBack} />}
       footer={
         <>

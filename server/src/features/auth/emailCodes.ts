@@ -1,4 +1,5 @@
 import {randomInt} from 'node:crypto';
+import {normalizeIP} from '@fastify/rate-limit';
 import {
   ApiError,
   SIGN_IN_CODE_LENGTH,
@@ -78,7 +79,7 @@ function reserveCode(
   const ipAddressHash = computeKeyedHash(
     context.config.authSecret,
     'ip-address',
-    ipAddress,
+    normalizeIP(ipAddress),
   );
   return context.database.runTransaction(async transaction => {
     const {emailHash, now, codes} = await lockAddressCodes(

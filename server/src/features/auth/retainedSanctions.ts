@@ -25,6 +25,8 @@ export async function retainSanctions(
       RETURNING id
     ), moved_blocks AS (
       UPDATE blocks SET blocked_id = placeholder.id FROM placeholder WHERE blocked_id = ${userId}
+    ), moved_unclaimed_identities AS (
+      UPDATE retained_identities SET user_id = placeholder.id FROM placeholder WHERE user_id = ${userId}
     ), moved_restrictions AS (
       UPDATE tribe_restrictions SET user_id = placeholder.id FROM placeholder WHERE ${activeRestrictionCondition}
     )

@@ -1,3 +1,4 @@
+import {UPLOAD_LIMITS} from '@samewhere/contract';
 import type {AppContext} from '../../infrastructure/context';
 import {addMilliseconds, DAY_MS, HOUR_MS} from '../../infrastructure/durations';
 import type {FeatureHost} from '../../infrastructure/featureHost';
@@ -7,7 +8,7 @@ import {removeStaleStagingDirectories, removeUploadFiles} from './storage';
 import {registerUploadRoute} from './uploadRoute';
 
 /** A saved draft can hold an upload for days before it is submitted. */
-const UNATTACHED_RETENTION_MS = 7 * DAY_MS;
+const UNATTACHED_RETENTION_MS = UPLOAD_LIMITS.unattachedRetentionDays * DAY_MS;
 const STAGING_RETENTION_MS = 6 * HOUR_MS;
 
 async function purgeUploads({config, database, getCurrentTime}: AppContext) {

@@ -109,7 +109,7 @@ export function WelcomeIllustration() {
 const useStyles = createStyleHook(({colors, radii}) => ({
   frame: {
     flex: 1,
-    minHeight: 180,
+    minHeight: 130,
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',
