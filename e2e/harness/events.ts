@@ -1,0 +1,44 @@
+import type {Page} from '@playwright/test';
+import {pickDateTime} from './device';
+
+export const buildEventLink = (event: {id: string}) =>
+  `samewhere://events/${event.id}`;
+
+/** A string must equal the whole name. */
+export function getButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', {name, exact: true});
+}
+
+/** Leaves out the screens below the current one. */
+export function getVisibleText(page: Page, text: string | RegExp) {
+  return page.getByText(text).filter({visible: true});
+}
+
+/** The UTC date `dayCount` days from now, such as `2027-05-13`. */
+export function getFutureDate(dayCount: number) {
+  return new Date(Date.now() + dayCount * 86_400_000)
+    .toISOString()
+    .slice(0, 10);
+}
+
+export async function openHostedEvents(page: Page) {
+  await page.getByRole('tab', {name: 'You'}).click();
+  await getButton(page, /^My events/).click();
+  await page.getByRole('tab', {name: 'Hosting'}).click();
+}
+
+export async function fillEventBasics(page: Page, title: string) {
+  await page.getByRole('textbox', {name: 'Title'}).fill(title);
+  await page.getByRole('radio', {name: 'Workshops'}).click();
+  await page
+    .getByRole('textbox', {name: 'Description'})
+    .fill(
+      'Make your own mug while the coffee brews. No experience needed. Aprons provided.',
+    );
+}
+
+export async function fillEventLogistics(page: Page) {
+  await pickDateTime(getButton(page, /^Start date/), getFutureDate(10));
+  await pickDateTime(getButton(page, /^Start time/), '10:00');
+  await page.getByRole('textbox', {name: 'Venue'}).fill('Barro Studio, Anjos');
+}
