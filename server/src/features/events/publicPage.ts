@@ -26,7 +26,7 @@ export function buildEventPage(
     context.config,
     summary.id,
   );
-  const imageUrl = summary.coverId && `${shareUrl}/cover.jpg`;
+  const cover = context.mediaUrls.signOptionalImage(summary.coverId);
   const timeRange = wallClockFormat.formatRange(
     new Date(`${summary.startLocal}Z`),
     new Date(`${summary.endLocal}Z`),
@@ -35,8 +35,8 @@ export function buildEventPage(
   return {
     title: summary.title,
     description: `${timeRange} · ${event.venue}, ${event.cityName}`,
-    imageUrl,
-    body: html`$${imageUrl ? html`<img class="cover" src="$${imageUrl}" alt="" />` : ''}
+    imageUrl: cover && `${shareUrl}/cover.jpg`,
+    body: html`$${cover ? html`<img class="cover" src="$${cover.url}" alt="" />` : ''}
       <p class="overline">${event.categoryName} · ${event.cityName}</p>
       <h1 dir="auto">${summary.title}</h1>
       $${hasEnded ? html`<p class="notice">This event has ended.</p>` : ''}
