@@ -7,6 +7,7 @@ export default defineConfig({
   outputDir: path.join(import.meta.dirname, '../output/test-results'),
   globalSetup: path.join(import.meta.dirname, 'harness/globalSetup.ts'),
   fullyParallel: true,
+  workers: 2,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 120_000,
