@@ -81,6 +81,7 @@ export const lastMessageSchema = z
     senderId: idSchema.nullable(),
     /** Null once the author's account is deleted. */
     senderName: z.string().nullable(),
+    sequence: revisionSchema,
     kind: z.enum(['text', 'image', 'poll']),
     text: z.string(),
     createdAt: instantSchema,

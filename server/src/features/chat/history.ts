@@ -1,5 +1,4 @@
 import {
-  ApiError,
   revisionSchema,
   type ChatSyncState,
   type MessageReference,
@@ -12,6 +11,7 @@ import {
   decodeCursor,
 } from '../../infrastructure/database/pagination';
 import {computeKeyedHash} from '../../infrastructure/keyedHash';
+import {createMessageNotFoundError} from '../moderation/messageActions';
 import {assertCanRead, getParticipant} from './participants';
 import {
   findViewerMessage,
@@ -94,10 +94,6 @@ export async function listChanges(
   return {...syncState, items, hasMore, revision, latestRevision};
 }
 
-export function createMessageNotFoundError({messageId}: MessageReference) {
-  return new ApiError('not_found', `no message with messageId=${messageId}`);
-}
-
 /** Answers alike for an unknown message, someone else's held message and a hidden user's message. */
 export async function getMessage(
   context: AppContext,
@@ -109,7 +105,7 @@ export async function getMessage(
   );
   const message = await findViewerMessage(context, viewerId, reference);
   if (!message) {
-    throw createMessageNotFoundError(reference);
+    throw createMessageNotFoundError(reference.tribeId, reference.messageId);
   }
   return message;
 }

@@ -3,7 +3,10 @@ import sql from 'sql-template-tag';
 import type {AppContext} from '../../infrastructure/context';
 import type {Transaction} from '../../infrastructure/database/database';
 import {recordModerationAction} from '../moderation/actionLog';
-import {removeMessageAsModerator} from '../moderation/messageActions';
+import {
+  createMessageNotFoundError,
+  removeMessageAsModerator,
+} from '../moderation/messageActions';
 import {notifyReviewQueueChanged} from '../moderation/reviewQueue';
 import {
   assertTribeModerator,
@@ -11,7 +14,6 @@ import {
   assertTribeReader,
   lockTribe,
 } from '../tribes/access';
-import {createMessageNotFoundError} from './history';
 import {announcePin, changeMessageStatus, lockMessage} from './messageStatus';
 import {assertNotSuspended, getParticipant} from './participants';
 import {findViewerMessage} from './repository';
@@ -42,15 +44,14 @@ export async function lockVisibleMessage(
 export function removeMessage(
   context: AppContext,
   actorId: string,
-  reference: MessageReference,
+  {tribeId, messageId}: MessageReference,
 ) {
-  const {tribeId, messageId} = reference;
   return context.database.runTransaction(async transaction => {
     assertNotSuspended(await getParticipant(transaction, tribeId, actorId));
     await assertTribeReader(transaction, tribeId, actorId);
     const message = await lockMessage(transaction, messageId);
     if (message?.tribeId !== tribeId) {
-      throw createMessageNotFoundError(reference);
+      throw createMessageNotFoundError(tribeId, messageId);
     }
     if (message.status === 'removed') {
       return;

@@ -40,7 +40,7 @@ export function buildLastMessageJson(
 ) {
   return sql`(
     SELECT json_build_object(
-             'id', last_message.id, 'senderId', last_message.sender_id,
+             'id', last_message.id, 'sequence', last_message.sequence, 'senderId', last_message.sender_id,
              'senderName', (SELECT display_name FROM profiles WHERE user_id = last_message.sender_id),
              'kind', CASE WHEN last_message.poll_options IS NOT NULL THEN 'poll'
                           WHEN last_message.image_id IS NOT NULL THEN 'image' ELSE 'text' END,

@@ -4,6 +4,7 @@ import {createStyleHook} from '../../../theme';
 import {Avatar, Row, Text, usePulseStyle} from '../../../ui';
 import {useSender} from '../chatHooks';
 import {useChatSession} from '../contexts';
+import {getBubbleFill} from '../message/bubbleColors';
 import {AVATAR_SIZE} from '../message/metrics';
 import {useTypingUserIds} from './useTypingUserIds';
 
@@ -43,19 +44,19 @@ export function TypingIndicator() {
   );
 }
 
-const useStyles = createStyleHook(({colors, radii, spacing, scheme}) => ({
-  row: {paddingHorizontal: spacing.chatGutter, paddingTop: 8},
+const useStyles = createStyleHook(theme => ({
+  row: {paddingHorizontal: theme.spacing.chatGutter, paddingTop: 8},
   bubble: {
     height: AVATAR_SIZE,
     paddingHorizontal: 10,
-    borderRadius: radii.full,
-    backgroundColor: scheme === 'dark' ? colors.surfaceRaised : colors.surface,
+    borderRadius: theme.radii.full,
+    backgroundColor: getBubbleFill(theme),
   },
   dot: {
     width: 6,
     height: 6,
-    borderRadius: radii.full,
-    backgroundColor: colors.textSecondary,
+    borderRadius: theme.radii.full,
+    backgroundColor: theme.colors.textSecondary,
   },
   label: {flexShrink: 1},
 }));

@@ -1,18 +1,26 @@
+import {useQueryClient} from '@tanstack/react-query';
 import {useMemo, useState} from 'react';
 import {useShallow} from 'zustand/react/shallow';
 import {useAccountSession} from '../../../services';
 import {useChatState, useOutboxEntries} from '../chatHooks';
 import {useChatClient, useChatSession} from '../contexts';
+import {findTribeItem} from '../unread/tribeListCache';
 import {createRowBuilder} from './chatRows';
 
 /** The list's rows. The "new messages" divider stays where it was on opening, while the read marker moves on. */
 export function useChatRows(lastReadSequence: number) {
+  const queryClient = useQueryClient();
   const {userId} = useAccountSession();
   const {readMarkers} = useChatClient();
   const {tribeId} = useChatSession();
   const [buildRows] = useState(() => createRowBuilder(userId));
+  // Each of the three copies of the marker can lag behind the others.
   const [openingReadSequence] = useState(() =>
-    Math.max(lastReadSequence, readMarkers.getReadSequence(tribeId)),
+    Math.max(
+      lastReadSequence,
+      findTribeItem(queryClient, tribeId)?.lastReadSequence ?? 0,
+      readMarkers.getReadSequence(tribeId),
+    ),
   );
   const entries = useOutboxEntries();
   const state = useChatState(

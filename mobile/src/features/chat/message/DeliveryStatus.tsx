@@ -1,3 +1,4 @@
+import {StyleSheet} from 'react-native';
 import {formatTime} from '../../../formatting';
 import {MessageStatusLine, Stack, Text, type MessageStatus} from '../../../ui';
 import {useChatClient} from '../contexts';
@@ -30,10 +31,17 @@ export function DeliveryStatus({
         onRetry={() => outbox.retryEntry(message.id)}
       />
       {explanation ? (
-        <Text variant="caption" weight="500" color="textTertiary" align="right">
+        <Text
+          variant="caption"
+          weight="500"
+          color="textTertiary"
+          align="right"
+          style={styles.explanation}>
           {explanation}
         </Text>
       ) : null}
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({explanation: {marginBottom: 6}});

@@ -1,34 +1,15 @@
 import {Image} from 'expo-image';
 import {StyleSheet} from 'react-native';
-import {useStore} from 'zustand';
 import {useAccountSession} from '../../../services';
-import {
-  MessageBubble,
-  ProgressBar,
-  RemoteImage,
-  type MessageStatus,
-} from '../../../ui';
-import {useChatClient, useChatSession, useMessageActions} from '../contexts';
+import {MessageBubble, RemoteImage, type MessageStatus} from '../../../ui';
+import {useChatSession, useMessageActions} from '../contexts';
 import type {MessageRowData} from '../list/chatRows';
+import {UploadProgress} from './UploadProgress';
 import {useMenuProps} from './useMenuProps';
 
 const IMAGE_WIDTH = 232;
 const MIN_ASPECT_RATIO = 0.75;
 const MAX_ASPECT_RATIO = 2.2;
-
-function UploadProgress({messageId}: {messageId: string}) {
-  const progress = useStore(
-    useChatClient().outbox.store,
-    state => state.uploadProgress[messageId] ?? 0,
-  );
-  return (
-    <ProgressBar
-      label="Uploading photo"
-      progress={progress}
-      style={styles.progress}
-    />
-  );
-}
 
 interface MessageImageProps {
   row: MessageRowData;
@@ -85,5 +66,4 @@ export function MessageImage({
 
 const styles = StyleSheet.create({
   bubble: {width: IMAGE_WIDTH},
-  progress: {position: 'absolute', start: 12, end: 12, bottom: 12},
 });

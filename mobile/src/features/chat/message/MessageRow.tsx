@@ -5,6 +5,7 @@ import {createStyleHook} from '../../../theme';
 import {IconLabel, MAX_BUBBLE_WIDTH, MessageBubble, Row} from '../../../ui';
 import {useOptimisticMessage} from '../chatHooks';
 import type {MessageRowData} from '../list/chatRows';
+import {getBubbleFill} from './bubbleColors';
 import {DeliveryStatus} from './DeliveryStatus';
 import {MessageImage} from './MessageImage';
 import {MessageText} from './MessageText';
@@ -92,8 +93,8 @@ export function MessageRow({row}: {row: MessageRowData}) {
   );
 }
 
-const useStyles = createStyleHook(({colors, scheme}) => {
-  const cardFill = scheme === 'dark' ? colors.surfaceRaised : colors.surface;
+const useStyles = createStyleHook(theme => {
+  const cardFill = getBubbleFill(theme);
   return {
     row: {flexDirection: 'row', alignItems: 'flex-end'},
     ownRow: {justifyContent: 'flex-end', paddingStart: AVATAR_COLUMN_WIDTH},

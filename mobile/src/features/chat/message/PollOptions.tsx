@@ -4,6 +4,7 @@ import {formatCount, formatInteger} from '../../../formatting';
 import {createStyleHook, MIN_TOUCH_SIZE} from '../../../theme';
 import {Icon, PressableScale, Stack, Text} from '../../../ui';
 import {useSendResponse} from '../chatHooks';
+import {getInsetFill} from './bubbleColors';
 import {useMenuProps} from './useMenuProps';
 
 export function countVotes({pollOptions = []}: TribeMessage) {
@@ -68,12 +69,12 @@ export function PollOptions({message, disabled}: PollOptionsProps) {
   );
 }
 
-const useStyles = createStyleHook(({colors, radii}) => ({
+const useStyles = createStyleHook(theme => ({
   options: {marginVertical: 4},
   option: {
     overflow: 'hidden',
-    borderRadius: radii.medium,
-    backgroundColor: colors.background,
+    borderRadius: theme.radii.medium,
+    backgroundColor: getInsetFill(theme),
   },
   optionContent: {
     minHeight: MIN_TOUCH_SIZE,
@@ -89,12 +90,12 @@ const useStyles = createStyleHook(({colors, radii}) => ({
     bottom: 0,
     start: 0,
     borderBottomWidth: 3,
-    borderColor: colors.borderControl,
-    backgroundColor: colors.surfacePressed,
+    borderColor: theme.colors.borderControl,
+    backgroundColor: theme.colors.surfacePressed,
   },
   chosenFill: {
-    borderColor: colors.accentText,
-    backgroundColor: colors.accentSubtle,
+    borderColor: theme.colors.accentText,
+    backgroundColor: theme.colors.accentSubtle,
   },
   label: {flex: 1},
 }));

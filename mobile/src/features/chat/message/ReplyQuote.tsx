@@ -4,6 +4,7 @@ import {createStyleHook, useTheme} from '../../../theme';
 import {OptionalPressable, Text} from '../../../ui';
 import {useReferencedMessage, useSender} from '../chatHooks';
 import {useMessageActions} from '../contexts';
+import {getInsetFill} from './bubbleColors';
 import {getSenderTone, summarizeMessage} from './messageLabels';
 
 const TOUCH_PADDING = 9;
@@ -52,14 +53,14 @@ export function ReplyQuote({messageId, onLongPress}: ReplyQuoteProps) {
   );
 }
 
-const useStyles = createStyleHook(({colors, radii}) => ({
+const useStyles = createStyleHook(theme => ({
   target: {paddingVertical: TOUCH_PADDING, marginVertical: 2 - TOUCH_PADDING},
   quote: {
     paddingHorizontal: 8,
     paddingVertical: 4,
     borderStartWidth: 3,
-    borderRadius: radii.small,
-    backgroundColor: colors.background,
+    borderRadius: theme.radii.small,
+    backgroundColor: getInsetFill(theme),
   },
   unavailable: {fontStyle: 'italic'},
 }));

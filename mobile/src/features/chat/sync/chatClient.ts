@@ -48,10 +48,16 @@ export function createChatClient(dependencies: ChatDependencies) {
     readMarkers,
     getSession: (tribeId: string) =>
       sessions.get(tribeId) ?? addSession(tribeId),
-    start(): Unsubscribe {
+    /** `onMarkersRecovered` follows the delivery of read markers that were set while disconnected. */
+    start(onMarkersRecovered?: () => void): Unsubscribe {
       const subscriptions = [
         outbox.start(),
-        realtime.subscribeToConnect(() => void readMarkers.flushMarkers()),
+        realtime.subscribeToConnect(
+          () =>
+            void readMarkers
+              .flushMarkers()
+              .then(wasPending => wasPending && onMarkersRecovered?.()),
+        ),
         realtime.subscribeToEvent('visibility:change', cache.eraseAllChats),
         realtime.subscribeToEvent('tribe:digest', eraseWithdrawnMessages),
       ];

@@ -30,14 +30,15 @@ export function createReadMarkers({
       });
   }
 
-  /** Sends every marker that the server has not acknowledged. */
+  /** Sends every marker that the server has not acknowledged. Resolves to whether there was one. */
   async function flushMarkers() {
     sendTask.cancel();
-    await Promise.all(
+    const results = await Promise.all(
       [...positions]
         .filter(([tribeId]) => unsentTribeIds.has(tribeId))
         .map(([tribeId, position]) => sendMarker(tribeId, position)),
     );
+    return results.length > 0;
   }
 
   const getReadSequence = (tribeId: string) =>

@@ -1,5 +1,6 @@
 import type {Badges, Page} from '@samewhere/contract';
 import type {InfiniteData, QueryClient} from '@tanstack/react-query';
+import {invalidateResources} from '../../../services';
 import {BADGES_KEY} from '../../notifications/queries';
 import {applyTribeUnreadChange} from '../../notifications/tribeEntries';
 import {TRIBE_LIST_KEY} from '../../tribes/queries';
@@ -22,24 +23,24 @@ function updateTribesBadge(queryClient: QueryClient, {pages}: TribeList) {
   );
 }
 
-/** Maps the rows of the cached Tribes list, and brings the tab badge and the bell in line with their unread counts. */
-export function updateTribeItems(
+export function listTribeItems(queryClient: QueryClient) {
+  return (
+    queryClient
+      .getQueryData<TribeList>(TRIBE_LIST_KEY)
+      ?.pages.flatMap(page => page.items) ?? []
+  );
+}
+
+export function findTribeItem(queryClient: QueryClient, tribeId: string) {
+  return listTribeItems(queryClient).find(({id}) => id === tribeId);
+}
+
+/** Replaces a row of the cached Tribes list, and brings the tab badge and the bell in line with its unread count. */
+export function replaceTribeItem(
   queryClient: QueryClient,
-  updateItem: (item: LiveTribeItem) => LiveTribeItem,
+  item: LiveTribeItem,
+  nextItem: LiveTribeItem,
 ) {
-  let hasCountChanged = false;
-  function updateAndAnnounce(item: LiveTribeItem) {
-    const nextItem = updateItem(item);
-    if (nextItem.unreadCount !== item.unreadCount && !item.muted) {
-      hasCountChanged = true;
-      applyTribeUnreadChange(queryClient, {
-        tribeId: item.id,
-        previousCount: item.unreadCount,
-        unreadCount: nextItem.unreadCount,
-      });
-    }
-    return nextItem;
-  }
   const nextList = queryClient.setQueryData<TribeList>(
     TRIBE_LIST_KEY,
     list =>
@@ -47,26 +48,42 @@ export function updateTribeItems(
         ...list,
         pages: list.pages.map(page => ({
           ...page,
-          items: page.items.map(updateAndAnnounce),
+          items: page.items.map(row => (row.id === item.id ? nextItem : row)),
         })),
       },
-    // The offline banner dates the list by its last fetch.
-    {updatedAt: queryClient.getQueryState(TRIBE_LIST_KEY)?.dataUpdatedAt},
   );
-  if (nextList && hasCountChanged) {
+  if (nextList && nextItem.unreadCount !== item.unreadCount && !item.muted) {
     updateTribesBadge(queryClient, nextList);
+    applyTribeUnreadChange(queryClient, {
+      tribeId: item.id,
+      previousCount: item.unreadCount,
+      unreadCount: nextItem.unreadCount,
+    });
   }
 }
 
-/** Clears the count of each tribe that the user has read further than its row says. A marker is always set on the latest message. */
+/** Clears the count of each tribe whose latest message the user has read, which the server may not know yet. */
 export function applyReadMarkers(
   queryClient: QueryClient,
   getReadSequence: (tribeId: string) => number,
 ) {
-  updateTribeItems(queryClient, item => {
+  for (const item of listTribeItems(queryClient)) {
     const lastReadSequence = getReadSequence(item.id);
-    return lastReadSequence > item.lastReadSequence
-      ? {...item, lastReadSequence, unreadCount: 0}
-      : item;
-  });
+    if (
+      lastReadSequence > item.lastReadSequence &&
+      lastReadSequence >= (item.lastMessage?.sequence ?? 0)
+    ) {
+      replaceTribeItem(queryClient, item, {
+        ...item,
+        lastReadSequence,
+        unreadCount: 0,
+      });
+    }
+  }
+}
+
+/** Call once the server has acknowledged a read marker that it received late. */
+export function refetchUnreadCounts(queryClient: QueryClient) {
+  void queryClient.invalidateQueries({queryKey: TRIBE_LIST_KEY});
+  invalidateResources(queryClient, ['badges', 'notifications']);
 }

@@ -1,10 +1,8 @@
 import {useQueryClient} from '@tanstack/react-query';
 import {useEffect} from 'react';
-import {invalidateResources} from '../../../services';
-import {updateCachedTribe} from '../../tribes/queries';
 import {useChatClient, useChatSession} from '../contexts';
 import type {ChatState} from '../sync/chatStore';
-import {applyReadMarkers} from './tribeListCache';
+import {applyReadMarkers, refetchUnreadCounts} from './tribeListCache';
 
 /** Marks the latest message as read for as long as `isReading` says that it is on screen. */
 export function useReadMarker(isReading: boolean) {
@@ -33,15 +31,11 @@ export function useReadMarker(isReading: boolean) {
 
     return () => {
       unsubscribe();
-      const lastReadSequence = readMarkers.getReadSequence(tribeId);
-      if (lastReadSequence > initialSequence) {
+      if (readMarkers.getReadSequence(tribeId) > initialSequence) {
         applyReadMarkers(queryClient, readMarkers.getReadSequence);
-        updateCachedTribe(queryClient, tribeId, {lastReadSequence});
         void readMarkers
           .finishReading()
-          .then(() =>
-            invalidateResources(queryClient, ['badges', 'notifications']),
-          );
+          .then(() => refetchUnreadCounts(queryClient));
       }
     };
   }, [isReading, queryClient, readMarkers, store, tribeId]);

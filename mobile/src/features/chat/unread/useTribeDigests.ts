@@ -7,7 +7,11 @@ import {TRIBE_LIST_KEY, useTribeListQuery} from '../../tribes/queries';
 import {createDelayedTask} from '../sync/delayedTask';
 import {systemClock} from '../sync/dependencies';
 import {applyDigest} from './applyDigest';
-import {applyReadMarkers, updateTribeItems} from './tribeListCache';
+import {
+  applyReadMarkers,
+  findTribeItem,
+  replaceTribeItem,
+} from './tribeListCache';
 
 /** Spreads the refetches of a large tribe's members over time: up to 10 seconds for 5,000. */
 const REFETCH_SPREAD_PER_MEMBER_MS = 2;
@@ -17,7 +21,7 @@ const BADGES_FILTER = {queryKey: BADGES_KEY};
 /** Keeps previews and unread counts current from `tribe:digest`, without a request. Mount it once. */
 export function useTribeDigests(getReadSequence: (tribeId: string) => number) {
   const queryClient = useQueryClient();
-  const {data: list} = useTribeListQuery();
+  const {hasNextPage} = useTribeListQuery();
   const fetchCount = useIsFetching(LIST_FILTER) + useIsFetching(BADGES_FILTER);
   const pendingDigestsRef = useRef<TribeDigest[]>([]);
   const [refetchTask] = useState(() =>
@@ -36,9 +40,13 @@ export function useTribeDigests(getReadSequence: (tribeId: string) => number) {
     }
     applyReadMarkers(queryClient, getReadSequence);
     for (const digest of pendingDigestsRef.current.splice(0)) {
-      updateTribeItems(queryClient, item =>
-        item.id === digest.tribeId ? applyDigest(item, digest) : item,
-      );
+      const item = findTribeItem(queryClient, digest.tribeId);
+      if (item) {
+        replaceTribeItem(queryClient, item, applyDigest(item, digest));
+      } else if (hasNextPage) {
+        // The tribe is on a page that is not loaded; its activity has moved it to the first.
+        refetchTask.schedule(0);
+      }
     }
   }
 
@@ -51,9 +59,7 @@ export function useTribeDigests(getReadSequence: (tribeId: string) => number) {
     applyPendingDigests();
   });
   useServerEvent('tribe:resync', ({tribeId}) => {
-    const tribe = list?.pages
-      .flatMap(page => page.items)
-      .find(({id}) => id === tribeId);
+    const tribe = findTribeItem(queryClient, tribeId);
     refetchTask.schedule(
       Math.random() * (tribe?.memberCount ?? 0) * REFETCH_SPREAD_PER_MEMBER_MS,
     );
