@@ -1,11 +1,66 @@
-import {Screen, Text} from '../../ui';
+import {useEffect, useMemo} from 'react';
+import type {TabScreenProps} from '../../navigation/types';
+import {OfflineBanner, PagedList} from '../../queryViews';
+import {usePageItems} from '../../services';
+import {EmptyState, GroupedItem, Screen, ScreenHeader, SectionHeader} from '../../ui';
+import {useIncomingRequestsQuery} from '../connections/queries';
+import {NotificationBell} from '../notifications/components/NotificationBell';
+import {ConversationListItem} from './list/ConversationListItem';
+import {buildConversationRows} from './list/conversationRows';
+import {EndedConversations} from './list/EndedConversations';
+import {RequestsSummary} from './list/RequestsSummary';
+import {useMessagingState} from './MessagingProvider';
+import {useConversationsQuery} from './queries';
 
-export function MessagesScreen() {
+const MIN_ROW_COUNT = 12;
+
+export function MessagesScreen({navigation}: TabScreenProps<'Messages'>) {
+  const query = useConversationsQuery();
+  const conversations = usePageItems(query.data);
+  const hasRequests = usePageItems(useIncomingRequestsQuery().data).length > 0;
+  const peers = useMessagingState(state => state.peers);
+  const rows = useMemo(() => buildConversationRows(conversations, peers), [conversations, peers]);
+
+  // A page can consist of requests, which leaves too few rows for scrolling to load the next one.
+  const {fetchNextPage} = query;
+  const needsMoreRows = rows.length < MIN_ROW_COUNT && query.hasNextPage && !query.isFetching && !query.isError;
+  useEffect(() => {
+    if (needsMoreRows) {
+      void fetchNextPage();
+    }
+  }, [needsMoreRows, fetchNextPage]);
+
   return (
     <Screen>
-      <Text role="heading" variant="display">
-        Messages
-      </Text>
+      <ScreenHeader title="Messages" overline="End-to-end encrypted" overlineIcon="lock" trailing={<NotificationBell />} />
+      <PagedList
+        query={query}
+        rows={rows}
+        keyExtractor={row => row.conversation.id}
+        renderItem={({item, index}) => (
+          <GroupedItem isFirst={index === 0} isLast={index === rows.length - 1}>
+            <ConversationListItem row={item} />
+          </GroupedItem>
+        )}
+        ListHeaderComponent={
+          <>
+            <OfflineBanner query={query} />
+            <RequestsSummary />
+            {rows.length > 0 && <SectionHeader title="Conversations" />}
+          </>
+        }
+        ListFooterComponent={<EndedConversations />}
+        emptyState={
+          hasRequests ? null : (
+            <EmptyState
+              icon="chat-outline"
+              title="No messages yet"
+              message="Say hi to someone who's going to the same event as you."
+              action={{label: 'Explore people', onPress: () => navigation.navigate('Explore')}}
+            />
+          )
+        }
+      />
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import type {ConversationConnection} from '@samewhere/contract';
 import {focusManager} from '@tanstack/react-query';
 import {
   createContext,
@@ -73,6 +74,7 @@ export function usePeerRecord(peerId: string) {
   return useMessagingState(state => selectPeerRecord(state, peerId));
 }
 
-export function useIsPeerOnline(peerId: string) {
-  return useMessagingState(state => state.onlineUserIds.includes(peerId));
+/** A requester can receive presence to retry a first message, but it is displayed only after acceptance. */
+export function useIsPeerOnline(peerId: string, connection?: ConversationConnection | null) {
+  return useMessagingState(state => connection?.state === 'accepted' && state.onlineUserIds.includes(peerId));
 }

@@ -1,39 +1,24 @@
-import type {Conversation, Page} from '@samewhere/contract';
-import {
-  useInfiniteQuery,
-  useQuery,
-  useQueryClient,
-  type InfiniteData,
-} from '@tanstack/react-query';
-import {createPagedQueryOptions, useApiClient} from '../../services';
-
-const CONVERSATION_LIST_KEY = ['conversations', 'list'] as const;
+import {useInfiniteQuery, useQuery} from '@tanstack/react-query';
+import {createPagedQueryOptions, useApiClient, usePageItems} from '../../services';
 
 /** Every open conversation, including those of incoming requests. */
 export function useConversationsQuery() {
   const apiClient = useApiClient();
   return useInfiniteQuery(
-    createPagedQueryOptions(CONVERSATION_LIST_KEY, (cursor, options) =>
+    createPagedQueryOptions(['conversations', 'list'], (cursor, options) =>
       apiClient.listConversations({query: {cursor}}, options),
     ),
   );
 }
 
-/** Starts from the list's row, so that a listed conversation opens at once, and offline too. */
+/** Falls back to the list's row, so that a listed conversation opens at once, and offline too. */
 export function useConversationQuery(userId: string) {
   const apiClient = useApiClient();
-  const listState = useQueryClient().getQueryState<
-    InfiniteData<Page<Conversation>>
-  >(CONVERSATION_LIST_KEY);
-  return useQuery({
+  const listedConversation = usePageItems(useConversationsQuery().data).find(({peer}) => peer.userId === userId);
+  const {data, dataUpdatedAt, error, refetch} = useQuery({
     queryKey: ['conversations', 'detail', userId],
-    queryFn: ({signal}) =>
-      apiClient.previewConversation({params: {userId}}, {signal}),
-    initialData: () =>
-      listState?.data?.pages
-        .flatMap(page => page.items)
-        .find(({peer}) => peer.userId === userId),
-    initialDataUpdatedAt: listState?.dataUpdatedAt,
+    queryFn: ({signal}) => apiClient.previewConversation({params: {userId}}, {signal}),
     refetchOnMount: 'always',
   });
+  return {data: data ?? listedConversation, dataUpdatedAt, error, refetch};
 }

@@ -5,9 +5,8 @@ import type {
 } from '@samewhere/contract';
 import {useState} from 'react';
 import {formatEventStart, isolateBidi} from '../../../formatting';
-import {useOwnProfile} from '../../../services';
 import {
-  AvatarStack,
+  
   BottomSheet,
   Button,
   IconLabel,
@@ -23,6 +22,7 @@ import {usePlanForm} from '../plans/usePlanForm';
 import {createProposal} from '../plans/planContent';
 import {IntentAdvice} from './IntentAdvice';
 import {OpenerPicker} from './OpenerPicker';
+import {PairAvatars} from './PairAvatars';
 
 const FORMAT_OPTIONS = [
   {value: 'opener', label: 'Say hi', icon: 'chat-outline'},
@@ -43,7 +43,7 @@ export function ConnectSheet({
   onSubmit,
   ...sheetProps
 }: ConnectSheetProps) {
-  const {displayName, photos} = useOwnProfile();
+  
   const [format, setFormat] = useState<'opener' | 'plan'>('opener');
   const draft = useOpenerDraft('social', sharedEvent);
   const planForm = usePlanForm(sharedEvent, plan =>
@@ -93,8 +93,7 @@ export function ConnectSheet({
         </Stack>
       }>
       <Row gap={10}>
-        <AvatarStack
-          users={[{displayName, avatar: photos[0] ?? null}, person]}
+        <PairAvatars person={person}
           size={48}
           ringColor="backgroundElevated"
         />

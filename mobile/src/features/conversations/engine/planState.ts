@@ -35,3 +35,18 @@ export function applyAcceptance(
       plan.proposalId > current.proposalId);
   return isNewer ? {...state, acceptedPlan: plan} : state;
 }
+
+export type ProposalStatus = ReturnType<typeof getProposalStatus>;
+
+export function getProposalStatus(state: PlanState, proposalId: string) {
+  switch (proposalId) {
+    case state.acceptedPlan?.proposalId:
+      return 'accepted';
+    case state.ownProposalId:
+      return 'awaiting_peer';
+    case state.peerProposalId:
+      return 'awaiting_viewer';
+    default:
+      return 'closed';
+  }
+}

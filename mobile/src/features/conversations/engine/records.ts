@@ -76,7 +76,7 @@ export const EMPTY_PEER_RECORD = peerRecordSchema.parse({});
 
 export function getDeliveryState(
   {outbox}: Pick<PeerRecord, 'outbox'>,
-  {index}: LocalMessage,
+  {index}: HistoryEntry,
 ) {
   const entry = outbox.find(candidate => candidate.index === index);
   if (!entry) {
