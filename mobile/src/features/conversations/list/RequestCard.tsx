@@ -56,3 +56,5 @@ export function RequestCard({request}: {request: Connection}) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({name: {flexShrink: 1}});
