@@ -1,7 +1,11 @@
 import {NetworkError} from '@samewhere/mobile/src/services/api/NetworkError';
 import {startSuiteServer} from '@samewhere/server/test/suiteServer';
 import {expect, test, vi} from 'vitest';
-import {expectHistory, startAttendeeDevices, startMessagingDevice} from './messagingDevice';
+import {
+  expectHistory,
+  startAttendeeDevices,
+  startMessagingDevice,
+} from './messagingDevice';
 
 const server = await startSuiteServer();
 const DAY_MS = 86_400_000;
@@ -18,21 +22,35 @@ test('delivers in both directions and counts unread messages until the conversat
   await noor.sendMessage(tomas, 'Yes');
   await tomas.sendMessage(noor, 'Great');
 
-  await expectHistory(noor, tomas, ['received: hi', 'received: Friday?', 'sent: Yes', 'received: Great']);
+  await expectHistory(noor, tomas, [
+    'received: hi',
+    'received: Friday?',
+    'sent: Yes',
+    'received: Great',
+  ]);
   expect(await getBadgeCount()).toBe(0);
-  await expect.poll(() => tomas.engine.store.getState().onlineUserIds).toEqual([noor.userId]);
+  await expect
+    .poll(() => tomas.engine.store.getState().onlineUserIds)
+    .toEqual([noor.userId]);
 });
 
 test('delivers 2,000 characters of any script and refuses 2,001', async () => {
   const [tomas, noor] = await startAttendeeDevices(server);
-  const texts = [...['a', '語', '🎷', 'ل', '"'].map(character => character.repeat(2000)), `a${'\u0001'.repeat(1999)}`];
+  const texts = [
+    ...['a', '語', '🎷', 'ل', '"'].map(character => character.repeat(2000)),
+    `a${'\u0001'.repeat(1999)}`,
+  ];
 
   for (const text of texts) {
     await tomas.sendMessage(noor, text);
   }
   await expect(tomas.sendMessage(noor, '🎷'.repeat(2001))).rejects.toThrow();
 
-  await expectHistory(noor, tomas, texts.map(text => `received: ${text}`));
+  await expectHistory(
+    noor,
+    tomas,
+    texts.map(text => `received: ${text}`),
+  );
 });
 
 test('keeps queued messages in order across a restart and delivers them on presence', async () => {
@@ -42,24 +60,42 @@ test('keeps queued messages in order across a restart and delivers them on prese
   await Promise.all(texts.map(text => tomas.sendMessage(noor, text)));
   await tomas.stopApp();
 
-  const restartedTomas = await startMessagingDevice(server, tomas.user, tomas.storage);
-  await expectHistory(restartedTomas, noor, texts.map(text => `sending: ${text}`));
+  const restartedTomas = await startMessagingDevice(
+    server,
+    tomas.user,
+    tomas.storage,
+  );
+  await expectHistory(
+    restartedTomas,
+    noor,
+    texts.map(text => `sending: ${text}`),
+  );
   await noor.setOnline(true);
 
-  await expectHistory(noor, tomas, texts.map(text => `received: ${text}`));
-  await expectHistory(restartedTomas, noor, texts.map(text => `sent: ${text}`));
+  await expectHistory(
+    noor,
+    tomas,
+    texts.map(text => `received: ${text}`),
+  );
+  await expectHistory(
+    restartedTomas,
+    noor,
+    texts.map(text => `sent: ${text}`),
+  );
 });
 
 test('stores one copy after a lost acknowledgement, and a second for a deliberate repeat', async () => {
   const [tomas, noor] = await startAttendeeDevices(server);
   const {sendEvent} = tomas.realtime;
-  vi.spyOn(tomas.realtime, 'sendEvent').mockImplementation(async (name, payload) => {
-    const result = await sendEvent(name, payload);
-    if (name === 'dm:send' && noor.envelopes.length === 1) {
-      throw new NetworkError('dropped the acknowledgement');
-    }
-    return result;
-  });
+  vi.spyOn(tomas.realtime, 'sendEvent').mockImplementation(
+    async (name, payload) => {
+      const result = await sendEvent(name, payload);
+      if (name === 'dm:send' && noor.envelopes.length === 1) {
+        throw new NetworkError('dropped the acknowledgement');
+      }
+      return result;
+    },
+  );
 
   await tomas.sendMessage(noor, 'Meet at the gate');
   tomas.engine.retryPendingWork();
@@ -80,7 +116,11 @@ test('fails a message written without a connection, while an earlier queued one 
 
   await tomas.sendMessage(noor, 'retried');
   await tomas.sendMessage(noor, 'deleted');
-  await expectHistory(tomas, noor, ['sending: queued', 'offline: retried', 'offline: deleted']);
+  await expectHistory(tomas, noor, [
+    'sending: queued',
+    'offline: retried',
+    'offline: deleted',
+  ]);
 
   await Promise.all([tomas.setOnline(true), noor.setOnline(true)]);
   await tomas.engine.retryMessage(noor.userId, 1);
@@ -107,7 +147,10 @@ test('fails a queued message after 7 days and delivers it on Retry', async () =>
 
 test('holds an opener for a person without a key until they open the app', async () => {
   const {fixtures} = server;
-  const [users, event] = await Promise.all([fixtures.createUsers(2), fixtures.createApprovedEvent()]);
+  const [users, event] = await Promise.all([
+    fixtures.createUsers(2),
+    fixtures.createApprovedEvent(),
+  ]);
   await fixtures.joinEvent(users, event.id);
   const tomas = await startMessagingDevice(server, users[0]);
   await tomas.sendMessage(users[1], 'hi');
@@ -121,6 +164,7 @@ test('holds an opener for a person without a key until they open the app', async
 test('pauses queued messages after a reinstall and encrypts them for the new key once confirmed', async () => {
   const [tomas, noor] = await startAttendeeDevices(server);
   await tomas.sendMessage(noor, 'hi');
+  await noor.sendMessage(tomas, 'hello');
   const oldKey = tomas.getRecord(noor).pinnedKey;
   await tomas.engine.setKeyTrust(noor.userId, oldKey, 'verified');
   await noor.stopApp();
@@ -131,11 +175,24 @@ test('pauses queued messages after a reinstall and encrypts them for the new key
   await expect.poll(() => tomas.getRecord(noor).keyTrust).toBe('changed');
   await tomas.engine.setKeyTrust(noor.userId, oldKey, 'pinned');
   await tomas.sendMessage(noor, 'Hello?');
-  await expectHistory(tomas, noor, ['sent: hi', 'sending: Still on for Friday?', 'key_change', 'sending: Hello?']);
+  await expectHistory(tomas, noor, [
+    'sent: hi',
+    'received: hello',
+    'sending: Still on for Friday?',
+    'key_change',
+    'sending: Hello?',
+  ]);
   expect(await reinstalledNoor.readHistory(tomas)).toEqual([]);
 
-  await tomas.engine.setKeyTrust(noor.userId, tomas.getRecord(noor).pinnedKey, 'pinned');
-  await expectHistory(reinstalledNoor, tomas, ['received: Still on for Friday?', 'received: Hello?']);
+  await tomas.engine.setKeyTrust(
+    noor.userId,
+    tomas.getRecord(noor).pinnedKey,
+    'pinned',
+  );
+  await expectHistory(reinstalledNoor, tomas, [
+    'received: Still on for Friday?',
+    'received: Hello?',
+  ]);
   expect(reinstalledNoor.envelopes[0]).toMatchObject({messageId});
 });
 
@@ -145,9 +202,13 @@ test("clears the server's unread count for messages that a reinstall erased", as
   await noor.stopApp();
   const {engine} = await startMessagingDevice(server, noor.user);
 
-  (await noor.user.api.listConversations()).items.forEach(engine.reconcileConversation);
+  (await noor.user.api.listConversations()).items.forEach(
+    engine.reconcileConversation,
+  );
 
-  await expect.poll(() => noor.user.api.getBadges()).toMatchObject({messages: 0});
+  await expect
+    .poll(() => noor.user.api.getBadges())
+    .toMatchObject({messages: 0});
 });
 
 test('never delivers a message that was queued before a block, even after the unblock', async () => {
@@ -158,7 +219,10 @@ test('never delivers a message that was queued before a block, even after the un
   await mira.user.api.blockUser({params: {userId: ivo.userId}});
   await mira.setOnline(true);
   await expectHistory(ivo, mira, ['refused: queued']);
-  expect(await mira.user.api.getBadges()).toMatchObject({messages: 0, notifications: 0});
+  expect(await mira.user.api.getBadges()).toMatchObject({
+    messages: 0,
+    notifications: 0,
+  });
 
   await mira.user.api.unblockUser({params: {userId: ivo.userId}});
   await ivo.sendMessage(mira, 'new');
@@ -183,7 +247,10 @@ test('acknowledges nothing when the last write of a message fails, then stores i
   const {keyValueStorage} = noor.storage;
   const {setItem} = keyValueStorage;
   const storageError = new Error('the disk is full');
-  vi.spyOn(keyValueStorage, 'setItem').mockImplementationOnce(setItem).mockImplementationOnce(setItem).mockRejectedValue(storageError);
+  vi.spyOn(keyValueStorage, 'setItem')
+    .mockImplementationOnce(setItem)
+    .mockImplementationOnce(setItem)
+    .mockRejectedValue(storageError);
 
   await tomas.sendMessage(noor, 'second');
   await expectHistory(tomas, noor, ['sent: first', 'sending: second']);

@@ -12,14 +12,29 @@ import {expect, onTestFinished} from 'vitest';
 type Peer = Pick<TestUser, 'userId'>;
 
 export function createDeviceStorage() {
-  return {secureStorage: createMemoryStorage(), keyValueStorage: createMemoryStorage()};
+  return {
+    secureStorage: createMemoryStorage(),
+    keyValueStorage: createMemoryStorage(),
+  };
 }
 
 /** Runs the app's messaging engine on its real clients and libsodium. Pass an earlier `storage` to restart the app. */
-export async function startMessagingDevice(server: TestServer, user: TestUser, storage = createDeviceStorage()) {
+export async function startMessagingDevice(
+  server: TestServer,
+  user: TestUser,
+  storage = createDeviceStorage(),
+) {
   const {userId} = user;
-  const session = {userId, accessToken: await user.getAccessToken(), refreshToken: ''};
-  const account = createAccountSession({...storage, serverUrl: server.url}, session, () => {});
+  const session = {
+    userId,
+    accessToken: await user.getAccessToken(),
+    refreshToken: '',
+  };
+  const account = createAccountSession(
+    {...storage, serverUrl: server.url},
+    session,
+    () => {},
+  );
   const {realtime} = account;
   const clock = {offsetMs: 0};
   const reportedErrors: Error[] = [];
@@ -33,17 +48,26 @@ export async function startMessagingDevice(server: TestServer, user: TestUser, s
   });
   realtime.subscribeToEvent('dm:deliver', envelope => envelopes.push(envelope));
   const stopEngine = engine.start();
-  const getRecord = (peer: Peer) => selectPeerRecord(engine.store.getState(), peer.userId);
+  const getRecord = (peer: Peer) =>
+    selectPeerRecord(engine.store.getState(), peer.userId);
 
   async function setOnline(isOnline: boolean) {
     realtime[isOnline ? 'connect' : 'disconnect']();
-    await expect.poll(realtime.statusStore.getState).toBe(isOnline ? 'connected' : 'idle');
-    await expect.poll(() => server.context.realtime.io.sockets.adapter.rooms.has(`user:${userId}`)).toBe(isOnline);
+    await expect
+      .poll(realtime.statusStore.getState)
+      .toBe(isOnline ? 'connected' : 'idle');
+    await expect
+      .poll(() =>
+        server.context.realtime.io.sockets.adapter.rooms.has(`user:${userId}`),
+      )
+      .toBe(isOnline);
   }
 
   async function isKeyRegistered() {
     const secrets = await storage.secureStorage.getItem(`keys:${userId}`);
-    return secrets?.includes(String((await user.api.getAccount()).profile?.publicKey));
+    return secrets?.includes(
+      String((await user.api.getAccount()).profile?.publicKey),
+    );
   }
 
   onTestFinished(() => {
@@ -70,19 +94,30 @@ export async function startMessagingDevice(server: TestServer, user: TestUser, s
     },
     /** Resolves once the first attempt has ended. */
     async sendMessage(peer: Peer, content: string | MessageContent) {
-      await engine.sendMessage(peer.userId, typeof content === 'string' ? {text: content} : content);
-      await expect.poll(() => getRecord(peer).outbox.some(entry => entry.isFirstAttempt && !entry.failure)).toBe(false);
+      await engine.sendMessage(
+        peer.userId,
+        typeof content === 'string' ? {text: content} : content,
+      );
+      await expect
+        .poll(() =>
+          getRecord(peer).outbox.some(
+            entry => entry.isFirstAttempt && !entry.failure,
+          ),
+        )
+        .toBe(false);
     },
     /** The loaded history as lines such as `sent: hi`, `received: hello` and `key_change`. */
     async readHistory(peer: Peer) {
       await engine.loadTimeline(peer.userId);
-      return engine.store.getState().timelines[peer.userId]?.entries.map(entry => {
-        if (entry.kind !== 'message') {
-          return entry.kind;
-        }
-        const {status, failure} = getDeliveryState(getRecord(peer), entry);
-        return `${entry.isOwn ? (failure ?? status) : 'received'}: ${entry.text}`;
-      });
+      return engine.store
+        .getState()
+        .timelines[peer.userId]?.entries.map(entry => {
+          if (entry.kind !== 'message') {
+            return entry.kind;
+          }
+          const {status, failure} = getDeliveryState(getRecord(peer), entry);
+          return `${entry.isOwn ? (failure ?? status) : 'received'}: ${entry.text}`;
+        });
     },
   };
 }
@@ -90,11 +125,18 @@ export async function startMessagingDevice(server: TestServer, user: TestUser, s
 /** Starts a device for each of `count` new users who attend one event. */
 export async function startAttendeeDevices(server: TestServer, count = 2) {
   const {fixtures} = server;
-  const [users, event] = await Promise.all([fixtures.createUsers(count), fixtures.createApprovedEvent()]);
+  const [users, event] = await Promise.all([
+    fixtures.createUsers(count),
+    fixtures.createApprovedEvent(),
+  ]);
   await fixtures.joinEvent(users, event.id);
   return Promise.all(users.map(user => startMessagingDevice(server, user)));
 }
 
-export function expectHistory(device: Awaited<ReturnType<typeof startMessagingDevice>>, peer: Peer, expectedLines: string[]) {
+export function expectHistory(
+  device: Awaited<ReturnType<typeof startMessagingDevice>>,
+  peer: Peer,
+  expectedLines: string[],
+) {
   return expect.poll(() => device.readHistory(peer)).toEqual(expectedLines);
 }

@@ -1,24 +1,47 @@
-import {createAcceptance, createCounterProposal, createProposal} from '@samewhere/mobile/src/features/conversations/plans/planContent';
+import {
+  createAcceptance,
+  createCounterProposal,
+  createProposal,
+} from '@samewhere/mobile/src/features/conversations/plans/planContent';
 import {startSuiteServer} from '@samewhere/server/test/suiteServer';
 import {expect, test} from 'vitest';
 import {startAttendeeDevices} from './messagingDevice';
 
 const server = await startSuiteServer();
 
-const createPlan = meetingPoint => ({localTime: '2030-05-18T05:45', meetingPoint, note: ''});
+const createPlan = meetingPoint => ({
+  localTime: '2030-05-18T05:45',
+  meetingPoint,
+  note: '',
+});
 
 function acceptProposal(device, peer, meetingPoint) {
   const {plans} = device.getRecord(peer);
-  return device.sendMessage(peer, createAcceptance(createPlan(meetingPoint), plans.peerProposalId, plans));
+  return device.sendMessage(
+    peer,
+    createAcceptance(createPlan(meetingPoint), plans.peerProposalId, plans),
+  );
 }
 
 test('agrees on a counter-proposal and keeps it until a later one is accepted', async () => {
   const [maya, ines] = await startAttendeeDevices(server);
-  const listAgreedPoints = () => [maya.getRecord(ines), ines.getRecord(maya)].map(({plans}) => plans.acceptedPlan?.meetingPoint);
+  const listAgreedPoints = () =>
+    [maya.getRecord(ines), ines.getRecord(maya)].map(
+      ({plans}) => plans.acceptedPlan?.meetingPoint,
+    );
 
   await maya.sendMessage(ines, createProposal(createPlan('Gate')));
-  await ines.sendMessage(maya, createCounterProposal(createPlan('Kiosk'), ines.getRecord(maya).plans.peerProposalId));
-  expect(maya.getRecord(ines).plans).toMatchObject({ownProposalId: null, acceptedPlan: null});
+  await ines.sendMessage(
+    maya,
+    createCounterProposal(
+      createPlan('Kiosk'),
+      ines.getRecord(maya).plans.peerProposalId,
+    ),
+  );
+  expect(maya.getRecord(ines).plans).toMatchObject({
+    ownProposalId: null,
+    acceptedPlan: null,
+  });
   await acceptProposal(maya, ines, 'Kiosk');
   await maya.sendMessage(ines, createProposal(createPlan('Car park')));
   expect(listAgreedPoints()).toEqual(['Kiosk', 'Kiosk']);
@@ -35,7 +58,10 @@ test("shows the same plan on both phones when each accepts the other's at once",
   await maya.sendMessage(ines, createProposal(createPlan('Gate')));
   await ines.sendMessage(maya, createProposal(createPlan('Kiosk')));
 
-  await Promise.all([acceptProposal(maya, ines, 'Kiosk'), acceptProposal(ines, maya, 'Gate')]);
+  await Promise.all([
+    acceptProposal(maya, ines, 'Kiosk'),
+    acceptProposal(ines, maya, 'Gate'),
+  ]);
 
   expect(maya.getRecord(ines).plans.acceptedPlan).not.toBeNull();
   expect(maya.getRecord(ines).plans).toEqual(ines.getRecord(maya).plans);
@@ -48,5 +74,7 @@ test('rejects an acceptance that alters the proposed meeting point', async () =>
   await acceptProposal(ines, maya, 'Elsewhere');
 
   expect(maya.getRecord(ines).plans.acceptedPlan).toBeNull();
-  expect(ines.getRecord(maya).outbox).toMatchObject([{failure: 'undecryptable'}]);
+  expect(ines.getRecord(maya).outbox).toMatchObject([
+    {failure: 'undecryptable'},
+  ]);
 });

@@ -11,7 +11,10 @@ export async function registerRandomKey(user: TestUser) {
 }
 
 /** Creates two users who attend one event and have registered public keys. */
-export async function createKeyedPair(fixtures: Fixtures, options?: Parameters<Fixtures['createUser']>[0]) {
+export async function createKeyedPair(
+  fixtures: Fixtures,
+  options?: Parameters<Fixtures['createUser']>[0],
+) {
   const [sender, recipient, event] = await Promise.all([
     fixtures.createUser(options),
     fixtures.createUser(options),
@@ -34,7 +37,10 @@ export async function connectRelayClient(user: TestUser, serverUrl?: string) {
     /** The answer to each `dm:deliver`; undefined sends none. */
     receipt: {ok: true, unreadCount: 1} as unknown,
     /** Resolves to `ok` or to the error code. */
-    async sendCiphertext({id, peer}: Conversation, overrides = {}): Promise<string> {
+    async sendCiphertext(
+      {id, peer}: Conversation,
+      overrides = {},
+    ): Promise<string> {
       const acknowledgement = await connection.socket.emitWithAck('dm:send', {
         conversationId: id,
         messageId: randomUUID(),
@@ -44,7 +50,8 @@ export async function connectRelayClient(user: TestUser, serverUrl?: string) {
       });
       return acknowledgement.ok ? 'ok' : acknowledgement.code;
     },
-    listOnlineUserIds: async () => (await connection.sendEvent('presence:list', {})).userIds,
+    listOnlineUserIds: async () =>
+      (await connection.sendEvent('presence:list', {})).userIds,
   };
   connection.socket.on('dm:deliver', (_envelope, acknowledge) => {
     if (client.receipt !== undefined) {

@@ -2,7 +2,13 @@ import {useEffect, useMemo} from 'react';
 import type {TabScreenProps} from '../../navigation/types';
 import {OfflineBanner, PagedList} from '../../queryViews';
 import {usePageItems} from '../../services';
-import {EmptyState, GroupedItem, Screen, ScreenHeader, SectionHeader} from '../../ui';
+import {
+  EmptyState,
+  GroupedItem,
+  Screen,
+  ScreenHeader,
+  SectionHeader,
+} from '../../ui';
 import {useIncomingRequestsQuery} from '../connections/queries';
 import {NotificationBell} from '../notifications/components/NotificationBell';
 import {ConversationListItem} from './list/ConversationListItem';
@@ -19,11 +25,18 @@ export function MessagesScreen({navigation}: TabScreenProps<'Messages'>) {
   const conversations = usePageItems(query.data);
   const hasRequests = usePageItems(useIncomingRequestsQuery().data).length > 0;
   const peers = useMessagingState(state => state.peers);
-  const rows = useMemo(() => buildConversationRows(conversations, peers), [conversations, peers]);
+  const rows = useMemo(
+    () => buildConversationRows(conversations, peers),
+    [conversations, peers],
+  );
 
   // A page can consist of requests, which leaves too few rows for scrolling to load the next one.
   const {fetchNextPage} = query;
-  const needsMoreRows = rows.length < MIN_ROW_COUNT && query.hasNextPage && !query.isFetching && !query.isError;
+  const needsMoreRows =
+    rows.length < MIN_ROW_COUNT &&
+    query.hasNextPage &&
+    !query.isFetching &&
+    !query.isError;
   useEffect(() => {
     if (needsMoreRows) {
       void fetchNextPage();
@@ -32,7 +45,12 @@ export function MessagesScreen({navigation}: TabScreenProps<'Messages'>) {
 
   return (
     <Screen>
-      <ScreenHeader title="Messages" overline="End-to-end encrypted" overlineIcon="lock" trailing={<NotificationBell />} />
+      <ScreenHeader
+        title="Messages"
+        overline="End-to-end encrypted"
+        overlineIcon="lock"
+        trailing={<NotificationBell />}
+      />
       <PagedList
         query={query}
         rows={rows}
@@ -56,7 +74,10 @@ export function MessagesScreen({navigation}: TabScreenProps<'Messages'>) {
               icon="chat-outline"
               title="No messages yet"
               message="Say hi to someone who's going to the same event as you."
-              action={{label: 'Explore people', onPress: () => navigation.navigate('Explore')}}
+              action={{
+                label: 'Explore people',
+                onPress: () => navigation.navigate('Explore'),
+              }}
             />
           )
         }

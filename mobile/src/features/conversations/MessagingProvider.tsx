@@ -75,6 +75,12 @@ export function usePeerRecord(peerId: string) {
 }
 
 /** A requester can receive presence to retry a first message, but it is displayed only after acceptance. */
-export function useIsPeerOnline(peerId: string, connection?: ConversationConnection | null) {
-  return useMessagingState(state => connection?.state === 'accepted' && state.onlineUserIds.includes(peerId));
+export function useIsPeerOnline(
+  peerId: string,
+  connection?: ConversationConnection | null,
+) {
+  return useMessagingState(
+    state =>
+      connection?.state === 'accepted' && state.onlineUserIds.includes(peerId),
+  );
 }

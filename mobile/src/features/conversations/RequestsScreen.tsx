@@ -26,7 +26,10 @@ export function RequestsScreen({navigation}: StackScreenProps<'Requests'>) {
           <Stack gap={8}>
             <OfflineBanner query={query} />
             {requests.length > 0 && (
-              <Banner icon="eye-off-outline" message="If you decline, they aren't told and their messages stop." />
+              <Banner
+                icon="eye-off-outline"
+                message="If you decline, they aren't told and their messages stop."
+              />
             )}
           </Stack>
         }
@@ -35,7 +38,10 @@ export function RequestsScreen({navigation}: StackScreenProps<'Requests'>) {
             icon="account-check-outline"
             title="No requests waiting"
             message="When someone from one of your events wants to connect, they show up here."
-            action={{label: 'Back to Messages', onPress: () => navigation.popTo('Tabs', {screen: 'Messages'})}}
+            action={{
+              label: 'Back to Messages',
+              onPress: () => navigation.popTo('Tabs', {screen: 'Messages'}),
+            }}
           />
         }
       />

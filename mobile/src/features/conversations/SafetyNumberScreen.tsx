@@ -5,7 +5,20 @@ import type {StackScreenProps} from '../../navigation/types';
 import {QueryView} from '../../queryViews';
 import {getErrorCodeMessage} from '../../services';
 import {spacing} from '../../theme';
-import {Banner, BottomBar, Button, Card, EmptyState, NavigationBar, Row, Screen, Spinner, Stack, Text, TitleBlock} from '../../ui';
+import {
+  Banner,
+  BottomBar,
+  Button,
+  Card,
+  EmptyState,
+  NavigationBar,
+  Row,
+  Screen,
+  Spinner,
+  Stack,
+  Text,
+  TitleBlock,
+} from '../../ui';
 import {PairAvatars} from './components/PairAvatars';
 import {usePeerRecord} from './MessagingProvider';
 import {useConversationQuery} from './queries';
@@ -13,9 +26,21 @@ import {useLocalWrite} from './useLocalWrite';
 import {useSafetyNumberQuery} from './useSafetyNumberQuery';
 
 const BANNER_BY_KEY_TRUST = {
-  pinned: {tone: 'accent', message: 'The number changes when either of you reinstalls the app or moves to a new phone.'},
-  changed: {tone: 'warning', title: 'This number has changed.', message: 'That usually means a new phone or a reinstall.'},
-  verified: {tone: 'success', title: 'Verified.', message: "We'll tell you if this number changes."},
+  pinned: {
+    tone: 'accent',
+    message:
+      'The number changes when either of you reinstalls the app or moves to a new phone.',
+  },
+  changed: {
+    tone: 'warning',
+    title: 'This number has changed.',
+    message: 'That usually means a new phone or a reinstall.',
+  },
+  verified: {
+    tone: 'success',
+    title: 'Verified.',
+    message: "We'll tell you if this number changes.",
+  },
 } as const;
 
 interface ComparisonProps {
@@ -24,7 +49,11 @@ interface ComparisonProps {
   digitGroups: string[];
 }
 
-function SafetyNumberComparison({peer, publicKey, digitGroups}: ComparisonProps) {
+function SafetyNumberComparison({
+  peer,
+  publicKey,
+  digitGroups,
+}: ComparisonProps) {
   const {keyTrust} = usePeerRecord(peer.userId);
   const runWrite = useLocalWrite();
   const isVerified = keyTrust === 'verified';
@@ -41,9 +70,14 @@ function SafetyNumberComparison({peer, publicKey, digitGroups}: ComparisonProps)
           />
         </Stack>
         <Card padding={16} testID="safety-number">
-          <Row wrap justify="center" >
+          <Row wrap justify="center">
             {digitGroups.map((digits, index) => (
-              <Text key={index} variant="title2" weight="700" align="center" style={styles.digits}>
+              <Text
+                key={index}
+                variant="title2"
+                weight="700"
+                align="center"
+                style={styles.digits}>
                 {digits}
               </Text>
             ))}
@@ -56,14 +90,25 @@ function SafetyNumberComparison({peer, publicKey, digitGroups}: ComparisonProps)
           label={isVerified ? 'Clear verification' : 'Mark as verified'}
           icon={isVerified ? undefined : 'shield-check'}
           variant={isVerified ? 'secondary' : 'primary'}
-          onPress={() => runWrite(engine => engine.setKeyTrust(peer.userId, publicKey, isVerified ? 'pinned' : 'verified'))}
+          onPress={() =>
+            runWrite(engine =>
+              engine.setKeyTrust(
+                peer.userId,
+                publicKey,
+                isVerified ? 'pinned' : 'verified',
+              ),
+            )
+          }
         />
       </BottomBar>
     </>
   );
 }
 
-export function SafetyNumberScreen({navigation, route}: StackScreenProps<'SafetyNumber'>) {
+export function SafetyNumberScreen({
+  navigation,
+  route,
+}: StackScreenProps<'SafetyNumber'>) {
   const conversationQuery = useConversationQuery(route.params.userId);
   const numberQuery = useSafetyNumberQuery(route.params.userId);
   return (
@@ -76,7 +121,11 @@ export function SafetyNumberScreen({navigation, route}: StackScreenProps<'Safety
               safetyNumber ? (
                 <SafetyNumberComparison peer={peer} {...safetyNumber} />
               ) : (
-                <EmptyState icon="key-outline" title="No safety number yet" message={getErrorCodeMessage('key_missing')} />
+                <EmptyState
+                  icon="key-outline"
+                  title="No safety number yet"
+                  message={getErrorCodeMessage('key_missing')}
+                />
               )
             }
           </QueryView>
@@ -88,6 +137,11 @@ export function SafetyNumberScreen({navigation, route}: StackScreenProps<'Safety
 
 const styles = StyleSheet.create({
   content: {gap: 20, padding: spacing.screenGutter},
-  
-  digits: {minWidth: '33%', padding: 8, letterSpacing: 0.5, fontVariant: ['tabular-nums']},
+
+  digits: {
+    minWidth: '33%',
+    padding: 8,
+    letterSpacing: 0.5,
+    fontVariant: ['tabular-nums'],
+  },
 });

@@ -12,8 +12,15 @@ export function useSafetyNumberQuery(peerId: string) {
       if (!pinnedKey) {
         await engine.refreshPeerKey(peerId);
       }
-      const publicKey = pinnedKey ?? selectPeerRecord(engine.store.getState(), peerId).pinnedKey;
-      return publicKey === null ? null : {publicKey, digitGroups: await engine.getSafetyNumber(peerId, publicKey)};
+      const publicKey =
+        pinnedKey ??
+        selectPeerRecord(engine.store.getState(), peerId).pinnedKey;
+      return publicKey === null
+        ? null
+        : {
+            publicKey,
+            digitGroups: await engine.getSafetyNumber(peerId, publicKey),
+          };
     },
     gcTime: 0,
   });

@@ -1,5 +1,9 @@
 import {expect, test} from 'vitest';
-import {connectRelayClient, createKeyedPair, startConversation} from '../../../test/conversationFixtures';
+import {
+  connectRelayClient,
+  createKeyedPair,
+  startConversation,
+} from '../../../test/conversationFixtures';
 import {startSuiteServer} from '../../../test/suiteServer';
 
 const server = await startSuiteServer();
@@ -14,19 +18,27 @@ async function createRequest() {
     recipient,
     senderClient,
     sendMessage: () => senderClient.sendCiphertext(conversation),
-    answerRequest: status => recipient.api.answerConnection({params: {connectionId: conversation.connection.id}, body: {status}}),
+    answerRequest: status =>
+      recipient.api.answerConnection({
+        params: {connectionId: conversation.connection.id},
+        body: {status},
+      }),
     /** Connects and disconnects the recipient, and returns what the sender learned from it. */
     async observeRecipientVisit() {
       senderClient.receivedEvents.length = 0;
       const socketCount = countSockets();
       const {socket} = await connectRelayClient(recipient);
       await server.app.socketRouter.waitUntilIdle();
-      const isListed = (await senderClient.listOnlineUserIds()).includes(recipient.userId);
+      const isListed = (await senderClient.listOnlineUserIds()).includes(
+        recipient.userId,
+      );
       socket.close();
       await expect.poll(countSockets).toBe(socketCount);
       await server.app.socketRouter.waitUntilIdle();
       expect(await senderClient.listOnlineUserIds()).toEqual([]);
-      const eventNames = senderClient.receivedEvents.map(({name}) => name).filter(name => name.startsWith('presence:'));
+      const eventNames = senderClient.receivedEvents
+        .map(({name}) => name)
+        .filter(name => name.startsWith('presence:'));
       return {isListed, eventNames};
     },
   };
@@ -38,7 +50,10 @@ test('sends presence to the peer of an accepted conversation', async () => {
   const {answerRequest, observeRecipientVisit} = await createRequest();
   await answerRequest('accepted');
 
-  expect(await observeRecipientVisit()).toEqual({isListed: true, eventNames: ['presence:online', 'presence:offline']});
+  expect(await observeRecipientVisit()).toEqual({
+    isListed: true,
+    eventNames: ['presence:online', 'presence:offline'],
+  });
 });
 
 test('sends a requester presence:online only while the first message is undelivered', async () => {
@@ -46,7 +61,10 @@ test('sends a requester presence:online only while the first message is undelive
   expect(await observeRecipientVisit()).toEqual(NO_PRESENCE);
 
   await sendMessage();
-  expect(await observeRecipientVisit()).toEqual({isListed: false, eventNames: ['presence:online']});
+  expect(await observeRecipientVisit()).toEqual({
+    isListed: false,
+    eventNames: ['presence:online'],
+  });
 
   const recipientClient = await connectRelayClient(recipient);
   expect(await sendMessage()).toBe('ok');
@@ -56,7 +74,8 @@ test('sends a requester presence:online only while the first message is undelive
 });
 
 test('sends no presence to a declined requester', async () => {
-  const {sendMessage, answerRequest, observeRecipientVisit} = await createRequest();
+  const {sendMessage, answerRequest, observeRecipientVisit} =
+    await createRequest();
   await sendMessage();
   await answerRequest('declined');
 
@@ -64,7 +83,8 @@ test('sends no presence to a declined requester', async () => {
 });
 
 test('sends no presence across a block', async () => {
-  const {sender, recipient, answerRequest, observeRecipientVisit} = await createRequest();
+  const {sender, recipient, answerRequest, observeRecipientVisit} =
+    await createRequest();
   await answerRequest('accepted');
   await recipient.api.blockUser({params: {userId: sender.userId}});
 

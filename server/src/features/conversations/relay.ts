@@ -37,13 +37,11 @@ async function requestReceipt(
   return Promise.any(receipts).catch(() => null);
 }
 
-/** Resolves once the recipient's phone has stored the message. The ciphertext exists only in memory. */
-export async function relayMessage(
+async function authorizeSend(
   context: AppContext,
   senderId: string,
-  {recipientPublicKey, ...envelope}: ClientEventPayload<'dm:send'>,
+  {conversationId, recipientPublicKey}: ClientEventPayload<'dm:send'>,
 ) {
-  const {conversationId} = envelope;
   const recipient = await findRecipient(
     context.database,
     senderId,
@@ -65,8 +63,22 @@ export async function relayMessage(
   if (recipient.hasDeclined) {
     throw createOfflineError();
   }
-  const {userId} = recipient;
-  if (recipient.connectionState === 'incoming_request') {
+  return recipient;
+}
+
+/** Resolves once the recipient's phone has stored the message. The ciphertext exists only in memory. */
+export async function relayMessage(
+  context: AppContext,
+  senderId: string,
+  payload: ClientEventPayload<'dm:send'>,
+) {
+  const {conversationId, messageId, ciphertext} = payload;
+  const {userId, connectionState} = await authorizeSend(
+    context,
+    senderId,
+    payload,
+  );
+  if (connectionState === 'incoming_request') {
     await context.database.runTransaction(transaction =>
       acceptConnection(context, transaction, {viewerId: senderId, userId}),
     );
@@ -74,14 +86,18 @@ export async function relayMessage(
 
   const delivery = {conversationId, userId, senderId};
   const receipt = await requestReceipt(context, userId, {
-    ...envelope,
+    conversationId,
+    messageId,
     senderId,
+    ciphertext,
   });
   if (!receipt) {
     await recordPendingMessage(context, delivery);
     throw createOfflineError();
   }
   if (!receipt.ok) {
+    // A reinstalled app connects before it registers its key, so the refusal may be `key_changed` by now.
+    await authorizeSend(context, senderId, payload);
     throw new ApiError(
       'undecryptable',
       'the recipient could not decrypt or validate the message',

@@ -47,6 +47,11 @@ export async function attachRedisAdapter(
       publishOnSpecificResponseChannel: true,
     }),
   );
+  // Socket.IO does not handle a rejection of `serverCount` either. During an outage only this instance is reachable.
+  const {adapter} = realtime.io.sockets;
+  const countServers = adapter.serverCount.bind(adapter);
+  adapter.serverCount = () => countServers().catch(() => 1);
+
   // Commands complete in order, so the adapter's subscriptions are active after this.
   await subscriber.ping();
 

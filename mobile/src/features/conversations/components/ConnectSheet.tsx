@@ -6,7 +6,6 @@ import type {
 import {useState} from 'react';
 import {formatEventStart, isolateBidi} from '../../../formatting';
 import {
-  
   BottomSheet,
   Button,
   IconLabel,
@@ -43,7 +42,6 @@ export function ConnectSheet({
   onSubmit,
   ...sheetProps
 }: ConnectSheetProps) {
-  
   const [format, setFormat] = useState<'opener' | 'plan'>('opener');
   const draft = useOpenerDraft('social', sharedEvent);
   const planForm = usePlanForm(sharedEvent, plan =>
@@ -93,10 +91,7 @@ export function ConnectSheet({
         </Stack>
       }>
       <Row gap={10}>
-        <PairAvatars person={person}
-          size={48}
-          ringColor="backgroundElevated"
-        />
+        <PairAvatars person={person} size={48} ringColor="backgroundElevated" />
         <Stack flex={1}>
           <Text
             role="heading"

@@ -11,5 +11,10 @@ interface PairAvatarsProps {
 /** The viewer beside another person. */
 export function PairAvatars({person, ...stackProps}: PairAvatarsProps) {
   const {displayName, photos} = useOwnProfile();
-  return <AvatarStack users={[{displayName, avatar: photos[0] ?? null}, person]} {...stackProps} />;
+  return (
+    <AvatarStack
+      users={[{displayName, avatar: photos[0] ?? null}, person]}
+      {...stackProps}
+    />
+  );
 }

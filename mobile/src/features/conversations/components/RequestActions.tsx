@@ -12,7 +12,11 @@ interface RequestActionsProps {
 }
 
 /** Decline and Accept for an incoming request. In a recycled row, render it with `key={connectionId}`. */
-export function RequestActions({connectionId, displayName, onDeclined}: RequestActionsProps) {
+export function RequestActions({
+  connectionId,
+  displayName,
+  onDeclined,
+}: RequestActionsProps) {
   const {mutate, isPending, variables, error} = useAnswerConnectionMutation();
   const {showToast} = useToast();
   const name = isolateBidi(displayName);
@@ -34,10 +38,24 @@ export function RequestActions({connectionId, displayName, onDeclined}: RequestA
 
   return (
     <>
-      <MutationErrorBanner error={error} onRetry={() => variables && sendAnswer(variables.status)} />
+      <MutationErrorBanner
+        error={error}
+        onRetry={() => variables && sendAnswer(variables.status)}
+      />
       <ButtonRow>
-        <Button label="Decline" variant="secondary" small busy={isPending && variables.status === 'declined'} onPress={() => sendAnswer('declined')} />
-        <Button label="Accept" small busy={isPending && variables.status === 'accepted'} onPress={() => sendAnswer('accepted')} />
+        <Button
+          label="Decline"
+          variant="secondary"
+          small
+          busy={isPending && variables.status === 'declined'}
+          onPress={() => sendAnswer('declined')}
+        />
+        <Button
+          label="Accept"
+          small
+          busy={isPending && variables.status === 'accepted'}
+          onPress={() => sendAnswer('accepted')}
+        />
       </ButtonRow>
     </>
   );

@@ -9,10 +9,16 @@ const SOURCE_DIRECTORY = path.join(import.meta.dirname, '../../..');
 const sodium = await loadSodium();
 
 test("loads only names that libsodium's native build exports", () => {
-  const nativePath = createRequire(import.meta.url).resolve('react-native-libsodium/lib/commonjs/lib.native.js');
-  const exportMatches = readFileSync(nativePath, 'utf8').matchAll(/exports(?:\.|, ")(\w+)/g);
+  const nativePath = createRequire(import.meta.url).resolve(
+    'react-native-libsodium/lib/commonjs/lib.native.js',
+  );
+  const exportMatches = readFileSync(nativePath, 'utf8').matchAll(
+    /exports(?:\.|, ")(\w+)/g,
+  );
 
-  expect(Array.from(exportMatches, match => match[1])).toEqual(expect.arrayContaining(Object.keys(sodium)));
+  expect(Array.from(exportMatches, match => match[1])).toEqual(
+    expect.arrayContaining(Object.keys(sodium)),
+  );
 });
 
 test('imports libsodium in one module, by name', () => {
@@ -20,12 +26,20 @@ test('imports libsodium in one module, by name', () => {
     .filter(name => /(?<!\.test)\.tsx?$/.test(name))
     .map(name => readFileSync(path.join(SOURCE_DIRECTORY, name), 'utf8'));
 
-  expect(sources.join().match(/import [^;]+ from '[^']*libsodium[^']*'/g)).toEqual([expect.stringMatching(/^import \{/)]);
+  expect(
+    sources.join().match(/import [^;]+ from '[^']*libsodium[^']*'/g),
+  ).toEqual([expect.stringMatching(/^import \{/)]);
 });
 
 test('passes no ciphertext shorter than its overhead to libsodium', () => {
   const openSealedBox = vi.spyOn(sodium, 'crypto_box_seal_open');
 
-  expect(decryptPayload(sodium, sodium.crypto_box_keypair(), Buffer.alloc(119).toString('base64'))).toBeNull();
+  expect(
+    decryptPayload(
+      sodium,
+      sodium.crypto_box_keypair(),
+      Buffer.alloc(119).toString('base64'),
+    ),
+  ).toBeNull();
   expect(openSealedBox).not.toHaveBeenCalled();
 });

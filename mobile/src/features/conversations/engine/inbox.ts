@@ -102,6 +102,10 @@ export async function receiveMessage(
 ): Promise<DeliveryReceipt> {
   const {sodium, keyPair, userId, history} = context;
   const decrypted = decryptPayload(sodium, keyPair, envelope.ciphertext);
+  if (!decrypted) {
+    // The message may be for this account's previous key; once the new one is registered, the relay tells the sender so.
+    await context.ensureKeyRegistered();
+  }
   const isValid =
     decrypted !== null &&
     isAddressedAsDelivered(decrypted.payload, envelope, userId) &&

@@ -5,14 +5,19 @@ import {Avatar, ConversationRow, type ConversationContext} from '../../../ui';
 import {useIsPeerOnline} from '../MessagingProvider';
 import {getPreviewText, type ConversationListRow} from './conversationRows';
 
-function getContext({connection, sharedEvent}: Conversation): ConversationContext | undefined {
+function getContext({
+  connection,
+  sharedEvent,
+}: Conversation): ConversationContext | undefined {
   if (connection.mode === 'romantic') {
     return {label: 'You both connected', icon: 'heart', color: 'romantic'};
   }
   if (connection.state === 'outgoing_request') {
     return {label: 'Waiting for an answer', icon: 'clock-outline'};
   }
-  return sharedEvent ? {label: isolateBidi(sharedEvent.title), icon: 'calendar-blank-outline'} : undefined;
+  return sharedEvent
+    ? {label: isolateBidi(sharedEvent.title), icon: 'calendar-blank-outline'}
+    : undefined;
 }
 
 export function ConversationListItem({row}: {row: ConversationListRow}) {

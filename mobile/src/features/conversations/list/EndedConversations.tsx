@@ -13,7 +13,11 @@ export function EndedConversations() {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const {data, dataUpdatedAt, hasNextPage} = useConversationsQuery();
   const peers = useMessagingState(state => state.peers);
-  const endedConversations = listEndedConversations(usePageItems(data), peers, dataUpdatedAt);
+  const endedConversations = listEndedConversations(
+    usePageItems(data),
+    peers,
+    dataUpdatedAt,
+  );
   if (hasNextPage || endedConversations.length === 0) {
     return null;
   }

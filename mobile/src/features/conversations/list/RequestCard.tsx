@@ -3,14 +3,27 @@ import {StyleSheet} from 'react-native';
 import {isolateBidi} from '../../../formatting';
 import {useAppNavigation} from '../../../navigation/types';
 import {usePageItems} from '../../../services';
-import {Avatar, Card, CountBadge, IconLabel, IntentTag, PersonName, PressableScale, Row, Stack, Text} from '../../../ui';
+import {
+  Avatar,
+  Card,
+  CountBadge,
+  IconLabel,
+  IntentTag,
+  PersonName,
+  PressableScale,
+  Row,
+  Stack,
+  Text,
+} from '../../../ui';
 import {RequestActions} from '../components/RequestActions';
 import {usePeerRecord} from '../MessagingProvider';
 import {useConversationsQuery} from '../queries';
 
 /** Takes the place of an opener that is missing or has not arrived. */
 function getIntroduction({sharedEvent}: Connection) {
-  return sharedEvent?.note ? `“${isolateBidi(sharedEvent.note)}”` : 'Would like to connect with you.';
+  return sharedEvent?.note
+    ? `“${isolateBidi(sharedEvent.note)}”`
+    : 'Would like to connect with you.';
 }
 
 export function RequestCard({request}: {request: Connection}) {
@@ -23,13 +36,20 @@ export function RequestCard({request}: {request: Connection}) {
   );
   return (
     <Card gap={12}>
-      <PressableScale onPress={() => navigation.navigate('Conversation', {userId})}>
+      <PressableScale
+        onPress={() => navigation.navigate('Conversation', {userId})}>
         <Stack gap={10}>
           <Row gap={12}>
             <Avatar user={request} size={48} />
             <Stack flex={1} gap={2}>
               <Row wrap justify="space-between" gap={4}>
-                <PersonName name={displayName} age={age} variant="headline" numberOfLines={2} style={styles.name} />
+                <PersonName
+                  name={displayName}
+                  age={age}
+                  variant="headline"
+                  numberOfLines={2}
+                  style={styles.name}
+                />
                 {sharedEvent && <IntentTag intent={sharedEvent.intent} />}
               </Row>
               {sharedEvent && (
@@ -41,11 +61,16 @@ export function RequestCard({request}: {request: Connection}) {
           </Row>
           <Row gap={8}>
             <Stack flex={1} gap={6}>
-              <Text color={opener ? 'textPrimary' : 'textSecondary'} align="auto" numberOfLines={3}>
+              <Text
+                color={opener ? 'textPrimary' : 'textSecondary'}
+                align="auto"
+                numberOfLines={3}>
                 {opener ?? getIntroduction(request)}
               </Text>
               {isOpenerPending && !opener && (
-                <IconLabel icon="lock-clock">Their message arrives when you're both online</IconLabel>
+                <IconLabel icon="lock-clock">
+                  Their message arrives when you're both online
+                </IconLabel>
               )}
             </Stack>
             <CountBadge count={unreadCount} />

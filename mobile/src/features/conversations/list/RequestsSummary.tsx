@@ -14,13 +14,24 @@ export function RequestsSummary() {
   const newestRequest = firstPage?.items[0];
   if (!newestRequest) {
     return error && !data && !isOffline ? (
-      <Banner tone="warning" message="Couldn't load your requests." action={{label: 'Retry', onPress: () => void refetch()}} />
+      <Banner
+        tone="warning"
+        message="Couldn't load your requests."
+        action={{label: 'Retry', onPress: () => void refetch()}}
+      />
     ) : null;
   }
-  const seeAllAction = {label: 'See all', 'aria-label': 'See all requests', onPress: () => navigation.navigate('Requests')};
+  const seeAllAction = {
+    label: 'See all',
+    'aria-label': 'See all requests',
+    onPress: () => navigation.navigate('Requests'),
+  };
   return (
     <>
-      <SectionHeader title={`Requests · ${formatInteger(firstPage.totalCount)}`} action={firstPage.totalCount > 1 ? seeAllAction : undefined} />
+      <SectionHeader
+        title={`Requests · ${formatInteger(firstPage.totalCount)}`}
+        action={firstPage.totalCount > 1 ? seeAllAction : undefined}
+      />
       <RequestCard request={newestRequest} />
     </>
   );

@@ -11,10 +11,17 @@ export interface ConversationListRow {
   activityTime: number;
 }
 
-const OWN_PREFIX_BY_STATUS = {sent: 'You', sending: 'Sending', failed: 'Not sent'};
+const OWN_PREFIX_BY_STATUS = {
+  sent: 'You',
+  sending: 'Sending',
+  failed: 'Not sent',
+};
 
 /** Leaves out incoming requests. A queued message moves its conversation up, although the server has not seen it. */
-export function buildConversationRows(conversations: Conversation[], peers: PeerRecords): ConversationListRow[] {
+export function buildConversationRows(
+  conversations: Conversation[],
+  peers: PeerRecords,
+): ConversationListRow[] {
   return conversations
     .filter(({connection}) => connection.state !== 'incoming_request')
     .map(conversation => {
@@ -41,18 +48,30 @@ export function getPreviewText({conversation, record}: ConversationListRow) {
     }
   }
   if (!lastMessage) {
-    return conversation.connection.state === 'accepted' ? "You're connected. Say hi." : 'Request sent';
+    return conversation.connection.state === 'accepted'
+      ? "You're connected. Say hi."
+      : 'Request sent';
   }
   const text = isolateBidi(lastMessage.text);
-  return lastMessage.isOwn ? `${OWN_PREFIX_BY_STATUS[getDeliveryState(record, lastMessage).status]}: ${text}` : text;
+  return lastMessage.isOwn
+    ? `${OWN_PREFIX_BY_STATUS[getDeliveryState(record, lastMessage).status]}: ${text}`
+    : text;
 }
 
 /** The peers who wrote before `listedAt` and are missing from the complete list `conversations`, latest first. */
-export function listEndedConversations(conversations: Conversation[], peers: PeerRecords, listedAt: number) {
+export function listEndedConversations(
+  conversations: Conversation[],
+  peers: PeerRecords,
+  listedAt: number,
+) {
   const openPeerIds = new Set(conversations.map(({peer}) => peer.userId));
   return Object.entries(peers)
     .flatMap(([userId, {lastReceivedAt}]) =>
-      lastReceivedAt !== null && lastReceivedAt < listedAt && !openPeerIds.has(userId) ? [{userId, lastReceivedAt}] : [],
+      lastReceivedAt !== null &&
+      lastReceivedAt < listedAt &&
+      !openPeerIds.has(userId)
+        ? [{userId, lastReceivedAt}]
+        : [],
     )
     .sort((first, second) => second.lastReceivedAt - first.lastReceivedAt);
 }

@@ -15,10 +15,13 @@ const EVENT = {
   note: 'Steady pace, lots of photo stops. Would love a regular trail buddy.',
 };
 
-const listSocialOpeners = fields => listOpeners('social', {...EVENT, ...fields}, NOW);
+const listSocialOpeners = fields =>
+  listOpeners('social', {...EVENT, ...fields}, NOW);
 
 test('names the event and quotes the note in the first three openers of each of the 16 intent pairs', () => {
-  const openerLists = INTENTS.flatMap(viewerIntent => INTENTS.map(intent => listSocialOpeners({viewerIntent, intent})));
+  const openerLists = INTENTS.flatMap(viewerIntent =>
+    INTENTS.map(intent => listSocialOpeners({viewerIntent, intent})),
+  );
 
   expect(new Set(openerLists.map(openers => openers[0])).size).toBe(16);
   for (const openers of openerLists) {
@@ -34,7 +37,9 @@ test('quotes nothing when the note has no visible character', () => {
 });
 
 test('keeps placeholders in a title as text and drops direction overrides', () => {
-  expect(listSocialOpeners({title: '$& {note}\u202E night'})[0]).toContain('at $& {note} night too');
+  expect(listSocialOpeners({title: '$& {note}\u202E night'})[0]).toContain(
+    'at $& {note} night too',
+  );
 });
 
 test('offers Romantic openers only in Romantic mode', () => {
@@ -43,10 +48,14 @@ test('offers Romantic openers only in Romantic mode', () => {
 });
 
 test('asks in the past tense once the event has ended', () => {
-  expect(listOpeners('social', EVENT, Date.parse('2027-05-16'))[0]).toBe('How did you like Sunrise Ridge Hike?');
+  expect(listOpeners('social', EVENT, Date.parse('2027-05-16'))[0]).toBe(
+    'How did you like Sunrise Ridge Hike?',
+  );
 });
 
 test("suggests meeting before the start, or at a full hour of the city's time once it has passed", () => {
   expect(getDefaultPlanTime(EVENT, new Date(NOW))).toBe('2027-05-14T23:45');
-  expect(getDefaultPlanTime(EVENT, new Date('2027-05-15T06:40Z'))).toBe('2027-05-15T09:00');
+  expect(getDefaultPlanTime(EVENT, new Date('2027-05-15T06:40Z'))).toBe(
+    '2027-05-15T09:00',
+  );
 });

@@ -16,13 +16,23 @@ interface PlanSheetProps extends SheetProps, PlanSheetTarget {
   onSend(content: MessageContent): void;
 }
 
-export function PlanSheet({sharedEvent, basePlan, proposalId, onSend, ...sheetProps}: PlanSheetProps) {
+export function PlanSheet({
+  sharedEvent,
+  basePlan,
+  proposalId,
+  onSend,
+  ...sheetProps
+}: PlanSheetProps) {
   const form = usePlanForm(sharedEvent, sendPlan, basePlan);
 
   function sendPlan(plan: Plan) {
     if (sheetProps.visible) {
       sheetProps.onClose();
-      onSend(proposalId ? createCounterProposal(plan, proposalId) : createProposal(plan));
+      onSend(
+        proposalId
+          ? createCounterProposal(plan, proposalId)
+          : createProposal(plan),
+      );
     }
   }
 
@@ -30,8 +40,18 @@ export function PlanSheet({sharedEvent, basePlan, proposalId, onSend, ...sheetPr
     <BottomSheet
       {...sheetProps}
       title={basePlan ? 'Suggest a change' : 'Propose a plan'}
-      subtitle={sharedEvent ? `${isolateBidi(sharedEvent.title)} · ${formatEventStart(sharedEvent)}` : 'Pick a time and a place to meet.'}
-      footer={<Button label={basePlan ? 'Send suggestion' : 'Send plan'} icon="send" onPress={form.submitForm} />}>
+      subtitle={
+        sharedEvent
+          ? `${isolateBidi(sharedEvent.title)} · ${formatEventStart(sharedEvent)}`
+          : 'Pick a time and a place to meet.'
+      }
+      footer={
+        <Button
+          label={basePlan ? 'Send suggestion' : 'Send plan'}
+          icon="send"
+          onPress={form.submitForm}
+        />
+      }>
       <PlanFields form={form} sharedEvent={sharedEvent} />
     </BottomSheet>
   );

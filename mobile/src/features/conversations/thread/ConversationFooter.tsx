@@ -1,8 +1,20 @@
-import {PRIVATE_MESSAGE_LIMITS, type ConversationPreview} from '@samewhere/contract';
+import {
+  PRIVATE_MESSAGE_LIMITS,
+  type ConversationPreview,
+} from '@samewhere/contract';
 import {isolateBidi, stripBidiControls} from '../../../formatting';
 import {useAppNavigation} from '../../../navigation/types';
 import {getErrorCodeMessage} from '../../../services';
-import {Banner, BottomBar, Button, ButtonRow, Composer, IconButton, Stack, Text} from '../../../ui';
+import {
+  Banner,
+  BottomBar,
+  Button,
+  ButtonRow,
+  Composer,
+  IconButton,
+  Stack,
+  Text,
+} from '../../../ui';
 import {RequestActions} from '../components/RequestActions';
 import {usePeerRecord} from '../MessagingProvider';
 import {useLocalWrite} from '../useLocalWrite';
@@ -12,11 +24,16 @@ interface FooterPartProps {
   conversation: ConversationPreview;
 }
 
-function KeyChangePrompt({conversation: {peer}, publicKey}: FooterPartProps & {publicKey: string}) {
+function KeyChangePrompt({
+  conversation: {peer},
+  publicKey,
+}: FooterPartProps & {publicKey: string}) {
   const {userId, displayName} = peer;
   const navigation = useAppNavigation();
   const runWrite = useLocalWrite();
-  const hasQueuedMessages = usePeerRecord(userId).outbox.some(({failure}) => !failure);
+  const hasQueuedMessages = usePeerRecord(userId).outbox.some(
+    ({failure}) => !failure,
+  );
   return (
     <BottomBar>
       <Banner
@@ -26,32 +43,54 @@ function KeyChangePrompt({conversation: {peer}, publicKey}: FooterPartProps & {p
         message="That usually means a new phone or a reinstall. To be sure it's them, compare safety numbers."
       />
       <ButtonRow>
-        <Button label="Compare" variant="secondary" small onPress={() => navigation.navigate('SafetyNumber', {userId})} />
+        <Button
+          label="Compare"
+          variant="secondary"
+          small
+          onPress={() => navigation.navigate('SafetyNumber', {userId})}
+        />
         <Button
           label={hasQueuedMessages ? 'Send anyway' : 'Continue'}
           small
-          onPress={() => runWrite(engine => engine.setKeyTrust(userId, publicKey, 'pinned'))}
+          onPress={() =>
+            runWrite(engine => engine.setKeyTrust(userId, publicKey, 'pinned'))
+          }
         />
       </ButtonRow>
     </BottomBar>
   );
 }
 
-function ConnectionPrompt({conversation: {peer, connection, hasPendingMessage}}: FooterPartProps) {
+function ConnectionPrompt({
+  conversation: {peer, connection, hasPendingMessage},
+}: FooterPartProps) {
   const navigation = useAppNavigation();
   const name = isolateBidi(peer.displayName);
   return (
     <>
       {hasPendingMessage && (
-        <Banner icon="lock-clock" title={`${name} has a message for you.`} message="It arrives when you both have the app open." />
+        <Banner
+          icon="lock-clock"
+          title={`${name} has a message for you.`}
+          message="It arrives when you both have the app open."
+        />
       )}
       {!connection && peer.publicKey !== null && (
-        <Text variant="caption" color="textTertiary" align="center">{`Your first message reaches ${name} as a request.`}</Text>
+        <Text
+          variant="caption"
+          color="textTertiary"
+          align="center">{`Your first message reaches ${name} as a request.`}</Text>
       )}
       {connection?.state === 'incoming_request' && (
         <Stack gap={8}>
-          <Text variant="caption" color="textTertiary" align="center">Replying accepts. If you decline, they aren't told.</Text>
-          <RequestActions connectionId={connection.id} displayName={peer.displayName} onDeclined={navigation.goBack} />
+          <Text variant="caption" color="textTertiary" align="center">
+            Replying accepts. If you decline, they aren't told.
+          </Text>
+          <RequestActions
+            connectionId={connection.id}
+            displayName={peer.displayName}
+            onDeclined={navigation.goBack}
+          />
         </Stack>
       )}
     </>
@@ -59,19 +98,29 @@ function ConnectionPrompt({conversation: {peer, connection, hasPendingMessage}}:
 }
 
 /** The composer, or the reason why the user cannot write yet. */
-export function ConversationFooter({conversation, draft, onProposePlan}: FooterPartProps & {draft: MessageDraft; onProposePlan(): void}) {
+export function ConversationFooter({
+  conversation,
+  draft,
+  onProposePlan,
+}: FooterPartProps & {draft: MessageDraft; onProposePlan(): void}) {
   const {userId, displayName, publicKey} = conversation.peer;
   const {keyTrust, pinnedKey} = usePeerRecord(userId);
   if (publicKey === null) {
     return (
       <BottomBar>
         <ConnectionPrompt conversation={conversation} />
-        <Banner tone="warning" icon="key-outline" message={getErrorCodeMessage('key_missing')} />
+        <Banner
+          tone="warning"
+          icon="key-outline"
+          message={getErrorCodeMessage('key_missing')}
+        />
       </BottomBar>
     );
   }
   if (keyTrust === 'changed' && pinnedKey) {
-    return <KeyChangePrompt conversation={conversation} publicKey={pinnedKey} />;
+    return (
+      <KeyChangePrompt conversation={conversation} publicKey={pinnedKey} />
+    );
   }
   return (
     <Composer
@@ -81,7 +130,13 @@ export function ConversationFooter({conversation, draft, onProposePlan}: FooterP
       onChangeText={draft.setText}
       onSend={draft.sendText}
       header={<ConnectionPrompt conversation={conversation} />}
-      leading={<IconButton icon="calendar-plus" label="Propose a plan" onPress={onProposePlan} />}
+      leading={
+        <IconButton
+          icon="calendar-plus"
+          label="Propose a plan"
+          onPress={onProposePlan}
+        />
+      }
     />
   );
 }

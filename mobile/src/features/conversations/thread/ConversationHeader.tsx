@@ -20,18 +20,36 @@ interface ConversationHeaderProps {
   onOpenMenu(): void;
 }
 
-export function ConversationHeader({userId, conversation, onOpenMenu}: ConversationHeaderProps) {
+export function ConversationHeader({
+  userId,
+  conversation,
+  onOpenMenu,
+}: ConversationHeaderProps) {
   const navigation = useAppNavigation();
-  const peerStatus = useIsPeerOnline(userId, conversation?.connection) ? 'online' : conversation?.connection?.state;
+  const peerStatus = useIsPeerOnline(userId, conversation?.connection)
+    ? 'online'
+    : conversation?.connection?.state;
   const status = useIsOffline() ? 'disconnected' : peerStatus;
   return (
     <ChatHeader
       leading={<Avatar user={conversation?.peer ?? null} size={40} />}
-      title={conversation ? isolateBidi(conversation.peer.displayName) : 'Conversation'}
+      title={
+        conversation
+          ? isolateBidi(conversation.peer.displayName)
+          : 'Conversation'
+      }
       {...(status && SUBTITLE_BY_STATUS[status])}
       onBack={navigation.goBack}
-      onPressTitle={conversation && (() => navigation.navigate('Profile', {userId}))}
-      trailing={<IconButton icon="dots-horizontal" label="Conversation options" onPress={onOpenMenu} />}
+      onPressTitle={
+        conversation && (() => navigation.navigate('Profile', {userId}))
+      }
+      trailing={
+        <IconButton
+          icon="dots-horizontal"
+          label="Conversation options"
+          onPress={onOpenMenu}
+        />
+      }
     />
   );
 }

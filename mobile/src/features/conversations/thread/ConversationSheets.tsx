@@ -1,7 +1,13 @@
-import type {ConversationConnection, ConversationPreview} from '@samewhere/contract';
+import type {
+  ConversationConnection,
+  ConversationPreview,
+} from '@samewhere/contract';
 import {useAppNavigation} from '../../../navigation/types';
 import {ActionSheet, ConfirmSheet, type SheetAction} from '../../../ui';
-import {SafetySheets, type SafetySheetName} from '../../discovery/components/SafetySheets';
+import {
+  SafetySheets,
+  type SafetySheetName,
+} from '../../discovery/components/SafetySheets';
 import {usePeerRecord} from '../MessagingProvider';
 import {useLocalWrite} from '../useLocalWrite';
 import {EndConnectionSheet, getEndConnectionText} from './EndConnectionSheet';
@@ -16,12 +22,20 @@ interface ConversationSheetsProps {
   onChangeSheet(name: ConversationSheetName | null): void;
 }
 
-function useMenuActions({userId, conversation, onChangeSheet}: ConversationSheetsProps): SheetAction[] {
+function useMenuActions({
+  userId,
+  conversation,
+  onChangeSheet,
+}: ConversationSheetsProps): SheetAction[] {
   const navigation = useAppNavigation();
   const {keyTrust, lastMessage} = usePeerRecord(userId);
   const connection = conversation?.connection;
   const links: SheetAction[] = [
-    {title: 'View profile', icon: 'account-outline', onPress: () => navigation.navigate('Profile', {userId})},
+    {
+      title: 'View profile',
+      icon: 'account-outline',
+      onPress: () => navigation.navigate('Profile', {userId}),
+    },
     {
       title: 'Safety number',
       icon: 'shield-key-outline',
@@ -29,8 +43,14 @@ function useMenuActions({userId, conversation, onChangeSheet}: ConversationSheet
       onPress: () => navigation.navigate('SafetyNumber', {userId}),
     },
   ];
-  const deleteAction: SheetAction = {title: 'Delete messages', icon: 'delete-outline', onPress: () => onChangeSheet('delete')};
-  const createEndAction = (endedConnection: ConversationConnection): SheetAction => ({
+  const deleteAction: SheetAction = {
+    title: 'Delete messages',
+    icon: 'delete-outline',
+    onPress: () => onChangeSheet('delete'),
+  };
+  const createEndAction = (
+    endedConnection: ConversationConnection,
+  ): SheetAction => ({
     title: getEndConnectionText(endedConnection).confirmLabel,
     icon: 'account-minus-outline',
     tone: 'danger',
@@ -39,8 +59,15 @@ function useMenuActions({userId, conversation, onChangeSheet}: ConversationSheet
   return [
     ...(conversation ? links : []),
     ...(lastMessage ? [deleteAction] : []),
-    ...(connection && connection.state !== 'incoming_request' ? [createEndAction(connection)] : []),
-    {title: 'Block', icon: 'cancel', tone: 'danger', onPress: () => onChangeSheet('block')},
+    ...(connection && connection.state !== 'incoming_request'
+      ? [createEndAction(connection)]
+      : []),
+    {
+      title: 'Block',
+      icon: 'cancel',
+      tone: 'danger',
+      onPress: () => onChangeSheet('block'),
+    },
     {
       title: 'Report',
       subtitle: "We can't read your messages, so tell us what happened",
@@ -66,10 +93,25 @@ export function ConversationSheets(props: ConversationSheetsProps) {
 
   return (
     <>
-      <ActionSheet visible={visibleSheet === 'menu'} label="Conversation options" actions={actions} onClose={closeSheet} />
+      <ActionSheet
+        visible={visibleSheet === 'menu'}
+        label="Conversation options"
+        actions={actions}
+        onClose={closeSheet}
+      />
       <SafetySheets
-        visibleSheet={visibleSheet === 'block' || visibleSheet === 'report' ? visibleSheet : null}
-        person={conversation?.peer ?? {userId, displayName: 'this person', avatar: null}}
+        visibleSheet={
+          visibleSheet === 'block' || visibleSheet === 'report'
+            ? visibleSheet
+            : null
+        }
+        person={
+          conversation?.peer ?? {
+            userId,
+            displayName: 'this person',
+            avatar: null,
+          }
+        }
         onClose={closeSheet}
         onBlocked={navigation.popToTop}
       />
@@ -83,7 +125,11 @@ export function ConversationSheets(props: ConversationSheetsProps) {
         onClose={closeSheet}
       />
       {conversation?.connection && (
-        <EndConnectionSheet visible={visibleSheet === 'end'} connection={conversation.connection} onClose={closeSheet} />
+        <EndConnectionSheet
+          visible={visibleSheet === 'end'}
+          connection={conversation.connection}
+          onClose={closeSheet}
+        />
       )}
     </>
   );

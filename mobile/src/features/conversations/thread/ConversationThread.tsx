@@ -12,13 +12,19 @@ import {MessageOptionsSheet} from './MessageOptionsSheet';
 import {useMessageDraft} from './useMessageDraft';
 
 /** Everything below the header of a conversation that the user may write in. */
-export function ConversationThread({conversation}: {conversation: ConversationPreview}) {
+export function ConversationThread({
+  conversation,
+}: {
+  conversation: ConversationPreview;
+}) {
   const peerId = conversation.peer.userId;
   const {plans} = usePeerRecord(peerId);
   const {acceptedPlan} = plans;
   const draft = useMessageDraft(peerId);
   const runWrite = useLocalWrite();
-  const [visibleSheet, setVisibleSheet] = useState<'plan' | 'message' | null>(null);
+  const [visibleSheet, setVisibleSheet] = useState<'plan' | 'message' | null>(
+    null,
+  );
   const [planTarget, setPlanTarget] = useState<PlanSheetTarget>();
   const [selectedMessage, setSelectedMessage] = useState<LocalMessage>();
   const closeSheet = () => setVisibleSheet(null);
@@ -33,13 +39,23 @@ export function ConversationThread({conversation}: {conversation: ConversationPr
   }, []);
   const acceptPlan = useCallback(
     ({basePlan, proposalId}: Required<PlanSheetTarget>) =>
-      runWrite(engine => engine.sendMessage(peerId, createAcceptance(basePlan, proposalId, plans))),
+      runWrite(engine =>
+        engine.sendMessage(
+          peerId,
+          createAcceptance(basePlan, proposalId, plans),
+        ),
+      ),
     [runWrite, peerId, plans],
   );
 
   return (
     <>
-      {acceptedPlan && <AcceptedPlanBar plan={acceptedPlan} onChange={() => openPlanSheet({basePlan: acceptedPlan})} />}
+      {acceptedPlan && (
+        <AcceptedPlanBar
+          plan={acceptedPlan}
+          onChange={() => openPlanSheet({basePlan: acceptedPlan})}
+        />
+      )}
       <MessageList
         conversation={conversation}
         onSelectOpener={draft.appendText}
@@ -47,7 +63,11 @@ export function ConversationThread({conversation}: {conversation: ConversationPr
         onAcceptPlan={acceptPlan}
         onCounterPlan={openPlanSheet}
       />
-      <ConversationFooter conversation={conversation} draft={draft} onProposePlan={() => openPlanSheet({})} />
+      <ConversationFooter
+        conversation={conversation}
+        draft={draft}
+        onProposePlan={() => openPlanSheet({})}
+      />
       {planTarget && (
         <PlanSheet
           // Reopening the sheet for the same target keeps what was typed.
@@ -55,12 +75,19 @@ export function ConversationThread({conversation}: {conversation: ConversationPr
           {...planTarget}
           visible={visibleSheet === 'plan'}
           sharedEvent={conversation.sharedEvent}
-          onSend={content => runWrite(engine => engine.sendMessage(peerId, content))}
+          onSend={content =>
+            runWrite(engine => engine.sendMessage(peerId, content))
+          }
           onClose={closeSheet}
         />
       )}
       {selectedMessage && (
-        <MessageOptionsSheet visible={visibleSheet === 'message'} peerId={peerId} message={selectedMessage} onClose={closeSheet} />
+        <MessageOptionsSheet
+          visible={visibleSheet === 'message'}
+          peerId={peerId}
+          message={selectedMessage}
+          onClose={closeSheet}
+        />
       )}
     </>
   );

@@ -6,12 +6,14 @@ import {useEndConnectionMutation} from '../../connections/queries';
 
 const UNMATCH_TEXT = {
   title: 'Unmatch?',
-  message: "This conversation ends for both of you, and they can't message you or connect again. They get no notification.",
+  message:
+    "This conversation ends for both of you, and they can't message you or connect again. They get no notification.",
   confirmLabel: 'Unmatch',
 };
 const WITHDRAWAL_TEXT = {
   title: 'Withdraw your request?',
-  message: "It disappears from their Requests, and messages that are still waiting won't be sent.",
+  message:
+    "It disappears from their Requests, and messages that are still waiting won't be sent.",
   confirmLabel: 'Withdraw request',
 };
 
@@ -19,7 +21,10 @@ export function getEndConnectionText({state}: ConversationConnection) {
   return state === 'accepted' ? UNMATCH_TEXT : WITHDRAWAL_TEXT;
 }
 
-export function EndConnectionSheet({connection, ...sheetProps}: SheetProps & {connection: ConversationConnection}) {
+export function EndConnectionSheet({
+  connection,
+  ...sheetProps
+}: SheetProps & {connection: ConversationConnection}) {
   const navigation = useAppNavigation();
   const {mutate, isPending, error, reset} = useEndConnectionMutation();
 

@@ -23,23 +23,38 @@ interface MessageCaptionProps extends Pick<TimelineRow, 'status' | 'failure'> {
 }
 
 /** The time under a message and, under an own one, its delivery state. */
-export function MessageCaption({peerId, message, status, failure}: MessageCaptionProps) {
+export function MessageCaption({
+  peerId,
+  message,
+  status,
+  failure,
+}: MessageCaptionProps) {
   const runWrite = useLocalWrite();
-  const isPaused = useMessagingState(state => selectPeerRecord(state, peerId).keyTrust === 'changed');
+  const isPaused = useMessagingState(
+    state => selectPeerRecord(state, peerId).keyTrust === 'changed',
+  );
   const time = formatTime(message.createdAt);
   if (!message.isOwn) {
-    return <Text variant="caption" color="textTertiary" style={styles.time}>{time}</Text>;
+    return (
+      <Text variant="caption" color="textTertiary" style={styles.time}>
+        {time}
+      </Text>
+    );
   }
   const labelByStatus = {
     sent: `Sent ${time}`,
-    sending: isPaused ? 'Waiting for you to confirm' : getErrorCodeMessage('recipient_offline'),
+    sending: isPaused
+      ? 'Waiting for you to confirm'
+      : getErrorCodeMessage('recipient_offline'),
     failed: failure ? LABEL_BY_FAILURE[failure] : undefined,
   };
   return (
     <MessageStatusLine
       status={status}
       label={labelByStatus[status]}
-      onRetry={() => runWrite(engine => engine.retryMessage(peerId, message.index))}
+      onRetry={() =>
+        runWrite(engine => engine.retryMessage(peerId, message.index))
+      }
     />
   );
 }

@@ -10,55 +10,82 @@ import {TimelineItem, type MessageHandlers} from './TimelineItem';
 import type {TimelineRow} from './timelineRows';
 import {useTimeline} from './useTimeline';
 
-const ANCHOR_TO_END = {startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2};
+const ANCHOR_TO_END = {
+  startRenderingFromBottom: true,
+  autoscrollToBottomThreshold: 0.2,
+};
 
 interface MessageListProps extends MessageHandlers {
   conversation: ConversationPreview;
   onSelectOpener(opener: string): void;
 }
 
-export const MessageList = memo(({conversation, onSelectOpener, ...handlers}: MessageListProps) => {
-  const {rows, error, hasPreviousPage, loadPreviousPage} = useTimeline(conversation.peer.userId);
-  const listRef = useRef<FlashListRef<TimelineRow>>(null);
-  const lastEntry = rows?.at(-1)?.entry;
-  const lastOwnMessageId = lastEntry?.kind === 'message' && lastEntry.isOwn ? lastEntry.id : null;
-  useEffect(() => {
-    if (lastOwnMessageId) {
-      listRef.current?.scrollToEnd({animated: false});
-    }
-  }, [lastOwnMessageId]);
-
-  const loadingState = error ? (
-    <Banner tone="danger" message="Couldn't open the messages on this phone." action={{label: 'Retry', onPress: loadPreviousPage}} />
-  ) : (
-    <Spinner />
-  );
-  const header = hasPreviousPage ? loadingState : <ConversationIntro conversation={conversation} />;
-
-  if (!rows?.length) {
-    return (
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-        {header}
-        {rows && conversation.peer.publicKey !== null && <OpenerSuggestions conversation={conversation} onSelect={onSelectOpener} />}
-      </ScrollView>
+export const MessageList = memo(
+  ({conversation, onSelectOpener, ...handlers}: MessageListProps) => {
+    const {rows, error, hasPreviousPage, loadPreviousPage} = useTimeline(
+      conversation.peer.userId,
     );
-  }
-  return (
-    <FlashList
-      ref={listRef}
-      data={rows}
-      keyExtractor={({entry}) => String(entry.index)}
-      getItemType={({entry}) => (entry.kind === 'message' && entry.plan ? 'plan' : entry.kind)}
-      renderItem={({item}) => <TimelineItem {...item} {...handlers} conversation={conversation} />}
-      ListHeaderComponent={header}
-      maintainVisibleContentPosition={ANCHOR_TO_END}
-      onStartReached={loadPreviousPage}
-      onStartReachedThreshold={0.5}
-      keyboardDismissMode="interactive"
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-    />
-  );
-});
+    const listRef = useRef<FlashListRef<TimelineRow>>(null);
+    const lastEntry = rows?.at(-1)?.entry;
+    const lastOwnMessageId =
+      lastEntry?.kind === 'message' && lastEntry.isOwn ? lastEntry.id : null;
+    useEffect(() => {
+      if (lastOwnMessageId) {
+        listRef.current?.scrollToEnd({animated: false});
+      }
+    }, [lastOwnMessageId]);
+
+    const loadingState = error ? (
+      <Banner
+        tone="danger"
+        message="Couldn't open the messages on this phone."
+        action={{label: 'Retry', onPress: loadPreviousPage}}
+      />
+    ) : (
+      <Spinner />
+    );
+    const header = hasPreviousPage ? (
+      loadingState
+    ) : (
+      <ConversationIntro conversation={conversation} />
+    );
+
+    if (!rows?.length) {
+      return (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}>
+          {header}
+          {rows && conversation.peer.publicKey !== null && (
+            <OpenerSuggestions
+              conversation={conversation}
+              onSelect={onSelectOpener}
+            />
+          )}
+        </ScrollView>
+      );
+    }
+    return (
+      <FlashList
+        ref={listRef}
+        data={rows}
+        keyExtractor={({entry}) => String(entry.index)}
+        getItemType={({entry}) =>
+          entry.kind === 'message' && entry.plan ? 'plan' : entry.kind
+        }
+        renderItem={({item}) => (
+          <TimelineItem {...item} {...handlers} conversation={conversation} />
+        )}
+        ListHeaderComponent={header}
+        maintainVisibleContentPosition={ANCHOR_TO_END}
+        onStartReached={loadPreviousPage}
+        onStartReachedThreshold={0.5}
+        keyboardDismissMode="interactive"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      />
+    );
+  },
+);
 
 const styles = StyleSheet.create({content: {padding: spacing.chatGutter}});

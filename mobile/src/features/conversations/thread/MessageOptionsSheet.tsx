@@ -1,5 +1,10 @@
 import {setStringAsync} from 'expo-clipboard';
-import {ActionSheet, useToast, type SheetAction, type SheetProps} from '../../../ui';
+import {
+  ActionSheet,
+  useToast,
+  type SheetAction,
+  type SheetProps,
+} from '../../../ui';
 import {getDeliveryState, type LocalMessage} from '../engine/records';
 import {usePeerRecord} from '../MessagingProvider';
 import {useLocalWrite} from '../useLocalWrite';
@@ -9,7 +14,11 @@ interface MessageOptionsSheetProps extends SheetProps {
   message: LocalMessage;
 }
 
-export function MessageOptionsSheet({peerId, message, ...sheetProps}: MessageOptionsSheetProps) {
+export function MessageOptionsSheet({
+  peerId,
+  message,
+  ...sheetProps
+}: MessageOptionsSheetProps) {
   const {showToast} = useToast();
   const runWrite = useLocalWrite();
   const {failure} = getDeliveryState(usePeerRecord(peerId), message);
@@ -17,7 +26,8 @@ export function MessageOptionsSheet({peerId, message, ...sheetProps}: MessageOpt
     {
       title: 'Copy text',
       icon: 'content-copy',
-      onPress: () => void setStringAsync(message.text).then(() => showToast('Copied')),
+      onPress: () =>
+        void setStringAsync(message.text).then(() => showToast('Copied')),
     },
   ];
   // A plan message has changed the state of other plan cards, so it can only be retried or superseded.
@@ -26,8 +36,11 @@ export function MessageOptionsSheet({peerId, message, ...sheetProps}: MessageOpt
       title: 'Delete unsent message',
       icon: 'delete-outline',
       tone: 'danger',
-      onPress: () => runWrite(engine => engine.deleteFailedMessage(peerId, message.index)),
+      onPress: () =>
+        runWrite(engine => engine.deleteFailedMessage(peerId, message.index)),
     });
   }
-  return <ActionSheet {...sheetProps} label="Message options" actions={actions} />;
+  return (
+    <ActionSheet {...sheetProps} label="Message options" actions={actions} />
+  );
 }

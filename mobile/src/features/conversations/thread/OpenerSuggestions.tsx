@@ -8,16 +8,27 @@ interface OpenerSuggestionsProps {
 }
 
 /** Fills an empty conversation. A Romantic connection exists only after a match, so its openers cannot show earlier. */
-export function OpenerSuggestions({conversation: {connection, sharedEvent}, onSelect}: OpenerSuggestionsProps) {
-  const {openers, showMoreOpeners} = useOpenerSuggestions(connection?.mode ?? 'social', sharedEvent);
+export function OpenerSuggestions({
+  conversation: {connection, sharedEvent},
+  onSelect,
+}: OpenerSuggestionsProps) {
+  const {openers, showMoreOpeners} = useOpenerSuggestions(
+    connection?.mode ?? 'social',
+    sharedEvent,
+  );
   return (
     <>
-      <SectionHeader title="Ways to say hi" action={{label: 'More ideas', onPress: showMoreOpeners}} />
+      <SectionHeader
+        title="Ways to say hi"
+        action={{label: 'More ideas', onPress: showMoreOpeners}}
+      />
       <Stack gap={8}>
         {openers.map(opener => (
           <Card key={opener} onPress={() => onSelect(opener)}>
             <Row gap={12}>
-              <Stack flex={1}><Text weight="500">{opener}</Text></Stack>
+              <Stack flex={1}>
+                <Text weight="500">{opener}</Text>
+              </Stack>
               <Icon name="plus" color="accentText" />
             </Row>
           </Card>

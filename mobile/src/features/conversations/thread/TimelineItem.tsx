@@ -17,7 +17,8 @@ export interface MessageHandlers {
   onCounterPlan(target: PlanSheetTarget): void;
 }
 
-type TimelineItemProps = TimelineRow & MessageHandlers & {conversation: ConversationPreview};
+type TimelineItemProps = TimelineRow &
+  MessageHandlers & {conversation: ConversationPreview};
 
 function KeyChangeNotice({peer}: Pick<ConversationPreview, 'peer'>) {
   const navigation = useAppNavigation();
@@ -29,13 +30,17 @@ function KeyChangeNotice({peer}: Pick<ConversationPreview, 'peer'>) {
       action={{
         label: 'View',
         'aria-label': 'View safety number',
-        onPress: () => navigation.navigate('SafetyNumber', {userId: peer.userId}),
+        onPress: () =>
+          navigation.navigate('SafetyNumber', {userId: peer.userId}),
       }}
     />
   );
 }
 
-function MessageBody({message, ...item}: TimelineItemProps & {message: LocalMessage}) {
+function MessageBody({
+  message,
+  ...item
+}: TimelineItemProps & {message: LocalMessage}) {
   const {id, isOwn, text, plan} = message;
   if (plan && plan.action !== 'accept') {
     const target = {basePlan: plan, proposalId: id};
@@ -44,7 +49,9 @@ function MessageBody({message, ...item}: TimelineItemProps & {message: LocalMess
         plan={plan}
         isOwn={isOwn}
         status={item.proposalStatus}
-        hasPassed={plan.localTime < getCurrentLocalTime(item.conversation.sharedEvent)}
+        hasPassed={
+          plan.localTime < getCurrentLocalTime(item.conversation.sharedEvent)
+        }
         onAccept={() => item.onAcceptPlan(target)}
         onCounter={() => item.onCounterPlan(target)}
       />
@@ -64,16 +71,32 @@ function MessageBody({message, ...item}: TimelineItemProps & {message: LocalMess
 }
 
 export const TimelineItem = memo((item: TimelineItemProps) => {
-  const {entry, conversation: {peer}} = item;
+  const {
+    entry,
+    conversation: {peer},
+  } = item;
   return (
-    <View style={item.startsGroup ? styles.groupStart : styles.groupContinuation}>
-      {item.startsDay && <LabeledDivider label={formatDayDivider(entry.createdAt)} style={styles.divider} />}
+    <View
+      style={item.startsGroup ? styles.groupStart : styles.groupContinuation}>
+      {item.startsDay && (
+        <LabeledDivider
+          label={formatDayDivider(entry.createdAt)}
+          style={styles.divider}
+        />
+      )}
       {entry.kind === 'key_change' ? (
         <KeyChangeNotice peer={peer} />
       ) : (
         <>
           <MessageBody {...item} message={entry} />
-          {item.hasCaption && <MessageCaption peerId={peer.userId} message={entry} status={item.status} failure={item.failure} />}
+          {item.hasCaption && (
+            <MessageCaption
+              peerId={peer.userId}
+              message={entry}
+              status={item.status}
+              failure={item.failure}
+            />
+          )}
         </>
       )}
     </View>

@@ -4,7 +4,13 @@ import {getErrorMessage} from '../../../services';
 import {EmptyState} from '../../../ui';
 
 /** Explains the server's refusal to open a conversation. */
-export function UnavailableConversation({error, onReport}: {error: unknown; onReport(): void}) {
+export function UnavailableConversation({
+  error,
+  onReport,
+}: {
+  error: unknown;
+  onReport(): void;
+}) {
   const navigation = useAppNavigation();
   if (hasErrorCode(error, 'mode_disabled')) {
     return (
@@ -12,7 +18,10 @@ export function UnavailableConversation({error, onReport}: {error: unknown; onRe
         icon="account-multiple-outline"
         title="Social mode is off"
         message="Turn it on to message people who are going to your events."
-        action={{label: 'Open settings', onPress: () => navigation.popTo('Tabs', {screen: 'You'})}}
+        action={{
+          label: 'Open settings',
+          onPress: () => navigation.popTo('Tabs', {screen: 'You'}),
+        }}
       />
     );
   }
@@ -22,7 +31,10 @@ export function UnavailableConversation({error, onReport}: {error: unknown; onRe
         icon="calendar-account-outline"
         title="Join the same event first"
         message="You can start a conversation with people who are going to one of your events, until a week after it ends."
-        action={{label: 'Browse events', onPress: () => navigation.popTo('Tabs', {screen: 'Events'})}}
+        action={{
+          label: 'Browse events',
+          onPress: () => navigation.popTo('Tabs', {screen: 'Events'}),
+        }}
       />
     );
   }
@@ -32,7 +44,11 @@ export function UnavailableConversation({error, onReport}: {error: unknown; onRe
       tone="neutral"
       title={getErrorMessage(error)}
       message="You can't message each other. If something was wrong, you can still tell us."
-      action={{label: 'Report this person', variant: 'secondary', onPress: onReport}}
+      action={{
+        label: 'Report this person',
+        variant: 'secondary',
+        onPress: onReport,
+      }}
     />
   );
 }

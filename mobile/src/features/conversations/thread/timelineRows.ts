@@ -1,7 +1,11 @@
 import {millisecondsInMinute} from 'date-fns/constants';
 import {isSameDay} from 'date-fns/isSameDay';
 import {getProposalStatus} from '../engine/planState';
-import {getDeliveryState, type HistoryEntry, type PeerRecord} from '../engine/records';
+import {
+  getDeliveryState,
+  type HistoryEntry,
+  type PeerRecord,
+} from '../engine/records';
 
 const MAX_GROUP_GAP_MS = 5 * millisecondsInMinute;
 
@@ -18,17 +22,27 @@ function areGrouped(first?: HistoryEntry, second?: HistoryEntry) {
 }
 
 /** Adds what each entry needs from its neighbours and from the peer record. */
-export function buildTimelineRows(entries: HistoryEntry[], record: Pick<PeerRecord, 'outbox' | 'plans'>) {
+export function buildTimelineRows(
+  entries: HistoryEntry[],
+  record: Pick<PeerRecord, 'outbox' | 'plans'>,
+) {
   return entries.map((entry, index) => {
     const previous = entries[index - 1];
     const next = entries[index + 1];
     const {status, failure} = getDeliveryState(record, entry);
-    const sharesNextCaption = next && areGrouped(entry, next) && !failure && getDeliveryState(record, next).status === status;
+    const sharesNextCaption =
+      next &&
+      areGrouped(entry, next) &&
+      !failure &&
+      getDeliveryState(record, next).status === status;
     return {
       entry,
       status,
       failure,
-      proposalStatus: entry.kind === 'message' ? getProposalStatus(record.plans, entry.id) : 'closed',
+      proposalStatus:
+        entry.kind === 'message'
+          ? getProposalStatus(record.plans, entry.id)
+          : 'closed',
       startsDay: !previous || !isSameDay(previous.createdAt, entry.createdAt),
       startsGroup: !areGrouped(previous, entry),
       hasCaption: !sharesNextCaption,

@@ -24,7 +24,10 @@ export function useMessageDraft(peerId: string) {
   useEffect(() => () => saveDraft(), [settledText]);
 
   const appendText = useCallback(
-    (addedText: string) => setText((text = storedText) => `${text.trimEnd()} ${addedText}`.trimStart()),
+    (addedText: string) =>
+      setText((text = storedText) =>
+        `${text.trimEnd()} ${addedText}`.trimStart(),
+      ),
     [storedText],
   );
 
