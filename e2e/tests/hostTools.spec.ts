@@ -70,7 +70,8 @@ test("shows a promotion, demotion, timeout and ban on the member's open chat", a
   await pressButton(hostPage, /^Host tools/);
   await pressButton(hostPage, 'Unban, Nico');
   await waitForText(hostPage, 'Nobody is timed out or banned');
-  await pressButton(memberPage, /^(Rejoin|Join) tribe/);
+  await pressButton(memberPage, 'See the tribe');
+  await pressButton(memberPage, 'Join tribe');
   await expect(getComposer(memberPage)).toBeVisible();
 
   await pressButton(hostPage, 'Action log');

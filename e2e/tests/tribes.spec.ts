@@ -103,7 +103,7 @@ test('keeps a shared invite through sign-up, and ends it on reset', async ({
   const guestPage = await openApp({deepLink: inviteUrl});
   await signInOnScreen(guestPage, server, `${randomUUID()}@example.com`);
   await openMediaStep(guestPage);
-  await pressButton(guestPage, /^Finish/);
+  await pressButton(guestPage, 'Show me events');
   await expect(guestPage.getByRole('heading', {name})).toBeVisible();
   await pressButton(guestPage, 'Join tribe');
   await expect(guestPage.getByLabel('Message the tribe')).toBeVisible();
@@ -150,8 +150,7 @@ test("mutes, leaves and rejoins an event's tribe", async ({
   await waitForText(page, 'No tribes yet');
 
   await openLink(page, `samewhere://events/${eventId}`);
-  await pressButton(page, /Open tribe|Rejoin/);
-  await pressButton(page, /^(Rejoin|Join) tribe/);
+  await pressButton(page, 'Rejoin tribe');
   await waitForText(page, 'Gate 4 at 19:30!');
 });
 

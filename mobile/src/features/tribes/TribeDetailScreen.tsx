@@ -116,7 +116,7 @@ export function TribeDetailScreen({
   const {tribeId} = route.params;
   const query = useTribeQuery(tribeId);
   const tribe = getDisplayableData(query);
-  const {joinTribe, isJoining} = useJoinTribe(tribeId);
+  const {joinTribe, isJoining} = useJoinTribe(tribeId, 'replace');
   const [openSheet, setOpenSheet] = useState<TribeSheetName | null>(null);
   const editButton = tribe && canEditTribe(tribe) && (
     <IconButton

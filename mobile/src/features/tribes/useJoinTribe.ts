@@ -3,7 +3,10 @@ import {useErrorToast} from '../../queryViews';
 import {useJoinTribeMutation} from './queries';
 
 /** Joins a tribe that needs no invite code and opens its chat. */
-export function useJoinTribe(tribeId: string) {
+export function useJoinTribe(
+  tribeId: string,
+  navigationMethod: 'push' | 'replace' = 'push',
+) {
   const navigation = useAppNavigation();
   const showErrorToast = useErrorToast();
   const mutation = useJoinTribeMutation();
@@ -12,7 +15,8 @@ export function useJoinTribe(tribeId: string) {
     // The callbacks of `mutate` would be lost when the joined tribe leaves the Discover list first.
     mutation.mutateAsync({tribeId}).then(
       () =>
-        navigation.isFocused() && navigation.navigate('TribeChat', {tribeId}),
+        navigation.isFocused() &&
+        navigation[navigationMethod]('TribeChat', {tribeId}),
       (error: unknown) => showErrorToast(error, joinTribe),
     );
   }
