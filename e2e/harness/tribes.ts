@@ -1,8 +1,9 @@
 import {expect, type Page} from '@playwright/test';
+import {getButton} from './accounts';
 
 /** A string must equal the whole name. */
 export async function pressButton(page: Page, name: string | RegExp) {
-  await page.getByRole('button', {name, exact: true}).click();
+  await getButton(page, name).click();
 }
 
 export async function waitForText(page: Page, text: string | RegExp) {

@@ -1,4 +1,4 @@
-import type {Page} from '@playwright/test';
+import type {Page, Route} from '@playwright/test';
 import {connectChatMember} from '@samewhere/server/test/chatFixtures';
 import type {Fixtures, TestUser} from '@samewhere/server/test/fixtures';
 import {
@@ -139,7 +139,8 @@ test('tribes', async ({fixtures, openApp}) => {
   await closeSheet(page);
   await pressButton(page, 'Close');
 
-  await openTribeDetails(page, group.name);
+  await pressButton(page, /Small group/);
+  await pressButton(page, 'Tribe details');
   await captureAfterText(page, 'Joined just now', 'tribe-detail-group');
   await navigateBack(page, 2);
   await openTribeDetails(page, sketchers.name);
@@ -171,14 +172,11 @@ test('tribes while loading, failing and empty', async ({fixtures, openApp}) => {
   await openTribesTab(page);
   await captureAfterText(page, 'No tribes yet', 'tribes-empty');
 
-  const failure = Promise.withResolvers<void>();
-  await page.route('**/invites/*', async route => {
-    await failure.promise;
-    await route.abort('internetdisconnected');
-  });
+  const routes: Route[] = [];
+  await page.route('**/invites/*', route => routes.push(route));
   await openLink(page, 'samewhere://invites/pending');
   await captureAfterText(page, 'Tribe invite', 'tribe-invite-loading');
-  failure.resolve();
+  await Promise.all(routes.map(route => route.abort('internetdisconnected')));
   await captureAfterText(page, 'Try again', 'tribe-invite-error');
 });
 

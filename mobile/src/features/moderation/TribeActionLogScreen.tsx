@@ -3,8 +3,11 @@ import {formatDayDivider, formatTime, isolateBidi} from '../../formatting';
 import type {StackScreenProps} from '../../navigation/types';
 import {PagedList} from '../../queryViews';
 import {usePageItems} from '../../services';
-import {EmptyState, ListRow} from '../../ui';
-import {createGroupedListProps} from '../tribes/components/listLayout';
+import {EmptyState, IconTile, ListRow} from '../../ui';
+import {
+  createGroupedListProps,
+  listStyles,
+} from '../tribes/components/listLayout';
 import {useTribeQuery} from '../tribes/queries';
 import {describeModerationAction} from './actionText';
 import {HostToolScreen} from './components/HostToolScreen';
@@ -12,7 +15,7 @@ import {getModeratedUserName} from './moderationText';
 import {useTribeActionsQuery} from './queries';
 
 function renderEntry(entry: TribeAction) {
-  const {detail, ...rowProps} = describeModerationAction(
+  const {title, detail, icon, tone} = describeModerationAction(
     entry,
     getModeratedUserName(entry.actor),
     getModeratedUserName(entry.target),
@@ -20,7 +23,8 @@ function renderEntry(entry: TribeAction) {
   const time = `${formatDayDivider(entry.createdAt)} ${formatTime(entry.createdAt)}`;
   return (
     <ListRow
-      {...rowProps}
+      leading={<IconTile icon={icon} tone={tone} />}
+      title={title}
       subtitle={detail ? `${time} · ${isolateBidi(detail)}` : time}
     />
   );
@@ -36,6 +40,7 @@ export function TribeActionLogScreen({
   return (
     <HostToolScreen title="Action log" tribe={tribe} query={query}>
       <PagedList
+        contentContainerStyle={listStyles.belowNavigationBar}
         query={query}
         {...createGroupedListProps(entries, entry => entry.id, renderEntry)}
         emptyState={

@@ -4,6 +4,7 @@ import {PagedList} from '../../queryViews';
 import {usePageItems} from '../../services';
 import {spacing} from '../../theme';
 import {CardSkeleton, EmptyState} from '../../ui';
+import {listStyles} from '../tribes/components/listLayout';
 import {useTribeQuery} from '../tribes/queries';
 import {HostToolScreen} from './components/HostToolScreen';
 import {ReviewItemCard} from './components/ReviewItemCard';
@@ -30,6 +31,7 @@ export function TribeReviewQueueScreen({
       tribe={tribe}
       query={query}>
       <PagedList
+        contentContainerStyle={listStyles.belowNavigationBar}
         query={query}
         rows={items}
         keyExtractor={item => item.messageId}

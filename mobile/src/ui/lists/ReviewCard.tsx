@@ -6,6 +6,7 @@ import {Button, type ButtonProps} from '../buttons/Button';
 import {ButtonRow} from '../buttons/ButtonRow';
 import {Tag, type TagProps} from '../labels/Tag';
 import {Avatar, type AvatarUser} from '../people/Avatar';
+import {Icon} from '../primitives/Icon';
 import {OptionalPressable} from '../primitives/OptionalPressable';
 import {Row} from '../primitives/Row';
 import {Stack} from '../primitives/Stack';
@@ -47,9 +48,14 @@ export function ReviewCard({
         <OptionalPressable onPress={onPressAuthor} style={styles.author}>
           <Avatar user={author} size={36} />
           <Stack flex={1}>
-            <Text variant="label" numberOfLines={2}>
-              {title}
-            </Text>
+            <Row gap={2}>
+              <Text variant="label" numberOfLines={2} style={styles.title}>
+                {title}
+              </Text>
+              {onPressAuthor && (
+                <Icon name="chevron-right" size={16} color="textTertiary" />
+              )}
+            </Row>
             {subtitle ? (
               <Text variant="caption" weight="500" color="textTertiary">
                 {subtitle}
@@ -87,5 +93,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 8,
   },
+  title: {flexShrink: 1},
   quote: {lineHeight: 20},
 });

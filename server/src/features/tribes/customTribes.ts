@@ -4,6 +4,7 @@ import type {AppContext} from '../../infrastructure/context';
 import type {Transaction} from '../../infrastructure/database/database';
 import {createValidationError} from '../../infrastructure/errors';
 import type {OnboardedViewer} from '../../infrastructure/viewer';
+import {lockActiveUser} from '../events/repository';
 import {buildListedCondition} from '../events/visibility';
 import {notifyReviewQueueChanged} from '../moderation/reviewQueue';
 import {recordTribeAction} from '../moderation/tribeActions';
@@ -40,9 +41,6 @@ async function assertBelowOwnedTribeLimit(
   transaction: Transaction,
   userId: string,
 ) {
-  await transaction.execute(
-    sql`SELECT FROM users WHERE id = ${userId} FOR NO KEY UPDATE`,
-  );
   const ownedCount = await transaction.execute(sql`
     SELECT FROM tribe_members member JOIN tribes tribe ON tribe.id = member.tribe_id
      WHERE member.user_id = ${userId} AND member.role = 'owner' AND tribe.kind = 'custom' AND tribe.closed_at IS NULL`);
@@ -70,6 +68,7 @@ export function createCustomTribe(
   input: TribeInput,
 ) {
   return context.database.runTransaction(async transaction => {
+    await lockActiveUser(transaction, ownerId);
     await assertBelowOwnedTribeLimit(transaction, ownerId);
     await attachUploads(transaction, {
       ...COVER_RULE,

@@ -4,7 +4,7 @@ import type {AppContext} from '../../infrastructure/context';
 import type {Transaction} from '../../infrastructure/database/database';
 import {emitToTribe} from '../chat/subscriptions';
 import {createNotifications} from '../notifications/createNotifications';
-import {removeTribeMember} from './membership';
+import {formatGroupName, removeTribeMember} from './membership';
 import {ensureActiveOwner} from './ownership';
 
 export function broadcastTribeUpdate(
@@ -17,19 +17,21 @@ export function broadcastTribeUpdate(
   );
 }
 
-/** Keeps the name of an event's tribe equal to the event's title. */
+/** Names an event's tribe and its small groups after the event's new title. */
 export async function renameEventTribe(
   context: AppContext,
   transaction: Transaction,
   {eventId, name}: {eventId: string; name: string},
 ) {
-  const tribe = await transaction.queryOptionalRow<{id: string}>(sql`
-    UPDATE tribes SET name = ${name} WHERE event_id = ${eventId} AND kind = 'event' AND name <> ${name} RETURNING id`);
-  if (tribe) {
-    broadcastTribeUpdate(context, transaction, {
-      tribeId: tribe.id,
-      changes: {name},
-    });
+  const tribes = await transaction.queryRows<{
+    tribeId: string;
+    name: string;
+  }>(sql`
+    UPDATE tribes SET name = CASE kind WHEN 'group' THEN ${formatGroupName(name)} ELSE ${name} END
+     WHERE id IN (SELECT id FROM tribes WHERE event_id = ${eventId} AND kind <> 'custom' ORDER BY id FOR NO KEY UPDATE)
+    RETURNING id AS tribe_id, name`);
+  for (const {tribeId, ...changes} of tribes) {
+    broadcastTribeUpdate(context, transaction, {tribeId, changes});
   }
 }
 

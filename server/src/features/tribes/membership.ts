@@ -6,7 +6,7 @@ import {
   subscribeUserToTribe,
   unsubscribeUserFromTribe,
 } from '../chat/subscriptions';
-import {getTribeAccess, lockTribe, type MemberKey} from './access';
+import {lockTribe, type MemberKey} from './access';
 import {generateInviteCode} from './inviteCodes';
 import {ensureActiveOwner} from './ownership';
 
@@ -21,27 +21,52 @@ interface NewTribe {
   ownerId: string;
 }
 
-function invalidateMembership(context: AppContext, userId: string) {
-  context.realtime.invalidateResources(
-    [userId],
-    ['tribes', 'badges', 'notifications', 'groups', 'events'],
-  );
+interface NewMembers {
+  tribeId: string;
+  userIds: string[];
 }
 
-async function insertMember(
+/** Distinguishes a small group from its event's tribe, which has the event's title. */
+export function formatGroupName(eventTitle: string) {
+  return `${eventTitle} group`;
+}
+
+function invalidateMembership(context: AppContext, userIds: string[]) {
+  context.realtime.invalidateResources(userIds, [
+    'tribes',
+    'badges',
+    'notifications',
+    'groups',
+    'events',
+  ]);
+}
+
+/** Every way of joining ends in this statement, so that a ban applies to all of them. Returns the number added. */
+async function insertMembers(
   context: AppContext,
   transaction: Transaction,
-  {tribeId, userId}: MemberKey,
+  {tribeId, userIds}: NewMembers,
   role: TribeRole,
 ) {
-  await transaction.execute(sql`
-    WITH tribe AS (UPDATE tribes SET member_count = member_count + 1 WHERE id = ${tribeId} RETURNING id, revision)
-    INSERT INTO tribe_members (tribe_id, user_id, role, last_read_sequence, joined_at)
-    SELECT id, ${userId}, ${role}, revision, ${context.getCurrentTime()} FROM tribe`);
-  transaction.runAfterCommit(() =>
-    subscribeUserToTribe(context, userId, tribeId),
-  );
-  transaction.runAfterCommit(() => invalidateMembership(context, userId));
+  const members = await transaction.queryRows<{userId: string}>(sql`
+    WITH new_member AS (
+      INSERT INTO tribe_members (tribe_id, user_id, role, last_read_sequence, joined_at)
+      SELECT tribe.id, new_user_id, ${role}, tribe.revision, ${context.getCurrentTime()}
+        FROM tribes tribe, unnest(${userIds}::uuid[]) new_user_id
+       WHERE tribe.id = ${tribeId} AND tribe.closed_at IS NULL
+         AND NOT EXISTS (SELECT FROM tribe_restrictions WHERE tribe_id = tribe.id AND user_id = new_user_id AND kind = 'ban')
+      ON CONFLICT (tribe_id, user_id) DO NOTHING
+      RETURNING user_id),
+    counted_tribe AS (UPDATE tribes SET member_count = member_count + (SELECT count(*) FROM new_member) WHERE id = ${tribeId})
+    SELECT user_id FROM new_member`);
+  const addedUserIds = members.map(({userId}) => userId);
+  transaction.runAfterCommit(() => {
+    addedUserIds.forEach(userId =>
+      subscribeUserToTribe(context, userId, tribeId),
+    );
+    invalidateMembership(context, addedUserIds);
+  });
+  return addedUserIds.length;
 }
 
 /** Creates a tribe with `ownerId` as its only member and returns its id. */
@@ -65,34 +90,33 @@ export async function createTribe(
     VALUES (${kind}, ${name}, ${description}, ${eventId}, ${coverId}, ${cityId}, ${visibility}, ${inviteCode},
             ${context.getCurrentTime()})
     RETURNING id AS tribe_id`);
-  await insertMember(context, transaction, {tribeId, userId: ownerId}, 'owner');
+  await insertMembers(
+    context,
+    transaction,
+    {tribeId, userIds: [ownerId]},
+    'owner',
+  );
   return tribeId;
 }
 
-/** Every way of joining goes through this function, so that a ban applies to all of them. */
-export async function addTribeMember(
+/** Skips banned users and existing members, and adds nobody to a closed tribe. */
+export async function addTribeMembers(
+  context: AppContext,
+  transaction: Transaction,
+  members: NewMembers,
+) {
+  await lockTribe(transaction, members.tribeId);
+  if ((await insertMembers(context, transaction, members, 'member')) > 0) {
+    await ensureActiveOwner(context, transaction, members.tribeId);
+  }
+}
+
+export function addTribeMember(
   context: AppContext,
   transaction: Transaction,
   {tribeId, userId}: MemberKey,
-): Promise<'added' | 'already_member' | 'banned' | 'closed'> {
-  await lockTribe(transaction, tribeId);
-  const {role, banReason, isClosed} = await getTribeAccess(
-    transaction,
-    tribeId,
-    userId,
-  );
-  if (role !== null) {
-    return 'already_member';
-  }
-  if (banReason !== null) {
-    return 'banned';
-  }
-  if (isClosed) {
-    return 'closed';
-  }
-  await insertMember(context, transaction, {tribeId, userId}, 'member');
-  await ensureActiveOwner(context, transaction, tribeId);
-  return 'added';
+) {
+  return addTribeMembers(context, transaction, {tribeId, userIds: [userId]});
 }
 
 /** Ends a membership, if there is one. A tribe closes with its last member, unless it belongs to an event. */
@@ -116,7 +140,7 @@ export async function removeTribeMember(
   transaction.runAfterCommit(() =>
     unsubscribeUserFromTribe(context, userId, tribeId),
   );
-  transaction.runAfterCommit(() => invalidateMembership(context, userId));
+  transaction.runAfterCommit(() => invalidateMembership(context, [userId]));
   if (member.role === 'owner') {
     await ensureActiveOwner(context, transaction, tribeId);
   }

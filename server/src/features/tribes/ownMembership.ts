@@ -2,6 +2,7 @@ import {ApiError} from '@samewhere/contract';
 import sql from 'sql-template-tag';
 import type {AppContext} from '../../infrastructure/context';
 import type {Transaction} from '../../infrastructure/database/database';
+import {lockActiveUser} from '../events/repository';
 import {
   assertNotBanned,
   assertTribeMember,
@@ -39,6 +40,7 @@ export function joinTribe(
 ) {
   const {tribeId, userId} = caller;
   return context.database.runTransaction(async transaction => {
+    await lockActiveUser(transaction, userId);
     await lockTribe(transaction, tribeId);
     const access = await getTribeAccess(transaction, tribeId, userId);
     if (access.role === null) {

@@ -78,6 +78,7 @@ export function BlockedWordsSheet({
       <TextField
         label="Word or phrase"
         hint="Separate several with commas"
+        placeholder="Such as resale, promo code"
         autoCapitalize="none"
         autoCorrect={false}
         submitBehavior="submit"

@@ -43,7 +43,7 @@ export function SearchScreen({
             Array.from(text).slice(0, TRIBE_LIMITS.maxSearchLength).join(''),
           )
         }
-        style={listStyles.fixedHeader}
+        style={[listStyles.fixedHeader, listStyles.belowNavigationBar]}
       />
       <OfflineBanner query={query} style={listStyles.fixedHeader} />
       {children}

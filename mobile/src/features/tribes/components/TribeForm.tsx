@@ -35,8 +35,8 @@ import {useShareInvite} from '../useShareInvite';
 import {LinkedEventField} from './LinkedEventField';
 
 const VISIBILITY_HINTS = {
-  open: 'Listed in Discover, and anyone can join',
-  invite: 'Hidden, and people join with your link',
+  open: 'Anyone can find it in Discover',
+  invite: 'Only people with your link',
 };
 
 /** Creates a tribe, or edits `tribe`. */

@@ -23,6 +23,7 @@ export function createGroupedListProps<Item>(
 }
 
 export const listStyles = StyleSheet.create({
+  belowNavigationBar: {paddingTop: 8},
   /** A banner or search field between the screen's header and its list. */
   fixedHeader: {
     marginHorizontal: spacing.screenGutter,
