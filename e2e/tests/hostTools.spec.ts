@@ -110,13 +110,13 @@ test("applies blocked words, slow mode and moderators-only posting to the member
   await waitForText(hostPage, '1 word');
 
   await sendMessage(memberPage, 'Is resale allowed?');
-  await waitForText(memberPage, 'Waiting for the host');
+  await waitForText(memberPage, 'Only you can see this');
   await expect(hostPage.getByRole('group', {name: 'Yuki'})).toContainText(
     'Blocked word',
   );
   await pressButton(hostPage, 'Approve');
   await waitForText(hostPage, 'No messages waiting');
-  await expect(memberPage.getByText('Waiting for the host')).toBeHidden();
+  await expect(memberPage.getByText('Only you can see this')).toBeHidden();
   await waitForText(memberPage, 'Is resale allowed?');
 
   await hostPage.getByRole('radio', {name: '5 min'}).click();
