@@ -3,7 +3,7 @@ import type {AppContext} from '../../infrastructure/context';
 import type {Transaction} from '../../infrastructure/database/database';
 import {createNotifications} from '../notifications/createNotifications';
 import {deleteUploads} from '../uploads/service';
-import {deleteAttendance} from './attendance';
+import {deleteAttendance} from './leaving';
 import {invalidateAdminQueue, invalidateEventForParticipants} from './audience';
 import {listCoverIds, listUnusedCoverIds} from './eventRules';
 import {lockEvent, saveEvent, type StoredEvent} from './repository';

@@ -40,10 +40,10 @@ export function buildEventPage(
       <p class="overline">${event.categoryName} · ${event.cityName}</p>
       <h1 dir="auto">${summary.title}</h1>
       $${hasEnded ? html`<p class="notice">This event has ended.</p>` : ''}
-      <div class="card">
+      <section class="card">
         <p><strong>${timeRange}</strong><br />${event.cityName} time</p>
         <p><strong dir="auto">${event.venue}</strong><br />${event.cityName}</p>
-      </div>
+      </section>
       <p class="multiline" dir="auto">${event.description}</p>
       <a class="button" href="samewhere://events/$${summary.id}"
         >Open in Samewhere</a

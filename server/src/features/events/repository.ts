@@ -42,13 +42,26 @@ export const EVENT_EDIT_JSON = sql`(
                            'coverId', cover_id, 'rejectReason', reject_reason)
     FROM event_edits WHERE event_id = event.id)`;
 
-/** Serializes the writes of one user with each other, and with that user's suspension or deletion. */
+/**
+ * Serializes each user's writes with each other, and with that user's suspension or deletion.
+ * Returns the ids of the users who are neither suspended nor deleted.
+ */
+export async function lockActiveUsers(
+  transaction: Transaction,
+  userIds: string[],
+) {
+  const rows = await transaction.queryRows<{id: string}>(sql`
+    SELECT id FROM users WHERE id = ANY(${userIds}) AND suspended_at IS NULL ORDER BY id FOR NO KEY UPDATE`);
+  return rows.map(({id}) => id);
+}
+
+export function createUserUnavailableError(userId: string) {
+  return new ApiError('user_unavailable', `userId=${userId} is not available`);
+}
+
 export async function lockActiveUser(transaction: Transaction, userId: string) {
-  const rowCount = await transaction.execute(
-    sql`SELECT FROM users WHERE id = ${userId} AND suspended_at IS NULL FOR NO KEY UPDATE`,
-  );
-  if (rowCount === 0) {
-    throw new ApiError('user_unavailable', `userId=${userId} is not available`);
+  if ((await lockActiveUsers(transaction, [userId])).length === 0) {
+    throw createUserUnavailableError(userId);
   }
 }
 

@@ -1,6 +1,5 @@
 import {routes} from '@samewhere/contract';
 import type {FeatureHost} from '../../infrastructure/featureHost';
-import {joinEvent, leaveEvent} from './attendance';
 import {listAttendees} from './attendees';
 import {getEventDetails} from './eventDetails';
 import {
@@ -10,6 +9,8 @@ import {
   listPendingEvents,
 } from './eventLists';
 import {cancelHostedEvent, createEvent, updateEvent} from './hosting';
+import {createJoinQueue} from './joinQueue';
+import {leaveEvent} from './leaving';
 import {approveEvent, rejectEvent} from './review';
 
 export function registerEventRoutes({context, router}: FeatureHost) {
@@ -39,8 +40,9 @@ export function registerEventRoutes({context, router}: FeatureHost) {
     return getEventDetails(context, viewer, params.eventId);
   });
 
+  const joinQueue = createJoinQueue(context);
   router.handleRoute(routes.joinEvent, async ({viewer, params, body}) => {
-    await joinEvent(context, {...params, userId: viewer.userId}, body);
+    await joinQueue.joinEvent(params.eventId, {...body, userId: viewer.userId});
     return getEventDetails(context, viewer, params.eventId);
   });
   router.handleRoute(routes.leaveEvent, ({viewer, params}) =>

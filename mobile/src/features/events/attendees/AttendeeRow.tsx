@@ -3,7 +3,8 @@ import {memo} from 'react';
 import {StyleSheet} from 'react-native';
 import {useAppNavigation} from '../../../navigation/types';
 import {useAccountSession} from '../../../services';
-import {IconButton, IntentTag, PersonRow} from '../../../ui';
+import {MIN_TOUCH_SIZE} from '../../../theme';
+import {IconButton, IntentTag, PersonRow, Text} from '../../../ui';
 
 export const AttendeeRow = memo(function AttendeeRow({
   attendee,
@@ -17,19 +18,26 @@ export const AttendeeRow = memo(function AttendeeRow({
     <PersonRow
       user={attendee}
       age={age}
-      subtitle={isViewer ? 'You' : undefined}
       note={note}
       tag={<IntentTag intent={intent} />}
       onPress={() => navigation.navigate('Profile', {userId})}
       trailing={
-        !isViewer && (
+        isViewer ? (
+          <Text
+            variant="caption"
+            color="textTertiary"
+            align="center"
+            style={[styles.trailing, styles.viewerLabel]}>
+            You
+          </Text>
+        ) : (
           <IconButton
             icon="chat-outline"
             label={`Message ${displayName}`}
             variant="plain"
             iconSize={20}
             onPress={() => navigation.navigate('Conversation', {userId})}
-            style={styles.messageButton}
+            style={styles.trailing}
           />
         )
       }
@@ -39,10 +47,11 @@ export const AttendeeRow = memo(function AttendeeRow({
 
 const styles = StyleSheet.create({
   // The target extends into the row's padding, which leaves the name and the tag room for one line.
-  messageButton: {
+  trailing: {
     alignSelf: 'flex-start',
     marginTop: 3,
     marginStart: -8,
     marginEnd: -14,
   },
+  viewerLabel: {minWidth: MIN_TOUCH_SIZE, paddingTop: 14},
 });

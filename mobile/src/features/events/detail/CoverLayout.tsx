@@ -12,6 +12,7 @@ import {
   NavigationBar,
   Screen,
   Stack,
+  Text,
 } from '../../../ui';
 
 const COVER_HEIGHT = 276;
@@ -48,8 +49,13 @@ export function CoverLayout({
       <NavigationBar
         floating
         onBack={() => navigation.goBack()}
-        trailing={trailing}
-      />
+        trailing={trailing}>
+        {isBarOpaque && (
+          <Text variant="headline" numberOfLines={1}>
+            {event.title}
+          </Text>
+        )}
+      </NavigationBar>
       <ScrollView
         scrollEventThrottle={32}
         onScroll={({nativeEvent}) =>

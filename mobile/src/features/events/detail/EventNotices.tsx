@@ -68,7 +68,7 @@ export function EventNotices({event}: {event: EventDetails}) {
         <Banner
           tone="neutral"
           icon="account-cancel-outline"
-          message="A moderator removed you from this event’s tribe."
+          message="A moderator removed you from the tribe."
         />
       )}
       {event.viewerTribeStatus === 'closed' && (

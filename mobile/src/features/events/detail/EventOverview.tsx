@@ -57,18 +57,10 @@ export function EventOverview({event}: {event: EventDetails}) {
         </PressableScale>
       )}
       <EventFacts
-        facts={[
-          {
-            icon: 'calendar-blank-outline',
-            title: formatEventDate(event),
-            subtitle: describeTimeRange(event),
-          },
-          {
-            icon: 'map-marker-outline',
-            title: event.venue,
-            subtitle: event.city.name,
-          },
-        ]}
+        dateText={formatEventDate(event)}
+        timeText={describeTimeRange(event)}
+        venue={event.venue}
+        cityName={event.city.name}
       />
     </Stack>
   );

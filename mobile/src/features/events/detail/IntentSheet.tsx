@@ -12,7 +12,7 @@ import {INTENT_DESCRIPTORS} from '../../../theme';
 import {
   BottomSheet,
   Button,
-  FormField,
+  FieldError,
   OptionCard,
   RadioGroup,
   TextField,
@@ -91,6 +91,7 @@ export function IntentSheet({
       subtitle="You’ll see people with the same reason first."
       footer={
         <>
+          <FieldError message={form.getFieldError('intent')} />
           <MutationErrorBanner
             error={form.submitError}
             onRetry={form.submitForm}
@@ -102,24 +103,20 @@ export function IntentSheet({
           />
         </>
       }>
-      <FormField
-        label="Reason"
-        isLabelHidden
-        error={form.getFieldError('intent')}>
-        <RadioGroup label="Reason">
-          {INTENTS.map(intent => (
-            <OptionCard
-              key={intent}
-              title={INTENT_DESCRIPTORS[intent].optionLabel}
-              subtitle={describeIntent(event, intent)}
-              icon={INTENT_DESCRIPTORS[intent].icon}
-              tone={intent}
-              selected={form.values.intent === intent}
-              onPress={() => form.setValue('intent', intent)}
-            />
-          ))}
-        </RadioGroup>
-      </FormField>
+      <RadioGroup label="Reason">
+        {INTENTS.map(intent => (
+          <OptionCard
+            key={intent}
+            title={INTENT_DESCRIPTORS[intent].optionLabel}
+            subtitle={describeIntent(event, intent)}
+            icon={INTENT_DESCRIPTORS[intent].icon}
+            tone={intent}
+            selected={form.values.intent === intent}
+            onPress={() => form.setValue('intent', intent)}
+          />
+        ))}
+      </RadioGroup>
+
       <TextField
         label="Add a note"
         optional

@@ -1,9 +1,11 @@
 import type {EventDetails} from '@samewhere/contract';
+import {formatCount} from '../../../formatting';
 import {useAppNavigation} from '../../../navigation/types';
 import {MutationErrorBanner} from '../../../queryViews';
 import {
   Banner,
   Button,
+  FieldError,
   FormProgress,
   FormScreen,
   NavigationBar,
@@ -40,7 +42,7 @@ export function EventForm({
     state,
     event !== undefined,
   );
-  const {form, stepIndex, uploadMessage, submitStep} = state;
+  const {form, stepIndex, invalidFieldCount, uploadMessage, submitStep} = state;
   const {Component: Step, buttonLabel} = INPUT_STEPS[stepIndex] ?? {
     Component: ReviewStep,
     buttonLabel: getSubmitLabel(event),
@@ -65,6 +67,12 @@ export function EventForm({
       }
       footer={
         <>
+          {/* The fields with errors may be scrolled out of view. */}
+          {invalidFieldCount > 0 && (
+            <FieldError
+              message={`${formatCount(invalidFieldCount, 'field needs', 'fields need')} another look.`}
+            />
+          )}
           <MutationErrorBanner error={state.submitError} onRetry={submitStep} />
           {uploadMessage ? (
             <Banner tone="warning" message={uploadMessage} />

@@ -31,6 +31,8 @@ export function ReviewStep({
 }: StepProps) {
   const categoryId = values.categoryId ?? 'other';
   const capacity = parseCapacity(values.capacity);
+  // The signed URL in a restored draft may have expired, so the picked file comes first.
+  const {image, file} = cover.items[0] ?? {};
   const description = values.description.trim();
   return (
     <>
@@ -38,7 +40,10 @@ export function ReviewStep({
       <Card padding={0}>
         {!uploadMessage && (
           <EventCover
-            event={{categoryId, cover: cover.items[0]?.image ?? null}}
+            event={{
+              categoryId,
+              cover: image ? {...image, url: file?.uri ?? image.url} : null,
+            }}
             height={176}
           />
         )}
@@ -52,18 +57,10 @@ export function ReviewStep({
           </Row>
           <Text variant="title2">{values.title.trim()}</Text>
           <EventFacts
-            facts={[
-              {
-                icon: 'calendar-blank-outline',
-                title: formatLocalDate(values.startLocal),
-                subtitle: formatEventTimeRange(values),
-              },
-              {
-                icon: 'map-marker-outline',
-                title: values.venue.trim(),
-                subtitle: values.city.name,
-              },
-            ]}
+            dateText={formatLocalDate(values.startLocal)}
+            timeText={formatEventTimeRange(values)}
+            venue={values.venue.trim()}
+            cityName={values.city.name}
           />
           {description ? (
             <Text color="textSecondary" align="auto">

@@ -73,6 +73,7 @@ export function useEventForm({event, restoredDraft}: EventFormOptions) {
   const mutation = useSaveEventMutation(event?.id);
   const cover = useMediaUploads(initial.coverDrafts);
   const [stepIndex, setStepIndex] = useState(0);
+  const stepFields = FORM_STEPS[stepIndex]?.fields ?? [];
   const isLastStep = stepIndex === FORM_STEPS.length - 1;
 
   function goToStep(index: number) {
@@ -120,6 +121,7 @@ export function useEventForm({event, restoredDraft}: EventFormOptions) {
     hasUnsavedChanges,
     deleteDraft,
     savedEvent: mutation.data,
+    invalidFieldCount: stepFields.filter(form.getFieldError).length,
     coverError: hasRefusedCover ? getErrorMessage(form.submitError) : undefined,
     submitError: isLastStep && !isCoverRefusal ? form.submitError : null,
     /** Why the event cannot be submitted yet. */
@@ -127,7 +129,7 @@ export function useEventForm({event, restoredDraft}: EventFormOptions) {
     submitStep: () => {
       if (isLastStep) {
         form.submitForm();
-      } else if (form.validateFields(FORM_STEPS[stepIndex]?.fields ?? [])) {
+      } else if (form.validateFields(stepFields)) {
         goToStep(stepIndex + 1);
       }
     },

@@ -1,4 +1,4 @@
-import {usePreventRemove} from '@react-navigation/native';
+import {useIsFocused, usePreventRemove} from '@react-navigation/native';
 import type {EventDetails} from '@samewhere/contract';
 import {useEffect, useState} from 'react';
 import {useAppNavigation} from '../../../navigation/types';
@@ -21,6 +21,7 @@ export function useFormExit(
   isEditing: boolean,
 ) {
   const navigation = useAppNavigation();
+  const isFocused = useIsFocused();
   const {showToast} = useToast();
   const [exitStatus, setExitStatus] = useState<
     'idle' | 'confirming' | 'confirmed'
@@ -34,6 +35,10 @@ export function useFormExit(
   );
 
   useEffect(() => {
+    // A link or a notification can cover the form while it saves.
+    if (!isFocused) {
+      return;
+    }
     if (savedEvent) {
       showToast(describeSavedEvent(savedEvent));
     }
@@ -42,7 +47,7 @@ export function useFormExit(
     } else if (savedEvent || isConfirmed) {
       navigation.goBack();
     }
-  }, [savedEvent, isConfirmed, isEditing, navigation, showToast]);
+  }, [isFocused, savedEvent, isConfirmed, isEditing, navigation, showToast]);
 
   return {
     isConfirming: exitStatus === 'confirming',

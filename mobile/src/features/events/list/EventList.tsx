@@ -63,7 +63,7 @@ export function EventList({
 }
 
 const styles = StyleSheet.create({
-  content: {paddingTop: 8},
+  content: {paddingTop: 6},
   row: {paddingBottom: spacing.cardGap},
-  divider: {paddingTop: 0, paddingBottom: spacing.cardGap},
+  divider: {paddingTop: 2, paddingBottom: spacing.cardGap},
 });

@@ -13,5 +13,9 @@ export function ListControls({children}: PropsWithChildren) {
 }
 
 const styles = StyleSheet.create({
-  controls: {paddingHorizontal: spacing.screenGutter, paddingBottom: 8},
+  controls: {
+    paddingHorizontal: spacing.screenGutter,
+    paddingTop: 2,
+    paddingBottom: 8,
+  },
 });
