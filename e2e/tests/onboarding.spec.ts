@@ -95,17 +95,21 @@ test('signs up from Welcome to Events, through a failed upload and a restart', a
   await expect(
     page.getByRole('tab', {name: 'Events', selected: true}),
   ).toBeVisible();
-  const {profile} = await (await signInByEmail(server, email)).api.getAccount();
-  expect(profile).toMatchObject({
-    displayName: 'Noor',
-    birthDate: '2000-05-10',
-    bio: 'Happiest uphill.',
-    city: {name: 'Liverpool'},
-    photos: {length: 2},
-    video: {width: 96},
-    modes: {social: true, romantic: true},
-    activeMode: 'romantic',
-  });
+  const {api} = await signInByEmail(server, email);
+  const getProfile = async () => (await api.getAccount()).profile;
+  await expect
+    .poll(getProfile)
+    .toMatchObject({
+      publicKey: expect.any(String),
+      displayName: 'Noor',
+      birthDate: '2000-05-10',
+      bio: 'Happiest uphill.',
+      city: {name: 'Liverpool'},
+      photos: {length: 2},
+      video: {width: 96},
+      modes: {social: true, romantic: true},
+      activeMode: 'romantic',
+    });
 });
 
 test('explains a denied permission and a video over the limit', async ({

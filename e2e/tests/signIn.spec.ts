@@ -87,6 +87,11 @@ test("shows the next account nothing from the previous one's cache, also after a
   await expect(getButton(page, 'Try again')).toBeVisible();
   await expect(page.getByText(/Secret Supper|Mira/)).toHaveCount(0);
 
+  const readStorage = async () =>
+    JSON.stringify(await page.context().storageState({indexedDB: true}));
+  await expect.poll(readStorage).toContain(lena.email);
+  expect(await readStorage()).not.toContain('Secret Supper');
+
   await goOffline(page);
   await page.reload();
   await page.getByRole('tab', {name: 'You'}).click();
@@ -117,7 +122,9 @@ test('explains a suspension, returns after it is lifted, and explains a sign-in 
   await getButton(page, 'Check again').click();
   await expect(eventsTab).toBeVisible();
 
-  await user.api.registerPublicKey({body: {publicKey: generatePublicKey()}});
+  await expect
+    .poll(async () => (await user.api.getAccount()).profile.publicKey)
+    .not.toBeNull();
   const otherPhone = await signInByEmail(server, user.email);
   await otherPhone.api.registerPublicKey({
     body: {publicKey: generatePublicKey()},

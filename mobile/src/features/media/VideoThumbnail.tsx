@@ -38,7 +38,7 @@ const useStyles = createStyleHook(({colors, radii}) => ({
     justifyContent: 'center',
     overflow: 'hidden',
     borderRadius: radii.medium,
-    backgroundColor: colors.surfacePressed,
+    backgroundColor: colors.mediaOverlay,
   },
   badge: {
     padding: 5,
