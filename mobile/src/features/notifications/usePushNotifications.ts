@@ -1,11 +1,22 @@
-import {NavigationContainerRefContext} from '@react-navigation/native';
+import {
+  NavigationContainerRefContext,
+  type Route,
+} from '@react-navigation/native';
 import type {AppNotification} from '@samewhere/contract';
 import {useContext, useEffect, useEffectEvent, useState} from 'react';
 import {usePlatform} from '../../platform';
 import {useAccountSession, useServerEvent} from '../../services';
 import {getNotificationTarget, isSameScreen} from './notificationTarget';
 
-const BANNER_TIMEOUT_MS = 5000;
+function isAlreadyOnScreen(
+  notification: AppNotification,
+  route: Route<string> | undefined,
+) {
+  return (
+    route?.name === 'Notifications' ||
+    isSameScreen(route, getNotificationTarget(notification))
+  );
+}
 
 /** Feeds `notification:new` to the PushService, and returns the notification that the banner should show. */
 export function usePushNotifications() {
@@ -18,11 +29,7 @@ export function usePushNotifications() {
   const dismissNotification = () => setNotification(null);
 
   const receiveNotification = useEffectEvent((received: AppNotification) => {
-    const route = navigation?.getCurrentRoute();
-    const isAlreadyOnScreen =
-      route?.name === 'Notifications' ||
-      isSameScreen(route, getNotificationTarget(received));
-    if (!isAlreadyOnScreen) {
+    if (!isAlreadyOnScreen(received, navigation?.getCurrentRoute())) {
       setNotification(received);
     }
   });
@@ -37,12 +44,16 @@ export function usePushNotifications() {
     );
   }, [platform, realtime]);
 
-  useEffect(() => {
-    if (notification) {
-      const timer = setTimeout(() => setNotification(null), BANNER_TIMEOUT_MS);
-      return () => clearTimeout(timer);
-    }
-  }, [notification]);
+  useEffect(
+    () =>
+      navigation?.addListener('state', () => {
+        const route = navigation.getCurrentRoute();
+        setNotification(current =>
+          current && isAlreadyOnScreen(current, route) ? null : current,
+        );
+      }),
+    [navigation],
+  );
 
   // The banner may name the person who has just become hidden.
   useServerEvent('visibility:change', () =>

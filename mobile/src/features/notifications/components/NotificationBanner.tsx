@@ -1,5 +1,5 @@
 import type {AppNotification} from '@samewhere/contract';
-import {useEffect} from 'react';
+import {useEffect, useEffectEvent, useState} from 'react';
 import Animated, {
   useAnimatedStyle,
   useReducedMotion,
@@ -15,11 +15,25 @@ import {usePushNotifications} from '../usePushNotifications';
 import {NotificationContent} from './NotificationContent';
 
 const ENTRY_OFFSET = -24;
+const BANNER_TIMEOUT_MS = 5000;
 
 interface BannerCardProps {
   notification: AppNotification;
   onOpen: () => void;
   onDismiss: () => void;
+}
+
+/** Dismisses the banner after a timeout, unless it has keyboard focus. Returns the props that track the focus. */
+function useDismissTimeout(onDismiss: () => void) {
+  const [isFocused, setIsFocused] = useState(false);
+  const dismissBanner = useEffectEvent(onDismiss);
+  useEffect(() => {
+    if (!isFocused) {
+      const timer = setTimeout(() => dismissBanner(), BANNER_TIMEOUT_MS);
+      return () => clearTimeout(timer);
+    }
+  }, [isFocused]);
+  return {onFocus: () => setIsFocused(true), onBlur: () => setIsFocused(false)};
 }
 
 function BannerCard({notification, onOpen, onDismiss}: BannerCardProps) {
@@ -41,6 +55,7 @@ function BannerCard({notification, onOpen, onDismiss}: BannerCardProps) {
   const {title, detail} = describeNotification(notification);
   const summary = `${title}. ${detail}`;
   useAnnouncement(summary);
+  const focusProps = useDismissTimeout(onDismiss);
 
   return (
     <Animated.View style={[styles.card, {top}, entryStyle]}>
@@ -48,6 +63,7 @@ function BannerCard({notification, onOpen, onDismiss}: BannerCardProps) {
         aria-label="Open notification"
         accessibilityHint={summary}
         onPress={onOpen}
+        {...focusProps}
         style={styles.content}>
         <NotificationContent notification={notification} maxLineCount={2} />
       </PressableScale>
