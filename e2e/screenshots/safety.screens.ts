@@ -64,16 +64,15 @@ async function captureLoadingAndError(
   name: string,
   openScreen: () => Promise<void>,
 ) {
-  const failure = Promise.withResolvers<void>();
-  await page.route(urlPattern, route =>
-    failure.promise.then(() => route.abort()),
-  );
+  let failRequests = () => {};
+  const failure = new Promise<void>(resolve => (failRequests = resolve));
+  await page.route(urlPattern, route => failure.then(() => route.abort()));
   await openScreen();
   await expect(
     page.getByLabel('Loading').filter({visible: true}),
   ).toBeVisible();
   await captureScreen(page, `${name}-loading`);
-  failure.resolve();
+  failRequests();
   await captureWithText(page, 'Try again', `${name}-error`);
   await page.unrouteAll({behavior: 'wait'});
   await pressButton(page, 'Try again');

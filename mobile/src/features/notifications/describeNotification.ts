@@ -25,7 +25,7 @@ type Describer = (wording: Wording) => NotificationDescription;
 const DESCRIBER_BY_TYPE: Record<NotificationType, Describer> = {
   message: ({actor}) => ({
     title: `${actor} has a message for you`,
-    detail: "It arrives when you're both online.",
+    detail: 'Only the two of you can read it.',
     icon: 'lock',
     tone: 'success',
   }),
