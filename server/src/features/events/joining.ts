@@ -2,7 +2,7 @@ import {ApiError, type AttendanceInput, type Intent} from '@samewhere/contract';
 import sql from 'sql-template-tag';
 import type {AppContext} from '../../infrastructure/context';
 import type {Transaction} from '../../infrastructure/database/database';
-import {syncGroupRequest} from '../groups/placement';
+import {syncGroupRequests} from '../groups/placement';
 import {buildVisibilityCondition} from '../safety/visibility';
 import {addTribeMember} from '../tribes/membership';
 import {assertNotCancelled, assertNotEnded} from './eventRules';
@@ -129,9 +129,7 @@ export function commitJoinRequests(
         userId,
       });
     }
-    for (const candidate of admitted) {
-      await syncGroupRequest(context, transaction, {...candidate, eventId});
-    }
+    await syncGroupRequests(context, transaction, eventId, admitted);
     return refusalByUserId;
   });
 }

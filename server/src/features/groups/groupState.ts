@@ -26,12 +26,15 @@ interface GroupStateRow {
   visibleWaitingCount: number;
 }
 
-function findGroupState(queryable: Queryable, key: AttendanceKey, now: Date) {
-  const {eventId, userId} = key;
+function findGroupState(
+  queryable: Queryable,
+  {eventId, userId}: AttendanceKey,
+  now: Date,
+) {
   return queryable.queryOptionalRow<GroupStateRow>(sql`
     SELECT ${buildEventSummaryJson('event', now)} AS event,
            event.status = 'approved' AND event.end_at > ${now} AS is_upcoming,
-           (${buildCurrentGroupQuery(key)}) AS tribe_id,
+           (${buildCurrentGroupQuery(eventId, userId)}) AS tribe_id,
            attendance.intent IS NOT DISTINCT FROM 'group' AS has_group_intent,
            EXISTS (SELECT FROM group_requests WHERE event_id = event.id AND user_id = ${userId}) AS is_waiting,
            (SELECT count(*) FROM group_requests request
@@ -40,7 +43,7 @@ function findGroupState(queryable: Queryable, key: AttendanceKey, now: Date) {
       FROM events event
       LEFT JOIN attendances attendance ON attendance.event_id = event.id AND attendance.user_id = ${userId}
      WHERE event.id = ${eventId}
-       AND (event.status = 'approved' OR attendance.user_id IS NOT NULL OR EXISTS (${buildCurrentGroupQuery(key)}))`);
+       AND (event.status = 'approved' OR attendance.user_id IS NOT NULL OR EXISTS (${buildCurrentGroupQuery(eventId, userId)}))`);
 }
 
 async function listOtherMembers(

@@ -2,22 +2,26 @@ import type {Intent} from '@samewhere/contract';
 import type {AppContext} from '../../infrastructure/context';
 import type {Transaction} from '../../infrastructure/database/database';
 import {createNotifications} from '../notifications/createNotifications';
-import {addTribeMember, createTribe} from '../tribes/membership';
+import {
+  addTribeMember,
+  createTribe,
+  formatGroupName,
+} from '../tribes/membership';
 import {planPlacements, type GroupPlan} from './planPlacements';
 import {
   deleteExpiredGroupRequests,
   deleteGroupRequests,
-  insertGroupRequest,
+  insertGroupRequests,
   insertPlacements,
   listEventsWithRequests,
   listWaitingUsers,
   lockOpenGroups,
   lockUpcomingEvent,
-  type AttendanceKey,
   type UpcomingEvent,
 } from './repository';
 
-interface IntentChange extends AttendanceKey {
+interface IntentChange {
+  userId: string;
   /** Null stands for "not attending". */
   previousIntent: Intent | null;
   intent: Intent | null;
@@ -37,12 +41,13 @@ async function applyGroupPlan(
     existingTribeId ??
     (await createTribe(context, transaction, {
       kind: 'group',
-      name: event.title,
+      name: formatGroupName(event.title),
       eventId: event.id,
       cityId: event.cityId,
       visibility: 'invite',
       ownerId,
     }));
+  // One at a time, because the order of joining decides who inherits the group.
   for (const userId of addedUserIds) {
     await addTribeMember(context, transaction, {tribeId, userId});
   }
@@ -91,21 +96,25 @@ export async function placeWaitingUsers(
   }
 }
 
-/** Keeps the waiting list in step with an attendance. Call it after writing the attendance. */
-export async function syncGroupRequest(
+/** Keeps the waiting list in step with attendances, in the order of `changes`. Call it after writing them. */
+export async function syncGroupRequests(
   context: AppContext,
   transaction: Transaction,
-  {eventId, userId, previousIntent, intent}: IntentChange,
+  eventId: string,
+  changes: IntentChange[],
 ) {
-  if ((previousIntent === 'group') === (intent === 'group')) {
+  const userIds = changes
+    .filter(
+      ({previousIntent, intent}) =>
+        (previousIntent === 'group') !== (intent === 'group'),
+    )
+    .map(change => change.userId);
+  if (userIds.length === 0) {
     return;
   }
-  if (intent === 'group') {
-    await insertGroupRequest(transaction, {eventId, userId});
-  } else {
-    await deleteGroupRequests(transaction, eventId, [userId]);
-    invalidateGroups(context, transaction, [userId]);
-  }
+  await deleteGroupRequests(transaction, eventId, userIds);
+  await insertGroupRequests(transaction, eventId, userIds);
+  invalidateGroups(context, transaction, userIds);
   await placeWaitingUsers(context, transaction, {
     eventId,
     hasListChanged: true,

@@ -1,5 +1,5 @@
 import {GROUP_LIMITS} from '@samewhere/contract';
-import sql from 'sql-template-tag';
+import sql, {type Sql} from 'sql-template-tag';
 import type {
   Queryable,
   Transaction,
@@ -18,7 +18,7 @@ export interface UpcomingEvent {
 }
 
 /** SQL for the id of the open small group that `userId` belongs to at `eventId`. */
-export function buildCurrentGroupQuery({eventId, userId}: AttendanceKey) {
+export function buildCurrentGroupQuery(eventId: string, userId: string | Sql) {
   return sql`
     SELECT tribe.id FROM tribe_members member JOIN tribes tribe ON tribe.id = member.tribe_id
      WHERE member.user_id = ${userId} AND tribe.event_id = ${eventId} AND tribe.kind = 'group' AND tribe.closed_at IS NULL`;
@@ -35,16 +35,18 @@ export function lockUpcomingEvent(
      WHERE id = ${eventId} AND status = 'approved' AND end_at > ${now} FOR NO KEY UPDATE`);
 }
 
-/** Does nothing for a user who is waiting or in a group already, or who has another intent. */
-export async function insertGroupRequest(
+/** Omits a user who is waiting or in a group already, or who has another intent. */
+export async function insertGroupRequests(
   transaction: Transaction,
-  key: AttendanceKey,
+  eventId: string,
+  userIds: string[],
 ) {
   await transaction.execute(sql`
     INSERT INTO group_requests (event_id, user_id)
-    SELECT event_id, user_id FROM attendances
-     WHERE event_id = ${key.eventId} AND user_id = ${key.userId} AND intent = 'group'
-       AND NOT EXISTS (${buildCurrentGroupQuery(key)})
+    SELECT event_id, user_id FROM attendances attendance
+     WHERE event_id = ${eventId} AND user_id = ANY(${userIds}::uuid[]) AND intent = 'group'
+       AND NOT EXISTS (${buildCurrentGroupQuery(eventId, sql`attendance.user_id`)})
+     ORDER BY array_position(${userIds}::uuid[], user_id)
     ON CONFLICT DO NOTHING`);
 }
 

@@ -4,7 +4,7 @@ import {removeTribeMember} from '../tribes/membership';
 import {getSmallGroup} from './groupState';
 import {invalidateGroups, placeWaitingUsers} from './placement';
 import {
-  insertGroupRequest,
+  insertGroupRequests,
   lockUpcomingEvent,
   type AttendanceKey,
 } from './repository';
@@ -22,7 +22,7 @@ export async function requestSmallGroup(
   }
   await context.database.runTransaction(async transaction => {
     await lockUpcomingEvent(transaction, eventId, context.getCurrentTime());
-    await insertGroupRequest(transaction, key);
+    await insertGroupRequests(transaction, eventId, [key.userId]);
     await placeWaitingUsers(context, transaction, {
       eventId,
       hasListChanged: true,
