@@ -21,33 +21,34 @@ const dependencyOptions = {
   shimMissingExports: true,
 };
 
-export default defineConfig(({mode}) => {
-  const define = {
-    global: 'globalThis',
-    __DEV__: JSON.stringify(mode !== 'production'),
-    'process.env.EXPO_OS': '"web"',
-  };
-  return {
-    appType: 'mpa',
-    clearScreen: false,
-    plugins: [react()],
-    server: {warmup: {clientFiles: ['src/browser/PreviewApp.tsx']}},
-    define,
-    resolve: {
-      extensions,
-      alias: [{find: /^react-native$/, replacement: 'react-native-web'}],
+const define = {
+  global: 'globalThis',
+  // When true, Expo opens WebSockets to Metro. Vite never answers those handshakes, and the
+  // browser queues the app's own socket behind them. React's warnings follow NODE_ENV instead.
+  __DEV__: 'false',
+  'process.env.EXPO_OS': '"web"',
+};
+
+export default defineConfig({
+  appType: 'mpa',
+  clearScreen: false,
+  plugins: [react()],
+  server: {warmup: {clientFiles: ['src/browser/PreviewApp.tsx']}},
+  define,
+  resolve: {
+    extensions,
+    alias: [{find: /^react-native$/, replacement: 'react-native-web'}],
+  },
+  optimizeDeps: {
+    rolldownOptions: {
+      ...dependencyOptions,
+      resolve: {extensions},
+      transform: {define},
     },
-    optimizeDeps: {
-      rolldownOptions: {
-        ...dependencyOptions,
-        resolve: {extensions},
-        transform: {define},
-      },
-    },
-    build: {
-      assetsDir: 'preview',
-      reportCompressedSize: false,
-      rolldownOptions: dependencyOptions,
-    },
-  };
+  },
+  build: {
+    assetsDir: 'preview',
+    reportCompressedSize: false,
+    rolldownOptions: dependencyOptions,
+  },
 });
