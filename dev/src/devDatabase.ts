@@ -9,6 +9,12 @@ const INVALID_CATALOG_NAME = '3D000';
 
 export class DatabaseConnectionError extends Error {}
 
+function getDatabaseIdentifier(databaseUrl: string) {
+  return pg.escapeIdentifier(
+    decodeURIComponent(new URL(databaseUrl).pathname.slice(1)),
+  );
+}
+
 async function createDatabaseIfMissing(databaseUrl: string) {
   try {
     await runStatement(databaseUrl, 'SELECT 1');
@@ -19,18 +25,19 @@ async function createDatabaseIfMissing(databaseUrl: string) {
     ) {
       throw error;
     }
-    const databaseName = decodeURIComponent(
-      new URL(databaseUrl).pathname.slice(1),
-    );
     await runStatement(
       buildDatabaseUrl('postgres'),
-      `CREATE DATABASE ${pg.escapeIdentifier(databaseName)}`,
+      `CREATE DATABASE ${getDatabaseIdentifier(databaseUrl)}`,
     );
   }
 }
 
-/** Creates and migrates the dev database, and returns its URL. */
-export async function prepareDevDatabase() {
+/** Creates and migrates the dev database, and returns its URL. `shouldReset` drops it first. */
+export async function prepareDevDatabase({
+  shouldReset,
+}: {
+  shouldReset: boolean;
+}) {
   const databaseUrl =
     process.env.DATABASE_URL || buildDatabaseUrl('samewhere_dev');
   await createDatabaseIfMissing(databaseUrl).catch(
@@ -42,6 +49,13 @@ export async function prepareDevDatabase() {
       );
     },
   );
+  if (shouldReset) {
+    await runStatement(
+      buildDatabaseUrl('postgres'),
+      `DROP DATABASE ${getDatabaseIdentifier(databaseUrl)}`,
+    );
+    await createDatabaseIfMissing(databaseUrl);
+  }
   await migrateDatabase(databaseUrl);
   return databaseUrl;
 }

@@ -8,6 +8,10 @@ import {
   type ReceivedMail,
 } from '@samewhere/server/test/mailInbox';
 import {startAppleIssuer} from './appleIssuer/issuer';
+import {LOGINS} from './demo/content/logins';
+import {getDemoEmail} from './demo/content/people';
+import {createScriptedPhones} from './demo/phones/scriptedPhones';
+import {seedDemo} from './demo/seed/seedDemo';
 import {prepareDevDatabase} from './devDatabase';
 import {startPanelServer} from './panel/panelServer';
 import {
@@ -17,10 +21,12 @@ import {
 } from './preview/previewServer';
 
 const DEFAULT_PREVIEW_PORT = 5173;
-const DEFAULT_MEDIA_DIRECTORY = path.join(
-  import.meta.dirname,
-  '../../.data/media',
-);
+const DATA_DIRECTORY =
+  process.env.DATA_DIRECTORY || path.join(import.meta.dirname, '../../.data');
+const PANEL_LOGINS = LOGINS.map(({person, ...login}) => ({
+  ...login,
+  email: getDemoEmail(person),
+}));
 
 function printMail({recipients, signInCode, subject}: ReceivedMail) {
   console.log(
@@ -28,9 +34,13 @@ function printMail({recipients, signInCode, subject}: ReceivedMail) {
   );
 }
 
-/** Starts the mail inbox, the server, the dev panel's API and the preview. */
-export async function startDevEnvironment() {
-  const databaseUrl = await prepareDevDatabase();
+/** Starts the mail inbox, the server, the dev panel's API, the preview and the demo. */
+export async function startDevEnvironment({
+  shouldReset,
+}: {
+  shouldReset: boolean;
+}) {
+  const databaseUrl = await prepareDevDatabase({shouldReset});
   const previewUrl = await allocatePreviewUrl(
     Number(process.env.PORT) || DEFAULT_PREVIEW_PORT,
   );
@@ -41,7 +51,8 @@ export async function startDevEnvironment() {
     // Constant, so that sessions survive a restart.
     AUTH_SECRET: 'development-only-secret-for-loopback',
     PUBLIC_URL: previewUrl,
-    MEDIA_DIRECTORY: process.env.MEDIA_DIRECTORY || DEFAULT_MEDIA_DIRECTORY,
+    MEDIA_DIRECTORY:
+      process.env.MEDIA_DIRECTORY || path.join(DATA_DIRECTORY, 'media'),
     SUPPORT_EMAIL: 'support@samewhere.example',
     SMTP_URL: inbox.smtpUrl,
     MAIL_FROM: 'Samewhere <hello@samewhere.example>',
@@ -56,16 +67,33 @@ export async function startDevEnvironment() {
     appleClient: appleIssuer.client,
   });
   const serverUrl = await app.listen();
-  const panel = await startPanelServer(app.context, inbox, []);
+  const phones = createScriptedPhones(app.context, {
+    serverUrl,
+    storageDirectory: path.join(DATA_DIRECTORY, 'phones'),
+  });
+  let isDemoReady = false;
+  const panel = await startPanelServer(app.context, inbox, () => ({
+    logins: isDemoReady ? PANEL_LOGINS : [],
+    scriptedNames: phones.listRunningNames(),
+  }));
   const preview = await startSourcePreview({
     previewUrl,
     serverUrl,
     extraProxies: {...appleIssuer.proxies, '/dev/': panel.url},
   });
 
+  // Vite bundles the dependencies and transforms the app meanwhile.
+  const {refusals} = await seedDemo(app);
+  for (const refusal of new Set(refusals)) {
+    console.warn(`Skipped a demo step of ${refusal}`);
+  }
+  await phones.start();
+  isDemoReady = true;
+
   return {
     previewUrl,
     async close() {
+      await phones.stop();
       await preview.close();
       await panel.close();
       await app.close();

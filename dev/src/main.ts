@@ -1,9 +1,18 @@
+import {parseArgs} from 'node:util';
 import closeWithGrace from 'close-with-grace';
 import {DatabaseConnectionError} from './devDatabase';
 import {startDevEnvironment} from './devEnvironment';
 
 try {
-  const {previewUrl, close} = await startDevEnvironment();
+  const {values} = parseArgs({
+    options: {reset: {type: 'boolean', default: false}},
+  });
+  console.log(
+    'Starting Samewhere. The first start also imports the cities and seeds the demo.',
+  );
+  const {previewUrl, close} = await startDevEnvironment({
+    shouldReset: values.reset,
+  });
   closeWithGrace(async ({err: error}) => {
     if (error) {
       console.error(error);

@@ -1,7 +1,19 @@
 import {readFile} from 'node:fs/promises';
 import path from 'node:path';
 
-export type CoverName = 'clay' | 'comedy' | 'disco' | 'dusk' | 'hike' | 'jazz' | 'market' | 'sea' | 'talk' | 'tiles' | 'track' | 'vinyl';
+export type CoverName =
+  | 'clay'
+  | 'comedy'
+  | 'disco'
+  | 'dusk'
+  | 'hike'
+  | 'jazz'
+  | 'market'
+  | 'sea'
+  | 'talk'
+  | 'tiles'
+  | 'track'
+  | 'vinyl';
 
 export type DemoImageName = `covers/${string}` | `portraits/${string}`;
 

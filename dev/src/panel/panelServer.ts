@@ -6,7 +6,7 @@ import {z} from 'zod';
 import {LOOPBACK_HOST} from '../preview/previewServer';
 import {describeLogin, signInByEmail} from './logins';
 import {buildPushScript} from './pushScript';
-import type {DemoLogin, PanelData, PanelMail} from './types';
+import type {DemoStatus, PanelData, PanelMail} from './types';
 
 function listMails(inbox: MailInbox): PanelMail[] {
   return inbox.messages
@@ -23,14 +23,15 @@ function listMails(inbox: MailInbox): PanelMail[] {
 export async function startPanelServer(
   context: AppContext,
   inbox: MailInbox,
-  logins: readonly DemoLogin[],
+  getDemoStatus: () => DemoStatus,
 ) {
   const fastify = Fastify();
 
   fastify.get('/dev/panel', async (): Promise<PanelData> => ({
     logins: await Promise.all(
-      logins.map(login => describeLogin(context, login)),
+      getDemoStatus().logins.map(login => describeLogin(context, login)),
     ),
+    scriptedNames: getDemoStatus().scriptedNames,
     mails: listMails(inbox),
     pushScript: await buildPushScript(context),
   }));

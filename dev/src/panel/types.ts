@@ -6,6 +6,13 @@ export interface DemoLogin {
   description: string;
 }
 
+export interface DemoStatus {
+  /** Empty until the seed has finished. */
+  logins: DemoLogin[];
+  /** The people whose scripted phones are running. */
+  scriptedNames: string[];
+}
+
 export interface PanelLogin extends DemoLogin {
   displayName: string;
   avatarUrl: string | null;
@@ -19,7 +26,7 @@ export interface PanelMail {
   url: string;
 }
 
-export interface PanelData {
+export interface PanelData extends DemoStatus {
   logins: PanelLogin[];
   /** Newest first. */
   mails: PanelMail[];

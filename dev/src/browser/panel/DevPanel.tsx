@@ -29,7 +29,11 @@ function PanelSections({onSignIn}: {onSignIn(session: Session): void}) {
       {isError && <p role="alert">The dev server is not responding.</p>}
       {data && (
         <>
-          <LoginSection logins={data.logins} onSignIn={onSignIn} />
+          <LoginSection
+            logins={data.logins}
+            scriptedNames={data.scriptedNames}
+            onSignIn={onSignIn}
+          />
           <InboxSection mails={data.mails} />
           <DeviceSection pushScript={data.pushScript} />
         </>

@@ -1,19 +1,30 @@
 import type {Session} from '@samewhere/contract';
 import {useMutation} from '@tanstack/react-query';
-import type {PanelLogin} from '../../panel/types';
+import type {PanelData} from '../../panel/types';
 import {createSession, getErrorMessage} from './panelApi';
 
-interface LoginSectionProps {
-  logins: PanelLogin[];
+interface LoginSectionProps extends Pick<
+  PanelData,
+  'logins' | 'scriptedNames'
+> {
   onSignIn(session: Session): void;
 }
 
-export function LoginSection({logins, onSignIn}: LoginSectionProps) {
+export function LoginSection({
+  logins,
+  scriptedNames,
+  onSignIn,
+}: LoginSectionProps) {
   const signIn = useMutation({mutationFn: createSession, onSuccess: onSignIn});
   return (
     <section>
       <h2>Sign in as</h2>
       <div className="card">
+        {logins.length === 0 && (
+          <div className="row">
+            <small>Setting up the demo city…</small>
+          </div>
+        )}
         {logins.map(login => (
           <button
             key={login.email}
@@ -35,6 +46,15 @@ export function LoginSection({logins, onSignIn}: LoginSectionProps) {
           </button>
         ))}
       </div>
+      {scriptedNames.length > 0 && (
+        <p>
+          <small>
+            Scripted people: {scriptedNames.join(', ')}. They accept requests
+            and answer private messages with prepared lines, end-to-end
+            encrypted.
+          </small>
+        </p>
+      )}
       {signIn.error && <p role="alert">{getErrorMessage(signIn.error)}</p>}
     </section>
   );

@@ -104,8 +104,11 @@
     border-radius: 10px;
   }
 
-  [role='alert'] {
+  p {
     margin: 8px 2px 0;
+  }
+
+  [role='alert'] {
     color: light-dark(#b3212f, #ff8f96);
   }
 

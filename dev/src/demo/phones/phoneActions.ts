@@ -1,12 +1,18 @@
 import type {LocalMessage} from '@samewhere/mobile/src/features/conversations/engine/records';
 import type {MessagingEngine} from '@samewhere/mobile/src/features/conversations/engine/messagingEngine';
 import {selectPeerRecord} from '@samewhere/mobile/src/features/conversations/engine/state';
-import {createAcceptance, createProposal} from '@samewhere/mobile/src/features/conversations/plans/planContent';
+import {
+  createAcceptance,
+  createProposal,
+} from '@samewhere/mobile/src/features/conversations/plans/planContent';
 import type {AccountSession} from '@samewhere/mobile/src/services/session/accountSession';
 import type {PersonKey} from '../content/people';
 import type {DemoPlan, PhoneScript} from '../content/types';
 
-export interface Phone extends Pick<AccountSession, 'apiClient' | 'durableStorage' | 'realtime'> {
+export interface Phone extends Pick<
+  AccountSession,
+  'apiClient' | 'durableStorage' | 'realtime'
+> {
   script: PhoneScript;
   engine: MessagingEngine;
   reportError(error: Error): void;
@@ -22,12 +28,19 @@ async function trustCurrentKey({engine}: Phone, peerId: string) {
   }
 }
 
-async function proposePlan({apiClient, engine}: Phone, peerId: string, {eventTitle, time, meetingPoint, note}: DemoPlan) {
+async function proposePlan(
+  {apiClient, engine}: Phone,
+  peerId: string,
+  {eventTitle, time, meetingPoint, note}: DemoPlan,
+) {
   const {items: events} = await apiClient.listOwnEvents();
   const event = events.find(({title}) => title === eventTitle);
   if (event) {
     const localTime = `${event.startLocal.slice(0, 10)}T${time}`;
-    await engine.sendMessage(peerId, createProposal({localTime, meetingPoint, note}));
+    await engine.sendMessage(
+      peerId,
+      createProposal({localTime, meetingPoint, note}),
+    );
   }
 }
 
@@ -37,9 +50,14 @@ export async function sendOpeners(phone: Phone) {
   const {items: conversations} = await apiClient.listConversations();
   for (const {recipient, texts, plan} of script.openers) {
     const recipientId = await phone.findUserId(recipient);
-    const peer = conversations.find(conversation => conversation.peer.userId === recipientId)?.peer;
+    const peer = conversations.find(
+      conversation => conversation.peer.userId === recipientId,
+    )?.peer;
     const itemKey = `openerRecipientKey:${recipient}`;
-    if (!peer?.publicKey || peer.publicKey === (await durableStorage.getItem(itemKey))) {
+    if (
+      !peer?.publicKey ||
+      peer.publicKey === (await durableStorage.getItem(itemKey))
+    ) {
       continue;
     }
     await trustCurrentKey(phone, peer.userId);
@@ -54,8 +72,16 @@ export async function sendOpeners(phone: Phone) {
 }
 
 /** Accepts a proposed plan, and answers anything else with the script's next reply. */
-export async function sendReply(phone: Phone, peerId: string, {id, plan}: LocalMessage) {
-  const {durableStorage, engine, script: {replies}} = phone;
+export async function sendReply(
+  phone: Phone,
+  peerId: string,
+  {id, plan}: LocalMessage,
+) {
+  const {
+    durableStorage,
+    engine,
+    script: {replies},
+  } = phone;
   await trustCurrentKey(phone, peerId);
   if (plan && plan.action !== 'accept') {
     const {plans} = selectPeerRecord(engine.store.getState(), peerId);
@@ -65,13 +91,20 @@ export async function sendReply(phone: Phone, peerId: string, {id, plan}: LocalM
   const itemKey = `replyCount:${peerId}`;
   const replyCount = Number(await durableStorage.getItem(itemKey));
   await durableStorage.setItem(itemKey, String(replyCount + 1));
-  await engine.sendMessage(peerId, {text: replies[replyCount % replies.length] ?? replies[0]});
+  await engine.sendMessage(peerId, {
+    text: replies[replyCount % replies.length] ?? replies[0],
+  });
 }
 
 export async function acceptRequests({apiClient}: Phone) {
-  const {items: requests} = await apiClient.listConnections({query: {filter: 'incoming_requests'}});
+  const {items: requests} = await apiClient.listConnections({
+    query: {filter: 'incoming_requests'},
+  });
   for (const {id: connectionId} of requests) {
-    await apiClient.answerConnection({params: {connectionId}, body: {status: 'accepted'}});
+    await apiClient.answerConnection({
+      params: {connectionId},
+      body: {status: 'accepted'},
+    });
   }
 }
 

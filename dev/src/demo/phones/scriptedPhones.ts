@@ -20,10 +20,16 @@ interface PhoneOptions {
 }
 
 /** Runs some demo people on the app's own session, socket and messaging code. */
-export function createScriptedPhones(context: AppContext, {serverUrl, storageDirectory}: PhoneOptions) {
+export function createScriptedPhones(
+  context: AppContext,
+  {serverUrl, storageDirectory}: PhoneOptions,
+) {
   const stopFunctions = new Map<PersonKey, () => Promise<void>>();
   const findUserId = (person: PersonKey) =>
-    findIdentityUserId(context.database, {provider: 'email', subject: getDemoEmail(person)});
+    findIdentityUserId(context.database, {
+      provider: 'email',
+      subject: getDemoEmail(person),
+    });
 
   async function stopPhone(owner: PersonKey) {
     const stopFunction = stopFunctions.get(owner);
@@ -33,7 +39,9 @@ export function createScriptedPhones(context: AppContext, {serverUrl, storageDir
 
   async function startPhone(script: PhoneScript) {
     const userId = await findUserId(script.owner);
-    const storage = createFileStorage(path.join(storageDirectory, `${userId}.json`));
+    const storage = createFileStorage(
+      path.join(storageDirectory, `${userId}.json`),
+    );
     if (!userId || (await storage.getItem(SIGNED_OUT_KEY))) {
       return;
     }
@@ -48,9 +56,25 @@ export function createScriptedPhones(context: AppContext, {serverUrl, storageDir
         }
       },
     );
-    const reportError = (error: Error) => context.logger.error({err: error, owner: script.owner}, 'scripted phone failed');
-    const engine = createMessagingEngine({...account, secureStorage: storage, loadSodium, getCurrentTime: Date.now, reportError});
-    const stopScript = runScript({...account, script, engine, findUserId, reportError});
+    const reportError = (error: Error) =>
+      context.logger.error(
+        {err: error, owner: script.owner},
+        'scripted phone failed',
+      );
+    const engine = createMessagingEngine({
+      ...account,
+      secureStorage: storage,
+      loadSodium,
+      getCurrentTime: Date.now,
+      reportError,
+    });
+    const stopScript = runScript({
+      ...account,
+      script,
+      engine,
+      findUserId,
+      reportError,
+    });
     const stopEngine = engine.start();
     account.realtime.connect();
     stopFunctions.set(script.owner, async () => {
@@ -63,6 +87,7 @@ export function createScriptedPhones(context: AppContext, {serverUrl, storageDir
   return {
     start: () => Promise.all(PHONE_SCRIPTS.map(startPhone)),
     stop: () => Promise.all([...stopFunctions.keys()].map(stopPhone)),
-    listRunningNames: () => [...stopFunctions.keys()].map(owner => PEOPLE[owner].name).sort(),
+    listRunningNames: () =>
+      [...stopFunctions.keys()].map(owner => PEOPLE[owner].name).sort(),
   };
 }

@@ -20,14 +20,21 @@ async function postMessage(
   earlierMessages: DemoMessage[],
 ) {
   const getUserId = async (person: PersonKey) => (await getUser(person)).userId;
-  const getClientKey = (index: number) => ({tribeId, clientMessageId: deriveClientId(`message:${index}`)});
-  const quotedIndex = earlierMessages.findLastIndex(message => message.author === replyTo);
+  const getClientKey = (index: number) => ({
+    tribeId,
+    clientMessageId: deriveClientId(`message:${index}`),
+  });
+  const quotedIndex = earlierMessages.findLastIndex(
+    message => message.author === replyTo,
+  );
   const {userId, uploadImage} = await getUser(author);
   const input = tribeMessageInputSchema.parse({
     ...getClientKey(earlierMessages.length),
     text,
     imageId: image && (await uploadImage(`covers/${image}`)),
-    replyToId: replyTo && deriveMessageId(await getUserId(replyTo), getClientKey(quotedIndex)),
+    replyToId:
+      replyTo &&
+      deriveMessageId(await getUserId(replyTo), getClientKey(quotedIndex)),
     mentionedUserIds: mentions && (await Promise.all(mentions.map(getUserId))),
     pollOptions: poll && Object.keys(poll),
   });
@@ -50,7 +57,12 @@ export function buildChatSteps({
     hoursAgo: message.hoursAgo,
     async run(context) {
       const tribeId = await getTribeId(context, message.author);
-      const {id: messageId} = await postMessage(context, tribeId, message, messages.slice(0, index));
+      const {id: messageId} = await postMessage(
+        context,
+        tribeId,
+        message,
+        messages.slice(0, index),
+      );
       const reference = {tribeId, messageId};
       await addResponses(context, reference, message);
       if (message.isLastRead) {

@@ -5,7 +5,15 @@ import type {DemoAttendees, DemoEvent} from '../content/types';
 import {buildChatSteps} from './chatSteps';
 import {computeEventTimes} from './eventTimes';
 import {createReports} from './reports';
-import {getEventParams, getTribeParams, listEntries, requireId, type Scenario, type Step, type StepContext} from './scenario';
+import {
+  getEventParams,
+  getTribeParams,
+  listEntries,
+  requireId,
+  type Scenario,
+  type Step,
+  type StepContext,
+} from './scenario';
 
 const DEFAULT_SUBMITTED_HOURS_AGO = 7 * 24;
 const PROMOTION_HOURS_AGO = 100;
@@ -21,7 +29,11 @@ async function submitEvent(context: StepContext, event: DemoEvent) {
   const {api, uploadImage} = await context.getUser(event.host);
   const {id} = await api.createEvent({
     body: {
-      title, categoryId, venue, description, capacity,
+      title,
+      categoryId,
+      venue,
+      description,
+      capacity,
       ...computeEventTimes(event, context.anchorTime),
       cityId: CITY_IDS[event.city ?? 'lisbon'],
       coverId: await uploadImage(`covers/${event.cover}`),
@@ -31,7 +43,10 @@ async function submitEvent(context: StepContext, event: DemoEvent) {
   context.ids.eventId = id;
 }
 
-async function reviewEvent(context: StepContext, {rejectReason, isPending}: DemoEvent) {
+async function reviewEvent(
+  context: StepContext,
+  {rejectReason, isPending}: DemoEvent,
+) {
   const {api} = await context.getUser(ADMIN_KEY);
   const params = getEventParams(context);
   let event = await api.getEvent({params});
@@ -43,23 +58,40 @@ async function reviewEvent(context: StepContext, {rejectReason, isPending}: Demo
   context.ids.tribeId = event.tribeId ?? undefined;
 }
 
-async function promoteModerator(context: StepContext, {host, moderator}: DemoEvent) {
+async function promoteModerator(
+  context: StepContext,
+  {host, moderator}: DemoEvent,
+) {
   if (moderator) {
     const {api} = await context.getUser(host);
     const {userId} = await context.getUser(moderator);
-    await api.setTribeMemberRole({params: {...getTribeParams(context), userId}, body: {role: 'moderator'}});
+    await api.setTribeMemberRole({
+      params: {...getTribeParams(context), userId},
+      body: {role: 'moderator'},
+    });
   }
 }
 
 async function reportEvent(context: StepContext, {report}: DemoEvent) {
   if (report) {
-    await createReports(context, report, {targetType: 'event', targetId: getEventParams(context).eventId});
+    await createReports(context, report, {
+      targetType: 'event',
+      targetId: getEventParams(context).eventId,
+    });
   }
 }
 
-function buildJoinSteps(attendees: DemoAttendees | undefined, firstHoursAgo: number): Step[] {
+function buildJoinSteps(
+  attendees: DemoAttendees | undefined,
+  firstHoursAgo: number,
+): Step[] {
   return listEntries(attendees)
-    .flatMap(([intent, notes]) => listEntries(notes).map(([person, note]) => ({person, body: {intent, note}})))
+    .flatMap(([intent, notes]) =>
+      listEntries(notes).map(([person, note]) => ({
+        person,
+        body: {intent, note},
+      })),
+    )
     .map(({person, body}, index) => ({
       hoursAgo: firstHoursAgo - index * JOIN_INTERVAL_HOURS,
       async run(context) {
@@ -72,24 +104,45 @@ function buildJoinSteps(attendees: DemoAttendees | undefined, firstHoursAgo: num
 async function getSmallGroupTribeId(context: StepContext, member: PersonKey) {
   const {api} = await context.getUser(member);
   const group = await api.getSmallGroup({params: getEventParams(context)});
-  return requireId(group.status === 'placed' ? group.tribeId : undefined, 'the small group');
+  return requireId(
+    group.status === 'placed' ? group.tribeId : undefined,
+    'the small group',
+  );
 }
 
 export function buildEventScenario(event: DemoEvent): Scenario {
-  const {dayOffset, durationHours, submittedHoursAgo = DEFAULT_SUBMITTED_HOURS_AGO} = event;
+  const {
+    dayOffset,
+    durationHours,
+    submittedHoursAgo = DEFAULT_SUBMITTED_HOURS_AGO,
+  } = event;
   const endDayOffset = dayOffset + Math.ceil(durationHours / 24);
   return {
     key: getEventScenarioKey(event.title),
-    repeatAfterDays: dayOffset < 0 ? undefined : Math.max(MIN_REPEAT_DAYS, endDayOffset),
+    repeatAfterDays:
+      dayOffset < 0 ? undefined : Math.max(MIN_REPEAT_DAYS, endDayOffset),
     steps: [
-      {hoursAgo: submittedHoursAgo, run: context => submitEvent(context, event)},
-      {hoursAgo: submittedHoursAgo - 1, run: context => reviewEvent(context, event)},
+      {
+        hoursAgo: submittedHoursAgo,
+        run: context => submitEvent(context, event),
+      },
+      {
+        hoursAgo: submittedHoursAgo - 1,
+        run: context => reviewEvent(context, event),
+      },
       ...buildJoinSteps(event.attendees, submittedHoursAgo - 2),
       ...buildJoinSteps(event.recentAttendees, RECENT_JOIN_HOURS_AGO),
-      {hoursAgo: PROMOTION_HOURS_AGO, run: context => promoteModerator(context, event)},
+      {
+        hoursAgo: PROMOTION_HOURS_AGO,
+        run: context => promoteModerator(context, event),
+      },
       {hoursAgo: REPORT_HOURS_AGO, run: context => reportEvent(context, event)},
       ...buildChatSteps({threads: event.chat, moderator: event.host}),
-      ...buildChatSteps({threads: event.smallGroupChat, moderator: ADMIN_KEY, getTribeId: getSmallGroupTribeId}),
+      ...buildChatSteps({
+        threads: event.smallGroupChat,
+        moderator: ADMIN_KEY,
+        getTribeId: getSmallGroupTribeId,
+      }),
     ],
   };
 }

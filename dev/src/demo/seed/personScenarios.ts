@@ -1,5 +1,8 @@
 import {grantAdminRole} from '@samewhere/server/features/auth/roles';
-import {addMilliseconds, DAY_MS} from '@samewhere/server/infrastructure/durations';
+import {
+  addMilliseconds,
+  DAY_MS,
+} from '@samewhere/server/infrastructure/durations';
 import {CITY_IDS} from '../content/cities';
 import {ADMIN_KEY} from '../content/logins';
 import {getDemoEmail, PEOPLE, type PersonKey} from '../content/people';
@@ -8,8 +11,18 @@ import {listEntries, type Scenario, type StepContext} from './scenario';
 const SIGN_UP_HOURS_AGO = 12 * 24;
 const YEAR_MS = 365.25 * DAY_MS;
 
-async function createPerson({getUser, anchorTime, appContext}: StepContext, person: PersonKey) {
-  const {name, age, bio, city = 'lisbon', extraPhotos = [], romanticGender} = PEOPLE[person];
+async function createPerson(
+  {getUser, anchorTime, appContext}: StepContext,
+  person: PersonKey,
+) {
+  const {
+    name,
+    age,
+    bio,
+    city = 'lisbon',
+    extraPhotos = [],
+    romanticGender,
+  } = PEOPLE[person];
   const {api, uploadImage} = await getUser(person);
   const birthTime = addMilliseconds(anchorTime, -(age + 0.25) * YEAR_MS);
   await api.saveProfile({
@@ -37,6 +50,11 @@ async function createPerson({getUser, anchorTime, appContext}: StepContext, pers
 export function buildPersonScenarios(): Scenario[] {
   return listEntries(PEOPLE).map(([person]) => ({
     key: `person:${person}`,
-    steps: [{hoursAgo: SIGN_UP_HOURS_AGO, run: context => createPerson(context, person)}],
+    steps: [
+      {
+        hoursAgo: SIGN_UP_HOURS_AGO,
+        run: context => createPerson(context, person),
+      },
+    ],
   }));
 }

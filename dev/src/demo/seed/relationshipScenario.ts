@@ -5,20 +5,22 @@ import type {Scenario, Step} from './scenario';
 
 const LAST_VISIT_HOURS_AGO = 24;
 
-const connectionSteps = CONNECTIONS.map(({hoursAgo, mode, isMutual, ...people}): Step => ({
-  hoursAgo,
-  async run({getUser}) {
-    const requester = await getUser(people.requester);
-    const {api, userId} = await getUser(people.recipient);
-    await requester.api.createConnection({body: {userId, mode}});
-    if (isMutual) {
-      await api.createConnection({body: {userId: requester.userId, mode}});
-    }
-    if (isMutual || mode === 'social') {
-      await requester.api.createConversation({body: {userId}});
-    }
-  },
-}));
+const connectionSteps = CONNECTIONS.map(
+  ({hoursAgo, mode, isMutual, ...people}): Step => ({
+    hoursAgo,
+    async run({getUser}) {
+      const requester = await getUser(people.requester);
+      const {api, userId} = await getUser(people.recipient);
+      await requester.api.createConnection({body: {userId, mode}});
+      if (isMutual) {
+        await api.createConnection({body: {userId: requester.userId, mode}});
+      }
+      if (isMutual || mode === 'social') {
+        await requester.api.createConversation({body: {userId}});
+      }
+    },
+  }),
+);
 
 const blockSteps = BLOCKS.map(({hoursAgo, blocker, target}): Step => ({
   hoursAgo,
@@ -33,7 +35,10 @@ const reportSteps = PROFILE_REPORTS.map((report): Step => ({
   hoursAgo: report.hoursAgo,
   async run(context) {
     const {userId} = await context.getUser(report.target);
-    await createReports(context, report, {targetType: 'user', targetId: userId});
+    await createReports(context, report, {
+      targetType: 'user',
+      targetId: userId,
+    });
   },
 }));
 
@@ -47,5 +52,10 @@ const readNotificationSteps = LOGINS.map(({person}): Step => ({
 
 export const RELATIONSHIP_SCENARIO: Scenario = {
   key: 'relationships',
-  steps: [...connectionSteps, ...blockSteps, ...reportSteps, ...readNotificationSteps],
+  steps: [
+    ...connectionSteps,
+    ...blockSteps,
+    ...reportSteps,
+    ...readNotificationSteps,
+  ],
 };

@@ -38,10 +38,16 @@ export function requireId(id: string | undefined, name: string) {
 }
 
 /** `Object.entries` for a literal, which has no keys beyond those of its type. */
-export function listEntries<Key extends string, Value>(record: Partial<Record<Key, Value>> = {}) {
+export function listEntries<Key extends string, Value>(
+  record: Partial<Record<Key, Value>> = {},
+) {
   return Object.entries(record) as [Key, Value][];
 }
 
-export const getEventParams = ({ids}: StepContext) => ({eventId: requireId(ids.eventId, 'the event')});
+export const getEventParams = ({ids}: StepContext) => ({
+  eventId: requireId(ids.eventId, 'the event'),
+});
 
-export const getTribeParams = ({ids}: StepContext) => ({tribeId: requireId(ids.tribeId, 'the tribe')});
+export const getTribeParams = ({ids}: StepContext) => ({
+  tribeId: requireId(ids.tribeId, 'the tribe'),
+});

@@ -27,23 +27,39 @@ const SCENARIOS = [
 function listPendingSteps({scenario, progress}: ScenarioRun) {
   const anchorMs = Date.parse(progress.anchorTime);
   return (progress.isComplete ? [] : scenario.steps)
-    .map(step => ({...step, timeMs: Math.round(anchorMs - step.hoursAgo * HOUR_MS)}))
+    .map(step => ({
+      ...step,
+      timeMs: Math.round(anchorMs - step.hoursAgo * HOUR_MS),
+    }))
     .sort((first, second) => first.timeMs - second.timeMs)
     .slice(progress.completedStepCount);
 }
 
-function createStepContext(server: SeedServer, runs: ScenarioRun[], {scenarioKey, anchorTime, ids}: Progress): StepContext {
+function createStepContext(
+  server: SeedServer,
+  runs: ScenarioRun[],
+  {scenarioKey, anchorTime, ids}: Progress,
+): StepContext {
   return {
     ...server,
     ids,
     anchorTime: new Date(anchorTime),
-    getScenarioIds: key => runs.find(run => run.scenario.key === key)?.progress.ids ?? {},
-    deriveClientId: name => createNameBasedUuid(`${scenarioKey}/${anchorTime}/${name}`, createNameBasedUuid.URL),
+    getScenarioIds: key =>
+      runs.find(run => run.scenario.key === key)?.progress.ids ?? {},
+    deriveClientId: name =>
+      createNameBasedUuid(
+        `${scenarioKey}/${anchorTime}/${name}`,
+        createNameBasedUuid.URL,
+      ),
   };
 }
 
 /** Runs the scenario's steps at `timeMs`, and returns the server's refusals. */
-async function runDueSteps(context: StepContext, run: ScenarioRun, timeMs: number) {
+async function runDueSteps(
+  context: StepContext,
+  run: ScenarioRun,
+  timeMs: number,
+) {
   const {scenario, progress} = run;
   const refusals: string[] = [];
   const dueSteps = listPendingSteps(run).filter(step => step.timeMs === timeMs);
@@ -68,8 +84,15 @@ async function runDueSteps(context: StepContext, run: ScenarioRun, timeMs: numbe
  * A refused step is skipped and reported, since a developer may have suspended, blocked or deleted a demo person.
  */
 export async function seedDemo({context, jobRunner}: App) {
-  const runs = await loadProgress(context.database, SCENARIOS, context.getCurrentTime());
-  const stepTimesMs = runs.flatMap(listPendingSteps).map(step => step.timeMs).sort((first, second) => first - second);
+  const runs = await loadProgress(
+    context.database,
+    SCENARIOS,
+    context.getCurrentTime(),
+  );
+  const stepTimesMs = runs
+    .flatMap(listPendingSteps)
+    .map(step => step.timeMs)
+    .sort((first, second) => first - second);
   const refusals: string[] = [];
   if (stepTimesMs.length === 0) {
     return {stepCount: 0, refusals};
@@ -82,7 +105,13 @@ export async function seedDemo({context, jobRunner}: App) {
     for (const timeMs of new Set(stepTimesMs)) {
       server.setTime(new Date(timeMs));
       const results = await Promise.all(
-        runs.map(run => runDueSteps(createStepContext(server, runs, run.progress), run, timeMs)),
+        runs.map(run =>
+          runDueSteps(
+            createStepContext(server, runs, run.progress),
+            run,
+            timeMs,
+          ),
+        ),
       );
       refusals.push(...results.flat());
     }

@@ -1,5 +1,8 @@
 import {buildApp} from '@samewhere/server/app';
-import {signAccessToken, verifyAccessToken} from '@samewhere/server/features/auth/accessTokens';
+import {
+  signAccessToken,
+  verifyAccessToken,
+} from '@samewhere/server/features/auth/accessTokens';
 import {signInWithIdentity} from '@samewhere/server/features/auth/signIn';
 import {createResponseRecorder} from '@samewhere/server/features/chat/responses';
 import {createMessageSender} from '@samewhere/server/features/chat/sending/groupCommit';
@@ -10,22 +13,35 @@ import {readDemoImage, type DemoImageName} from '../demoImages';
 
 export type SeedServer = Awaited<ReturnType<typeof startSeedServer>>;
 
-async function signInPerson(context: AppContext, serverUrl: string, person: PersonKey) {
-  const {accessToken, userId} = await signInWithIdentity(context, {provider: 'email', subject: getDemoEmail(person)});
+async function signInPerson(
+  context: AppContext,
+  serverUrl: string,
+  person: PersonKey,
+) {
+  const {accessToken, userId} = await signInWithIdentity(context, {
+    provider: 'email',
+    subject: getDemoEmail(person),
+  });
   const claims = await verifyAccessToken(context, accessToken);
   // Signed on each use, because the clock moves by days between requests.
   const api = createHttpApi(serverUrl, () => signAccessToken(context, claims));
   return {
     userId,
     api,
-    uploadImage: async (name: DemoImageName) => (await api.uploadFile(await readDemoImage(name))).id,
+    uploadImage: async (name: DemoImageName) =>
+      (await api.uploadFile(await readDemoImage(name))).id,
   };
 }
 
 /** Starts a second server on the same database. Its clock can be set to the past without affecting any open tab. */
 export async function startSeedServer({config, mailer}: AppContext) {
   let currentTime = new Date();
-  const app = await buildApp({config, mailer, appleClient: null, getCurrentTime: () => currentTime});
+  const app = await buildApp({
+    config,
+    mailer,
+    appleClient: null,
+    getCurrentTime: () => currentTime,
+  });
   // Unlike `app.listen`, this starts no jobs.
   const serverUrl = await app.fastify.listen({host: config.host, port: 0});
   const users = new Map<PersonKey, ReturnType<typeof signInPerson>>();
@@ -37,7 +53,8 @@ export async function startSeedServer({config, mailer}: AppContext) {
     setTime: (time: Date) => void (currentTime = time),
     /** Signs the person in, or up, on first use. */
     getUser(person: PersonKey) {
-      const user = users.get(person) ?? signInPerson(app.context, serverUrl, person);
+      const user =
+        users.get(person) ?? signInPerson(app.context, serverUrl, person);
       users.set(person, user);
       return user;
     },

@@ -5,7 +5,10 @@ import {getTribeParams, type Scenario, type StepContext} from './scenario';
 
 const CREATION_HOURS_AGO = 6 * 24;
 
-async function createTribe(context: StepContext, {name, description, visibility, cover, owner, linkedEventTitle}: DemoTribe) {
+async function createTribe(
+  context: StepContext,
+  {name, description, visibility, cover, owner, linkedEventTitle}: DemoTribe,
+) {
   const {api, uploadImage} = await context.getUser(owner);
   // The route has no idempotency key, so a repeated step looks for its earlier result.
   const {items: ownTribes} = await api.listTribes();
@@ -13,9 +16,13 @@ async function createTribe(context: StepContext, {name, description, visibility,
     ownTribes.find(ownTribe => ownTribe.name === name) ??
     (await api.createTribe({
       body: {
-        name, description, visibility,
+        name,
+        description,
+        visibility,
         coverId: await uploadImage(`covers/${cover}`),
-        eventId: linkedEventTitle && context.getScenarioIds(getEventScenarioKey(linkedEventTitle)).eventId,
+        eventId:
+          linkedEventTitle &&
+          context.getScenarioIds(getEventScenarioKey(linkedEventTitle)).eventId,
       },
     }));
   context.ids.tribeId = tribe.id;
@@ -38,8 +45,14 @@ export function buildTribeScenario(tribe: DemoTribe): Scenario {
   return {
     key: `tribe:${tribe.name}`,
     steps: [
-      {hoursAgo: CREATION_HOURS_AGO, run: context => createTribe(context, tribe)},
-      {hoursAgo: CREATION_HOURS_AGO - 1, run: context => addMembers(context, tribe)},
+      {
+        hoursAgo: CREATION_HOURS_AGO,
+        run: context => createTribe(context, tribe),
+      },
+      {
+        hoursAgo: CREATION_HOURS_AGO - 1,
+        run: context => addMembers(context, tribe),
+      },
       ...buildChatSteps({threads: tribe.chat, moderator: tribe.owner}),
     ],
   };

@@ -7,4 +7,12 @@ import {TONIGHT_EVENTS} from './tonight';
 import {UNAPPROVED_EVENTS} from './unapproved';
 
 /** Titles are unique, because the seed records its progress under them. */
-export const EVENTS = [...TONIGHT_EVENTS, ...NEXT_DAYS_EVENTS, ...THIS_WEEK_EVENTS, ...LATER_EVENTS, ...PAST_EVENTS, ...OTHER_CITY_EVENTS, ...UNAPPROVED_EVENTS];
+export const EVENTS = [
+  ...TONIGHT_EVENTS,
+  ...NEXT_DAYS_EVENTS,
+  ...THIS_WEEK_EVENTS,
+  ...LATER_EVENTS,
+  ...PAST_EVENTS,
+  ...OTHER_CITY_EVENTS,
+  ...UNAPPROVED_EVENTS,
+];
