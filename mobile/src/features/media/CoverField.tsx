@@ -1,6 +1,6 @@
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {getErrorMessage} from '../../services';
-import {FormField, type FieldProps} from '../../ui';
+import {FormField, Tag, type FieldProps} from '../../ui';
 import {UploadTile} from './UploadTile';
 import type {MediaUploads} from './useMediaUploads';
 import {usePickMedia} from './usePickMedia';
@@ -20,19 +20,37 @@ export function CoverField({uploads, error, ...fieldProps}: CoverFieldProps) {
       error={
         uploads.failedItem ? getErrorMessage(uploads.failedItem.error) : error
       }>
-      <UploadTile
-        uploads={uploads}
-        index={0}
-        label="cover image"
-        emptyText="Add a cover image"
-        onPress={() =>
-          openPicker({kind: 'photo', onPicked: uploads.replaceFiles})
-        }
-        style={styles.tile}
-      />
+      <View>
+        <UploadTile
+          uploads={uploads}
+          index={0}
+          label="cover image"
+          emptyText="Add a cover image"
+          onPress={() =>
+            openPicker({kind: 'photo', onPicked: uploads.replaceFiles})
+          }
+          style={styles.tile}
+        />
+        {uploads.uploadIds.length > 0 && (
+          <Tag
+            label="Change cover"
+            icon="camera-outline"
+            tone="onMedia"
+            style={styles.changeTag}
+          />
+        )}
+      </View>
       {pickerSheet}
     </FormField>
   );
 }
 
-const styles = StyleSheet.create({tile: {minHeight: 168}});
+const styles = StyleSheet.create({
+  tile: {minHeight: 168},
+  changeTag: {
+    position: 'absolute',
+    right: 10,
+    bottom: 10,
+    pointerEvents: 'none',
+  },
+});
