@@ -2,7 +2,7 @@ import type {Intent} from '@samewhere/contract';
 import sql from 'sql-template-tag';
 import type {AppContext} from '../../infrastructure/context';
 import type {Transaction} from '../../infrastructure/database/database';
-import {syncGroupRequest} from '../groups/placement';
+import {syncGroupRequests} from '../groups/placement';
 import {lockActiveUser, lockEvent} from './repository';
 
 interface AttendanceKey {
@@ -22,11 +22,9 @@ export async function deleteAttendance(
     UPDATE events SET attendee_count = attendee_count - 1 FROM attendance WHERE id = attendance.event_id
     RETURNING attendance.intent`);
   if (attendance) {
-    await syncGroupRequest(context, transaction, {
-      ...key,
-      previousIntent: attendance.intent,
-      intent: null,
-    });
+    await syncGroupRequests(context, transaction, key.eventId, [
+      {userId: key.userId, previousIntent: attendance.intent, intent: null},
+    ]);
   }
 }
 
