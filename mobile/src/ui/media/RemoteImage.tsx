@@ -1,6 +1,10 @@
 import type {ImageAsset} from '@samewhere/contract';
 import {Image, type ImageProps} from 'expo-image';
+import {Platform} from 'react-native';
 import {createStyleHook, durations} from '../../theme';
+
+// In a browser, expo-image fades an image out instead of in when its parent renders during decoding.
+const FADE_DURATION_MS = Platform.select({native: durations.selection});
 
 interface RemoteImageProps extends Omit<ImageProps, 'source'> {
   image: ImageAsset;
@@ -24,7 +28,7 @@ export function RemoteImage({
       source={{uri: size === 'full' ? image.url : image.thumbnailUrl, cacheKey}}
       recyclingKey={cacheKey}
       cachePolicy="memory-disk"
-      transition={durations.selection}
+      transition={FADE_DURATION_MS}
       draggable={false}
       accessible={label !== ''}
       accessibilityLabel={label}

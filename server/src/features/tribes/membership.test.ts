@@ -163,3 +163,21 @@ test("shows a small group's faces to its members and refuses everyone else, also
     });
   }
 });
+
+test("renames an event's tribe and small group when a new title is approved", async () => {
+  const [host, ...members] = await fixtures.createUsers(4);
+  const event = await fixtures.createApprovedEvent({host});
+  const params = {eventId: event.id};
+  await fixtures.joinEvent(members, event.id, 'group');
+  await createTestTribe(members[0], {name: 'Car pool', ...params});
+
+  await host.api.updateEvent({params, body: {...event, title: 'Night Market'}});
+  await (await fixtures.getAdmin()).api.approveEvent({params});
+
+  const {items} = await members[0].api.listTribes();
+  expect(items.map(({name}) => name).sort()).toEqual([
+    'Car pool',
+    'Night Market',
+    'Night Market group',
+  ]);
+});

@@ -15,16 +15,36 @@ interface MemberRowProps {
   onManage(member: TribeMember): void;
 }
 
-const ROLE_TAGS = {
-  owner: <Tag label="Host" icon="shield-star-outline" tone="warning" />,
-  moderator: <Tag label="Moderator" icon="shield-outline" tone="accent" />,
-  member: null,
-};
+const ROLE_SUBTITLES = {
+  owner: {
+    subtitle: 'Host',
+    subtitleIcon: 'shield-star-outline',
+    subtitleColor: 'warningText',
+  },
+  moderator: {
+    subtitle: 'Moderator',
+    subtitleIcon: 'shield-outline',
+    subtitleColor: 'accentText',
+  },
+} as const;
+
+function getSubtitleProps({role, joinedAt, timeout}: TribeMember) {
+  if (timeout) {
+    return {
+      subtitle: formatTimeoutStatus(timeout.expiresAt),
+      subtitleIcon: 'timer-outline',
+      subtitleColor: 'warningText',
+    } as const;
+  }
+  return role === 'member'
+    ? {subtitle: `Joined ${formatRelativeTime(joinedAt)}`}
+    : ROLE_SUBTITLES[role];
+}
 
 export function MemberRow({member, viewerRole, onManage}: MemberRowProps) {
   const navigation = useAppNavigation();
   const account = useAccountQuery().data;
-  const {userId, role, timeout} = member;
+  const {userId, role} = member;
   const isViewer = userId === account?.id;
   const canManage =
     !isViewer &&
@@ -32,32 +52,26 @@ export function MemberRow({member, viewerRole, onManage}: MemberRowProps) {
       {role: viewerRole, isAdmin: account?.role === 'admin'},
       role,
     );
-  const membershipText = isViewer
-    ? 'You'
-    : `Joined ${formatRelativeTime(member.joinedAt)}`;
   return (
     <PersonRow
       compact
       user={member}
-      subtitle={
-        timeout ? formatTimeoutStatus(timeout.expiresAt) : membershipText
-      }
-      subtitleColor={timeout ? 'warningText' : undefined}
+      {...getSubtitleProps(member)}
       onPress={
         isViewer ? undefined : () => navigation.push('Profile', {userId})
       }
+      hasChevron={!isViewer && !canManage}
       trailing={
-        <>
-          {ROLE_TAGS[role]}
-          {canManage && (
-            <IconButton
-              icon="dots-horizontal"
-              variant="plain"
-              label={`Manage ${member.displayName}`}
-              onPress={() => onManage(member)}
-            />
-          )}
-        </>
+        canManage ? (
+          <IconButton
+            icon="dots-horizontal"
+            variant="plain"
+            label={`Manage ${member.displayName}`}
+            onPress={() => onManage(member)}
+          />
+        ) : (
+          isViewer && <Tag label="You" />
+        )
       }
     />
   );
