@@ -14,6 +14,7 @@ import {
   Text,
 } from '../../ui';
 import {usePersonConnectionsQuery} from '../connections/queries';
+import {isLongName} from './cardText';
 import {SafetySheets, type SafetySheetName} from './components/SafetySheets';
 import {ConnectionBanner} from './profile/ConnectionBanner';
 import {ProfileContent} from './profile/ProfileContent';
@@ -50,7 +51,11 @@ export function ProfileScreen({
     }
     return hasSharedEvent || connections.length > 0 ? (
       <Button
-        label={`Message ${isolateBidi(displayName)}`}
+        label={
+          isLongName(displayName)
+            ? 'Message'
+            : `Message ${isolateBidi(displayName)}`
+        }
         icon="chat"
         onPress={() => navigation.navigate('Conversation', {userId})}
       />

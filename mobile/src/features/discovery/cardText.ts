@@ -1,10 +1,18 @@
 import {
+  countCodePoints,
   DISCOVERY_LIMITS,
   type ExploreCard,
   type Mode,
   type RankingReason,
 } from '@samewhere/contract';
 import {formatCount} from '../../formatting/counts';
+
+const MAX_SHORT_NAME_LENGTH = 14;
+
+/** A long name needs smaller type as a title, and does not fit in a button. */
+export function isLongName(displayName: string) {
+  return countCodePoints(displayName) > MAX_SHORT_NAME_LENGTH;
+}
 
 /** Says why a person is shown, from the values that ranked them. */
 export function formatRankingReason(

@@ -13,7 +13,7 @@ import {
   Text,
   TextLink,
 } from '../../../ui';
-import {formatIntroduction, formatRankingReason} from '../cardText';
+import {formatIntroduction, formatRankingReason, isLongName} from '../cardText';
 import {PhotoPager} from './PhotoPager';
 
 interface PersonCardProps {
@@ -57,8 +57,7 @@ function PersonCardView({
               role="heading"
               name={displayName}
               age={card.age}
-              variant="title1"
-              numberOfLines={2}
+              variant={isLongName(displayName) ? 'title2' : 'title1'}
               style={styles.fill}
             />
             <TextLink

@@ -1,6 +1,8 @@
 import type {ExploreCard} from '@samewhere/contract';
 import {useState} from 'react';
-import {Pressable, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
+// Unlike React Native's, this Pressable is always cancelled by the card's pan gesture.
+import {Pressable} from 'react-native-gesture-handler';
 import {createStyleHook} from '../../../theme';
 import {RemoteImage, Row} from '../../../ui';
 import {PhotoPlaceholder} from './PhotoPlaceholder';
@@ -42,7 +44,6 @@ export function PhotoPager({card, disabled}: PhotoPagerProps) {
           label={
             photoIndex === index ? `Photo ${index + 1} of ${photos.length}` : ''
           }
-          contentPosition={{top: '35%'}}
           style={[
             StyleSheet.absoluteFill,
             photoIndex !== index && styles.hidden,
@@ -82,6 +83,8 @@ const useStyles = createStyleHook(({colors, radii}) => ({
     height: 3,
     borderRadius: radii.full,
     backgroundColor: colors.textOnFill,
+    // Keeps the bar visible on a white photo.
+    boxShadow: `0 0 2px ${colors.mediaOverlay}`,
   },
   inactiveBar: {opacity: 0.4},
 }));

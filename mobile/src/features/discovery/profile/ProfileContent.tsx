@@ -11,6 +11,7 @@ import {
   Stack,
   Text,
 } from '../../../ui';
+import {isLongName} from '../cardText';
 import {MediaStrip} from './MediaStrip';
 import {ProfileCover} from './ProfileCover';
 import {SharedEventList} from './SharedEventList';
@@ -55,7 +56,7 @@ export function ProfileContent({
               role="heading"
               name={profile.displayName}
               age={profile.age}
-              variant="title1"
+              variant={isLongName(profile.displayName) ? 'title2' : 'title1'}
               style={styles.name}
             />
             <IconLabel

@@ -62,7 +62,7 @@ export function GroupLayout({
 }
 
 const styles = StyleSheet.create({
-  content: {paddingHorizontal: spacing.screenGutter, gap: 12},
-  actions: {gap: 4},
+  content: {paddingHorizontal: spacing.screenGutter, gap: 10},
+  actions: {gap: 2, paddingTop: 8},
   privacyNote: {alignSelf: 'center', marginBottom: 6},
 });

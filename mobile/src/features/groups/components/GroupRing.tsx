@@ -75,7 +75,12 @@ export function GroupRing({event, members, openSpotCount}: GroupRingProps) {
 
 const useStyles = createStyleHook(({colors, tones, radii}) => ({
   centered: {alignItems: 'center', justifyContent: 'center'},
-  frame: {width: DIAMETER, height: DIAMETER, alignSelf: 'center'},
+  frame: {
+    width: DIAMETER,
+    height: DIAMETER,
+    alignSelf: 'center',
+    marginBottom: (AVATAR_SIZE - SLOT_SIZE) / 2,
+  },
   disc: {
     width: 2 * RADIUS,
     height: 2 * RADIUS,

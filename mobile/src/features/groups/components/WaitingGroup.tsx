@@ -30,12 +30,12 @@ export function WaitingGroup({group: {event, neededCount}}: WaitingGroupProps) {
           icon="timer-sand"
           tone="group"
           title={formatWaitingStatus(neededCount)}
-          subtitle={`A group opens as soon as ${GROUP_LIMITS.minSize} people are waiting.`}
+          subtitle={`A group opens with ${GROUP_LIMITS.minSize} people.`}
         />
         <ListRow
           icon="bell-outline"
           title="We'll let you know"
-          subtitle="You get a notification when your group is ready."
+          subtitle="You get a notification when it's ready."
         />
       </GroupedCard>
     </GroupLayout>
