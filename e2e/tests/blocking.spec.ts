@@ -56,6 +56,10 @@ test('a report keeps its draft offline, a block hides both people live, and Unbl
   await waitForText(ivoPage, 'Bringing a thermos');
 
   await openFromYouTab(miraPage, 'Blocked people');
+  await pressButton(miraPage, /Ivo.*Blocked/);
+  await pressButton(miraPage, /^Spam/);
+  await expect(descriptionField).toHaveValue('');
+  await submitSheet(miraPage, 'Send report');
   await pressButton(miraPage, matchSentence('Unblock Ivo'));
   await submitSheet(miraPage, 'Unblock');
 

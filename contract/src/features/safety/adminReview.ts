@@ -119,6 +119,13 @@ export const escalatedMessageSchema = z.object({
 });
 export type EscalatedMessage = z.infer<typeof escalatedMessageSchema>;
 
+/** `suspend_user` also removes the message. */
+const heldMessageResolutionSchema = z.discriminatedUnion('action', [
+  z.object({action: z.enum(['approve', 'remove_content'])}),
+  suspensionInputSchema.extend({action: z.literal('suspend_user')}),
+]);
+export type HeldMessageResolution = z.infer<typeof heldMessageResolutionSchema>;
+
 const adminQueueCountsSchema = z.object({
   events: countSchema,
   reports: countSchema,
@@ -168,5 +175,14 @@ export const adminReviewRoutes = {
     access: 'admin',
     query: pageQuerySchema,
     response: createPageSchema(escalatedMessageSchema),
+  },
+  resolveHeldMessage: {
+    method: 'POST',
+    path: '/admin/held-messages/:messageId/resolve',
+    summary: 'Approve or remove a held message, or suspend its author',
+    access: 'admin',
+    params: z.object({messageId: idSchema}),
+    body: heldMessageResolutionSchema,
+    response: emptySchema,
   },
 } as const satisfies RouteTable;

@@ -101,4 +101,6 @@ export function AdminSuspensionsScreen({
   );
 }
 
-const styles = StyleSheet.create({spaced: {marginBottom: spacing.cardGap}});
+const styles = StyleSheet.create({
+  spaced: {marginVertical: spacing.cardGap / 2},
+});

@@ -1,7 +1,7 @@
 import {
   DEFAULT_SUSPENSION_REASONS,
-  hasErrorCode,
   type EscalatedMessage,
+  type HeldMessageResolution,
   type ReviewedUser,
 } from '@samewhere/contract';
 import type {ButtonProps} from '../../ui';
@@ -15,44 +15,21 @@ interface SuspensionTarget {
   author: ReviewedUser;
 }
 
-function createReview(
-  {id, tribeId}: EscalatedMessage,
-  decision: 'approve' | 'remove',
+const SUCCESS_MESSAGES = {
+  approve: 'Message approved',
+  remove_content: 'Message removed',
+  suspend_user: 'Account suspended',
+};
+
+function createDecision(
+  {id: messageId}: EscalatedMessage,
+  body: HeldMessageResolution,
 ): AdminDecision {
   return {
-    key: `${id}:${decision}`,
+    key: `${messageId}:${body.action}`,
     sendRequest: apiClient =>
-      apiClient.reviewTribeMessage({
-        params: {tribeId, messageId: id},
-        body: {decision},
-      }),
-    successMessage:
-      decision === 'approve' ? 'Message approved' : 'Message removed',
-  };
-}
-
-/** A step that has already been done, as on a retry, counts as a success. */
-function ignoreAlreadyReviewed(error: unknown) {
-  if (!hasErrorCode(error, 'already_reviewed')) {
-    throw error;
-  }
-}
-
-function createSuspension(
-  {message, author: {userId}}: SuspensionTarget,
-  reason: string,
-): AdminDecision {
-  return {
-    key: `${message.id}:suspend`,
-    async sendRequest(apiClient) {
-      await apiClient
-        .suspendUser({params: {userId}, body: {reason}})
-        .catch(ignoreAlreadyReviewed);
-      await createReview(message, 'remove')
-        .sendRequest(apiClient)
-        .catch(ignoreAlreadyReviewed);
-    },
-    successMessage: 'Account suspended',
+      apiClient.resolveHeldMessage({params: {messageId}, body}),
+    successMessage: SUCCESS_MESSAGES[body.action],
   };
 }
 
@@ -67,12 +44,12 @@ export function useHeldMessageActions() {
       {
         label: 'Approve',
         variant: 'tonal',
-        ...getButtonProps(createReview(message, 'approve')),
+        ...getButtonProps(createDecision(message, {action: 'approve'})),
       },
       {
         label: 'Remove',
         variant: 'destructive',
-        ...getButtonProps(createReview(message, 'remove')),
+        ...getButtonProps(createDecision(message, {action: 'remove_content'})),
       },
     ];
     if (canSuspendUser(author)) {
@@ -91,7 +68,11 @@ export function useHeldMessageActions() {
       {...sheetProps}
       displayName={target.author.displayName}
       initialReason={DEFAULT_SUSPENSION_REASONS.other}
-      onSuspend={({reason}) => submitDecision(createSuspension(target, reason))}
+      onSuspend={({reason}) =>
+        submitDecision(
+          createDecision(target.message, {action: 'suspend_user', reason}),
+        )
+      }
     />
   );
   return {listActions, sheets};

@@ -14,6 +14,7 @@ import {
   Screen,
   Text,
 } from '../../ui';
+import {ReportSheet} from './components/ReportSheet';
 import {UnblockSheet} from './components/UnblockSheet';
 import {useBlocksQuery} from './queries';
 import {useSheetTarget} from './useSheetTarget';
@@ -23,7 +24,8 @@ export function BlockedPeopleScreen({
 }: StackScreenProps<'BlockedPeople'>) {
   const query = useBlocksQuery();
   const people = usePageItems(query.data);
-  const {target, sheetProps, openSheet} = useSheetTarget<BlockedUser>();
+  const unblock = useSheetTarget<BlockedUser>();
+  const report = useSheetTarget<BlockedUser>();
 
   return (
     <Screen>
@@ -41,7 +43,7 @@ export function BlockedPeopleScreen({
                 color="textSecondary"
                 style={styles.header}>
                 You and these people are hidden from each other everywhere. They
-                aren't told that you blocked them.
+                aren't told that you blocked them. Tap a name to report someone.
               </Text>
             )}
           </>
@@ -53,13 +55,14 @@ export function BlockedPeopleScreen({
             <PersonRow
               user={person}
               subtitle={`Blocked ${formatRelativeTime(person.createdAt)}`}
+              onPress={() => report.openSheet(person)}
               trailing={
                 <Button
                   small
                   variant="tonal"
                   label="Unblock"
                   aria-label={`Unblock ${isolateBidi(person.displayName)}`}
-                  onPress={() => openSheet(person)}
+                  onPress={() => unblock.openSheet(person)}
                 />
               }
             />
@@ -74,9 +77,21 @@ export function BlockedPeopleScreen({
           />
         }
       />
-      {target && <UnblockSheet person={target} {...sheetProps} />}
+      {unblock.target && (
+        <UnblockSheet person={unblock.target} {...unblock.sheetProps} />
+      )}
+      {report.target && (
+        <ReportSheet
+          targetType="user"
+          targetId={report.target.userId}
+          targetName={report.target.displayName}
+          {...report.sheetProps}
+        />
+      )}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({header: {marginBottom: spacing.cardGap}});
+const styles = StyleSheet.create({
+  header: {marginTop: 6, marginBottom: spacing.cardGap},
+});

@@ -173,9 +173,10 @@ test('deletes notifications after the retention period', async () => {
   clock.resetTime();
   await notifyUsers([userId]);
 
+  clock.advanceTime(DAY_MS);
   await app.jobRunner.runDueJobs();
 
-  expect((await api.listNotifications()).items).toMatchObject([
-    {type: 'event_changed'},
-  ]);
+  await expect
+    .poll(async () => (await api.listNotifications()).items)
+    .toMatchObject([{type: 'event_changed'}]);
 });

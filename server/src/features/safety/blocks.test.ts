@@ -55,6 +55,19 @@ test('signals each change once to both phones without naming the blocker', async
   expect(JSON.stringify(ivo.socket.receivedEvents)).not.toContain(mira.userId);
 });
 
+test("sends nothing to the blocker's phone when the blocked user blocks and unblocks them", async () => {
+  const {
+    members: [host, mira, ivo],
+  } = await createEventChat(fixtures, ['Host', 'Mira', 'Ivo']);
+  await mira.api.blockUser(buildUserRequest(ivo));
+
+  await ivo.api.blockUser(buildUserRequest(mira));
+  await ivo.api.unblockUser(buildUserRequest(mira));
+  await mira.waitForMessage(await host.sendMessage('Marker'));
+
+  expect(mira.socket.listPayloads('visibility:change')).toHaveLength(1);
+});
+
 test('ends the connection and the conversation, and refuses Connect in both directions', async () => {
   const {
     members: [mira, ivo],

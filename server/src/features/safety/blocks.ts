@@ -38,6 +38,19 @@ async function deleteConversationAndNotifications(
     DELETE FROM notifications WHERE user_id = ANY(${userIds}) AND actor_id = ANY(${userIds})`);
 }
 
+/** Skips a user who has blocked the viewer: nothing changes for them, and the viewer must not be able to reach their phone. */
+async function announceBlockChange(
+  context: AppContext,
+  transaction: Transaction,
+  {viewerId, userId}: UserPair,
+) {
+  const reverseBlockCount = await transaction.execute(
+    sql`SELECT FROM blocks WHERE blocker_id = ${userId} AND blocked_id = ${viewerId}`,
+  );
+  const userIds = reverseBlockCount > 0 ? [viewerId] : [viewerId, userId];
+  announceVisibilityChange(context, transaction, userIds);
+}
+
 /** Idempotent. Succeeds for an unknown user too, so that the response discloses nothing about `userId`. */
 export async function blockUser(context: AppContext, pair: UserPair) {
   const {viewerId, userId} = pair;
@@ -47,7 +60,7 @@ export async function blockUser(context: AppContext, pair: UserPair) {
   await context.database.runTransaction(async transaction => {
     await lockUserPair(transaction, pair);
     if (await insertBlock(transaction, pair, context.getCurrentTime())) {
-      announceVisibilityChange(context, transaction, [viewerId, userId]);
+      await announceBlockChange(context, transaction, pair);
       await endConnectionsBetween(context, transaction, viewerId, userId);
       await deleteConversationAndNotifications(transaction, [viewerId, userId]);
     }
@@ -55,13 +68,15 @@ export async function blockUser(context: AppContext, pair: UserPair) {
 }
 
 /** Idempotent. Ended connections and the conversation are not restored. */
-export function unblockUser(context: AppContext, {viewerId, userId}: UserPair) {
+export function unblockUser(context: AppContext, pair: UserPair) {
+  const {viewerId, userId} = pair;
   return context.database.runTransaction(async transaction => {
+    await lockUserPair(transaction, pair);
     const rowCount = await transaction.execute(
       sql`DELETE FROM blocks WHERE blocker_id = ${viewerId} AND blocked_id = ${userId}`,
     );
     if (rowCount === 1) {
-      announceVisibilityChange(context, transaction, [viewerId, userId]);
+      await announceBlockChange(context, transaction, pair);
       refreshWaitingLists(context, transaction, [viewerId, userId]);
     }
   });

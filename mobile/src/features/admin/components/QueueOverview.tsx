@@ -41,7 +41,7 @@ export function QueueOverview({queues, onSelectQueue}: QueueOverviewProps) {
     // An event's card is tall; a single one keeps the next queue in view.
     const cardCount =
       name === 'events' && waitingQueues.length > 1 ? 1 : PREVIEW_CARD_COUNT;
-    const label = `See all ${totalCount}`;
+    const label = totalCount > 1 ? `See all ${totalCount}` : 'See all';
     return (
       <View key={name}>
         <SectionHeader
@@ -88,6 +88,11 @@ export function QueueOverview({queues, onSelectQueue}: QueueOverviewProps) {
 }
 
 const styles = StyleSheet.create({
-  content: {gap: 4, paddingTop: 4, paddingHorizontal: spacing.screenGutter},
+  content: {
+    flexGrow: 1,
+    gap: 4,
+    paddingTop: 4,
+    paddingHorizontal: spacing.screenGutter,
+  },
   spaced: {marginTop: 8},
 });

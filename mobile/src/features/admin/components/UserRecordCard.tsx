@@ -76,5 +76,5 @@ export function UserRecordCard({
 
 const styles = StyleSheet.create({
   counts: {padding: spacing.cardPadding},
-  count: {flexGrow: 1},
+  count: {flexGrow: 1, minWidth: '30%'},
 });

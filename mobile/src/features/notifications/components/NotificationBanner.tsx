@@ -97,7 +97,7 @@ export function NotificationBanner() {
   );
 }
 
-const useStyles = createStyleHook(({colors, radii}) => ({
+const useStyles = createStyleHook(({colors, radii, scheme}) => ({
   card: {
     position: 'absolute',
     start: 10,
@@ -109,7 +109,7 @@ const useStyles = createStyleHook(({colors, radii}) => ({
     borderRadius: radii.extraLarge,
     borderWidth: 1,
     borderColor: colors.border,
-    backgroundColor: colors.surface,
+    backgroundColor: scheme === 'dark' ? colors.surfacePressed : colors.surface,
     boxShadow: '0 8px 28px rgba(0, 0, 0, 0.3)',
   },
   content: {
@@ -119,5 +119,6 @@ const useStyles = createStyleHook(({colors, radii}) => ({
     gap: 12,
     paddingVertical: 12,
     paddingStart: 12,
+    borderRadius: radii.extraLarge,
   },
 }));

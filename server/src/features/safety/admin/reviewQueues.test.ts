@@ -73,7 +73,11 @@ test('refuses every admin route to a tribe owner', async () => {
   const {
     members: [{api}, member],
   } = await createEventChat(fixtures, ['Host', 'Member']);
-  const params = {reportId: randomUUID(), userId: member.userId};
+  const params = {
+    reportId: randomUUID(),
+    messageId: randomUUID(),
+    userId: member.userId,
+  };
 
   const outcomes = await listOutcomes([
     api.getAdminQueueCounts(),
@@ -81,6 +85,7 @@ test('refuses every admin route to a tribe owner', async () => {
     api.getReport({params}),
     api.resolveReport({params, body: {action: 'dismiss'}}),
     api.listEscalatedMessages(),
+    api.resolveHeldMessage({params, body: {action: 'approve'}}),
     api.listSuspensions(),
     api.suspendUser({params, body: {reason: 'None'}}),
     api.liftSuspension({params}),
@@ -210,13 +215,37 @@ test('sends a held message to admins after an hour without review, and lets them
   await waitForQueueRefresh(app.jobRunner.runDueJobs);
   expect(await listEscalatedTexts(tribeId)).toEqual([text]);
 
-  await admin.api.reviewTribeMessage({
+  await admin.api.resolveHeldMessage({
     params: {tribeId, messageId},
-    body: {decision: 'approve'},
+    body: {action: 'approve'},
   });
   expect(await listEscalatedTexts(tribeId)).toEqual([]);
   expect(await host.listHistory()).toMatchObject([{text, status: 'visible'}]);
 });
+
+test.each(['remove_content', 'suspend_user'] as const)(
+  'refuses %s for a held message that another admin has just approved',
+  async action => {
+    const {
+      tribeId,
+      members: [host, author],
+    } = await createEventChat(fixtures, ['Host', 'Yuki']);
+    const otherAdmin = await fixtures.createUser({role: 'admin'});
+    const message = await author.sendMessage('See https://example.com/map');
+    const params = {tribeId, messageId: message.id};
+    await otherAdmin.api.resolveHeldMessage({
+      params,
+      body: {action: 'approve'},
+    });
+
+    await expect(
+      admin.api.resolveHeldMessage({params, body: {action, reason: 'Spam.'}}),
+    ).rejects.toMatchObject({code: 'already_reviewed'});
+
+    expect(await host.listHistory()).toMatchObject([{status: 'visible'}]);
+    expect(await author.api.getAccount()).toMatchObject({id: author.userId});
+  },
+);
 
 test("lists a host's action only in the log of everyone, and never a message's text", async () => {
   const {

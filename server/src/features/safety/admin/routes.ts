@@ -8,6 +8,7 @@ import {
 import {listLoggedActions} from './loggedActions';
 import {getReportDetail} from './reportDetail';
 import {countReportGroups, listReportGroups} from './reportGroups';
+import {resolveHeldMessage} from './resolveHeldMessage';
 import {resolveReport} from './resolveReport';
 import {liftSuspension, listSuspensions, suspendUser} from './suspensions';
 
@@ -31,6 +32,9 @@ export function registerAdminRoutes({context, router}: FeatureHost) {
   );
   router.handleRoute(routes.listEscalatedMessages, ({query}) =>
     listEscalatedMessages(context, query),
+  );
+  router.handleRoute(routes.resolveHeldMessage, ({viewer, params, body}) =>
+    resolveHeldMessage(context, {...params, adminId: viewer.userId}, body),
   );
   router.handleRoute(routes.listSuspensions, ({query}) =>
     listSuspensions(context, query),

@@ -14,8 +14,9 @@ import {
 } from '../../../../test/safetyFixtures';
 import {startSuiteServer} from '../../../../test/suiteServer';
 import {DAY_MS, HOUR_MS} from '../../../infrastructure/durations';
+import {eraseExpiredEvidence} from './evidenceRetention';
 
-const {fixtures, clock, app, database} = await startSuiteServer();
+const {fixtures, clock, context, database} = await startSuiteServer();
 const admin = await fixtures.getAdmin();
 const getStatusCode = async (url = '') => (await fetch(url)).status;
 
@@ -207,15 +208,13 @@ test("keeps a deleted account's reported photo for admins until the retention pe
 
   await resolveTarget(admin, nico.userId, {action: 'remove_content'});
   const countEvidenceRows = async () => {
-    await app.jobRunner.runDueJobs();
+    await eraseExpiredEvidence(context);
     return database.execute(sql`
       SELECT FROM uploads WHERE id = ${photo.id}
       UNION ALL SELECT FROM reports WHERE target_id = ${nico.userId} AND text || content_text || content_title <> ''`);
   };
-  // The period starts in the past, because a future run would also expire the admin's session.
-  clock.advanceTime(-REPORT_LIMITS.evidenceRetentionDays * DAY_MS);
   expect(await countEvidenceRows()).toBe(2);
-  clock.resetTime();
+  clock.advanceTime(REPORT_LIMITS.evidenceRetentionDays * DAY_MS);
   expect(await countEvidenceRows()).toBe(0);
 });
 
