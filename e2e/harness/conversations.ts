@@ -1,0 +1,36 @@
+import {expect, type Page} from '@playwright/test';
+import type {TestUser} from '@samewhere/server/test/fixtures';
+import {selectTab} from './explore';
+
+export const getButton = (page: Page, name: string | RegExp) => page.getByRole('button', {name, exact: true});
+
+export const getComposer = (page: Page) => page.getByRole('textbox', {name: /^Message /});
+
+/** The app registers its key in the background after its first start. */
+export async function waitForPublicKey({api}: TestUser) {
+  await expect.poll(async () => (await api.getAccount()).profile?.publicKey).toBeTruthy();
+}
+
+/** Opens a row or a request card of the Messages tab. */
+export async function openConversation(page: Page, displayName: string) {
+  await selectTab(page, 'Messages');
+  await getButton(page, new RegExp(`^\\W?${displayName}\\W*,`)).click();
+}
+
+export async function sendPrivateMessage(page: Page, text: string) {
+  await getComposer(page).fill(text);
+  await getButton(page, 'Send').click();
+}
+
+export async function selectMenuAction(page: Page, title: string) {
+  await getButton(page, 'Conversation options').click();
+  await getButton(page, new RegExp(`^${title}`)).click();
+  await expect(page.getByRole('dialog', {name: 'Conversation options'})).toBeHidden();
+}
+
+/** A live notification covers the top bar for a few seconds. */
+export async function autoHideNotifications(page: Page) {
+  await page.addLocatorHandler(getButton(page, 'Hide notification'), button =>
+    button.evaluateAll(elements => elements.forEach(element => (element as HTMLElement).click())), {noWaitAfter: true},
+  );
+}
