@@ -1,8 +1,7 @@
 import {expect, type Page} from '@playwright/test';
 import type {TestUser} from '@samewhere/server/test/fixtures';
+import {getButton} from './accounts';
 import {selectTab} from './explore';
-
-export const getButton = (page: Page, name: string | RegExp) => page.getByRole('button', {name, exact: true});
 
 export const getComposer = (page: Page) => page.getByRole('textbox', {name: /^Message /});
 

@@ -1,6 +1,7 @@
 import {connectRelayClient, registerRandomKey, startConversation} from '@samewhere/server/test/conversationFixtures';
 import {expect, goOffline, goOnline, test} from '../harness';
-import {autoHideNotifications, getButton, openConversation, selectMenuAction, sendPrivateMessage, waitForPublicKey} from '../harness/conversations';
+import {getButton} from '../harness/accounts';
+import {autoHideNotifications, openConversation, selectMenuAction, sendPrivateMessage, waitForPublicKey} from '../harness/conversations';
 import {selectTab} from '../harness/explore';
 import {captureScreen} from './captureScreen';
 import {createPortraitUser, uploadDemoImage} from './demoContent';

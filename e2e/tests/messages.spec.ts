@@ -1,6 +1,7 @@
 import {dumpServerRecords} from '@samewhere/server/test/conversationFixtures';
 import {expect, goOffline, goOnline, pickDateTime, test as baseTest} from '../harness';
-import {autoHideNotifications, getButton, getComposer, openConversation, selectMenuAction, sendPrivateMessage, waitForPublicKey} from '../harness/conversations';
+import {getButton} from '../harness/accounts';
+import {autoHideNotifications, getComposer, openConversation, selectMenuAction, sendPrivateMessage, waitForPublicKey} from '../harness/conversations';
 import {expectTopCard, getTopCard, selectTab} from '../harness/explore';
 
 const SENT_CAPTION = /^Sent \d/;

@@ -3,10 +3,11 @@ import {StyleSheet} from 'react-native';
 import {isolateBidi} from '../../../formatting';
 import {useAppNavigation} from '../../../navigation/types';
 import {usePageItems} from '../../../services';
+import {INTENT_DESCRIPTORS} from '../../../theme';
 import {
   Avatar,
   Card,
-  CountBadge,
+  CountBadge, formatBadgeLabel,
   IconLabel,
   IntentTag,
   PersonName,
@@ -34,9 +35,13 @@ export function RequestCard({request}: {request: Connection}) {
   const isOpenerPending = usePageItems(useConversationsQuery().data).some(
     ({peer, hasPendingMessage}) => hasPendingMessage && peer.userId === userId,
   );
-  return (
-    <Card gap={12}>
-      <PressableScale
+  const text = opener ?? getIntroduction(request);
+  const labelParts = [
+    formatBadgeLabel(`${displayName}, ${age}`, unreadCount),
+    sharedEvent && `${INTENT_DESCRIPTORS[sharedEvent.intent].label}, ${sharedEvent.title}`,
+    text,
+  ];
+  return (<Card gap={12}><PressableScale aria-label={labelParts.filter(Boolean).join(', ')}
         onPress={() => navigation.navigate('Conversation', {userId})}>
         <Stack gap={10}>
           <Row gap={12}>
@@ -65,7 +70,7 @@ export function RequestCard({request}: {request: Connection}) {
                 color={opener ? 'textPrimary' : 'textSecondary'}
                 align="auto"
                 numberOfLines={3}>
-                {opener ?? getIntroduction(request)}
+                {text}
               </Text>
               {isOpenerPending && !opener && (
                 <IconLabel icon="lock-clock">
