@@ -3,11 +3,18 @@ import type {TestUser} from '@samewhere/server/test/fixtures';
 import {getButton} from './accounts';
 import {selectTab} from './explore';
 
-export const getComposer = (page: Page) => page.getByRole('textbox', {name: /^Message /});
+export const getComposer = (page: Page) =>
+  page.getByRole('textbox', {name: /^Message /});
+
+/** A bubble's name is "Ines: hello" or "You: hi". */
+export const getMessage = (page: Page, name: string | RegExp) =>
+  page.getByRole('article', {name, exact: true});
 
 /** The app registers its key in the background after its first start. */
 export async function waitForPublicKey({api}: TestUser) {
-  await expect.poll(async () => (await api.getAccount()).profile?.publicKey).toBeTruthy();
+  await expect
+    .poll(async () => (await api.getAccount()).profile?.publicKey)
+    .toBeTruthy();
 }
 
 /** Opens a row or a request card of the Messages tab. */
@@ -24,12 +31,19 @@ export async function sendPrivateMessage(page: Page, text: string) {
 export async function selectMenuAction(page: Page, title: string) {
   await getButton(page, 'Conversation options').click();
   await getButton(page, new RegExp(`^${title}`)).click();
-  await expect(page.getByRole('dialog', {name: 'Conversation options'})).toBeHidden();
+  await expect(
+    page.getByRole('dialog', {name: 'Conversation options'}),
+  ).toBeHidden();
 }
 
 /** A live notification covers the top bar for a few seconds. */
 export async function autoHideNotifications(page: Page) {
-  await page.addLocatorHandler(getButton(page, 'Hide notification'), button =>
-    button.evaluateAll(elements => elements.forEach(element => (element as HTMLElement).click())), {noWaitAfter: true},
+  await page.addLocatorHandler(
+    getButton(page, 'Hide notification'),
+    button =>
+      button.evaluateAll(elements =>
+        elements.forEach(element => (element as HTMLElement).click()),
+      ),
+    {noWaitAfter: true},
   );
 }

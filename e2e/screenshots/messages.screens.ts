@@ -1,7 +1,18 @@
-import {connectRelayClient, registerRandomKey, startConversation} from '@samewhere/server/test/conversationFixtures';
+import {
+  connectRelayClient,
+  registerRandomKey,
+  startConversation,
+} from '@samewhere/server/test/conversationFixtures';
 import {expect, goOffline, goOnline, test} from '../harness';
 import {getButton} from '../harness/accounts';
-import {autoHideNotifications, openConversation, selectMenuAction, sendPrivateMessage, waitForPublicKey} from '../harness/conversations';
+import {
+  autoHideNotifications,
+  getMessage,
+  openConversation,
+  selectMenuAction,
+  sendPrivateMessage,
+  waitForPublicKey,
+} from '../harness/conversations';
 import {selectTab} from '../harness/explore';
 import {captureScreen} from './captureScreen';
 import {createPortraitUser, uploadDemoImage} from './demoContent';
@@ -9,19 +20,41 @@ import {createPortraitUser, uploadDemoImage} from './demoContent';
 async function createScenario(fixtures, openApp, extraNames = []) {
   const cityId = await fixtures.createCity();
   const [maya, ines, ...others] = await Promise.all(
-    ['Maya', 'Ines', ...extraNames].map(name => createPortraitUser(fixtures, name, {cityId, modes: {social: true, romantic: true}})),
+    ['Maya', 'Ines', ...extraNames].map(name =>
+      createPortraitUser(fixtures, name, {
+        cityId,
+        modes: {social: true, romantic: true},
+      }),
+    ),
   );
   const host = await fixtures.createUser({cityId});
   const coverId = await uploadDemoImage(host, 'covers/hike');
-  const event = await fixtures.createApprovedEvent({host, title: 'Sunset Ridge Hike', categoryId: 'outdoor', coverId});
+  const event = await fixtures.createApprovedEvent({
+    host,
+    title: 'Sunset Ridge Hike',
+    categoryId: 'outdoor',
+    coverId,
+  });
   await fixtures.joinEvent([maya], event.id, 'activity_partners');
-  await fixtures.joinEvent([ines], event.id, 'activity_partners', 'Steady pace, lots of photo stops. Would love a regular weekend trail buddy.');
-  const [page, inesPage] = await Promise.all([openApp({user: maya}), openApp({user: ines})]);
-  await Promise.all([...[maya, ines].map(waitForPublicKey), ...[page, inesPage].map(autoHideNotifications)]);
+  await fixtures.joinEvent(
+    [ines],
+    event.id,
+    'activity_partners',
+    'Steady pace, lots of photo stops. Would love a regular weekend trail buddy.',
+  );
+  const [page, inesPage] = await Promise.all([
+    openApp({user: maya}),
+    openApp({user: ines}),
+  ]);
+  await Promise.all([
+    ...[maya, ines].map(waitForPublicKey),
+    ...[page, inesPage].map(autoHideNotifications),
+  ]);
   return {maya, ines, others, event, page, inesPage};
 }
 
-const sendConnect = (user, {userId}, mode = 'social') => user.api.createConnection({body: {userId, mode}});
+const sendConnect = (user, {userId}, mode = 'social') =>
+  user.api.createConnection({body: {userId, mode}});
 
 test('Connect sheet and plans', async ({fixtures, openApp}) => {
   const {page, inesPage} = await createScenario(fixtures, openApp);
@@ -29,7 +62,9 @@ test('Connect sheet and plans', async ({fixtures, openApp}) => {
   await getButton(page, /^Connect/).click();
   await captureScreen(page, 'connect-openers', {narrow: true});
   await selectTab(page, 'Propose a plan');
-  await page.getByRole('textbox', {name: 'Meeting point'}).fill('North gate, by the map');
+  await page
+    .getByRole('textbox', {name: 'Meeting point'})
+    .fill('North gate, by the map');
   await page.getByRole('textbox', {name: 'Note'}).fill("I'll bring coffee ☕");
   await captureScreen(page, 'connect-plan');
   await getButton(page, 'Connect and send plan').click();
@@ -38,7 +73,9 @@ test('Connect sheet and plans', async ({fixtures, openApp}) => {
   await expect(getButton(inesPage, 'Accept plan')).toBeVisible();
   await captureScreen(inesPage, 'conversation-request', {narrow: true});
   await getButton(inesPage, 'Suggest a change').click();
-  await inesPage.getByRole('textbox', {name: 'Meeting point'}).fill('Kiosk at the car park');
+  await inesPage
+    .getByRole('textbox', {name: 'Meeting point'})
+    .fill('Kiosk at the car park');
   await captureScreen(inesPage, 'conversation-plan-sheet');
   await getButton(inesPage, 'Send suggestion').click();
   await openConversation(page, 'Ines');
@@ -48,10 +85,24 @@ test('Connect sheet and plans', async ({fixtures, openApp}) => {
 });
 
 test('Messages and Requests', async ({fixtures, openApp}) => {
-  const {maya, ines, others, event, page, inesPage} = await createScenario(fixtures, openApp, ['Rafa', 'Kofi', 'Yuki', 'Amara']);
+  const {maya, ines, others, event, page, inesPage} = await createScenario(
+    fixtures,
+    openApp,
+    ['Rafa', 'Kofi', 'Yuki', 'Amara'],
+  );
   const [rafa, kofi, yuki, amara] = others;
-  await fixtures.joinEvent([rafa, kofi], event.id, 'explore', 'First proper hike. Tell me what to pack.');
-  await fixtures.joinEvent([yuki, amara], event.id, 'friends', 'New in town and coming solo.');
+  await fixtures.joinEvent(
+    [rafa, kofi],
+    event.id,
+    'explore',
+    'First proper hike. Tell me what to pack.',
+  );
+  await fixtures.joinEvent(
+    [yuki, amara],
+    event.id,
+    'friends',
+    'New in town and coming solo.',
+  );
   await Promise.all([rafa, kofi].map(registerRandomKey));
   for (const [user, mode] of [[kofi], [rafa, 'romantic'], [ines]]) {
     await sendConnect(user, maya, mode);
@@ -59,12 +110,20 @@ test('Messages and Requests', async ({fixtures, openApp}) => {
   }
   await sendConnect(yuki, maya);
   await goOffline(page);
-  await (await connectRelayClient(amara)).sendCiphertext(await startConversation(amara, maya));
+  await (
+    await connectRelayClient(amara)
+  ).sendCiphertext(await startConversation(amara, maya));
   await goOnline(page);
 
-  await Promise.all([openConversation(page, 'Ines'), openConversation(inesPage, 'Maya')]);
+  await Promise.all([
+    openConversation(page, 'Ines'),
+    openConversation(inesPage, 'Maya'),
+  ]);
   for (const [senderPage, text] of [
-    [page, "Want to meet 10 minutes early and start together? I'll bring coffee ☕"],
+    [
+      page,
+      "Want to meet 10 minutes early and start together? I'll bring coffee ☕",
+    ],
     [inesPage, 'You had me at coffee'],
     [inesPage, 'Fair warning, I stop for every view. Is a slow pace OK?'],
     [page, "Slow is perfect. I'll be at the gate in a yellow jacket."],
@@ -77,7 +136,7 @@ test('Messages and Requests', async ({fixtures, openApp}) => {
   await captureScreen(page, 'conversation', {narrow: true});
   await getButton(page, 'Back').click();
   await goOnline(inesPage);
-  await expect(getButton(inesPage, /Milk or no milk/)).toBeVisible();
+  await expect(getMessage(inesPage, /Milk or no milk/)).toBeVisible();
   await sendPrivateMessage(inesPage, "No milk. I'll bring the pastries.");
   await expect(getButton(page, /Ines.*1 unread/)).toBeVisible();
   await captureScreen(page, 'messages', {narrow: true});
@@ -89,7 +148,7 @@ test('Messages and Requests', async ({fixtures, openApp}) => {
   await goOffline(page);
   await sendPrivateMessage(page, 'Water, a hat and good shoes.');
   await captureScreen(page, 'conversation-failed');
-  await getButton(page, /^You: Water/).click({delay: 600});
+  await getMessage(page, /^You: Water/).click({delay: 600});
   await captureScreen(page, 'conversation-message-options');
   await getButton(page, 'Delete unsent message').click();
   await getButton(page, 'Back').click();
@@ -97,7 +156,14 @@ test('Messages and Requests', async ({fixtures, openApp}) => {
 });
 
 test('keys and safety', async ({fixtures, openApp}) => {
-  const {maya, ines, others: [kofi], event, page, inesPage} = await createScenario(fixtures, openApp, ['Kofi']);
+  const {
+    maya,
+    ines,
+    others: [kofi],
+    event,
+    page,
+    inesPage,
+  } = await createScenario(fixtures, openApp, ['Kofi']);
   await fixtures.joinEvent([kofi], event.id);
   for (const user of [kofi, ines]) {
     await sendConnect(user, maya);
@@ -126,7 +192,11 @@ test('keys and safety', async ({fixtures, openApp}) => {
   await captureScreen(page, 'conversation-unavailable');
 });
 
-test('Messages while loading, failed and empty', async ({fixtures, openApp, pageErrors}) => {
+test('Messages while loading, failed and empty', async ({
+  fixtures,
+  openApp,
+  pageErrors,
+}) => {
   pageErrors.allowError(/status of 503/);
   const user = await fixtures.createUser();
   const page = await openApp({user});
@@ -138,10 +208,15 @@ test('Messages while loading, failed and empty', async ({fixtures, openApp, page
   const release = new Promise(resolve => (releaseRequests = resolve));
   await page.route(/\/conversations(\?|$)/, async route => {
     await release;
-    await route.fulfill({status: 503, json: {code: 'service_unavailable', message: 'unavailable'}});
+    await route.fulfill({
+      status: 503,
+      json: {code: 'service_unavailable', message: 'unavailable'},
+    });
   });
   // A block makes the app drop its cached lists.
-  await user.api.blockUser({params: {userId: (await fixtures.createUser()).userId}});
+  await user.api.blockUser({
+    params: {userId: (await fixtures.createUser()).userId},
+  });
   await expect(page.getByText('No messages yet')).toBeHidden();
   await captureScreen(page, 'messages-loading');
   releaseRequests();

@@ -1,7 +1,21 @@
 import {dumpServerRecords} from '@samewhere/server/test/conversationFixtures';
-import {expect, goOffline, goOnline, pickDateTime, test as baseTest} from '../harness';
+import {
+  expect,
+  goOffline,
+  goOnline,
+  pickDateTime,
+  test as baseTest,
+} from '../harness';
 import {getButton} from '../harness/accounts';
-import {autoHideNotifications, getComposer, openConversation, selectMenuAction, sendPrivateMessage, waitForPublicKey} from '../harness/conversations';
+import {
+  autoHideNotifications,
+  getComposer,
+  getMessage,
+  openConversation,
+  selectMenuAction,
+  sendPrivateMessage,
+  waitForPublicKey,
+} from '../harness/conversations';
 import {expectTopCard, getTopCard, selectTab} from '../harness/explore';
 
 const SENT_CAPTION = /^Sent \d/;
@@ -12,13 +26,34 @@ const test = baseTest.extend({
   async pair({fixtures, openApp}, provide) {
     const cityId = await fixtures.createCity();
     const [maya, ines, kofi] = await Promise.all(
-      ['Maya', 'Ines', 'Kofi'].map(displayName => fixtures.createUser({displayName, cityId, modes: {social: true, romantic: true}})),
+      ['Maya', 'Ines', 'Kofi'].map(displayName =>
+        fixtures.createUser({
+          displayName,
+          cityId,
+          modes: {social: true, romantic: true},
+        }),
+      ),
     );
-    const event = await fixtures.createApprovedEvent({host: kofi, title: 'Sunrise Ridge Hike', categoryId: 'outdoor'});
-    await fixtures.joinEvent([maya, ines], event.id, 'activity_partners', 'Steady pace, lots of photo stops.');
+    const event = await fixtures.createApprovedEvent({
+      host: kofi,
+      title: 'Sunrise Ridge Hike',
+      categoryId: 'outdoor',
+    });
+    await fixtures.joinEvent(
+      [maya, ines],
+      event.id,
+      'activity_partners',
+      'Steady pace, lots of photo stops.',
+    );
     await fixtures.joinEvent([kofi], event.id);
-    const [mayaPage, inesPage] = await Promise.all([openApp({user: maya}), openApp({user: ines})]);
-    await Promise.all([...[maya, ines].map(waitForPublicKey), ...[mayaPage, inesPage].map(autoHideNotifications)]);
+    const [mayaPage, inesPage] = await Promise.all([
+      openApp({user: maya}),
+      openApp({user: ines}),
+    ]);
+    await Promise.all([
+      ...[maya, ines].map(waitForPublicKey),
+      ...[mayaPage, inesPage].map(autoHideNotifications),
+    ]);
     async function connectPair(mode = 'social') {
       await maya.api.createConnection({body: {userId: ines.userId, mode}});
       await ines.api.createConnection({body: {userId: maya.userId, mode}});
@@ -33,46 +68,71 @@ async function openAttendees(page) {
   await getButton(page, /^Who's going/).click();
 }
 
-test('acceptance check 8: delivers "hi" and keeps neither text nor ciphertext on the server', async ({pair: {ines, mayaPage, inesPage}, server}) => {
+test('acceptance check 8: delivers "hi" and keeps neither text nor ciphertext on the server', async ({
+  pair: {ines, mayaPage, inesPage},
+  server,
+}) => {
   const sentFrames = [];
-  mayaPage.on('websocket', socket => socket.on('framesent', ({payload}) => sentFrames.push(String(payload))));
+  mayaPage.on('websocket', socket =>
+    socket.on('framesent', ({payload}) => sentFrames.push(String(payload))),
+  );
   const keyUploads = [];
-  mayaPage.on('request', request => request.url().endsWith('/me/public-key') && keyUploads.push(request));
+  mayaPage.on(
+    'request',
+    request =>
+      request.url().endsWith('/me/public-key') && keyUploads.push(request),
+  );
   await mayaPage.reload();
   await openAttendees(mayaPage);
   await getButton(mayaPage, 'Message Kofi').click();
-  await expect(mayaPage.getByText('This person must open the app to receive messages.')).toBeVisible();
+  await expect(
+    mayaPage.getByText('This person must open the app to receive messages.'),
+  ).toBeVisible();
   await getButton(mayaPage, 'Back').click();
   await getButton(mayaPage, 'Message Ines').click();
-  await expect(mayaPage.getByText('You both want an activity partner').last()).toBeVisible();
+  await expect(
+    mayaPage.getByText('You both want an activity partner').last(),
+  ).toBeVisible();
   expect((await ines.api.listConnections()).items).toEqual([]);
 
   await sendPrivateMessage(mayaPage, 'hi');
   await sendPrivateMessage(mayaPage, 'the zebra umbrella is mine');
 
   await expect(mayaPage.getByText(SENT_CAPTION)).toBeVisible();
-  await expect(inesPage.getByRole('tab', {name: 'Messages, 2 unread'})).toBeVisible();
+  await expect(
+    inesPage.getByRole('tab', {name: 'Messages, 2 unread'}),
+  ).toBeVisible();
   await openConversation(inesPage, 'Maya');
-  await expect(getButton(inesPage, 'Maya: hi')).toBeVisible();
+  await expect(getMessage(inesPage, 'Maya: hi')).toBeVisible();
   await sendPrivateMessage(inesPage, 'hello');
-  await expect(getButton(mayaPage, 'Ines: hello')).toBeVisible();
+  await expect(getMessage(mayaPage, 'Ines: hello')).toBeVisible();
   await expect(mayaPage.getByText('Online', {exact: true})).toBeVisible();
   await getButton(inesPage, 'Back').click();
-  await expect(inesPage.getByRole('tab', {name: 'Messages', exact: true})).toBeVisible();
+  await expect(
+    inesPage.getByRole('tab', {name: 'Messages', exact: true}),
+  ).toBeVisible();
 
-  const ciphertexts = sentFrames.flatMap(frame => /"ciphertext":"([^"]+)"/.exec(frame)?.[1] ?? []);
+  const ciphertexts = sentFrames.flatMap(
+    frame => /"ciphertext":"([^"]+)"/.exec(frame)?.[1] ?? [],
+  );
   const records = await dumpServerRecords(server);
   expect(ciphertexts.length).toBeGreaterThanOrEqual(2);
   expect(records).toContain(ines.userId);
-  expect(records + sentFrames.join()).not.toMatch(/zebra umbrella|[(,"]hi[),"]/);
+  expect(records + sentFrames.join()).not.toMatch(
+    /zebra umbrella|[(,"]hi[),"]/,
+  );
   for (const prefix of ciphertexts.map(ciphertext => ciphertext.slice(0, 24))) {
     expect(records).not.toContain(prefix);
-    expect(records).not.toContain(Buffer.from(prefix, 'base64').toString('hex'));
+    expect(records).not.toContain(
+      Buffer.from(prefix, 'base64').toString('hex'),
+    );
   }
   expect(keyUploads).toEqual([]);
 });
 
-test('acceptance check 9: shows sending until the recipient comes online, across a restart', async ({pair: {mayaPage, inesPage, connectPair}}) => {
+test('acceptance check 9: shows sending until the recipient comes online, across a restart', async ({
+  pair: {mayaPage, inesPage, connectPair},
+}) => {
   await connectPair();
   await goOffline(inesPage);
   await openConversation(mayaPage, 'Ines');
@@ -86,7 +146,7 @@ test('acceptance check 9: shows sending until the recipient comes online, across
 
   await expect(mayaPage.getByText(SENT_CAPTION)).toBeVisible();
   await openConversation(inesPage, 'Maya');
-  await expect(getButton(inesPage, 'Maya: Milk or no milk?')).toBeVisible();
+  await expect(getMessage(inesPage, 'Maya: Milk or no milk?')).toBeVisible();
 
   await goOffline(inesPage);
   await sendPrivateMessage(inesPage, 'No milk');
@@ -94,7 +154,7 @@ test('acceptance check 9: shows sending until the recipient comes online, across
   await goOnline(inesPage);
   await expect(inesPage.getByText('Online', {exact: true})).toBeVisible();
   await getButton(inesPage, 'Retry').click();
-  await expect(getButton(mayaPage, 'Ines: No milk')).toHaveCount(1);
+  await expect(getMessage(mayaPage, 'Ines: No milk')).toHaveCount(1);
 
   await getComposer(mayaPage).fill('Unfinished thought');
   await getButton(mayaPage, 'Back').click();
@@ -102,19 +162,24 @@ test('acceptance check 9: shows sending until the recipient comes online, across
   await expect(getComposer(mayaPage)).toHaveValue('Unfinished thought');
 });
 
-test('acceptance check 10: a block hides both people and stops messages, and a report still works', async ({pair: {maya, mayaPage, inesPage}, fixtures}) => {
+test('acceptance check 10: a block hides both people and stops messages, and a report still works', async ({
+  pair: {maya, mayaPage, inesPage},
+  fixtures,
+}) => {
   await selectTab(inesPage, 'Explore');
   await expectTopCard(inesPage, 'Maya');
   await openAttendees(mayaPage);
   await getButton(mayaPage, 'Message Ines').click();
   await sendPrivateMessage(mayaPage, 'hi');
   await openConversation(inesPage, 'Maya');
-  await expect(getButton(inesPage, 'Maya: hi')).toBeVisible();
+  await expect(getMessage(inesPage, 'Maya: hi')).toBeVisible();
 
   await selectMenuAction(mayaPage, 'Block');
   await getButton(mayaPage, 'Block').click();
 
-  await expect(inesPage.getByText("This person isn't available.")).toBeVisible();
+  await expect(
+    inesPage.getByText("This person isn't available."),
+  ).toBeVisible();
   await expect(getComposer(inesPage)).toBeHidden();
   await getButton(inesPage, 'Back').click();
   await getButton(inesPage, /^Ended conversations/).click();
@@ -123,10 +188,19 @@ test('acceptance check 10: a block hides both people and stops messages, and a r
   await inesPage.getByText(/^Harassment/).click();
   await getButton(inesPage, 'Send report').click();
   const admin = await fixtures.getAdmin();
-  await expect.poll(async () => (await admin.api.listReports({query: {limit: 100}})).items.map(report => report.targetId)).toContain(maya.userId);
+  await expect
+    .poll(async () =>
+      (await admin.api.listReports({query: {limit: 100}})).items.map(
+        report => report.targetId,
+      ),
+    )
+    .toContain(maya.userId);
   await inesPage.reload();
 
-  for (const [page, hiddenName] of [[mayaPage, 'Ines'], [inesPage, 'Maya']]) {
+  for (const [page, hiddenName] of [
+    [mayaPage, 'Ines'],
+    [inesPage, 'Maya'],
+  ]) {
     await selectTab(page, 'Explore');
     await expectTopCard(page, 'Kofi');
     await getButton(page, /^Skip/).click();
@@ -137,11 +211,15 @@ test('acceptance check 10: a block hides both people and stops messages, and a r
   }
 });
 
-test('sends an edited opener as a request, and a decline stays silent', async ({pair: {mayaPage, inesPage}}) => {
+test('sends an edited opener as a request, and a decline stays silent', async ({
+  pair: {mayaPage, inesPage},
+}) => {
   await selectTab(mayaPage, 'Explore');
   await getButton(mayaPage, /^Connect/).click();
   const messageField = mayaPage.getByRole('textbox', {name: 'Your message'});
-  await mayaPage.getByRole('radio', {name: /Steady pace, lots of photo stops/}).click();
+  await mayaPage
+    .getByRole('radio', {name: /Steady pace, lots of photo stops/})
+    .click();
   await expect(messageField).toHaveValue(/^“Steady pace/);
   await getButton(mayaPage, 'More ideas').click();
   await mayaPage.getByRole('radio', {name: /regular partner/}).click();
@@ -149,7 +227,12 @@ test('sends an edited opener as a request, and a decline stays silent', async ({
   await getButton(mayaPage, 'Connect and send').click();
 
   await selectTab(inesPage, 'Messages');
-  await expect(getButton(inesPage, /Maya.*Activity partners.*Sunrise Ridge Hike.*How often do you get out\? ☕/)).toBeVisible();
+  await expect(
+    getButton(
+      inesPage,
+      /Maya.*Activity partners.*Sunrise Ridge Hike.*How often do you get out\? ☕/,
+    ),
+  ).toBeVisible();
   await getButton(inesPage, 'Decline').click();
   await expect(inesPage.getByText('No messages yet')).toBeVisible();
 
@@ -159,13 +242,17 @@ test('sends an edited opener as a request, and a decline stays silent', async ({
   await expect(getButton(mayaPage, /Ines.*Request sent/)).toBeVisible();
 });
 
-test('pins a plan on both phones after a counter-proposal is accepted', async ({pair: {mayaPage, inesPage}}) => {
+test('pins a plan on both phones after a counter-proposal is accepted', async ({
+  pair: {mayaPage, inesPage},
+}) => {
   await selectTab(mayaPage, 'Explore');
   await getButton(mayaPage, /^Connect/).click();
   await selectTab(mayaPage, 'Propose a plan');
   await getButton(mayaPage, 'Connect and send plan').click();
   await expect(mayaPage.getByText('Say where to meet.')).toBeVisible();
-  await mayaPage.getByRole('textbox', {name: 'Meeting point'}).fill('North gate');
+  await mayaPage
+    .getByRole('textbox', {name: 'Meeting point'})
+    .fill('North gate');
   await getButton(mayaPage, 'Connect and send plan').click();
 
   await selectTab(inesPage, 'Messages');
@@ -173,39 +260,53 @@ test('pins a plan on both phones after a counter-proposal is accepted', async ({
   await getButton(inesPage, /Maya.*1 unread/).click();
   await getButton(inesPage, 'Suggest a change').click();
   await pickDateTime(getButton(inesPage, /^Time/), '18:45');
-  await inesPage.getByRole('textbox', {name: 'Meeting point'}).fill('Coffee kiosk');
+  await inesPage
+    .getByRole('textbox', {name: 'Meeting point'})
+    .fill('Coffee kiosk');
   await getButton(inesPage, 'Send suggestion').click();
 
   await openConversation(mayaPage, 'Ines');
   await expect(mayaPage.getByText('Earlier suggestion')).toBeVisible();
   await getButton(mayaPage, 'Accept plan').click();
   for (const page of [mayaPage, inesPage]) {
-    await expect(page.getByTestId('accepted-plan')).toContainText(/18:45.*Coffee kiosk/);
+    await expect(page.getByTestId('accepted-plan')).toContainText(
+      /18:45.*Coffee kiosk/,
+    );
   }
 });
 
-test('offers Romantic openers after a match, and an unmatch ends the conversation', async ({pair: {mayaPage, inesPage, connectPair}}) => {
+test('offers Romantic openers after a match, and an unmatch ends the conversation', async ({
+  pair: {mayaPage, inesPage, connectPair},
+}) => {
   await connectPair('romantic');
   await openConversation(mayaPage, 'Ines');
   await getButton(mayaPage, /^Glad it's mutual/).click();
   await getButton(mayaPage, 'Send').click();
   await openConversation(inesPage, 'Maya');
-  await expect(getButton(inesPage, /^Maya: Glad it's mutual/)).toBeVisible();
+  await expect(getMessage(inesPage, /^Maya: Glad it's mutual/)).toBeVisible();
 
   await selectMenuAction(inesPage, 'Unmatch');
   await getButton(inesPage, 'Unmatch').click();
 
   await expect(inesPage.getByText('No messages yet')).toBeVisible();
-  await expect(mayaPage.getByText("This person isn't available.")).toBeVisible();
+  await expect(
+    mayaPage.getByText("This person isn't available."),
+  ).toBeVisible();
 });
 
-test('asks before resending to a reinstalled phone, whose safety number is new', async ({pair: {ines, mayaPage, inesPage, connectPair}, openApp}) => {
+test('asks before resending to a reinstalled phone, whose safety number is new', async ({
+  pair: {ines, mayaPage, inesPage, connectPair},
+  openApp,
+}) => {
   async function readSafetyNumber(page) {
     await selectMenuAction(page, 'Safety number');
     return page.getByTestId('safety-number').textContent();
   }
   await connectPair();
-  await Promise.all([openConversation(mayaPage, 'Ines'), openConversation(inesPage, 'Maya')]);
+  await Promise.all([
+    openConversation(mayaPage, 'Ines'),
+    openConversation(inesPage, 'Maya'),
+  ]);
   const firstNumber = await readSafetyNumber(mayaPage);
   expect(firstNumber).toMatch(/^\d{60}$/);
   expect(await readSafetyNumber(inesPage)).toBe(firstNumber);
@@ -218,31 +319,41 @@ test('asks before resending to a reinstalled phone, whose safety number is new',
 
   const reinstalledPage = await openApp({user: ines});
   await openConversation(reinstalledPage, 'Maya');
-  await expect(mayaPage.getByText(/Your safety number with .*Ines.* changed/)).toBeVisible();
+  await expect(
+    mayaPage.getByText(/Your safety number with .*Ines.* changed/),
+  ).toBeVisible();
   await expect(mayaPage.getByText('Waiting for you to confirm')).toBeVisible();
-  await expect(reinstalledPage.getByText(/Maya.* has a message for you/)).toBeVisible();
+  await expect(
+    reinstalledPage.getByText(/Maya.* has a message for you/),
+  ).toBeVisible();
   await getButton(mayaPage, 'Send anyway').click();
 
-  await expect(getButton(reinstalledPage, 'Maya: Still on for Friday?')).toBeVisible();
+  await expect(
+    getMessage(reinstalledPage, 'Maya: Still on for Friday?'),
+  ).toBeVisible();
   const secondNumber = await readSafetyNumber(mayaPage);
   expect(secondNumber).not.toBe(firstNumber);
   expect(await readSafetyNumber(reinstalledPage)).toBe(secondNumber);
   await expect(getButton(mayaPage, 'Mark as verified')).toBeVisible();
 });
 
-test('opens a long conversation at its end and loads earlier pages on scrolling', async ({pair: {mayaPage, inesPage, connectPair}}) => {
+test('opens a long conversation at its end and loads earlier pages on scrolling', async ({
+  pair: {mayaPage, inesPage, connectPair},
+}) => {
   await connectPair();
   await openConversation(mayaPage, 'Ines');
   for (let number = 1; number <= 50; number++) {
     await sendPrivateMessage(mayaPage, `Note ${number}`);
   }
-  await expect(getButton(mayaPage, 'You: Note 50')).toBeInViewport();
+  await expect(getMessage(mayaPage, 'You: Note 50')).toBeInViewport();
 
   await openConversation(inesPage, 'Maya');
-  await expect(getButton(inesPage, 'Maya: Note 50')).toBeInViewport();
-  await getButton(inesPage, 'Maya: Note 50').hover();
+  await expect(getMessage(inesPage, 'Maya: Note 50')).toBeInViewport();
+  await getMessage(inesPage, 'Maya: Note 50').hover();
   await expect(async () => {
     await inesPage.mouse.wheel(0, -1500);
-    await expect(getButton(inesPage, 'Maya: Note 1')).toBeInViewport({timeout: 500});
+    await expect(getMessage(inesPage, 'Maya: Note 1')).toBeInViewport({
+      timeout: 500,
+    });
   }).toPass();
 });

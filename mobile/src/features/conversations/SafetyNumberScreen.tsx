@@ -140,7 +140,8 @@ const styles = StyleSheet.create({
 
   digits: {
     minWidth: '33%',
-    padding: 8,
+    paddingVertical: 8,
+    paddingHorizontal: 2,
     letterSpacing: 0.5,
     fontVariant: ['tabular-nums'],
   },

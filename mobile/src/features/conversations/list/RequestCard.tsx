@@ -7,7 +7,8 @@ import {INTENT_DESCRIPTORS} from '../../../theme';
 import {
   Avatar,
   Card,
-  CountBadge, formatBadgeLabel,
+  CountBadge,
+  formatBadgeLabel,
   IconLabel,
   IntentTag,
   PersonName,
@@ -38,10 +39,14 @@ export function RequestCard({request}: {request: Connection}) {
   const text = opener ?? getIntroduction(request);
   const labelParts = [
     formatBadgeLabel(`${displayName}, ${age}`, unreadCount),
-    sharedEvent && `${INTENT_DESCRIPTORS[sharedEvent.intent].label}, ${sharedEvent.title}`,
+    sharedEvent &&
+      `${INTENT_DESCRIPTORS[sharedEvent.intent].label}, ${sharedEvent.title}`,
     text,
   ];
-  return (<Card gap={12}><PressableScale aria-label={labelParts.filter(Boolean).join(', ')}
+  return (
+    <Card gap={12}>
+      <PressableScale
+        aria-label={labelParts.filter(Boolean).join(', ')}
         onPress={() => navigation.navigate('Conversation', {userId})}>
         <Stack gap={10}>
           <Row gap={12}>

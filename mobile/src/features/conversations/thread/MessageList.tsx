@@ -1,7 +1,7 @@
 import type {ConversationPreview} from '@samewhere/contract';
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import {memo, useEffect, useRef} from 'react';
-import {ScrollView, StyleSheet} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import {spacing} from '../../../theme';
 import {Banner, Spinner} from '../../../ui';
 import {ConversationIntro} from './ConversationIntro';
@@ -44,10 +44,14 @@ export const MessageList = memo(
     ) : (
       <Spinner />
     );
-    const header = hasPreviousPage ? (
-      loadingState
-    ) : (
-      <ConversationIntro conversation={conversation} />
+    const header = (
+      <View style={styles.edge}>
+        {hasPreviousPage ? (
+          loadingState
+        ) : (
+          <ConversationIntro conversation={conversation} />
+        )}
+      </View>
     );
 
     if (!rows?.length) {
@@ -62,6 +66,7 @@ export const MessageList = memo(
               onSelect={onSelectOpener}
             />
           )}
+          <View style={styles.edge} />
         </ScrollView>
       );
     }
@@ -77,6 +82,7 @@ export const MessageList = memo(
           <TimelineItem {...item} {...handlers} conversation={conversation} />
         )}
         ListHeaderComponent={header}
+        ListFooterComponent={<View style={styles.edge} />}
         maintainVisibleContentPosition={ANCHOR_TO_END}
         onStartReached={loadPreviousPage}
         onStartReachedThreshold={0.5}
@@ -88,4 +94,8 @@ export const MessageList = memo(
   },
 );
 
-const styles = StyleSheet.create({content: {padding: spacing.chatGutter}});
+const styles = StyleSheet.create({
+  content: {paddingHorizontal: spacing.chatGutter},
+  // FlashList ignores the container's vertical padding when it anchors a short list to the end.
+  edge: {paddingTop: spacing.chatGutter},
+});

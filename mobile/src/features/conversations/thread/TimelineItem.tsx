@@ -63,7 +63,8 @@ function MessageBody({
       text={text}
       status={item.status}
       groupPosition={item.startsGroup ? 'first' : 'middle'}
-      role="button"
+      role="article"
+      hitSlop={5}
       aria-label={`${isOwn ? 'You' : item.conversation.peer.displayName}: ${text}`}
       onLongPress={() => item.onOpenOptions(message)}
     />
