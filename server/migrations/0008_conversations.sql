@@ -20,7 +20,7 @@ CREATE TABLE conversation_participants (
   pending_since timestamptz(3),
   last_activity_at timestamptz(3) NOT NULL,
   PRIMARY KEY (conversation_id, user_id),
-  UNIQUE (user_id, peer_id)
+  UNIQUE (peer_id, user_id)
 );
 CREATE INDEX conversation_participants_by_activity
   ON conversation_participants (user_id, last_activity_at, conversation_id);
