@@ -34,7 +34,7 @@ function printMail({recipients, signInCode, subject}: ReceivedMail) {
   );
 }
 
-/** Starts the mail inbox, the server, the dev panel's API, the preview and the demo. */
+/** Starts the mail inbox, the server, the dev panel's API and the preview. */
 export async function startDevEnvironment({
   shouldReset,
 }: {
@@ -82,16 +82,17 @@ export async function startDevEnvironment({
     extraProxies: {...appleIssuer.proxies, '/dev/': panel.url},
   });
 
-  // Vite bundles the dependencies and transforms the app meanwhile.
-  const {refusals} = await seedDemo(app);
-  for (const refusal of new Set(refusals)) {
-    console.warn(`Skipped a demo step of ${refusal}`);
-  }
-  await phones.start();
-  isDemoReady = true;
-
   return {
     previewUrl,
+    /** The preview is usable, and Vite keeps compiling, while this runs. */
+    async startDemo() {
+      const {refusals} = await seedDemo(app);
+      for (const refusal of new Set(refusals)) {
+        console.warn(`Skipped a demo step of ${refusal}`);
+      }
+      await phones.start();
+      isDemoReady = true;
+    },
     async close() {
       await phones.stop();
       await preview.close();

@@ -28,7 +28,7 @@ function startDevCommand(variables) {
   return command;
 }
 
-test('npm run dev shows the app beside the dev panel on an empty database', async ({
+test('npm run dev on an empty database offers a one-click login, the inbox and scripted people', async ({
   page,
   pageErrors,
 }, testInfo) => {
@@ -38,7 +38,7 @@ test('npm run dev shows the app beside the dev panel on an empty database', asyn
   const previewUrl = `http://127.0.0.1:${port}`;
   const command = startDevCommand({
     DATABASE_URL: databaseUrl,
-    MEDIA_DIRECTORY: testInfo.outputPath('media'),
+    DATA_DIRECTORY: testInfo.outputPath('data'),
     PORT: port,
   });
   try {
@@ -53,12 +53,20 @@ test('npm run dev shows the app beside the dev panel on an empty database', asyn
       timeout: START_TIMEOUT_MS,
     });
 
-    await page.request.post(`${previewUrl}/auth/email/request`, {
-      data: {email: 'new@example.com'},
-    });
+    await page
+      .getByRole('button', {name: 'Sign in as attendee'})
+      .click({timeout: START_TIMEOUT_MS});
     await expect(page.getByRole('log')).toContainText(
-      /new@example\.com.*\d{6}/,
+      /maya@demo\.example.*\d{6}/,
     );
+
+    await phone
+      .getByRole('tab', {name: /Messages/})
+      .click({timeout: START_TIMEOUT_MS});
+    await phone.getByText(/Front table is ours/).click();
+    await phone.getByRole('textbox').fill('On my way');
+    await phone.getByRole('button', {name: /^Send/}).click();
+    await expect(phone.getByText(/Yay!/).last()).toBeVisible();
   } finally {
     await page.close();
     command.stop();

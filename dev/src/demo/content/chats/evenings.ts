@@ -89,3 +89,17 @@ export const QUIZ_CHAT: DemoThread[] = [
     messages: [{author: 'elsa', text: 'I demand a recount'}],
   },
 ];
+
+export const FADO_CHAT: DemoThread[] = [
+  {
+    hoursAgo: 11,
+    messages: [
+      {author: 'henrik', text: 'Anything a first-timer should know?'},
+      {
+        author: 'rosa',
+        text: 'When the lights go down, so does your fork',
+        reactions: {'💯': ['leila']},
+      },
+    ],
+  },
+];

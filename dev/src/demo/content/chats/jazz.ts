@@ -71,3 +71,21 @@ export const JAZZ_CHAT: DemoThread[] = [
     ],
   },
 ];
+
+export const JAZZ_GROUP_CHAT: DemoThread[] = [
+  {
+    hoursAgo: 27,
+    messages: [
+      {author: 'elsa', text: 'Dinner after the second set?'},
+      {
+        author: 'tomas',
+        text: 'Number four on my bifana list is 200 metres away',
+        reactions: {'👍': ['elsa', 'arjun']},
+      },
+      {
+        author: 'marta',
+        text: 'I should like to see this list. I have corrections.',
+      },
+    ],
+  },
+];

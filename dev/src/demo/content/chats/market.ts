@@ -33,7 +33,7 @@ export const MARKET_GROUP_CHAT: DemoThread[] = [
         author: 'elsa',
         text: 'Tomás, it is dinner, not a bank robbery',
         replyTo: 'tomas',
-        reactions: {'😂': ['maya', 'kofi', 'leila']},
+        reactions: {'😂': ['maya', 'arjun', 'leila']},
       },
       {author: 'maya', text: 'I could draw us a map, though'},
       {author: 'leila', text: 'I love this group already'},
@@ -46,10 +46,10 @@ export const MARKET_GROUP_CHAT: DemoThread[] = [
       {
         author: 'tomas',
         text: 'Meet at the fountain, ten minutes early?',
-        reactions: {'👍': ['elsa', 'kofi']},
+        reactions: {'👍': ['elsa', 'arjun']},
       },
       {author: 'elsa', text: 'I’ll be the one with the bicycle'},
-      {author: 'kofi', text: 'Dumplings first, yes?'},
+      {author: 'arjun', text: 'Dumplings first, yes?'},
     ],
   },
 ];

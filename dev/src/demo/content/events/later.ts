@@ -1,4 +1,5 @@
 import {COAST_CHAT} from '../chats/daytime';
+import {FADO_CHAT} from '../chats/evenings';
 import type {DemoEvent} from '../types';
 
 export const LATER_EVENTS: DemoEvent[] = [
@@ -71,5 +72,6 @@ export const LATER_EVENTS: DemoEvent[] = [
       },
       friends: {rosa: 'My grandmother sang in this courtyard.'},
     },
+    chat: FADO_CHAT,
   },
 ];

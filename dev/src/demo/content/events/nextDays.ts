@@ -19,12 +19,13 @@ export const NEXT_DAYS_EVENTS: DemoEvent[] = [
       group: {
         tomas: 'Will queue for anything fried.',
         leila: 'Vegetarian, happy to split plates.',
-        kofi: 'I know the good dumpling stall.',
+        arjun: 'I know the good dumpling stall.',
         elsa: 'New here. Show me everything.',
         maya: 'I order too much and need accomplices.',
       },
       friends: {
         rosa: 'Come hungry. I mean it.',
+        kofi: 'I’ll find us a table.',
         zoe: 'Judging the desserts, kindly.',
         omar: 'Looking for a flatbread as good as my mother’s.',
         marta: 'I remember when this was a car park.',

@@ -1,4 +1,4 @@
-import {JAZZ_CHAT} from '../chats/jazz';
+import {JAZZ_CHAT, JAZZ_GROUP_CHAT} from '../chats/jazz';
 import {VINYL_CHAT, DISCO_CHAT} from '../chats/evenings';
 import type {DemoEvent} from '../types';
 
@@ -45,6 +45,7 @@ export const TONIGHT_EVENTS: DemoEvent[] = [
       },
     },
     chat: JAZZ_CHAT,
+    smallGroupChat: JAZZ_GROUP_CHAT,
   },
   {
     title: 'Bring Your Own Vinyl',
