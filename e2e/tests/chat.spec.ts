@@ -1,5 +1,6 @@
 import {createChatTribe} from '@samewhere/server/test/chatFixtures';
 import {expect, goOffline, goOnline, pickPhoto, test} from '../harness';
+import {readStoredText} from '../harness/deviceStorage';
 import {
   chooseMessageAction,
   getChatText,
@@ -160,7 +161,7 @@ test('history, an unsent message and the draft survive an offline restart, and t
   const outdatedMessage = await ines.sendMessage('Meet at gate 3');
   const page = await openTribeChat(await openApp({user: noor}));
   await expect(getButton(page, "Open Ines's profile")).toBeVisible();
-  const readStorage = () => page.evaluate(() => JSON.stringify(sessionStorage));
+  const readStorage = () => readStoredText(page);
   await expect.poll(readStorage).toMatch(/canModerate/);
   await expect.poll(readStorage).toMatch(/senders\W+userId/);
 
@@ -168,6 +169,7 @@ test('history, an unsent message and the draft survive an offline restart, and t
   await sendChatText(page, 'On my way');
   await expect(page.getByText('Not sent')).toBeVisible();
   await getComposer(page).fill('Half a thought');
+  await expect.poll(readStorage).toContain('Half a thought');
   await page.reload();
   await openTribeChat(page);
 

@@ -1,11 +1,37 @@
 import {useQueryClient} from '@tanstack/react-query';
-import {useMemo, useState} from 'react';
-import {useShallow} from 'zustand/react/shallow';
+import {useCallback, useMemo, useState, useSyncExternalStore} from 'react';
 import {useAccountSession} from '../../../services';
-import {useChatState, useOutboxEntries} from '../chatHooks';
+import {useOutboxEntries} from '../chatHooks';
 import {useChatClient, useChatSession} from '../contexts';
+import {createDelayedTask} from '../sync/delayedTask';
+import {systemClock} from '../sync/dependencies';
 import {findTribeItem} from '../unread/tribeListCache';
-import {createRowBuilder} from './chatRows';
+import {createRowBuilder} from './rowBuilder';
+
+/** Leaves time for typing between the list's renders in a busy chat. A quiet chat renders at once. */
+const MIN_RENDER_INTERVAL_MS = 80;
+
+function useThrottledChatState() {
+  const {store} = useChatSession();
+  const subscribeToStore = useCallback(
+    (onChange: () => void) => {
+      let nextRenderAtMs = 0;
+      const renderTask = createDelayedTask(systemClock, () => {
+        nextRenderAtMs = Date.now() + MIN_RENDER_INTERVAL_MS;
+        onChange();
+      });
+      const unsubscribe = store.subscribe(() =>
+        renderTask.schedule(Math.max(0, nextRenderAtMs - Date.now())),
+      );
+      return () => {
+        unsubscribe();
+        renderTask.cancel();
+      };
+    },
+    [store],
+  );
+  return useSyncExternalStore(subscribeToStore, store.getState);
+}
 
 /** The list's rows. The "new messages" divider stays where it was on opening, while the read marker moves on. */
 export function useChatRows(lastReadSequence: number) {
@@ -23,40 +49,38 @@ export function useChatRows(lastReadSequence: number) {
     ),
   );
   const entries = useOutboxEntries();
-  const state = useChatState(
-    useShallow(
-      ({
-        timeline,
-        messages,
-        hasOlderMessages,
-        hasNewerMessages,
-        openingRevision,
-      }) => ({
-        timeline,
-        messages,
-        hasOlderMessages,
-        hasNewerMessages,
-        openingRevision,
-      }),
-    ),
-  );
+  const {
+    timeline,
+    messages,
+    hasOlderMessages,
+    hasNewerMessages,
+    openingRevision,
+  } = useThrottledChatState();
 
-  return useMemo(
-    () => ({
-      ...state,
-      openingReadSequence,
-      ...buildRows({
-        ...state,
+  const layout = useMemo(
+    () =>
+      buildRows({
+        messages,
+        hasOlderMessages,
         outboxEntries: entries.filter(
           ({messageId}) =>
-            !state.hasNewerMessages && !state.timeline?.getMessage(messageId),
+            !hasNewerMessages && !timeline?.getMessage(messageId),
         ),
         unreadRange: {
           afterSequence: openingReadSequence,
-          endSequence: state.openingRevision ?? Infinity,
+          endSequence: openingRevision ?? Infinity,
         },
       }),
-    }),
-    [buildRows, entries, openingReadSequence, state],
+    [
+      buildRows,
+      entries,
+      hasNewerMessages,
+      hasOlderMessages,
+      messages,
+      openingReadSequence,
+      openingRevision,
+      timeline,
+    ],
   );
+  return {...layout, hasOlderMessages, hasNewerMessages, openingReadSequence};
 }

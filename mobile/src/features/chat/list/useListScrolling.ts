@@ -6,6 +6,7 @@ import {useChatSession} from '../contexts';
 import type {ChatRow} from './chatRows';
 
 const END_TOLERANCE = 32;
+const MAX_SCROLL_ATTEMPT_COUNT = 4;
 /** The space kept above a message that the list jumps to, for its divider and some context. */
 const JUMP_PARAMS = {viewOffset: -120};
 
@@ -29,7 +30,10 @@ export function useListScrolling(
   const lastScrollRef = useRef({offset: 0, maxOffset: 0});
   const [isFollowing, setIsFollowing] = useState(true);
   /** A jump to another range mounts a new list, which starts at `sequence` or at the end. */
-  const [mount, setMount] = useState<{key: number; sequence?: number}>({
+  const [{key: listKey, sequence: initialSequence}, setMount] = useState<{
+    key: number;
+    sequence?: number;
+  }>({
     key: 0,
   });
   const isAtLatest = isFollowing && !hasNewerMessages;
@@ -62,14 +66,29 @@ export function useListScrolling(
     }
   }
 
+  /** Rows that are measured or loaded on the way move the target, so this repeats until the target stays put. */
+  async function scrollToSequence(sequence: number) {
+    const list = listRef.current;
+    let previousY: number | undefined;
+    for (let count = 0; list && count < MAX_SCROLL_ATTEMPT_COUNT; count++) {
+      const index = findRowIndex(list.props.data ?? [], sequence);
+      const targetY = list.getLayout(index)?.y;
+      if (targetY === previousY) {
+        break;
+      }
+      previousY = targetY;
+      setIsFollowing(false);
+      await list.scrollToIndex({index, ...JUMP_PARAMS});
+    }
+    const {offset, maxOffset} = lastScrollRef.current;
+    setIsFollowing(maxOffset - offset < END_TOLERANCE);
+  }
+
   function jumpToSequence(sequence: number, onArrival?: () => void) {
     const {start = 0, end = Infinity} =
       session.store.getState().timeline?.getRange() ?? {};
     if (sequence >= start && sequence <= end) {
-      void listRef.current?.scrollToIndex({
-        index: findRowIndex(rows, sequence),
-        ...JUMP_PARAMS,
-      });
+      void scrollToSequence(sequence);
       onArrival?.();
       return;
     }
@@ -94,15 +113,16 @@ export function useListScrolling(
     isAtLatest,
     jumpToSequence,
     jumpToLatest,
-    listKey: mount.key,
+    listKey,
     listProps: {
       ref: listRef,
       onScroll: handleScroll,
       onContentSizeChange: followLatest,
       onLayout: followLatest,
-      onLoad: () => setMount(({key}) => ({key})),
-      ...(mount.sequence !== undefined && {
-        initialScrollIndex: findRowIndex(rows, mount.sequence),
+
+      ...(initialSequence !== undefined && {
+        onLoad: () => void scrollToSequence(initialSequence),
+        initialScrollIndex: findRowIndex(rows, initialSequence),
         initialScrollIndexParams: JUMP_PARAMS,
       }),
     },

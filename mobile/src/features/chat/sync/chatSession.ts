@@ -8,7 +8,7 @@ import {createHistoryLoader} from './historyLoader';
 import {createSenderLoader} from './senderLoader';
 import {createSynchronizer} from './synchronizer';
 
-const SAVE_DELAY_MS = 500;
+const SAVE_DELAY_MS = 1000;
 const MAX_RETAINED_MESSAGE_COUNT = 20_000;
 
 export type ChatSession = ReturnType<typeof createChatSession>;

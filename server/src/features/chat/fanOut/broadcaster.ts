@@ -18,7 +18,9 @@ interface Pacing {
   costFactor: number;
 }
 
-const LIVE_PACING: Pacing = {minDelayMs: 25, maxDelayMs: 125, costFactor: 1};
+/** Negligible at ordinary rates. Near saturation it trades latency for larger batches, and so for throughput. */
+const DELAY_PER_CHANGE_MS = 0.15;
+const LIVE_PACING: Pacing = {minDelayMs: 25, maxDelayMs: 200, costFactor: 1};
 const DIGEST_PACING: Pacing = {
   minDelayMs: 500,
   maxDelayMs: 5000,
@@ -39,7 +41,9 @@ function createFanOutQueue(
         const emitToAudience = await prepareEmitter(audiences);
         const startTimeMs = performance.now();
         audiences.forEach(emitToAudience);
-        const delayMs = (performance.now() - startTimeMs) * costFactor;
+        const delayMs =
+          (performance.now() - startTimeMs) * costFactor +
+          changes.length * DELAY_PER_CHANGE_MS;
         return Math.min(maxDelayMs, Math.max(minDelayMs, delayMs));
       } catch (error) {
         // Nothing may be sent without the block filter. Clients fetch the revisions that they miss.

@@ -1,5 +1,6 @@
+import fc from 'fast-check';
 import {expect, test} from 'vitest';
-import {createRowBuilder} from './chatRows';
+import {createRowBuilder} from './rowBuilder';
 
 const createMessage = (
   sequence,
@@ -67,4 +68,38 @@ test('reuses all 10,000 row objects when messages are added at both ends', () =>
   expect(
     rows.filter(row => !previousRows.has(row)).map(({key}) => key),
   ).toEqual(['day:id-1', 'id-1', 'id-10002']);
+});
+
+test('builds the same rows incrementally as from scratch after random edits', () => {
+  const editArbitrary = fc.record({
+    sequence: fc.integer({min: 2, max: 12}),
+    senderId: fc.constantFrom('ines', 'ines', 'viewer'),
+    status: fc.constantFrom('visible', 'visible', 'removed', null),
+  });
+  const property = fc.property(
+    fc.array(editArbitrary, {minLength: 20}),
+    edits => {
+      const buildRows = createRowBuilder('viewer');
+      const slots = [createMessage(1, 'ines')];
+      for (const {sequence, senderId, status} of edits) {
+        slots[sequence] =
+          status &&
+          createMessage(
+            sequence,
+            senderId,
+            sequence > 8 ? '2027-05-12T09:00' : undefined,
+            status,
+          );
+        const input = {
+          ...DEFAULTS,
+          messages: slots.filter(Boolean),
+          unreadRange: {afterSequence: 4, endSequence: 6},
+        };
+
+        expect(buildRows(input)).toEqual(createRowBuilder('viewer')(input));
+      }
+    },
+  );
+
+  fc.assert(property, {seed: 1});
 });
