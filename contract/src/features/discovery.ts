@@ -65,8 +65,8 @@ export const exploreSummarySchema = z.object({
   events: z.array(eventSummarySchema),
   /** Eligible people at those events, including those already skipped or sent Connect. */
   peopleCount: countSchema,
-  /** Skipped people who match the filter and would be shown again. */
-  skippedCount: countSchema,
+  /** Whether clearing the skips would show anyone who matches the filter. */
+  hasSkippedPeople: z.boolean(),
 });
 export type ExploreSummary = z.infer<typeof exploreSummarySchema>;
 

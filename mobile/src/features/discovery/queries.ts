@@ -47,6 +47,17 @@ export function useExploreSummaryQuery(scope: StackScope, enabled: boolean) {
   });
 }
 
+/** Also drops an emptied first page: only the first is persisted, and a refetch requests as many as are cached. */
+function removeCard(data: InfiniteData<CardPage>, userId: string) {
+  const pages = data.pages.map(page => ({
+    ...page,
+    items: page.items.filter(card => card.userId !== userId),
+  }));
+  return pages.length > 1 && pages[0]?.items.length === 0
+    ? {pages: pages.slice(1), pageParams: [null, ...data.pageParams.slice(2)]}
+    : {...data, pages};
+}
+
 /** Removes a person from every cached stack of `mode`, so that they do not return after a restart. */
 export function removeCachedCard(
   queryClient: QueryClient,
@@ -57,12 +68,8 @@ export function removeCachedCard(
     queryKey: getCardsKey(mode),
   });
   for (const [queryKey, data] of queries) {
-    const pages = data?.pages.map(page => ({
-      ...page,
-      items: page.items.filter(card => card.userId !== userId),
-    }));
     // The remaining cards are as old as before.
-    queryClient.setQueryData(queryKey, data && {...data, pages}, {
+    queryClient.setQueryData(queryKey, data && removeCard(data, userId), {
       updatedAt: queryClient.getQueryState(queryKey)?.dataUpdatedAt,
     });
   }

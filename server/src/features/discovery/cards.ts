@@ -1,9 +1,4 @@
-import {
-  type ExploreCard,
-  type ExploreFilter,
-  type Page,
-  type PageQuery,
-} from '@samewhere/contract';
+import type {ExploreCard, Page, PageQuery} from '@samewhere/contract';
 import sql from 'sql-template-tag';
 import type {AppContext} from '../../infrastructure/context';
 import type {MediaUrls} from '../../infrastructure/mediaUrls';

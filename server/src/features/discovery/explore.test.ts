@@ -118,7 +118,7 @@ test('omits blocked and suspended people from the cards and the counts', async (
   expect(await listExploreUserIds(viewer)).toEqual([]);
   expect(
     await viewer.api.getExploreSummary({query: {mode: 'social'}}),
-  ).toMatchObject({peopleCount: 0, skippedCount: 0});
+  ).toMatchObject({peopleCount: 0, hasSkippedPeople: false});
 });
 
 test('keeps the attendees of a running event until it ends', async () => {
@@ -162,7 +162,7 @@ test('keeps skips and Connects per mode, and restores skipped people only', asyn
   );
   expect(
     await noor.api.getExploreSummary({query: {mode: 'social'}}),
-  ).toMatchObject({peopleCount: 3, skippedCount: 1});
+  ).toMatchObject({peopleCount: 3, hasSkippedPeople: true});
 
   await noor.api.deleteSkip({
     params: {userId: ivo.userId},
@@ -175,6 +175,22 @@ test('keeps skips and Connects per mode, and restores skipped people only', asyn
   await noor.api.deleteAllSkips({query: {mode: 'social'}});
   expect(await listExploreUserIds(noor)).toEqual(getIds(ivo, tomas));
   expect(await listExploreUserIds(noor, 'romantic')).toEqual(getIds(ivo, lena));
+});
+
+test('counts each person once, and stops counting at 100', async () => {
+  const first = await createEventScenario(fixtures);
+  const second = await createEventScenario(fixtures);
+  const [viewer, attendee] = await Promise.all(
+    Array.from({length: 100}, () => first.addAttendee()),
+  );
+  await fixtures.joinEvent([viewer, attendee], second.event.id);
+  const getSummary = () =>
+    viewer.api.getExploreSummary({query: {mode: 'social'}});
+  expect(await getSummary()).toMatchObject({peopleCount: 99});
+
+  await Promise.all([first.addAttendee(), first.addAttendee()]);
+
+  expect(await getSummary()).toMatchObject({peopleCount: 100});
 });
 
 test('accepts a skip of an unknown user', async () => {

@@ -15,17 +15,23 @@ import {
 } from './candidates';
 import {assertModeEnabled, buildEligibilityCondition} from './eligibility';
 
-/** Counts eligible people with an attendance `other` that meets `condition`. Each event is read only up to the cap. */
-function buildPeopleCountQuery(scope: ExploreScope, condition: Sql) {
-  const maxCount = DISCOVERY_LIMITS.maxExactPeopleCount + 1;
+/** SQL for the eligible people whose attendance `other` at the event of the row `own` meets `condition`. */
+function buildEventPeopleQuery(scope: ExploreScope, condition: Sql) {
   return sql`
-    SELECT least(count(DISTINCT person.user_id), ${maxCount})
-      FROM own CROSS JOIN LATERAL (
-        SELECT other.user_id FROM attendances other
-         WHERE other.event_id = own.event_id AND ${condition}
-           AND EXISTS (SELECT FROM profiles profile
-                        WHERE profile.user_id = other.user_id AND ${buildEligibilityCondition(scope)} OFFSET 0)
-         LIMIT ${maxCount}) person`;
+    SELECT other.user_id FROM attendances other
+     WHERE other.event_id = own.event_id AND ${condition}
+       AND EXISTS (SELECT FROM profiles profile
+                    WHERE profile.user_id = other.user_id AND ${buildEligibilityCondition(scope)} OFFSET 0)`;
+}
+
+/** Stops at the first event that exceeds the cap by itself, so that the cost does not grow with event size. */
+function buildPeopleCountExpression(scope: ExploreScope) {
+  const {maxExactPeopleCount} = DISCOVERY_LIMITS;
+  const people = buildEventPeopleQuery(scope, sql`true`);
+  return sql`least(
+    ${maxExactPeopleCount + 1},
+    CASE WHEN NOT EXISTS (SELECT FROM own, LATERAL (${people} OFFSET ${maxExactPeopleCount}) person)
+         THEN (SELECT count(DISTINCT user_id) FROM own, LATERAL (${people}) person) END)`;
 }
 
 export async function getExploreSummary(
@@ -42,8 +48,8 @@ export async function getExploreSummary(
     WITH own AS MATERIALIZED (${buildOwnAttendancesQuery(scope)})
     SELECT ARRAY(SELECT ${buildEventSummaryJson('event', scope.now)} FROM own JOIN events event ON event.id = own.event_id
                   ORDER BY event.start_at, event.id) AS events,
-           (${buildPeopleCountQuery(scope, sql`true`)}) AS people_count,
-           (${buildPeopleCountQuery(scope, skippedCondition)}) AS skipped_count`);
+           ${buildPeopleCountExpression(scope)} AS people_count,
+           EXISTS (SELECT FROM own, LATERAL (${buildEventPeopleQuery(scope, skippedCondition)}) person) AS has_skipped_people`);
   return {
     ...counts,
     events: events.map(event => mapEventSummary(mediaUrls, event)),

@@ -7,6 +7,7 @@ import {
   mapEventSummary,
   type EventSummaryRow,
 } from '../events/eventSummary';
+import {buildReadableCondition} from '../events/visibility';
 import {
   buildAgeExpression,
   buildUserSummaryJson,
@@ -43,7 +44,8 @@ function findGroupState(
       FROM events event
       LEFT JOIN attendances attendance ON attendance.event_id = event.id AND attendance.user_id = ${userId}
      WHERE event.id = ${eventId}
-       AND (event.status = 'approved' OR attendance.user_id IS NOT NULL OR EXISTS (${buildCurrentGroupQuery(eventId, userId)}))`);
+       AND (event.status IN ('approved', 'cancelled') AND ${buildReadableCondition({userId, isAdmin: false})}
+            OR EXISTS (${buildCurrentGroupQuery(eventId, userId)}))`);
 }
 
 async function listOtherMembers(

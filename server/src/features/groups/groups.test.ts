@@ -235,6 +235,14 @@ test('refuses a request without the group intent, and hides an event that is not
   ).rejects.toMatchObject({code: 'not_found'});
 });
 
+test("hides a blocked host's event from someone who is not attending", async () => {
+  const {event, users, getGroup} = await createScenario(1);
+
+  await blockUser(users[0], {userId: event.hostId});
+
+  await expect(getGroup(users[0])).rejects.toMatchObject({code: 'not_found'});
+});
+
 test('ends the wait with the event, and keeps the group', async () => {
   const {event, users, getGroup, joinForGroup} = await createScenario(7);
   await joinForGroup(...users);

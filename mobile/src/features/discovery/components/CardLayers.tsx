@@ -1,4 +1,5 @@
 import type {ExploreCard, Mode} from '@samewhere/contract';
+import {useDeferredValue} from 'react';
 import {View} from 'react-native';
 import {createStyleHook} from '../../../theme';
 import type {CardTransition} from '../stack/useCardTransition';
@@ -17,6 +18,18 @@ interface CardLayersProps {
   onOpenOptions(card: ExploreCard): void;
 }
 
+/** Mounts new lower cards in a later render, so that a swipe or a mode switch only waits for the top card. */
+function useMountedCardCount(topUserId: string | undefined) {
+  const deferredUserId = useDeferredValue<string | undefined | null>(
+    topUserId,
+    null,
+  );
+  if (deferredUserId === null) {
+    return 1;
+  }
+  return MOUNTED_CARD_COUNT - (deferredUserId === topUserId ? 0 : 1);
+}
+
 /** Draws the first cards on top of each other, below the one that is leaving. */
 export function CardLayers({
   cards,
@@ -25,8 +38,9 @@ export function CardLayers({
   ...cardProps
 }: CardLayersProps) {
   const styles = useStyles();
+  const mountedCardCount = useMountedCardCount(cards[0]?.userId);
   const layers = cards
-    .slice(0, MOUNTED_CARD_COUNT)
+    .slice(0, mountedCardCount)
     .map((card): CardTransition => ({
       card,
       entryDirection:

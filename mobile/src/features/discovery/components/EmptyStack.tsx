@@ -39,7 +39,7 @@ export function EmptyStack({
         action: browseAction,
       };
     }
-    if (summary.skippedCount > 0 || onUndo) {
+    if (summary.hasSkippedPeople || onUndo) {
       return {
         icon: 'check-all',
         title: "You've seen everyone",

@@ -25,7 +25,7 @@ export function PhotoPager({card, disabled}: PhotoPagerProps) {
   const renderStepButton = (label: string, step: number) => (
     <Pressable
       role="button"
-      aria-label={label}
+      accessibilityLabel={label}
       disabled={disabled}
       style={styles.stepButton}
       onPress={() =>

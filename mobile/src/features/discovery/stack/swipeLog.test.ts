@@ -1,6 +1,11 @@
 import {ApiError} from '@samewhere/contract';
 import {expect, test} from 'vitest';
-import {findUndoableCard, reduceSwipeLog, selectStackCards} from './swipeLog';
+import {
+  findUndoableCard,
+  listOutdatedUserIds,
+  reduceSwipeLog,
+  selectStackCards,
+} from './swipeLog';
 
 const SOCIAL = {cityId: 'lisbon', mode: 'social'};
 const ROMANTIC = {...SOCIAL, mode: 'romantic'};
@@ -38,6 +43,17 @@ test('ignores a swiped card in a response requested before the save, and trusts 
 
   expect(listUserIds([createPage(9, 'ivo')], log)).toEqual([]);
   expect(listUserIds([createPage(11, 'ivo')], log)).toEqual(['ivo']);
+});
+
+test('lists a cached card as outdated only once its swipe is saved', () => {
+  const log = buildLog(createSavedEvents(createSwipe('skip', 'ivo'), 10), {
+    type: 'started',
+    swipe: createSwipe('skip', 'lena'),
+  });
+
+  expect(
+    listOutdatedUserIds([createPage(9, 'ivo', 'lena')], log, 'social'),
+  ).toEqual(['ivo']);
 });
 
 test('shows a person once when two pages contain them', () => {

@@ -84,6 +84,18 @@ function removesCard({swipe, error}: SwipeEntry) {
   return swipe.action !== 'undo' && !hasErrorCode(error, 'rate_limited');
 }
 
+function createRemovalPredicate(log: SwipeLog, mode: Mode) {
+  const removalsByUserId = new Map(
+    log
+      .filter(entry => entry.swipe.scope.mode === mode && removesCard(entry))
+      .map(entry => [entry.swipe.card.userId, entry]),
+  );
+  return (card: ExploreCard, page: CardPage) => {
+    const removal = removalsByUserId.get(card.userId);
+    return removal !== undefined && isNewerThanPage(removal, page);
+  };
+}
+
 function listStackEntries(
   log: SwipeLog,
   scope: StackScope,
@@ -102,18 +114,9 @@ export function selectStackCards(
   log: SwipeLog,
   scope: StackScope,
 ) {
-  const removalsByUserId = new Map(
-    log
-      .filter(
-        entry => entry.swipe.scope.mode === scope.mode && removesCard(entry),
-      )
-      .map(entry => [entry.swipe.card.userId, entry]),
-  );
+  const isRemoved = createRemovalPredicate(log, scope.mode);
   const rankedCards = pages.flatMap(page =>
-    page.items.filter(card => {
-      const removal = removalsByUserId.get(card.userId);
-      return !removal || !isNewerThanPage(removal, page);
-    }),
+    page.items.filter(card => !isRemoved(card, page)),
   );
   const restoredCards = listStackEntries(log, scope, 'undo')
     .filter(
@@ -128,6 +131,19 @@ export function selectStackCards(
     [...restoredCards, ...rankedCards].map(card => [card.userId, card]),
   );
   return [...cardsByUserId.values()];
+}
+
+/** Lists the people whom `pages` still hold although their Skip or Connect is saved. */
+export function listOutdatedUserIds(
+  pages: readonly CardPage[],
+  log: SwipeLog,
+  mode: Mode,
+) {
+  const savedLog = log.filter(entry => entry.savedAtMs !== undefined);
+  const isRemoved = createRemovalPredicate(savedLog, mode);
+  return pages
+    .flatMap(page => page.items.filter(card => isRemoved(card, page)))
+    .map(card => card.userId);
 }
 
 export function findUndoableCard(log: SwipeLog, scope: StackScope) {

@@ -1,9 +1,19 @@
 import {useIsFocused} from '@react-navigation/native';
 import type {ExploreFilter, Mode} from '@samewhere/contract';
+import {useQueryClient} from '@tanstack/react-query';
 import {useEffect, useEffectEvent, useMemo} from 'react';
 import {useOwnProfile} from '../../../services';
-import {useExploreCardsQuery, useExploreSummaryQuery} from '../queries';
-import {selectStackCards, type StackScope, type SwipeLog} from './swipeLog';
+import {
+  removeCachedCard,
+  useExploreCardsQuery,
+  useExploreSummaryQuery,
+} from '../queries';
+import {
+  listOutdatedUserIds,
+  selectStackCards,
+  type StackScope,
+  type SwipeLog,
+} from './swipeLog';
 
 export type CardStackState = ReturnType<typeof useCardStack>;
 
@@ -33,6 +43,14 @@ export function useCardStack(
     () => selectStackCards(data?.pages ?? [], log, scope),
     [data, log, scope],
   );
+
+  // Also runs when `data` changes, because a page that was loading during a swipe restores the earlier pages.
+  const queryClient = useQueryClient();
+  useEffect(() => {
+    for (const userId of listOutdatedUserIds(data?.pages ?? [], log, mode)) {
+      removeCachedCard(queryClient, mode, userId);
+    }
+  }, [queryClient, data, log, mode]);
 
   const needsNextPage =
     enabled &&

@@ -48,8 +48,6 @@ export function useSwipeLog(onConnected: (connection: Connection) => void) {
       dispatch({type: 'saved', swipe, savedAtMs: Date.now()});
       if (swipe.action === 'undo') {
         void queryClient.invalidateQueries({queryKey: getCardsKey(mode)});
-      } else {
-        removeCachedCard(queryClient, mode, swipe.card.userId);
       }
       swipe.onSaved?.();
       if (connection) {
