@@ -247,3 +247,36 @@ test('hosted events', async ({fixtures, openApp}) => {
   await expect(page.getByText('No plans yet')).toBeVisible();
   await captureScreen(page, 'events-going-empty');
 });
+
+test('long and right-to-left text in a running multi-day event', async ({
+  fixtures,
+  openApp,
+}) => {
+  const cityId = await fixtures.createCity();
+  const host = await fixtures.createUser({
+    cityId,
+    displayName: 'Maximiliana Wolfeschlegelsteinhausen-Sá',
+  });
+  const viewer = await fixtures.createUser({cityId, displayName: 'ليلى'});
+  const event = await fixtures.createApprovedEvent({
+    host,
+    title:
+      'International Festival of Street Food, Natural Wine and Very Long Shared Tables',
+    categoryId: 'food',
+    venue:
+      'Mercado de Santa Clara, Campo de Santa Clara 124, second floor, behind the flea market',
+    description: 'مهرجان للطعام على مدى ثلاثة أيام. تعالوا جائعين!',
+    startLocal: `${getFutureDate(-1)}T18:00`,
+    endLocal: `${getFutureDate(2)}T22:00`,
+  });
+  await fixtures.joinEvent([host, viewer], event.id, 'activity_partners');
+  const page = await openApp({user: viewer, timezoneId: 'America/Lima'});
+  await expect(getButton(page, /Street Food/)).toBeVisible();
+  await captureScreen(page, 'events-long-list', {narrow: true});
+  await getButton(page, /Street Food/).click();
+  await expect(page.getByText('Why people are going')).toBeVisible();
+  await captureScreen(page, 'events-long-detail', {narrow: true});
+  await getButton(page, "See who's going").click();
+  await expect(getButton(page, /^Message/)).toBeVisible();
+  await captureScreen(page, 'events-long-attendees', {narrow: true});
+});

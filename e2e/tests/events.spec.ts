@@ -89,7 +89,7 @@ test("acceptance check 4: joining with an intent raises the count and adds the u
   await getButton(page, /Rooftop Jazz.*1 going/).click();
   await getButton(page, 'Join event').click();
   await getButton(page, 'Join event and tribe').click();
-  await expect(page.getByText('Choose why you’re going.')).toBeVisible();
+  await expect(page.getByText("Choose why you're going.")).toBeVisible();
   await page.getByRole('radio', {name: 'Find activity partners'}).click();
   await page.getByRole('textbox', {name: 'Add a note'}).fill('Coming solo');
   await getButton(page, 'Join event and tribe').click();
@@ -204,10 +204,11 @@ test('a cold start with no network shows cached events, and a failed join can be
   const {host, guest} = await createCityUsers(server);
   const event = await fixtures.createApprovedEvent({host});
   const page = await openApp({user: guest});
-  await page.waitForFunction(
-    id => JSON.stringify([localStorage, sessionStorage]).includes(id),
-    event.id,
-  );
+  await expect
+    .poll(async () =>
+      JSON.stringify(await page.context().storageState({indexedDB: true})),
+    )
+    .toContain(event.id);
 
   await goOffline(page);
   await page.reload();

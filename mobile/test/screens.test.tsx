@@ -1,9 +1,16 @@
 import {fork} from 'node:child_process';
 import {once} from 'node:events';
 import {QueryClientProvider, timeoutManager} from '@tanstack/react-query';
-import {act, render, screen, waitFor} from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
 import axios from 'axios';
 import nodeAxios from 'axios/dist/node/axios.cjs';
+import {BackHandler} from 'react-native';
 import {App} from '../src/App';
 import {signedOutScreens, suspendedScreens} from '../src/features/auth/screens';
 import {onboardingScreens} from '../src/features/onboarding/screens';
@@ -123,4 +130,33 @@ test('renders every tab without an error', async () => {
       screen.getByRole('tab', {name: new RegExp(`^${name}`), selected: true}),
     ).toBeOnTheScreen();
   }
+});
+
+test('goes back one step of the event form, then asks about the draft, on the hardware back button', async () => {
+  const backListeners = new Set();
+  jest
+    .spyOn(BackHandler, 'addEventListener')
+    .mockImplementation((_name, listener) => {
+      backListeners.add(listener);
+      return {remove: () => backListeners.delete(listener)};
+    });
+  const pressBack = () =>
+    act(() => void [...backListeners].findLast(listener => listener()));
+  await startApp('admin', mainScreens);
+  fireEvent.press(screen.getByLabelText('New event'));
+  fireEvent.changeText(
+    await screen.findByLabelText('Title', {}, WAIT_OPTIONS),
+    'Quiz night',
+  );
+  fireEvent.press(screen.getByRole('radio', {name: 'Comedy'}));
+  fireEvent.press(screen.getByLabelText('Next: when and where'));
+  expect(screen.getByLabelText('Venue')).toBeOnTheScreen();
+
+  pressBack();
+  expect(screen.getByDisplayValue('Quiz night')).toBeOnTheScreen();
+
+  pressBack();
+  expect(
+    await screen.findByText('Keep your draft?', {}, WAIT_OPTIONS),
+  ).toBeOnTheScreen();
 });

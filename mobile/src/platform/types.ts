@@ -89,18 +89,9 @@ export interface SharedLink {
   message?: string;
 }
 
-export interface SharedFile {
-  /** Includes the extension, such as `jazz-night.ics`. */
-  fileName: string;
-  mimeType: string;
-  /** Text, written as UTF-8. */
-  content: string;
-}
-
-/** Both methods also resolve when the user dismisses the share sheet. */
 export interface ShareService {
+  /** Also resolves when the user dismisses the share sheet. */
   shareLink(link: SharedLink): Promise<void>;
-  shareFile(file: SharedFile): Promise<void>;
 }
 
 export interface AppleCredential {

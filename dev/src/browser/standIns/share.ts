@@ -12,11 +12,4 @@ export const share: ShareService = {
       await navigator.clipboard.writeText(url);
     }
   },
-  async shareFile({fileName, mimeType, content}) {
-    const anchor = document.createElement('a');
-    anchor.href = URL.createObjectURL(new Blob([content], {type: mimeType}));
-    anchor.download = fileName;
-    anchor.click();
-    URL.revokeObjectURL(anchor.href);
-  },
 };

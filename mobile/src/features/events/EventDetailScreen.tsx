@@ -25,13 +25,13 @@ function EventDetail({event, query}: {event: EventDetails; query: EventQuery}) {
   return (
     <CoverLayout
       event={event}
-      trailing={
+      renderTrailing={variant => (
         <>
           {shareUrl && (
             <IconButton
               icon="export-variant"
               label="Share event"
-              variant="onMedia"
+              variant={variant}
               onPress={() => actions.shareEvent(shareUrl)}
             />
           )}
@@ -39,12 +39,12 @@ function EventDetail({event, query}: {event: EventDetails; query: EventQuery}) {
             <IconButton
               icon="dots-horizontal"
               label="More options"
-              variant="onMedia"
+              variant={variant}
               onPress={() => actions.openSheet('menu')}
             />
           )}
         </>
-      }
+      )}
       footer={
         <>
           <EventActionBar event={event} actions={actions} />

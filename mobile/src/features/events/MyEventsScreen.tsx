@@ -27,13 +27,13 @@ const EMPTY_STATE_BY_SECTION = {
   },
   hosting: {
     icon: 'calendar-plus',
-    title: 'You’re not hosting anything',
+    title: "You're not hosting anything",
     message: 'Start something and people in your city will find it.',
   },
   past: {
     icon: 'history',
     title: 'No past events',
-    message: 'Events move here once they’re over.',
+    message: "Events move here once they're over.",
   },
 } as const;
 

@@ -13,6 +13,7 @@ import {
   DAY_MS,
   MINUTE_MS,
 } from '../../infrastructure/durations';
+import {commitJoinRequests} from './joining';
 
 const server = await startSuiteServer();
 const {fixtures, clock} = server;
@@ -65,6 +66,26 @@ describe('joining and leaving', () => {
     ]);
     expect(await countAttendances(server, event.id)).toBe(5);
     expect((await Promise.all(users.map(listTribeIds))).flat()).toHaveLength(5);
+  });
+
+  test('keeps the capacity when batches run at once, as they do on several instances', async () => {
+    const event = await fixtures.createApprovedEvent({capacity: 5});
+    const batches = await Promise.all(
+      [3, 3, 3].map(count => fixtures.createUsers(count)),
+    );
+
+    const results = await Promise.all(
+      batches.map(users =>
+        commitJoinRequests(
+          server.context,
+          event.id,
+          users.map(({userId}) => ({userId, intent: 'friends', note: ''})),
+        ),
+      ),
+    );
+
+    expect(results.map(refusals => refusals.size).sort()).toEqual([0, 1, 3]);
+    expect(await countAttendances(server, event.id)).toBe(5);
   });
 
   test('creates one attendance when one person joins five times at once', async () => {

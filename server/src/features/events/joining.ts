@@ -4,7 +4,7 @@ import type {AppContext} from '../../infrastructure/context';
 import type {Transaction} from '../../infrastructure/database/database';
 import {syncGroupRequests} from '../groups/placement';
 import {buildVisibilityCondition} from '../safety/visibility';
-import {addTribeMember} from '../tribes/membership';
+import {addTribeMembers} from '../tribes/membership';
 import {assertNotCancelled, assertNotEnded} from './eventRules';
 import {
   createUserUnavailableError,
@@ -123,12 +123,10 @@ export function commitJoinRequests(
       .filter(({previousIntent}) => !previousIntent)
       .map(({userId}) => userId);
     // A ban or a closed tribe keeps a user out of the tribe, not out of the event.
-    for (const userId of userIds) {
-      await addTribeMember(context, transaction, {
-        tribeId: event.tribeId,
-        userId,
-      });
-    }
+    await addTribeMembers(context, transaction, {
+      tribeId: event.tribeId,
+      userIds,
+    });
     await syncGroupRequests(context, transaction, eventId, admitted);
     return refusalByUserId;
   });

@@ -6,11 +6,7 @@ import {useAccountSession} from '../../../services';
 import {MIN_TOUCH_SIZE} from '../../../theme';
 import {IconButton, IntentTag, PersonRow, Text} from '../../../ui';
 
-export const AttendeeRow = memo(function AttendeeRow({
-  attendee,
-}: {
-  attendee: Attendee;
-}) {
+export const AttendeeRow = memo(({attendee}: {attendee: Attendee}) => {
   const navigation = useAppNavigation();
   const {userId, displayName, age, note, intent} = attendee;
   const isViewer = useAccountSession().userId === userId;

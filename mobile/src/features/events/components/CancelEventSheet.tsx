@@ -27,8 +27,8 @@ export function CancelEventSheet({
       title="Cancel this event?"
       message={
         event.status === 'approved'
-          ? `Everyone going to ${title} will be told. The tribe stays open, so you can explain. This can’t be undone.`
-          : `${title} won’t be published. This can’t be undone.`
+          ? `Everyone going to ${title} will be told. The tribe stays open, so you can explain. This can't be undone.`
+          : `${title} won't be published. This can't be undone.`
       }
       confirmLabel="Yes, cancel it"
       cancelLabel="Keep event"

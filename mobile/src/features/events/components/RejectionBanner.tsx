@@ -7,7 +7,7 @@ export function RejectionBanner({event}: {event: EventListItem}) {
   return reason ? (
     <Banner
       tone="danger"
-      title={event.edit ? 'Your changes weren’t approved.' : 'Not approved.'}
+      title={event.edit ? "Your changes weren't approved." : 'Not approved.'}
       message={reason}
     />
   ) : null;

@@ -20,7 +20,7 @@ const CONTENT_OVERLAP = 24;
 
 interface CoverLayoutProps {
   event: EventSummary;
-  trailing: ReactNode;
+  renderTrailing: (variant: 'surface' | 'onMedia') => ReactNode;
   footer: ReactNode;
   children: ReactNode;
 }
@@ -28,7 +28,7 @@ interface CoverLayoutProps {
 /** Content that scrolls with the cover. The top bar turns opaque before text passes under it. */
 export function CoverLayout({
   event,
-  trailing,
+  renderTrailing,
   footer,
   children,
 }: CoverLayoutProps) {
@@ -36,26 +36,30 @@ export function CoverLayout({
   const isFocused = useIsFocused();
   const {colors} = useTheme();
   const styles = useStyles();
-  const barHeight = useSafeAreaInsets().top + NAVIGATION_BAR_HEIGHT;
+  const goBack = () => navigation.goBack();
+  const topInset = useSafeAreaInsets().top;
+  const barHeight = topInset + NAVIGATION_BAR_HEIGHT;
   const [isBarOpaque, setIsBarOpaque] = useState(false);
   return (
     <Screen edges={[]}>
       {event.cover && isFocused && !isBarOpaque && (
         <StatusBar barStyle="light-content" />
       )}
-      {isBarOpaque && (
-        <View style={[styles.barBackground, {height: barHeight}]} />
+      {isBarOpaque ? (
+        <View style={[styles.barBackground, {paddingTop: topInset}]}>
+          <NavigationBar onBack={goBack} trailing={renderTrailing('surface')}>
+            <Text variant="headline" numberOfLines={1}>
+              {event.title}
+            </Text>
+          </NavigationBar>
+        </View>
+      ) : (
+        <NavigationBar
+          floating
+          onBack={goBack}
+          trailing={renderTrailing('onMedia')}
+        />
       )}
-      <NavigationBar
-        floating
-        onBack={() => navigation.goBack()}
-        trailing={trailing}>
-        {isBarOpaque && (
-          <Text variant="headline" numberOfLines={1}>
-            {event.title}
-          </Text>
-        )}
-      </NavigationBar>
       <ScrollView
         scrollEventThrottle={32}
         onScroll={({nativeEvent}) =>
@@ -87,7 +91,7 @@ const useStyles = createStyleHook(({colors, radii, spacing}) => ({
     width: '100%',
     borderBottomWidth: 1,
     borderColor: colors.divider,
-    backgroundColor: colors.backgroundElevated,
+    backgroundColor: colors.background,
   },
   scrim: {position: 'absolute', width: '100%'},
   content: {

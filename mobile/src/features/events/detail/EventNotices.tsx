@@ -12,7 +12,7 @@ function StateNotice({event}: {event: EventDetails}) {
         <Banner
           icon="shield-check-outline"
           title="Only you can see this for now."
-          message="We’ll tell you as soon as it’s reviewed."
+          message="We'll tell you as soon as it's reviewed."
         />
       ) : (
         <Banner
@@ -42,7 +42,7 @@ function StateNotice({event}: {event: EventDetails}) {
         <Banner
           tone="success"
           title="Your event is live."
-          message="Join it to see who’s going."
+          message="Join it to see who's going."
         />
       ) : null;
     default:
@@ -59,7 +59,7 @@ export function EventNotices({event}: {event: EventDetails}) {
         <Banner
           icon="clock-outline"
           title="Changes are waiting for review."
-          message="People see this version until they’re approved."
+          message="People see this version until they're approved."
         />
       ) : (
         <StateNotice event={event} />
@@ -75,7 +75,7 @@ export function EventNotices({event}: {event: EventDetails}) {
         <Banner
           tone="neutral"
           icon="lock-outline"
-          message="This event’s tribe is closed."
+          message="This event's tribe is closed."
         />
       )}
     </>

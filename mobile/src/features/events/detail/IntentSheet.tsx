@@ -35,7 +35,7 @@ const SUBTITLES_BY_INTENT: Record<
     one: 'wants someone to go with',
     many: 'want someone to go with',
   },
-  group: {zero: 'We’ll place you in a group of 3–6'},
+  group: {zero: "We'll place you in a group of 3–6"},
   explore: {
     zero: 'Swap tips with other first-timers',
     one: 'is trying this out too',
@@ -78,7 +78,7 @@ export function IntentSheet({
       intent: event.viewerAttendance?.intent ?? null,
       note: event.viewerAttendance?.note ?? '',
     },
-    messages: {intent: 'Choose why you’re going.'},
+    messages: {intent: "Choose why you're going."},
     onSubmit: attendance =>
       mutation.mutateAsync(attendance).then(sheetProps.onClose),
   });
@@ -88,7 +88,7 @@ export function IntentSheet({
       overline={event.title}
       title="Why are you going?"
       titleVariant="title1"
-      subtitle="You’ll see people with the same reason first."
+      subtitle="You'll see people with the same reason first."
       footer={
         <>
           <FieldError message={form.getFieldError('intent')} />

@@ -16,7 +16,7 @@ export function LeaveEventSheet({
     <ConfirmSheet
       {...sheetProps}
       title="Leave this event?"
-      message={`You’ll give up your spot and come off the list of people going.${tribeNote}`}
+      message={`You'll give up your spot and come off the list of people going.${tribeNote}`}
       confirmLabel="Leave"
       cancelLabel="Stay"
       destructive

@@ -88,13 +88,13 @@ export function useEventActions(
           title,
           message: `${title}, ${formatLocalDate(startLocal, 'EEE d MMM')} at ${formatLocalTime(startLocal)}`,
         })
-        .catch(() => showToast('Couldn’t share this event.', {tone: 'danger'})),
+        .catch(() => showToast("Couldn't share this event.", {tone: 'danger'})),
     // Phones offer their calendar for an opened .ics link, but not for a shared .ics file.
     addToCalendar: (url: string) =>
       void links
         .openUrl(url)
         .catch(() =>
-          showToast('Couldn’t open your calendar.', {tone: 'danger'}),
+          showToast("Couldn't open your calendar.", {tone: 'danger'}),
         ),
   };
 }

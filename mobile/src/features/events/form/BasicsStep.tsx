@@ -19,7 +19,7 @@ export function BasicsStep({
       <CoverField uploads={cover} isLabelHidden error={coverError} />
       <TextField
         label="Title"
-        placeholder="What’s happening?"
+        placeholder="What's happening?"
         maxLength={EVENT_LIMITS.maxTitleLength}
         {...form.getTextFieldProps('title')}
       />
@@ -39,7 +39,7 @@ export function BasicsStep({
       <TextField
         label="Description"
         optional
-        placeholder="What to expect, what to bring, who it’s for"
+        placeholder="What to expect, what to bring, who it's for"
         multiline
         maxLength={EVENT_LIMITS.maxDescriptionLength}
         {...form.getTextFieldProps('description')}

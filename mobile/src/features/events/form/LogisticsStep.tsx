@@ -49,7 +49,7 @@ export function LogisticsStep({state: {form}, isApproved}: StepProps) {
         label="City"
         hint={
           isApproved
-            ? 'Can’t change once approved'
+            ? "Can't change once approved"
             : 'Times are local to this city'
         }
         icon="map-marker-outline"
