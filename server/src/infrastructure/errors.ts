@@ -4,6 +4,7 @@ import type {z} from 'zod';
 import {DatabaseUnavailableError} from './database/database';
 
 const FOREIGN_KEY_VIOLATION = '23503';
+const URL_ERROR_CODES = ['FST_ERR_BAD_URL', 'FST_ERR_MAX_PARAM_LENGTH'];
 
 const ERROR_CODE_BY_STATUS_CODE: Record<number, ErrorCode> = {
   404: 'not_found',
@@ -37,10 +38,11 @@ export function convertToApiError(error: unknown, logger: FastifyBaseLogger) {
     return new ApiError('not_found', 'a referenced record no longer exists');
   }
   if (statusCode < 500) {
-    return new ApiError(
-      ERROR_CODE_BY_STATUS_CODE[statusCode] ?? 'validation_failed',
-      message,
-    );
+    const errorCode = ERROR_CODE_BY_STATUS_CODE[statusCode];
+    const inputName = URL_ERROR_CODES.includes(code) ? 'url' : 'body';
+    return errorCode
+      ? new ApiError(errorCode, message)
+      : createValidationError(inputName, message);
   }
   logger.error({err: error}, 'request failed');
   return error instanceof DatabaseUnavailableError

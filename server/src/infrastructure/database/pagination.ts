@@ -2,8 +2,8 @@ import {instantSchema, type Page} from '@samewhere/contract';
 import type {z} from 'zod';
 import {createValidationError} from '../errors';
 
-/** An instant inside a cursor. PostgreSQL has no year 0, which ISO 8601 allows. */
-export const cursorInstantSchema = instantSchema.regex(/^[12]/);
+/** An instant inside a cursor. ISO 8601 allows year 0 and any number of decimals, which PostgreSQL rejects. */
+export const cursorInstantSchema = instantSchema.regex(/^[12].*\.\d{3}Z$/);
 
 /** Returns the sort key held by `cursor`, or null for the first page. */
 export function decodeCursor<SortKey>(

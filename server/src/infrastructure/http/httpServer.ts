@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import helmet from '@fastify/helmet';
-import rateLimit from '@fastify/rate-limit';
+import rateLimit, {normalizeIP} from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import {ApiError} from '@samewhere/contract';
 import Fastify, {
@@ -75,13 +75,15 @@ export async function createHttpServer(
   );
   fastify.addHook('onRequest', async (request, reply) => {
     reply.header('X-Request-Id', request.id);
+    // Otherwise a phone's HTTP cache may keep an account's responses on disk after sign-out. A route can override it.
+    reply.header('Cache-Control', 'no-store');
   });
 
   await fastify.register(helmet);
   await fastify.register(rateLimit, {
     // Runs after authentication, so that signed-in users are counted one by one.
     hook: 'preParsing',
-    keyGenerator: request => request.viewer?.userId ?? request.ip,
+    keyGenerator: request => request.viewer?.userId ?? normalizeIP(request.ip),
     max: request =>
       request.viewer
         ? MAX_USER_REQUESTS_PER_MINUTE
