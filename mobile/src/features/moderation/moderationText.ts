@@ -47,7 +47,7 @@ export function formatTimeoutStatus(expiresAt: string, now = new Date()) {
     : 'Timeout ended';
 }
 
-/** "Reported by 2 members", "Joined 5 minutes ago · Timed out" */
+/** "Reported by 2 members" or "Joined 5 minutes ago", with any restriction on a second line. */
 export function describeReviewItem({
   reportCount,
   authorJoinedAt,
@@ -62,6 +62,6 @@ export function describeReviewItem({
       ? `Reported by ${formatCount(reportCount, 'member')}`
       : timeText;
   return authorRestriction
-    ? `${summary} · ${{ban: 'Banned', timeout: 'Timed out'}[authorRestriction]}`
+    ? `${summary}\n${{ban: 'Banned', timeout: 'Timed out'}[authorRestriction]}`
     : summary;
 }
