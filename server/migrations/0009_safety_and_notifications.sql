@@ -61,3 +61,6 @@ CREATE UNIQUE INDEX notifications_one_unread_per_subject ON notifications (user_
 
 -- A tribe's entry in Notifications counts as read up to this sequence, while its messages stay unread.
 ALTER TABLE tribe_members ADD COLUMN notification_read_sequence bigint NOT NULL DEFAULT 0;
+
+-- Whether the block deleted a connection or conversation. The blocked user may then still report the blocker.
+ALTER TABLE blocks ADD COLUMN has_ended_contact boolean NOT NULL DEFAULT false;

@@ -1,5 +1,6 @@
 import sql from 'sql-template-tag';
 import {buildUnreadCondition} from '../chat/unread';
+import {buildConnectionQuery} from '../conversations/access';
 import {buildVisibilityCondition} from '../safety/visibility';
 
 /** SQL condition for "the `notification` row is a mention whose message is still unread in an unmuted tribe". */
@@ -20,6 +21,7 @@ function buildStoredEntries(userId: string) {
        AND CASE notification.type
              WHEN 'tribe_message' THEN notification.read OR ${buildUnreadMentionCondition(userId)}
              WHEN 'connection' THEN (SELECT status <> 'declined' FROM connections WHERE id = notification.ref_id)
+             WHEN 'message' THEN EXISTS ${buildConnectionQuery(userId, sql`notification.actor_id`)}
              ELSE true END`;
 }
 

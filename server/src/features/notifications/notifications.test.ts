@@ -81,7 +81,7 @@ test('neither stores nor sends a notification whose actor is blocked', async () 
   const socket = await mira.connectSocket();
   await mira.api.blockUser(buildUserRequest(ivo));
 
-  await notifyUsers([mira.userId], {type: 'message', actorId: ivo.userId});
+  await notifyUsers([mira.userId], {type: 'group_ready', actorId: ivo.userId});
   await mira.api.unblockUser(buildUserRequest(ivo));
   await notifyUsers([mira.userId]);
 
@@ -115,6 +115,24 @@ test.each(['withdrawn', 'declined', 'accepted', 'deleted'] as const)(
     expect((await mira.api.getBadges()).notifications).toBe(0);
   },
 );
+
+test('drops the entry of a waiting message when its request is declined', async () => {
+  const {
+    members: [, mira, ivo],
+  } = await createEventChat(fixtures, ['Host', 'Mira', 'Ivo']);
+  const request = await ivo.api.createConnection({
+    body: {userId: mira.userId, mode: 'social'},
+  });
+  await notifyUsers([mira.userId], {type: 'message', actorId: ivo.userId});
+  expect((await mira.api.getBadges()).notifications).toBe(2);
+
+  await mira.api.answerConnection({
+    params: {connectionId: request.id},
+    body: {status: 'declined'},
+  });
+
+  expect((await mira.api.listNotifications()).items).toEqual([]);
+});
 
 test('pages stored and derived entries together, newest first', async () => {
   const {

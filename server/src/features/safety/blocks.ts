@@ -20,9 +20,11 @@ async function insertBlock(
   now: Date,
 ) {
   const rowCount = await transaction.execute(sql`
-    INSERT INTO blocks (blocker_id, blocked_id, created_at)
+    INSERT INTO blocks (blocker_id, blocked_id, created_at, has_ended_contact)
     SELECT ${viewerId}, id, greatest(${now}, (SELECT created_at + interval '1 millisecond' FROM blocks
-                                               WHERE blocker_id = ${userId} AND blocked_id = ${viewerId}))
+                                               WHERE blocker_id = ${userId} AND blocked_id = ${viewerId})),
+           EXISTS (SELECT FROM disclosed_connections WHERE user_id = ${userId} AND other_user_id = ${viewerId})
+           OR EXISTS (SELECT FROM conversation_participants WHERE user_id = ${userId} AND peer_id = ${viewerId})
       FROM users WHERE id = ${userId} AND EXISTS (SELECT FROM users WHERE id = ${viewerId})
     ON CONFLICT DO NOTHING`);
   return rowCount === 1;

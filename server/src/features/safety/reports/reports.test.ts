@@ -81,12 +81,16 @@ test("accepts a stranger's report of a public event, its tribe and its host, but
   ).rejects.toMatchObject({details: {field: 'targetId'}});
 });
 
-test('accepts reports in both directions after a block, with no event in common', async () => {
-  const [mira, ivo] = [
-    await fixtures.createUser(),
-    await fixtures.createUser(),
-  ];
-  await mira.api.blockUser(buildUserRequest(ivo));
+test('accepts reports in both directions after a block has ended the only contact', async () => {
+  const {
+    eventId,
+    tribeId,
+    members: [, mira, ivo],
+  } = await createEventChat(fixtures, ['Host', 'Mira', 'Ivo']);
+  await ivo.api.createConnection({body: {userId: mira.userId, mode: 'social'}});
+  await ivo.api.leaveEvent({params: {eventId}});
+  await ivo.api.leaveTribe({params: {tribeId}});
+  await ivo.api.blockUser(buildUserRequest(mira));
 
   expect(
     await listOutcomes([
@@ -94,6 +98,21 @@ test('accepts reports in both directions after a block, with no event in common'
       reportTarget(ivo, 'user', mira.userId),
     ]),
   ).toEqual(['ok', 'ok']);
+});
+
+test('refuses a report of a stranger alike whether or not they have blocked the reporter', async () => {
+  const [mira, stranger] = [
+    await fixtures.createUser(),
+    await fixtures.createUser(),
+  ];
+  const getRefusal = () =>
+    reportTarget(mira, 'user', stranger.userId).catch(error => error.toBody());
+  const refusal = await getRefusal();
+
+  await stranger.api.blockUser(buildUserRequest(mira));
+
+  expect(refusal).toMatchObject({code: 'user_unavailable'});
+  expect(await getRefusal()).toEqual(refusal);
 });
 
 test('accepts a report of someone who unmatched and then left the event and its tribe', async () => {

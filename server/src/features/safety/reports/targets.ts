@@ -29,7 +29,7 @@ type SnapshotLoader = (
   targetId: string,
 ) => Promise<TargetSnapshot | null>;
 
-/** Ignores blocks and suspensions, so that neither prevents a report and a refusal discloses neither. */
+/** The target's block or suspension never changes the result, so it neither prevents a report nor is disclosed by one. */
 const loadUserSnapshot: SnapshotLoader = (transaction, reporter, userId) =>
   transaction.queryOptionalRow(sql`
     SELECT user_id, display_name AS title, photo_ids AS image_ids,
@@ -40,9 +40,10 @@ const loadUserSnapshot: SnapshotLoader = (transaction, reporter, userId) =>
      WHERE profile.user_id = ${userId}
        AND (${reporter.isAdmin} OR profile.user_id = ${reporter.userId}
          OR ${buildRelationshipCondition(reporter.userId, userId)}
-         OR EXISTS (SELECT FROM block_pairs WHERE user_id = ${reporter.userId} AND other_user_id = ${userId})
-         OR EXISTS (SELECT FROM connection_refusals
-                     WHERE user_id IN (${reporter.userId}, ${userId}) AND refused_id IN (${reporter.userId}, ${userId})))`);
+         OR EXISTS (SELECT FROM blocks WHERE blocker_id = ${reporter.userId} AND blocked_id = ${userId})
+         OR EXISTS (SELECT FROM blocks WHERE blocker_id = ${userId} AND blocked_id = ${reporter.userId} AND has_ended_contact)
+         OR EXISTS (SELECT FROM connection_refusals WHERE kind = 'unmatch'
+                       AND user_id IN (${reporter.userId}, ${userId}) AND refused_id IN (${reporter.userId}, ${userId})))`);
 
 const loadMessageSnapshot: SnapshotLoader = async (
   transaction,
