@@ -1,7 +1,7 @@
 import type {IncomingMessage} from 'node:http';
 import path from 'node:path';
 import getPort from 'get-port';
-import {createServer, preview, type ProxyOptions} from 'vite';
+import {createLogger, createServer, preview, type ProxyOptions} from 'vite';
 
 export const PREVIEW_ROOT = path.resolve(import.meta.dirname, '../..');
 export const PREVIEW_BUILD_DIRECTORY = path.join(PREVIEW_ROOT, 'dist');
@@ -46,11 +46,24 @@ function createListenOptions({
   return {host: hostname, port: Number(port), strictPort: true, proxy};
 }
 
+/** Closing or reloading a tab resets its socket, which Vite would log with a stack trace. */
+function createPreviewLogger() {
+  const logger = createLogger('warn');
+  const logError = logger.error;
+  logger.error = (message, options) => {
+    if (!/ws proxy .*(ECONNRESET|EPIPE)/s.test(message)) {
+      logError(message, options);
+    }
+  };
+  return logger;
+}
+
 /** Serves the app from source, with hot reload. */
 export async function startSourcePreview(options: PreviewOptions) {
   const server = await createServer({
     root: PREVIEW_ROOT,
     logLevel: 'warn',
+    customLogger: createPreviewLogger(),
     server: createListenOptions(options),
   });
   return server.listen();
