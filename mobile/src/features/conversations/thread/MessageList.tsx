@@ -1,7 +1,7 @@
 import type {ConversationPreview} from '@samewhere/contract';
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import {memo, useEffect, useRef} from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet} from 'react-native';
 import {spacing} from '../../../theme';
 import {Banner, Spinner} from '../../../ui';
 import {ConversationIntro} from './ConversationIntro';
@@ -44,21 +44,17 @@ export const MessageList = memo(
     ) : (
       <Spinner />
     );
-    const header = (
-      <View style={styles.edge}>
-        {hasPreviousPage ? (
-          loadingState
-        ) : (
-          <ConversationIntro conversation={conversation} />
-        )}
-      </View>
+    const header = hasPreviousPage ? (
+      loadingState
+    ) : (
+      <ConversationIntro conversation={conversation} />
     );
 
     if (!rows?.length) {
       return (
         <ScrollView
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}>
+          contentContainerStyle={styles.emptyContent}>
           {header}
           {rows && conversation.peer.publicKey !== null && (
             <OpenerSuggestions
@@ -66,7 +62,6 @@ export const MessageList = memo(
               onSelect={onSelectOpener}
             />
           )}
-          <View style={styles.edge} />
         </ScrollView>
       );
     }
@@ -82,7 +77,7 @@ export const MessageList = memo(
           <TimelineItem {...item} {...handlers} conversation={conversation} />
         )}
         ListHeaderComponent={header}
-        ListFooterComponent={<View style={styles.edge} />}
+
         maintainVisibleContentPosition={ANCHOR_TO_END}
         onStartReached={loadPreviousPage}
         onStartReachedThreshold={0.5}
@@ -95,7 +90,10 @@ export const MessageList = memo(
 );
 
 const styles = StyleSheet.create({
-  content: {paddingHorizontal: spacing.chatGutter},
-  // FlashList ignores the container's vertical padding when it anchors a short list to the end.
-  edge: {paddingTop: spacing.chatGutter},
+  emptyContent: {padding: spacing.chatGutter},
+  // FlashList anchors a short list without counting bottom padding, so the last row provides that space.
+  content: {
+    paddingHorizontal: spacing.chatGutter,
+    paddingTop: spacing.chatGutter,
+  },
 });

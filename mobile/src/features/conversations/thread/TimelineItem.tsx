@@ -77,8 +77,7 @@ export const TimelineItem = memo((item: TimelineItemProps) => {
     conversation: {peer},
   } = item;
   return (
-    <View
-      style={item.startsGroup ? styles.groupStart : styles.groupContinuation}>
+    <View style={[styles.row, item.hasCaption && styles.groupEnd]}>
       {item.startsDay && (
         <LabeledDivider
           label={formatDayDivider(entry.createdAt)}
@@ -105,7 +104,7 @@ export const TimelineItem = memo((item: TimelineItemProps) => {
 });
 
 const styles = StyleSheet.create({
-  groupStart: {paddingTop: 8},
-  groupContinuation: {paddingTop: 2},
+  row: {paddingTop: 2},
+  groupEnd: {paddingBottom: 6},
   divider: {marginVertical: 8},
 });
