@@ -7,7 +7,7 @@ import {
 } from '@samewhere/contract';
 import {v4 as generateUuid} from 'uuid';
 import {z} from 'zod';
-import type {PickedFile} from '../../platform';
+import type {PickedFile} from '../../platform/types';
 
 export const pickedFileSchema = z.object({
   kind: uploadKindSchema,
