@@ -9,6 +9,8 @@ export function createLogger(
   return pino(
     {
       level,
+      // At level trace, @fastify/multipart logs the request's headers, which hold the access token.
+      redact: ['headers', '*.headers'],
       serializers: {
         // A URL can hold an invite code, a media signature or search text; the route pattern cannot.
         req: (request: FastifyRequest) => ({
