@@ -4,6 +4,7 @@ import sql from 'sql-template-tag';
 import type {AppContext} from '../../infrastructure/context';
 import type {FeatureHost} from '../../infrastructure/featureHost';
 import {sendPage, type PageContent} from '../pages/layout';
+import {buildVisibilityCondition} from '../safety/visibility';
 
 interface InviteRow {
   inviteCode: string;
@@ -28,6 +29,7 @@ function findInvite({database}: AppContext, inviteCode: string) {
     SELECT tribe.invite_code, tribe.name, tribe.description, tribe.member_count,
            coalesce(tribe.cover_id, event.cover_id) AS cover_id, event.title AS event_title
       FROM tribes tribe LEFT JOIN events event ON event.id = tribe.event_id AND event.status = 'approved'
+           AND ${buildVisibilityCondition(sql`NULL::uuid`, sql`event.host_id`)}
      WHERE tribe.invite_code = ${inviteCode} AND tribe.closed_at IS NULL`);
 }
 

@@ -120,3 +120,20 @@ test.each(['unknown', '%00', '%3Cb%3E'])(
     expect(await response.text()).toContain('This invite link no longer works');
   },
 );
+
+test('leaves a linked event off the web page while its host is suspended', async () => {
+  const [owner, host] = await fixtures.createUsers(2);
+  const {id: eventId, title} = await fixtures.createApprovedEvent({host});
+  const {inviteUrl, name} = await createTestTribe(owner, {eventId});
+  const readPage = async () => (await fetch(inviteUrl)).text();
+  expect(await readPage()).toContain(title);
+
+  const admin = await fixtures.getAdmin();
+  await admin.api.suspendUser({
+    params: {userId: host.userId},
+    body: {reason: 'Spam'},
+  });
+
+  expect(await readPage()).toContain(name);
+  expect(await readPage()).not.toContain(title);
+});
