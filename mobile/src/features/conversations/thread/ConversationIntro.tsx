@@ -34,7 +34,7 @@ function listIntentLines(
 
 /** What precedes the first message: how delivery works, and the event that the two people share. */
 export function ConversationIntro({
-  conversation: {peer, sharedEvent},
+  conversation: {peer, sharedEvent, connection},
 }: {
   conversation: ConversationPreview;
 }) {
@@ -47,6 +47,13 @@ export function ConversationIntro({
         title="End-to-end encrypted."
         message="Messages stay on your two phones, never on our servers, so they arrive when you both have the app open."
       />
+      {connection?.mode === 'romantic' && (
+        <Banner
+          tone="romantic"
+          icon="heart"
+          title="You both connected in Romantic."
+        />
+      )}
       {sharedEvent && (
         <Card
           padding={10}
