@@ -10,6 +10,7 @@ export const AttendeeRow = memo(({attendee}: {attendee: Attendee}) => {
   const navigation = useAppNavigation();
   const {userId, displayName, age, note, intent} = attendee;
   const isViewer = useAccountSession().userId === userId;
+  const trailingStyle = [styles.trailing, note !== '' && styles.onNameLine];
   return (
     <PersonRow
       user={attendee}
@@ -23,7 +24,7 @@ export const AttendeeRow = memo(({attendee}: {attendee: Attendee}) => {
             variant="caption"
             color="textTertiary"
             align="center"
-            style={[styles.trailing, styles.viewerLabel]}>
+            style={[trailingStyle, styles.viewerLabel]}>
             You
           </Text>
         ) : (
@@ -33,7 +34,7 @@ export const AttendeeRow = memo(({attendee}: {attendee: Attendee}) => {
             variant="plain"
             iconSize={20}
             onPress={() => navigation.navigate('Conversation', {userId})}
-            style={styles.trailing}
+            style={trailingStyle}
           />
         )
       }
@@ -43,11 +44,7 @@ export const AttendeeRow = memo(({attendee}: {attendee: Attendee}) => {
 
 const styles = StyleSheet.create({
   // The target extends into the row's padding, which leaves the name and the tag room for one line.
-  trailing: {
-    alignSelf: 'flex-start',
-    marginTop: 3,
-    marginStart: -8,
-    marginEnd: -14,
-  },
-  viewerLabel: {minWidth: MIN_TOUCH_SIZE, paddingTop: 14},
+  trailing: {marginStart: -8, marginEnd: -14},
+  onNameLine: {alignSelf: 'flex-start', marginTop: 3},
+  viewerLabel: {minWidth: MIN_TOUCH_SIZE, paddingVertical: 14},
 });

@@ -68,8 +68,12 @@ export function PendingEventContent({event}: {event: PendingEvent}) {
           </IconLabel>
           <IconLabel icon="map-marker-outline" color="textSecondary">
             {`${isolateBidi(event.venue)}, ${event.city.name}`}
-            {event.capacity ? ` · ${formatCount(event.capacity, 'spot')}` : ''}
           </IconLabel>
+          {event.capacity !== null && (
+            <IconLabel icon="account-multiple-outline" color="textSecondary">
+              {formatCount(event.capacity, 'spot')}
+            </IconLabel>
+          )}
           <IconLabel icon="account-outline" color="textSecondary">
             {`${hostName} · ${formatCount(event.hostApprovedEventCount, 'event')} approved`}
           </IconLabel>

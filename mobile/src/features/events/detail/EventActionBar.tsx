@@ -45,7 +45,7 @@ export function EventActionBar(props: EventViewProps) {
   const tribeButton = getTribeButton(props);
   return (
     <BottomBar>
-      <ButtonRow grow="last">
+      <ButtonRow>
         {tribeButton && (
           <Button
             variant="secondary"

@@ -70,6 +70,7 @@ const styles = StyleSheet.create({
   host: {
     minHeight: MIN_TOUCH_SIZE,
     maxWidth: '100%',
+    paddingVertical: 10,
     marginTop: -10,
     marginBottom: -6,
     flexDirection: 'row',
