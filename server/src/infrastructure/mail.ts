@@ -16,6 +16,18 @@ export interface Mailer {
 const SMTP_TIMEOUT_MS = 10_000;
 const LOOPBACK_HOSTNAME = /^(localhost|127(\.\d+){3}|\[::1\])$/;
 
+/** SMTP replies about the address itself. Enhanced status 5.7.x is a policy refusal, such as "relaying denied". */
+const BAD_RECIPIENT_REPLY = /^(501|55[0136])[ -](?!5\.7\.)/;
+
+/** Reports whether a rejection of `sendMail` means that `to` cannot receive mail, so that a retry is useless. */
+export function isRecipientRefusal(error: unknown) {
+  const {command, response = ''} = error as {
+    command?: string;
+    response?: string;
+  };
+  return command === 'RCPT TO' && BAD_RECIPIENT_REPLY.test(response);
+}
+
 export function createSmtpMailer({
   smtpUrl,
   mailFrom,

@@ -8,7 +8,9 @@ import {
 import type {AppContext} from '../../infrastructure/context';
 import type {Transaction} from '../../infrastructure/database/database';
 import {addMilliseconds, MINUTE_MS} from '../../infrastructure/durations';
+import {createValidationError} from '../../infrastructure/errors';
 import {areHashesEqual, computeKeyedHash} from '../../infrastructure/keyedHash';
+import {isRecipientRefusal} from '../../infrastructure/mail';
 import {buildCodeMail, type CodePurpose} from './codeMail';
 import {
   assertNoWait,
@@ -133,6 +135,9 @@ export async function sendEmailCode(
     });
   } catch (error) {
     await deleteCode(context.database, codeId);
+    if (isRecipientRefusal(error)) {
+      throw createValidationError('email', 'was refused by the mail server');
+    }
     // The message of an SMTP error can quote the recipient's address.
     context.logger.warn(
       {errorCode: (error as NodeJS.ErrnoException).code},

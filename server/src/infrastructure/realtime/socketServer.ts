@@ -1,7 +1,9 @@
 import type {Server as HttpServer} from 'node:http';
+import {ApiError} from '@samewhere/contract';
 import {Server} from 'socket.io';
 import type {AppContext} from '../context';
 import {convertToApiError} from '../errors';
+import {createTokenBuckets} from '../tokenBuckets';
 import type {TokenAuthenticator} from '../viewer';
 import {
   getSessionRoom,
@@ -12,6 +14,8 @@ import {
 
 const MAX_PACKET_BYTES = 64 * 1024;
 export const MAX_BACKLOG_PACKET_COUNT = 500;
+/** Per user. Each connection runs several queries and sends `presence:online` to every peer. */
+const CONNECTION_RATE_LIMIT = {capacity: 100, refillPerSecond: 2};
 
 export function createSocketServer(httpServer: HttpServer): SocketServer {
   return new Server(httpServer, {
@@ -37,11 +41,31 @@ export function authenticateSockets(
   {realtime: {io}, logger, getCurrentTime}: AppContext,
   authenticateToken: TokenAuthenticator,
 ) {
+  const connectionBuckets = createTokenBuckets(CONNECTION_RATE_LIMIT);
+
+  async function authorizeConnection(token: unknown) {
+    const viewer = await authenticateToken(
+      typeof token === 'string' ? token : '',
+    );
+    const retryAfterSeconds = connectionBuckets.takeToken(
+      viewer.userId,
+      getCurrentTime(),
+    );
+    if (retryAfterSeconds > 0) {
+      throw new ApiError(
+        'rate_limited',
+        `more than ${CONNECTION_RATE_LIMIT.refillPerSecond} connections a second`,
+        {retryAfterSeconds},
+      );
+    }
+    return viewer;
+  }
+
   io.use((socket, next) => {
     const {token} = socket.handshake.auth;
     // The adapter can send handshakes to other instances.
     delete socket.handshake.auth.token;
-    authenticateToken(typeof token === 'string' ? token : '').then(
+    authorizeConnection(token).then(
       ({userId, sessionId, tokenExpiresAt}) => {
         socket.data = {userId, sessionId, tokenExpiresAt};
         next();
