@@ -56,6 +56,7 @@ function MatchContent({header, connection}: MatchContentProps) {
       <MatchPortraits users={[viewer, connection]} />
       <TitleBlock
         align="center"
+        style={styles.title}
         title="It's mutual"
         subtitle={
           `You and ${isolateBidi(displayName)} both connected.` +
@@ -105,4 +106,7 @@ export function MatchScreen({navigation, route}: StackScreenProps<'Match'>) {
   );
 }
 
-const styles = StyleSheet.create({content: {gap: 4, paddingTop: 0}});
+const styles = StyleSheet.create({
+  content: {gap: 4, paddingTop: 0},
+  title: {marginBottom: 12},
+});

@@ -1,9 +1,10 @@
 import type {ExploreCard} from '@samewhere/contract';
+import {LinearGradient} from 'expo-linear-gradient';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 // Unlike React Native's, this Pressable is always cancelled by the card's pan gesture.
 import {Pressable} from 'react-native-gesture-handler';
-import {createStyleHook} from '../../../theme';
+import {createStyleHook, useTheme} from '../../../theme';
 import {RemoteImage, Row} from '../../../ui';
 import {PhotoPlaceholder} from './PhotoPlaceholder';
 
@@ -15,6 +16,7 @@ interface PhotoPagerProps {
 /** Fills its parent with a person's photos. A tap on either half shows the previous or next one. */
 export function PhotoPager({card, disabled}: PhotoPagerProps) {
   const styles = useStyles();
+  const {colors} = useTheme();
   const [selectedIndex, setSelectedIndex] = useState(0);
   const {photos} = card;
   const index = Math.min(selectedIndex, photos.length - 1);
@@ -52,6 +54,10 @@ export function PhotoPager({card, disabled}: PhotoPagerProps) {
       ))}
       {photos.length > 1 && (
         <Row align="stretch" style={StyleSheet.absoluteFill}>
+          <LinearGradient
+            colors={[colors.backdrop, 'transparent']}
+            style={styles.scrim}
+          />
           {renderStepButton('Previous photo', -1)}
           {renderStepButton('Next photo', 1)}
           <Row gap={4} style={styles.indicator}>
@@ -71,6 +77,8 @@ export function PhotoPager({card, disabled}: PhotoPagerProps) {
 const useStyles = createStyleHook(({colors, radii}) => ({
   hidden: {opacity: 0},
   stepButton: {flex: 1},
+  // Keeps the indicator visible on a light photo.
+  scrim: {position: 'absolute', top: 0, left: 0, right: 0, height: 48},
   indicator: {
     position: 'absolute',
     top: 10,
@@ -83,8 +91,6 @@ const useStyles = createStyleHook(({colors, radii}) => ({
     height: 3,
     borderRadius: radii.full,
     backgroundColor: colors.textOnFill,
-    // Keeps the bar visible on a white photo.
-    boxShadow: `0 0 2px ${colors.mediaOverlay}`,
   },
-  inactiveBar: {opacity: 0.4},
+  inactiveBar: {opacity: 0.45},
 }));
