@@ -58,7 +58,8 @@ test('the page has the details, a link preview and an app link, and names nobody
 });
 
 test("the host's markup stays text in the page and in the calendar file", async () => {
-  const text = '"><script>alert(1)</script>\r\nATTENDEE:a;b\rEND:VEVENT';
+  const text =
+    '"><script>alert(1)</script>\r\nATTENDEE:a;b\rEND:VEVENT\u2028\v\u0007';
   const event = await fixtures.createApprovedEvent({
     title: text,
     venue: text,
@@ -70,6 +71,7 @@ test("the host's markup stays text in the page and in the calendar file", async 
 
   expect(page).toContain('&quot;&gt;&lt;script&gt;');
   expect(page).not.toContain('<script>');
+  expect(lines.join('')).not.toMatch(/[\p{Cc}\u2028]/u);
   expect(lines.filter(line => /^(ATTENDEE|END:VEVENT)/.test(line))).toEqual([
     'END:VEVENT',
   ]);
