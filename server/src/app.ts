@@ -4,18 +4,23 @@ import type {Config} from './infrastructure/config';
 import type {AppContext} from './infrastructure/context';
 import {createDatabase} from './infrastructure/database/database';
 import type {FeatureHost} from './infrastructure/featureHost';
+import {closeHttpServer} from './infrastructure/http/closeHttpServer';
 import {createHttpServer} from './infrastructure/http/httpServer';
 import {createRouter} from './infrastructure/http/router';
 import {createJobRunner} from './infrastructure/jobs';
 import {createLogger} from './infrastructure/logger';
 import {createMediaUrls} from './infrastructure/mediaUrls';
 import {createRealtime} from './infrastructure/realtime/realtime';
-import {attachRedisAdapter} from './infrastructure/realtime/redisAdapter';
+import {
+  attachRedisAdapter,
+  type RedisLink,
+} from './infrastructure/realtime/redisAdapter';
 import {createSocketRouter} from './infrastructure/realtime/socketRouter';
 import {
   authenticateSockets,
   createSocketServer,
 } from './infrastructure/realtime/socketServer';
+import {createTransportCloser} from './infrastructure/realtime/transportClosing';
 import {registerFeatures} from './registerFeatures';
 
 export interface AppDependencies extends Pick<
@@ -28,6 +33,8 @@ export interface AppDependencies extends Pick<
 }
 
 export interface App extends FeatureHost {
+  /** Null without `REDIS_URL`. */
+  redisLink: RedisLink | null;
   /** Starts serving and running jobs. Returns the address. */
   listen(): Promise<string>;
   /** Finishes work in progress and releases every connection. */
@@ -45,6 +52,7 @@ export async function buildApp({
   const logger = createLogger(config.logLevel, logDestination);
   const fastify = await createHttpServer(config, logger);
   const io = createSocketServer(fastify.server);
+  const closeTransports = createTransportCloser(io);
   const context: AppContext = {
     config,
     mailer,
@@ -55,7 +63,7 @@ export async function buildApp({
     realtime: createRealtime(io),
     mediaUrls: createMediaUrls(config, getCurrentTime),
   };
-  const disconnectRedis = config.redisUrl
+  const redisLink = config.redisUrl
     ? await attachRedisAdapter(context, config.redisUrl)
     : null;
 
@@ -74,6 +82,7 @@ export async function buildApp({
 
   return {
     ...host,
+    redisLink,
     async listen() {
       const address = await fastify.listen({
         host: config.host,
@@ -84,14 +93,13 @@ export async function buildApp({
     },
     async close() {
       fastify.server.removeAllListeners('upgrade');
-      // Closing the transports, unlike disconnecting the sockets, lets clients reconnect by themselves.
-      io.engine.close();
-      await Promise.all([
-        socketRouter.waitUntilIdle(),
-        jobRunner.stopPolling(),
-      ]);
-      await fastify.close();
-      disconnectRedis?.();
+      const jobsStopped = jobRunner.stopPolling();
+      // The first wait delivers the pending acknowledgements; the second covers the disconnect handlers.
+      await socketRouter.waitUntilIdle();
+      closeTransports();
+      await socketRouter.waitUntilIdle();
+      await Promise.all([closeHttpServer(fastify), jobsStopped]);
+      redisLink?.disconnect();
       await context.database.close();
     },
   };

@@ -1,3 +1,4 @@
+import {access, constants, mkdir} from 'node:fs/promises';
 import closeWithGrace from 'close-with-grace';
 import {buildApp} from './app';
 import {createAppleClient} from './infrastructure/apple';
@@ -7,15 +8,26 @@ import {migrateDatabase} from './infrastructure/database/migrate';
 import {createSmtpMailer} from './infrastructure/mail';
 import {startMetricsServer} from './infrastructure/metrics';
 
-const SHUTDOWN_TIMEOUT_MS = 15_000;
+const SHUTDOWN_TIMEOUT_MS = 25_000;
 
 function exitWithError(error: unknown): never {
   console.error(error instanceof ConfigError ? error.message : error);
   process.exit(1);
 }
 
+async function prepareMediaDirectory(directory: string) {
+  await mkdir(directory, {recursive: true})
+    .then(() => access(directory, constants.W_OK))
+    .catch(({code}: NodeJS.ErrnoException) => {
+      throw new ConfigError(
+        `MEDIA_DIRECTORY: must be a writable directory (${code})`,
+      );
+    });
+}
+
 async function startServer() {
   const config = loadConfig(process.env);
+  await prepareMediaDirectory(config.mediaDirectory);
   const releaseInstanceLock = await acquireInstanceLock(config, exitWithError);
   await migrateDatabase(config.databaseUrl);
 

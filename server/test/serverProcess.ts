@@ -5,6 +5,12 @@ import {setTimeout as waitForDelay} from 'node:timers/promises';
 
 export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;
 
+interface LogEntry {
+  level: number;
+  msg: string;
+  err?: {type: string; message: string};
+}
+
 const BUNDLE_PATH = path.join(import.meta.dirname, '../dist/main.js');
 const START_TIMEOUT_MS = 120_000;
 const MAX_OUTPUT_LENGTH = 1_000_000;
@@ -36,6 +42,7 @@ export async function startServerProcess(
       );
   }
 
+  const hasExited = () => (child.exitCode ?? child.signalCode) !== null;
   const deadlineMs = Date.now() + START_TIMEOUT_MS;
   const checkHealth = () =>
     fetch(`${url}/health`).then(
@@ -43,7 +50,7 @@ export async function startServerProcess(
       () => false,
     );
   while (!(await checkHealth())) {
-    if (child.exitCode !== null || Date.now() > deadlineMs) {
+    if (hasExited() || Date.now() > deadlineMs) {
       killChild();
       throw new Error(
         `server did not start, exitCode=${await exitCode}:\n${output}`,
@@ -55,7 +62,14 @@ export async function startServerProcess(
   return {
     url,
     pid: child.pid as number,
+    hasExited,
     getOutput: () => output,
+    /** Parses each complete line of the output. Throws for one that is not JSON. */
+    listLogEntries: () =>
+      output
+        .split('\n')
+        .slice(0, -1)
+        .map(line => JSON.parse(line) as LogEntry),
     /** Resolves to the exit code, which is null after `SIGKILL`. */
     stopProcess(signal: NodeJS.Signals = 'SIGTERM') {
       child.kill(signal);

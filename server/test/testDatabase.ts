@@ -72,6 +72,15 @@ export async function runStatement(
   }
 }
 
+/** Terminates the server's connections to the database of `databaseUrl`, and no others. */
+export async function terminateServerConnections(databaseUrl: string) {
+  await runStatement(
+    databaseUrl,
+    `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+      WHERE datname = current_database() AND application_name = 'samewhere'`,
+  );
+}
+
 export async function createEmptyDatabase() {
   const databaseName = `samewhere_test_${randomBytes(6).toString('hex')}`;
   const maintenanceUrl = buildDatabaseUrl('postgres');

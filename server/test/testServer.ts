@@ -32,8 +32,10 @@ function createTestClock() {
 }
 
 /** Creates a temporary database, media directory and SMTP inbox, and the variables that name them. */
-export async function createTestEnvironment() {
-  const {databaseUrl, dropDatabase} = await createTestDatabase();
+export async function createTestEnvironment(
+  createDatabase = createTestDatabase,
+) {
+  const {databaseUrl, dropDatabase} = await createDatabase();
   const inbox = await startMailInbox();
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'samewhere-media-'));
   const port = await findFreePort();

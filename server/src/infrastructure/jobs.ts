@@ -25,8 +25,11 @@ export async function enqueueJob<Payload>(
   );
 }
 
-/** Claiming also schedules the next attempt, so a job survives a crash of its instance. */
-function claimDueJob(queryable: Queryable, now: Date) {
+/**
+ * Claiming also schedules the next attempt, so a job survives a crash of its instance.
+ * A job outside `names` was stored by a newer version during a rolling update, and is left to it.
+ */
+function claimDueJob(queryable: Queryable, names: string[], now: Date) {
   return queryable.queryOptionalRow<{
     id: number;
     name: string;
@@ -36,7 +39,8 @@ function claimDueJob(queryable: Queryable, now: Date) {
     UPDATE jobs
        SET attempt_count = attempt_count + 1,
            run_at = ${now}::timestamptz + interval '1 minute' * 2 ^ attempt_count
-     WHERE id = (SELECT id FROM jobs WHERE run_at <= ${now} ORDER BY run_at LIMIT 1 FOR UPDATE SKIP LOCKED)
+     WHERE id = (SELECT id FROM jobs WHERE run_at <= ${now} AND name = ANY(${names})
+                  ORDER BY run_at LIMIT 1 FOR UPDATE SKIP LOCKED)
     RETURNING id, name, payload, attempt_count`);
 }
 
@@ -65,6 +69,7 @@ export function createJobRunner({
     intervalMs: number;
     runTask: () => Promise<unknown>;
   }[] = [];
+  let pollController = new AbortController();
   let pollTimer: NodeJS.Timeout | undefined;
   let activePoll: Promise<void> | undefined;
 
@@ -81,13 +86,21 @@ export function createJobRunner({
     }
   }
 
-  async function runDueJobs() {
+  async function runDueJobs(stopSignal?: AbortSignal) {
     for (const {name, intervalMs, runTask} of tasks) {
       if (await claimDueTask(database, name, intervalMs, getCurrentTime())) {
         await runAndLogFailure(name, runTask);
       }
     }
-    for (let job; (job = await claimDueJob(database, getCurrentTime()));) {
+    while (!stopSignal?.aborted) {
+      const job = await claimDueJob(
+        database,
+        [...jobHandlers.keys()],
+        getCurrentTime(),
+      );
+      if (!job) {
+        return;
+      }
       const {id, name, payload, attemptCount} = job;
       const hasSucceeded = await runAndLogFailure(name, () =>
         jobHandlers.get(name)?.(payload),
@@ -116,14 +129,16 @@ export function createJobRunner({
     },
     runDueJobs,
     startPolling() {
+      pollController = new AbortController();
       pollTimer = setInterval(() => {
-        activePoll ??= runAndLogFailure('poll', runDueJobs).then(
-          () => (activePoll = undefined),
-        );
+        activePoll ??= runAndLogFailure('poll', () =>
+          runDueJobs(pollController.signal),
+        ).then(() => (activePoll = undefined));
       }, POLL_INTERVAL_MS);
     },
     async stopPolling() {
       clearInterval(pollTimer);
+      pollController.abort();
       await activePoll;
     },
   };

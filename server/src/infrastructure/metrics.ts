@@ -1,12 +1,16 @@
 import Fastify from 'fastify';
 import {collectDefaultMetrics, Gauge, Histogram, Registry} from 'prom-client';
 import type {FeatureHost} from './featureHost';
+import type {RedisLink} from './realtime/redisAdapter';
+
+type MetricsSource = FeatureHost & {redisLink: RedisLink | null};
 
 function createRegistry({
   context: {database, realtime},
   fastify,
   socketRouter,
-}: FeatureHost) {
+  redisLink,
+}: MetricsSource) {
   const registry = new Registry();
   const registers = [registry];
   collectDefaultMetrics({register: registry});
@@ -64,13 +68,20 @@ function createRegistry({
     'Callers waiting for a pool connection',
     () => database.getPoolStatistics().waitingCount,
   );
+  if (redisLink) {
+    registerGauge(
+      'samewhere_redis_connected',
+      '1 while both Redis connections are ready',
+      () => Number(redisLink.isConnected()),
+    );
+  }
 
   return registry;
 }
 
 /** Serves Prometheus metrics on a port of their own, so that the public proxy never reaches them. Call it before `app.listen`. */
 export async function startMetricsServer(
-  app: FeatureHost,
+  app: MetricsSource,
   host: string,
   port: number,
 ) {

@@ -1,4 +1,5 @@
 import {Readable} from 'node:stream';
+import {setTimeout as waitForDelay} from 'node:timers/promises';
 import sql, {raw, type Sql} from 'sql-template-tag';
 import type {
   Database,
@@ -9,6 +10,8 @@ import {buildCityUpsert} from './cityUpsert';
 import {readCityBatches, type GeonamesFiles} from './geonames';
 
 const BATCH_SIZE = 2000;
+const LOCK_RETRY_DELAY_MS = 250;
+const TRY_LOCK_STATEMENT = sql`SELECT WHERE pg_try_advisory_xact_lock(hashtext('import_cities'))`;
 
 async function hasCities(queryable: Queryable) {
   return (await queryable.execute(sql`SELECT FROM cities LIMIT 1`)) > 0;
@@ -20,10 +23,10 @@ async function runExclusiveImport<Result>(
   work: (transaction: Transaction) => Promise<Result>,
 ) {
   const result = await database.runTransaction(async transaction => {
-    await transaction.execute(sql`SET LOCAL statement_timeout = '5min'`);
-    await transaction.execute(
-      sql`SELECT pg_advisory_xact_lock(hashtext('import_cities'))`,
-    );
+    // Polls, because another import can outlast the statement timeout.
+    while ((await transaction.execute(TRY_LOCK_STATEMENT)) === 0) {
+      await waitForDelay(LOCK_RETRY_DELAY_MS);
+    }
     return work(transaction);
   });
   // Search relies on index-only scans, which need a current visibility map.

@@ -1,64 +1,28 @@
 import {randomBytes} from 'node:crypto';
-import {once} from 'node:events';
-import net from 'node:net';
-import {expect, onTestFinished, test} from 'vitest';
+import {expect, test} from 'vitest';
 import {
   connectRelayClient,
   createKeyedPair,
   startConversation,
 } from '../../../test/conversationFixtures';
-import {startTestServer} from '../../../test/testServer';
+import {REDIS_URL, startInstancePair} from '../../../test/instancePair';
 
-const {REDIS_URL} = process.env;
-
-/** Forwards to Redis, records the commands, and can cut every connection. */
-async function startRedisProxy() {
-  const url = new URL(REDIS_URL);
-  const target = {host: url.hostname, port: Number(url.port || 6379)};
-  const sockets = [];
-  let traffic = '';
-  const proxy = net.createServer(client => {
-    const upstream = net.connect(target);
-    sockets.push(
-      client.on('error', () => {}),
-      upstream.on('error', () => {}),
-    );
-    client.on('data', chunk => (traffic += chunk.toString('latin1')));
-    client.pipe(upstream).pipe(client);
-  });
-  await once(proxy.listen(0, '127.0.0.1'), 'listening');
-  url.host = `127.0.0.1:${proxy.address().port}`;
-  return {
-    url: url.href,
-    listCommandNames: () =>
-      new Set(
-        Array.from(traffic.matchAll(/\*\d+\r\n\$\d+\r\n(\w+)/g), match =>
-          match[1].toLowerCase(),
-        ),
-      ),
-    close() {
-      proxy.close();
-      sockets.forEach(socket => socket.destroy());
-    },
-  };
-}
+const COMMAND_PATTERN = /\*\d+\r\n\$\d+\r\n(\w+)/g;
 
 test.runIf(REDIS_URL)(
   'relays across instances through pub/sub only, and within one while Redis is down',
   async () => {
-    const proxy = await startRedisProxy();
-    onTestFinished(proxy.close);
-    const first = await startTestServer({environment: {REDIS_URL: proxy.url}});
-    onTestFinished(first.close);
-    const {databaseUrl, authSecret} = first.context.config;
-    const second = await startTestServer({
-      environment: {
-        REDIS_URL: proxy.url,
-        DATABASE_URL: databaseUrl,
-        AUTH_SECRET: authSecret,
-      },
-    });
-    onTestFinished(second.close);
+    const [first, second] = await startInstancePair();
+    const commandNames = new Set();
+    for (const {redisProxy} of [first, second]) {
+      redisProxy.observeClientData(chunk => {
+        for (const [, name] of chunk
+          .toString('latin1')
+          .matchAll(COMMAND_PATTERN)) {
+          commandNames.add(name.toLowerCase());
+        }
+      });
+    }
     const {sender, recipient} = await createKeyedPair(first.fixtures);
     const conversation = await startConversation(sender, recipient);
     const senderClient = await connectRelayClient(sender);
@@ -81,21 +45,10 @@ test.runIf(REDIS_URL)(
       ),
     ).toBe('ok');
     expect(await senderClient.listOnlineUserIds()).toEqual([recipient.userId]);
-    expect(proxy.listCommandNames()).toContain('publish');
-    expect([
-      'auth',
-      'client',
-      'hello',
-      'info',
-      'ping',
-      'psubscribe',
-      'publish',
-      'pubsub',
-      'select',
-      'subscribe',
-    ]).toEqual(expect.arrayContaining([...proxy.listCommandNames()]));
+    commandNames.delete('ping');
+    expect([...commandNames].sort()).toEqual(['publish', 'pubsub']);
 
-    proxy.close();
+    first.redisProxy.interruptConnections();
     expect(await senderClient.sendCiphertext(conversation)).toBe(
       'recipient_offline',
     );

@@ -30,7 +30,9 @@ export interface Database extends Queryable {
   close(): Promise<void>;
 }
 
-export class DatabaseUnavailableError extends Error {}
+export class DatabaseUnavailableError extends Error {
+  override readonly name = 'DatabaseUnavailableError';
+}
 
 const POOL_SIZE = 10;
 const MAX_TRANSACTION_ATTEMPT_COUNT = 3;
@@ -89,6 +91,8 @@ export function createDatabase(
     max: POOL_SIZE,
     connectionTimeoutMillis: 15_000,
     statement_timeout: 30_000,
+    // PostgreSQL cannot report its own timeout on a connection that has gone silent, as in a failover.
+    query_timeout: 35_000,
     idle_in_transaction_session_timeout: 30_000,
     // JIT compilation takes longer than any of our statements.
     options: '-c jit=off -c timezone=UTC',

@@ -23,6 +23,10 @@ export async function acquireInstanceLock(
       connectionString: databaseUrl,
       application_name: 'samewhere',
       keepAlive: true,
+      keepAliveInitialDelayMillis: 10_000,
+      // By default PostgreSQL would keep the lock of a host that lost power for over two hours.
+      options:
+        '-c tcp_keepalives_idle=10 -c tcp_keepalives_interval=5 -c tcp_keepalives_count=3',
       connectionTimeoutMillis: 10_000,
     });
     newClient.on('error', () => {});

@@ -1,32 +1,15 @@
 import {randomUUID} from 'node:crypto';
-import {expect, onTestFinished, test} from 'vitest';
+import {expect, test} from 'vitest';
 import {
   connectChatMember,
   createChatTribe,
 } from '../../../../test/chatFixtures';
-import {startTestServer} from '../../../../test/testServer';
-
-const {REDIS_URL} = process.env;
-
-async function startInstances() {
-  const first = await startTestServer({environment: {REDIS_URL}});
-  onTestFinished(first.close);
-  const {databaseUrl, authSecret} = first.context.config;
-  const second = await startTestServer({
-    environment: {
-      REDIS_URL,
-      DATABASE_URL: databaseUrl,
-      AUTH_SECRET: authSecret,
-    },
-  });
-  onTestFinished(second.close);
-  return [first, second];
-}
+import {REDIS_URL, startInstancePair} from '../../../../test/instancePair';
 
 test.runIf(REDIS_URL)(
   'delivers once, filters blocks and evicts a removed member across two instances',
   async () => {
-    const [first, second] = await startInstances();
+    const [first, second] = await startInstancePair();
     const {tribeId, members} = await createChatTribe(first.fixtures, [
       'Ines',
       'Mira',
