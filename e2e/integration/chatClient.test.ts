@@ -1,6 +1,7 @@
 import {MAX_CACHED_MESSAGE_COUNT} from '@samewhere/mobile/src/features/chat/sync/historyCache';
 import {AUTOMATIC_RETRY_PERIOD_MS} from '@samewhere/mobile/src/features/chat/sync/outbox';
 import {READ_MARKER_INTERVAL_MS} from '@samewhere/mobile/src/features/chat/sync/readMarkers';
+import {AVATAR_SPREAD_PER_OPEN_CHAT_MS} from '@samewhere/mobile/src/features/chat/sync/senderLoader';
 import {MAX_CATCH_UP_REVISION_COUNT} from '@samewhere/mobile/src/features/chat/sync/synchronizer';
 import {
   createChatTribe,
@@ -239,4 +240,24 @@ describe('sync', () => {
     device.setOffline(false);
     await expect.poll(noor.getListItem).toMatchObject({unreadCount: 0});
   });
+});
+
+test('names new speakers without a request, and fetches their avatars later in one', async () => {
+  const {tribeId, ines, ivo, device, countRequests} = await createChat();
+  await device.session.synchronize();
+  const getSenders = () => device.session.store.getState().sendersById;
+
+  await ivo.socket.sendEvent('tribe:typing', {tribeId});
+  await ines.sendMessage('Welcome');
+  await expect.poll(getSenders).toMatchObject({
+    [ines.userId]: {displayName: 'Ines', role: 'owner'},
+    [ivo.userId]: {displayName: 'Ivo', role: 'member'},
+  });
+  const requestCount = countRequests('http');
+  [ines, ivo].forEach(({userId}) => device.session.requestSender(userId));
+
+  device.clock.advanceTime(0);
+  expect(countRequests('http')).toBe(requestCount);
+  device.clock.advanceTime(4 * AVATAR_SPREAD_PER_OPEN_CHAT_MS);
+  expect(countRequests('http')).toBe(requestCount + 1);
 });

@@ -53,6 +53,17 @@ export async function startChatDevice(
   };
   const requestLog: (ClientEventName | 'http' | 'upload')[] = [];
 
+  const droppedPayloads = new WeakSet<object>();
+
+  /** Decides once per event, however many listeners it has. */
+  function isEventDropped(payload: object) {
+    if (faults.droppedEventCount > 0 && !droppedPayloads.has(payload)) {
+      faults.droppedEventCount--;
+      droppedPayloads.add(payload);
+    }
+    return droppedPayloads.has(payload);
+  }
+
   function wrapRequest<Arguments extends unknown[], Result>(
     kind: 'http' | 'upload',
     sendRequest: (...args: Arguments) => Promise<Result>,
@@ -98,10 +109,8 @@ export async function startChatDevice(
         realtime.subscribeToEvent(
           name,
           new Proxy(listener, {
-            apply: (...call) =>
-              faults.droppedEventCount > 0
-                ? faults.droppedEventCount--
-                : Reflect.apply(...call),
+            apply: (target, _receiver, [payload]) =>
+              isEventDropped(payload) || Reflect.apply(target, null, [payload]),
           }),
         ),
     },

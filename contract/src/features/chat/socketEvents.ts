@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {tribeRoleSchema} from '../../common/enums';
 import {
   countSchema,
   idSchema,
@@ -15,9 +16,6 @@ import {messageReferenceSchema} from './routes';
 
 const emptyResultSchema = z.object({});
 const messageResultSchema = z.object({message: tribeMessageSchema});
-const messageBatchSchema = tribeParamsSchema.extend({
-  messages: z.array(tribeMessageSchema),
-});
 /** A null `messageId` means that nothing is pinned. */
 const pinSchema = tribeParamsSchema.extend({messageId: idSchema.nullable()});
 
@@ -70,20 +68,44 @@ export const tribeDigestSchema = tribeParamsSchema.extend({
 });
 export type TribeDigest = z.infer<typeof tribeDigestSchema>;
 
+/** Lets every open chat name a new speaker without a request. `role` is absent for an ordinary member. */
+const senderLabelSchema = z.object({
+  name: z.string(),
+  role: tribeRoleSchema.optional(),
+});
+export type SenderLabel = z.infer<typeof senderLabelSchema>;
+
+const labelledEventSchema = tribeParamsSchema.extend({
+  /** How many sockets of the sending instance have the chat open. Clients spread their avatar requests by it. */
+  openChatCount: countSchema,
+});
+
+/** New reaction and vote counts. `skippedRevisions` have nothing for this viewer, so they are not gaps. */
+const liveChangesSchema = z.object({
+  messages: z.array(tribeMessageSchema),
+  skippedRevisions: z.array(revisionSchema),
+});
+
 export const chatServerEvents = {
   /** New, approved and restored messages. */
-  'tribe:message': messageBatchSchema,
-  /** New reaction and vote counts. `skippedRevisions` have nothing for this viewer, so they are not gaps. */
-  'tribe:changes': messageBatchSchema.extend({
-    skippedRevisions: z.array(revisionSchema),
+  'tribe:message': labelledEventSchema.extend({
+    messages: z.array(tribeMessageSchema),
+    /** One per message, in the same order. Null for an approved or restored one. */
+    senders: z.array(senderLabelSchema.nullable()),
+    changes: liveChangesSchema.optional(),
   }),
+  /** The `changes` of a batch that has no new message. */
+  'tribe:changes': tribeParamsSchema.extend(liveChangesSchema.shape),
   'tribe:remove': messageReferenceSchema.extend({
     revision: revisionSchema,
     /** What replaces the message: status `hidden` or `removed`, and no content. */
     message: tribeMessageSchema,
   }),
   'tribe:pin': pinSchema,
-  'tribe:typing': tribeParamsSchema.extend({userId: idSchema}),
+  'tribe:typing': labelledEventSchema.extend({
+    userId: idSchema,
+    sender: senderLabelSchema,
+  }),
   /** Too many messages changed to broadcast them; fetch the changes. */
   'tribe:resync': tribeParamsSchema,
   /** A throttled summary for the list and the badge. Reaches every connected member, without `tribe:join`. */

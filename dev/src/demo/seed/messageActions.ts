@@ -3,7 +3,7 @@ import {
   pinMessage,
   removeMessage,
 } from '@samewhere/server/features/chat/messageActions';
-import {advanceReadMarker} from '@samewhere/server/features/chat/repository';
+import {advanceReadMarkers} from '@samewhere/server/features/chat/readMarkers';
 import {LOGINS} from '../content/logins';
 import type {PersonKey} from '../content/people';
 import type {DemoMessage} from '../content/types';
@@ -44,7 +44,7 @@ export async function markMessageRead(
 ) {
   for (const {person} of LOGINS) {
     const {userId} = await getUser(person);
-    await advanceReadMarker(appContext.database, userId, reference);
+    await advanceReadMarkers(appContext.database, [{...reference, userId}]);
   }
 }
 

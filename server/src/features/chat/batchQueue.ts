@@ -42,3 +42,36 @@ export function createBatchQueue<Item>({
     },
   };
 }
+
+const MAX_CALL_BATCH_SIZE = 1000;
+
+/**
+ * Returns a function whose concurrent calls share one `processBatch`, with at least `delayMs` between batches.
+ * `processBatch` returns one result per input, in order. An `Error` among them rejects only its own call.
+ */
+export function createBatchedCall<Input, Result>(
+  delayMs: number,
+  processBatch: (inputs: Input[]) => Promise<(Result | Error)[]>,
+) {
+  const queue = createBatchQueue<{
+    input: Input;
+    settle(result: Result | Error): void;
+  }>({
+    maxBatchSize: MAX_CALL_BATCH_SIZE,
+    async flushBatch(calls) {
+      const results = await processBatch(calls.map(call => call.input)).catch(
+        (error: Error) => calls.map(() => error),
+      );
+      results.forEach((result, index) => calls[index]?.settle(result));
+      return calls.length < MAX_CALL_BATCH_SIZE ? delayMs : 0;
+    },
+  });
+  return (input: Input) =>
+    new Promise<Result>((resolve, reject) =>
+      queue.enqueueItem({
+        input,
+        settle: result =>
+          result instanceof Error ? reject(result) : resolve(result),
+      }),
+    );
+}

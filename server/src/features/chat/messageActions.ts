@@ -18,26 +18,11 @@ import {announcePin, changeMessageStatus, lockMessage} from './messageStatus';
 import {assertNotSuspended, getParticipant} from './participants';
 import {findViewerMessage} from './repository';
 
-/** Locks a message that is published and that `viewerId` may see. */
-export async function lockVisibleMessage(
-  {mediaUrls}: AppContext,
-  transaction: Transaction,
-  viewerId: string,
-  reference: MessageReference,
-) {
-  const lockedMessage = await lockMessage(transaction, reference.messageId);
-  const viewerMessage = await findViewerMessage(
-    {mediaUrls, database: transaction},
-    viewerId,
-    reference,
+export function createMessageUnavailableError(messageId: string) {
+  return new ApiError(
+    'message_unavailable',
+    `messageId=${messageId} is not a visible message`,
   );
-  if (!lockedMessage || viewerMessage?.status !== 'visible') {
-    throw new ApiError(
-      'message_unavailable',
-      `messageId=${reference.messageId} is not a visible message`,
-    );
-  }
-  return {lockedMessage, viewerMessage};
 }
 
 /** An author deletes their own message; anyone else must outrank the author. */
@@ -80,10 +65,14 @@ export function pinMessage(
     await lockTribe(transaction, tribeId);
     assertTribeOpen(await assertTribeModerator(transaction, tribeId, actorId));
     if (messageId) {
-      await lockVisibleMessage(context, transaction, actorId, {
-        tribeId,
-        messageId,
-      });
+      const message = await findViewerMessage(
+        {mediaUrls: context.mediaUrls, database: transaction},
+        actorId,
+        {tribeId, messageId},
+      );
+      if (message?.status !== 'visible') {
+        throw createMessageUnavailableError(messageId);
+      }
     }
     const changedCount = await transaction.execute(sql`
       UPDATE tribes SET pinned_message_id = ${messageId}

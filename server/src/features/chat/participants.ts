@@ -3,6 +3,10 @@ import sql, {type Sql} from 'sql-template-tag';
 import type {Queryable} from '../../infrastructure/database/database';
 import {getSecondsUntil} from '../../infrastructure/durations';
 import {createSuspensionError} from '../auth/authentication';
+import type {MemberKey} from '../tribes/access';
+import {createBatchedCall} from './batchQueue';
+
+const LOADER_DELAY_MS = 20;
 
 /** What authorizes one user's chat events in one tribe. Read from the database for every event. */
 export interface Participant {
@@ -32,13 +36,34 @@ export function buildParticipantJoins(
     LEFT JOIN LATERAL (SELECT * FROM tribe_members WHERE tribe_id = ${tribeId} AND user_id = ${userId} LIMIT 1) member ON true`;
 }
 
+function buildParticipantQuery(keys: MemberKey[]) {
+  const requests = keys.map(({tribeId, userId}, index) => ({
+    index,
+    tribeId,
+    userId,
+  }));
+  return sql`
+    SELECT ${PARTICIPANT_COLUMNS}
+      FROM json_to_recordset(${JSON.stringify(requests)}) request(index int, "tribeId" uuid, "userId" uuid)
+      ${buildParticipantJoins(sql`request."tribeId"`, sql`request."userId"`)}
+     ORDER BY request.index`;
+}
+
 export function getParticipant(
   queryable: Queryable,
   tribeId: string,
   userId: string,
 ) {
-  return queryable.queryRow<Participant>(sql`
-    SELECT ${PARTICIPANT_COLUMNS} FROM (SELECT) request ${buildParticipantJoins(tribeId, userId)}`);
+  return queryable.queryRow<Participant>(
+    buildParticipantQuery([{tribeId, userId}]),
+  );
+}
+
+/** For events that every open chat sends: concurrent calls share a statement. Nothing is cached. */
+export function createParticipantLoader(queryable: Queryable) {
+  return createBatchedCall(LOADER_DELAY_MS, (keys: MemberKey[]) =>
+    queryable.queryRows<Participant>(buildParticipantQuery(keys)),
+  );
 }
 
 export function assertNotSuspended(participant: Participant) {

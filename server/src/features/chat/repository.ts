@@ -7,6 +7,7 @@ import type {
 import sql, {type Sql} from 'sql-template-tag';
 import type {AppContext} from '../../infrastructure/context';
 import type {Queryable} from '../../infrastructure/database/database';
+import type {MediaUrls} from '../../infrastructure/mediaUrls';
 import {
   buildUserSummaryJson,
   type UserSummaryRow,
@@ -25,36 +26,51 @@ export interface ChatViewer {
   viewerId: string;
 }
 
-interface ViewerMessageRow extends MessageRow {
+export interface ViewerMessageRow extends MessageRow {
   hiddenMentionIds: string[] | null;
   viewerState: NonNullable<TribeMessage['viewerState']> | null;
 }
 
 type MessageSource = Pick<AppContext, 'mediaUrls'> & {database: Queryable};
 
-/** The messages that exist for the viewer, as they may see them. `clauses` continue the `WHERE` on `message`. */
-export async function queryViewerMessages(
-  {database, mediaUrls}: MessageSource,
-  {tribeId, viewerId}: ChatViewer,
-  clauses: Sql,
+/** Selects a `ViewerMessageRow` for each row of `source` that exists for the viewer. Ends in its `WHERE` clause. */
+export function buildViewerMessageQuery(
+  {tribeId, viewerId}: Record<keyof ChatViewer, string | Sql>,
+  source = sql`tribe_messages`,
 ) {
-  const rows = await database.queryRows<ViewerMessageRow>(sql`
+  return sql`
     SELECT ${MESSAGE_COLUMNS}, ${buildHiddenMentionIds(viewerId, sql`message.mentions`)} AS hidden_mention_ids,
            (SELECT json_build_object('emojis', emojis, 'optionIndex', option_index) FROM tribe_message_responses
              WHERE message_id = message.id AND user_id = ${viewerId}) AS viewer_state
-      FROM tribe_messages message
+      FROM ${source} message
      WHERE message.tribe_id = ${tribeId} AND (message.hold_reason IS NULL OR message.sender_id = ${viewerId})
-       AND ${buildVisibilityCondition(viewerId, sql`message.sender_id`)} AND ${clauses}`);
-  return rows.map((row): TribeMessage => {
-    const message = mapMessage(mediaUrls, row);
-    const {text, mentions} = message;
-    return {
-      ...message,
-      ...(mentions &&
-        maskMentions(text, mentions, new Set(row.hiddenMentionIds))),
-      viewerState: row.viewerState ?? undefined,
-    };
-  });
+       AND ${buildVisibilityCondition(viewerId, sql`message.sender_id`)}`;
+}
+
+export function mapViewerMessage(
+  mediaUrls: MediaUrls,
+  row: ViewerMessageRow,
+): TribeMessage {
+  const message = mapMessage(mediaUrls, row);
+  const {text, mentions} = message;
+  return {
+    ...message,
+    ...(mentions &&
+      maskMentions(text, mentions, new Set(row.hiddenMentionIds))),
+    viewerState: row.viewerState ?? undefined,
+  };
+}
+
+/** The messages that exist for the viewer, as they may see them. `clauses` continue the `WHERE` on `message`. */
+export async function queryViewerMessages(
+  {database, mediaUrls}: MessageSource,
+  viewer: ChatViewer,
+  clauses: Sql,
+) {
+  const rows = await database.queryRows<ViewerMessageRow>(
+    sql`${buildViewerMessageQuery(viewer)} AND ${clauses}`,
+  );
+  return rows.map(row => mapViewerMessage(mediaUrls, row));
 }
 
 export async function findViewerMessage(
@@ -121,21 +137,6 @@ export function listReactors(
        AND (${page.afterUserId}::uuid IS NULL OR response.user_id > ${page.afterUserId})
        AND ${buildVisibilityCondition(viewerId, sql`response.user_id`)}
      ORDER BY response.user_id LIMIT ${page.limit + 1}`);
-}
-
-/** Moves the marker forward only. Returns whether it moved. */
-export async function advanceReadMarker(
-  queryable: Queryable,
-  userId: string,
-  {tribeId, messageId}: MessageReference,
-) {
-  const rowCount = await queryable.execute(sql`
-    UPDATE tribe_members member SET last_read_sequence = message.sequence
-      FROM tribe_messages message
-     WHERE member.tribe_id = ${tribeId} AND member.user_id = ${userId}
-       AND message.id = ${messageId} AND message.tribe_id = member.tribe_id
-       AND message.sequence > member.last_read_sequence`);
-  return rowCount > 0;
 }
 
 export async function listMemberTribeIds(queryable: Queryable, userId: string) {

@@ -107,6 +107,44 @@ test('refuses an unknown option, free text as a reaction, and any response to a 
   });
 });
 
+test('stores concurrent responses across tribes when others in their batch are refused', async () => {
+  const [first, second] = await Promise.all([
+    createChatWithPoll(),
+    createChatWithPoll(),
+  ]);
+  const [ines, tomas, lena] = first.members;
+
+  const results = await Promise.allSettled([
+    first.setVote(tomas, 0),
+    first.setVote(tomas, 1),
+    first.setReaction(tomas, '👍'),
+    first.setVote(lena, 5),
+    lena.socket.sendEvent('tribe:vote', {
+      ...first.reference,
+      messageId: second.poll.id,
+      optionIndex: 0,
+    }),
+    second.setVote(lena, 0),
+    ...second.members.map(member => second.setVote(member, 0)),
+  ]);
+
+  expect(results.flatMap(result => result.reason?.code ?? [])).toEqual([
+    'validation_failed',
+    'message_unavailable',
+    'forbidden',
+  ]);
+  expect(await tomas.listHistory()).toMatchObject([
+    {
+      pollOptions: [{voteCount: 0}, {voteCount: 1}],
+      viewerState: {emojis: ['👍'], optionIndex: 1},
+    },
+  ]);
+  expect(await second.members[0].listHistory()).toMatchObject([
+    {revision: 5, pollOptions: [{voteCount: 4}, {voteCount: 0}]},
+  ]);
+  expect(await ines.sendMessage('Trailhead')).toMatchObject({sequence: 5});
+});
+
 test('refuses a flood of reactions', async () => {
   const {
     members: [ines],

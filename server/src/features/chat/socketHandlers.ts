@@ -1,8 +1,6 @@
 import type {FeatureHost} from '../../infrastructure/featureHost';
-import {markSubjectNotificationsRead} from '../notifications/createNotifications';
 import {pinMessage, removeMessage} from './messageActions';
-import {assertCanRead, getParticipant} from './participants';
-import {advanceReadMarker} from './repository';
+import {createReadRecorder} from './readMarkers';
 import {createResponseRecorder} from './responses';
 import {joinLiveRoom, joinMemberRooms, leaveRooms} from './roomMembership';
 import {createMessageSender} from './sending/groupCommit';
@@ -15,6 +13,7 @@ export function registerChatSocketHandlers({
 }: FeatureHost) {
   const {database} = context;
   const sendMessage = createMessageSender(context);
+  const recordRead = createReadRecorder(context);
   const recordResponse = createResponseRecorder(context);
   const relayTyping = createTypingRelay(context);
 
@@ -45,14 +44,7 @@ export function registerChatSocketHandlers({
   });
 
   socketRouter.handleEvent('tribe:read', async ({userId, payload}) => {
-    assertCanRead(await getParticipant(database, payload.tribeId, userId));
-    if (await advanceReadMarker(database, userId, payload)) {
-      await markSubjectNotificationsRead(context, database, {
-        userId,
-        type: 'tribe_message',
-        refId: payload.tribeId,
-      });
-    }
+    await recordRead({...payload, userId});
     return {};
   });
 

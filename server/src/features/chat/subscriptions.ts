@@ -1,7 +1,10 @@
 import type {ServerEventName, ServerEventPayload} from '@samewhere/contract';
 import type {Server} from 'socket.io';
 import type {AppContext} from '../../infrastructure/context';
-import {getUserRoom} from '../../infrastructure/realtime/realtime';
+import {
+  getUserRoom,
+  type SocketServer,
+} from '../../infrastructure/realtime/realtime';
 
 /** Every connected member of the tribe. */
 export const getMemberRoom = (tribeId: string) => `tribe:${tribeId}`;
@@ -10,6 +13,11 @@ export const getLiveRoom = (tribeId: string) => `chat:${tribeId}`;
 /** One user's part of the live room. Socket.IO cannot address the intersection of two rooms. */
 export const getUserLiveRoom = (tribeId: string, userId: string) =>
   `chat:${tribeId}:${userId}`;
+
+/** Counts this instance's sockets only. */
+export function countOpenChats(io: SocketServer, tribeId: string) {
+  return io.sockets.adapter.rooms.get(getLiveRoom(tribeId))?.size ?? 0;
+}
 
 export function listTribeRooms(tribeId: string, userId: string) {
   return [

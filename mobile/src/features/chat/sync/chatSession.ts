@@ -30,9 +30,13 @@ export function createChatSession(
 
   store.subscribe(({timeline}) => timeline && saveTask.schedule(SAVE_DELAY_MS));
 
+  /** The loader listens for live events from its creation. */
+  function ensureSenderLoader() {
+    return (senderLoader ??= createSenderLoader(dependencies, tribeId, store));
+  }
+
   function requestSender(userId: string | null) {
-    senderLoader ??= createSenderLoader(dependencies, tribeId, store);
-    senderLoader.requestSender(userId);
+    ensureSenderLoader().requestSender(userId);
   }
 
   function saveToCache() {
@@ -64,6 +68,7 @@ export function createChatSession(
 
   function discardMessages() {
     clearMemory();
+    ensureSenderLoader();
     cache.eraseChat(tribeId);
   }
 
@@ -74,6 +79,7 @@ export function createChatSession(
   }
 
   function startSession() {
+    ensureSenderLoader();
     synchronizer = createSynchronizer(dependencies, {
       tribeId,
       store,
@@ -85,11 +91,14 @@ export function createChatSession(
         cacheRestoration === restoration &&
         !store.getState().timeline
       ) {
-        store.setState({
-          sendersById: Object.fromEntries(
-            chat.senders.map(sender => [sender.userId, sender]),
-          ),
-        });
+        store.setState(({sendersById}) => ({
+          sendersById: {
+            ...sendersById,
+            ...Object.fromEntries(
+              chat.senders.map(sender => [sender.userId, sender]),
+            ),
+          },
+        }));
         store.replaceTimeline(chat);
       }
     });

@@ -213,7 +213,13 @@ export function createSynchronizer(
 
   const subscriptions = [
     realtime.subscribeToConnect(() => void rejoinAndSync()),
-    realtime.subscribeToEvent('tribe:message', handleBatch),
+    realtime.subscribeToEvent('tribe:message', ({changes, ...batch}) =>
+      handleBatch({
+        tribeId: batch.tribeId,
+        messages: batch.messages.concat(changes?.messages ?? []),
+        skippedRevisions: changes?.skippedRevisions,
+      }),
+    ),
     realtime.subscribeToEvent('tribe:changes', handleBatch),
     realtime.subscribeToEvent('tribe:remove', removal =>
       handleBatch({tribeId: removal.tribeId, messages: [removal.message]}),

@@ -1,4 +1,4 @@
-import type {MessageStatus} from '@samewhere/contract';
+import type {MessageStatus, SenderLabel} from '@samewhere/contract';
 import type {AppContext} from '../../../infrastructure/context';
 import type {Realtime} from '../../../infrastructure/realtime/realtime';
 import {mapMessage, type MessageRow} from '../messageRows';
@@ -77,12 +77,17 @@ function createBroadcaster(context: AppContext) {
 
   return {
     /** Queues a committed revision for the tribe's members. Returns the message as they will receive it. */
-    publishChange(row: MessageRow, previousStatus: MessageStatus | null) {
+    publishChange(
+      row: MessageRow,
+      previousStatus: MessageStatus | null,
+      sender: SenderLabel | null = null,
+    ) {
       const change: MessageChange = {
         tribeId: row.tribeId,
         message: mapMessage(context.mediaUrls, row),
         previousStatus,
         isAuthorOnly: row.holdReason !== null,
+        sender,
       };
       liveQueue.enqueueItem(change);
       if (getVisibleCountDelta(change) !== 0) {

@@ -82,7 +82,7 @@ describe.each(['viewer', 'author'])('when the %s has made a block', blocker => {
       'Thanks @Ivo!',
     ]);
     expect(ines.socket.listPayloads('tribe:typing')).toEqual([
-      {tribeId, userId: ivo.userId},
+      {tribeId, userId: ivo.userId, sender: {name: 'Ivo'}, openChatCount: 3},
     ]);
   });
 
@@ -149,6 +149,19 @@ test('sends digests to a socket that connected before its user joined the tribe'
   const digest = await waitForDigest(socket, await ines.sendMessage('Welcome'));
 
   expect(digest).toMatchObject({tribeId, lastMessage: {text: 'Welcome'}});
+});
+
+test("labels each live message with its author's name and role", async () => {
+  const {
+    members: [ines, mira, ivo],
+  } = await createChat();
+
+  await ines.sendMessage('Welcome');
+  await ivo.waitForMessage(await mira.sendMessage('Thanks'));
+
+  expect(
+    ivo.socket.listPayloads('tribe:message').flatMap(({senders}) => senders),
+  ).toEqual([{name: 'Ines', role: 'owner'}, {name: 'Mira'}]);
 });
 
 test('drops most typing signals of a burst and never echoes one', async () => {

@@ -1,7 +1,7 @@
-import type {TribeMessage} from '@samewhere/contract';
+import type {SenderLabel, TribeMessage} from '@samewhere/contract';
 import type {SocketServer} from '../../../infrastructure/realtime/realtime';
 import {maskMentions} from '../mentionMasking';
-import {getLiveRoom, getUserLiveRoom} from '../subscriptions';
+import {countOpenChats, getLiveRoom, getUserLiveRoom} from '../subscriptions';
 import type {TribeAudience} from './audiences';
 import type {MessageChange} from './messageChange';
 
@@ -20,8 +20,12 @@ interface CoalescedChange extends MessageChange {
 function coalesceChanges(changes: MessageChange[]) {
   const latestChanges = new Map<string, CoalescedChange>();
   const supersededRevisions: number[] = [];
+  const sendersByMessageId = new Map<string, SenderLabel>();
   for (const change of changes) {
     const {id, status} = change.message;
+    if (change.sender) {
+      sendersByMessageId.set(id, change.sender);
+    }
     const earlierChange = latestChanges.get(id);
     if (earlierChange) {
       supersededRevisions.push(earlierChange.message.revision);
@@ -35,14 +39,24 @@ function coalesceChanges(changes: MessageChange[]) {
         (earlierChange?.isCountUpdate ?? true),
     });
   }
-  return {latestChanges: [...latestChanges.values()], supersededRevisions};
+  return {
+    latestChanges: [...latestChanges.values()],
+    supersededRevisions,
+    sendersByMessageId,
+  };
 }
 
+type LiveBatch = ReturnType<typeof coalesceChanges> & {
+  tribeId: string;
+  openChatCount: number;
+};
+
 function emitBatch(
-  tribeId: string,
-  {latestChanges, supersededRevisions}: ReturnType<typeof coalesceChanges>,
+  batch: LiveBatch,
   {sockets, viewerId, hiddenUserIds}: Recipient,
 ) {
+  const {tribeId, latestChanges, supersededRevisions, sendersByMessageId} =
+    batch;
   const newMessages: TribeMessage[] = [];
   const updatedMessages: TribeMessage[] = [];
   const skippedRevisions = [...supersededRevisions];
@@ -61,16 +75,22 @@ function emitBatch(
       );
     }
   }
+  const changes =
+    updatedMessages.length + skippedRevisions.length > 0
+      ? {messages: updatedMessages, skippedRevisions}
+      : undefined;
+  // Each event is a system call per recipient, so changes share the event of the new messages.
   if (newMessages.length > 0) {
     newMessages.sort((first, second) => first.sequence - second.sequence);
-    sockets.emit('tribe:message', {tribeId, messages: newMessages});
-  }
-  if (updatedMessages.length > 0 || skippedRevisions.length > 0) {
-    sockets.emit('tribe:changes', {
+    sockets.emit('tribe:message', {
       tribeId,
-      messages: updatedMessages,
-      skippedRevisions,
+      messages: newMessages,
+      senders: newMessages.map(({id}) => sendersByMessageId.get(id) ?? null),
+      openChatCount: batch.openChatCount,
+      changes,
     });
+  } else if (changes) {
+    sockets.emit('tribe:changes', {tribeId, ...changes});
   }
 }
 
@@ -79,14 +99,15 @@ export function emitLiveEvents(
   io: SocketServer,
   {tribeId, changes, hiddenUserIds, hiddenUserIdsByViewerId}: TribeAudience,
 ) {
-  const batch = coalesceChanges(changes);
+  const openChatCount = countOpenChats(io, tribeId);
+  const batch = {tribeId, openChatCount, ...coalesceChanges(changes)};
   const viewerIds = new Set(hiddenUserIdsByViewerId.keys());
   for (const {isAuthorOnly, message} of changes) {
     if (isAuthorOnly && message.senderId) {
       viewerIds.add(message.senderId);
     }
   }
-  emitBatch(tribeId, batch, {
+  emitBatch(batch, {
     sockets: io
       .to(getLiveRoom(tribeId))
       .except([...viewerIds].map(userId => getUserLiveRoom(tribeId, userId))),
@@ -94,7 +115,7 @@ export function emitLiveEvents(
     hiddenUserIds,
   });
   for (const viewerId of viewerIds) {
-    emitBatch(tribeId, batch, {
+    emitBatch(batch, {
       sockets: io.to(getUserLiveRoom(tribeId, viewerId)),
       viewerId,
       hiddenUserIds: hiddenUserIdsByViewerId.get(viewerId) ?? hiddenUserIds,

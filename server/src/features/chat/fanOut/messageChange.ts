@@ -1,4 +1,8 @@
-import type {MessageStatus, TribeMessage} from '@samewhere/contract';
+import type {
+  MessageStatus,
+  SenderLabel,
+  TribeMessage,
+} from '@samewhere/contract';
 
 /** One committed revision of a message. */
 export interface MessageChange {
@@ -8,6 +12,8 @@ export interface MessageChange {
   previousStatus: MessageStatus | null;
   /** The message is held, or was removed while held. */
   isAuthorOnly: boolean;
+  /** Set for a message that was just sent. */
+  sender: SenderLabel | null;
 }
 
 export function groupByTribe<Item extends {tribeId: string}>(items: Item[]) {

@@ -1,5 +1,6 @@
 import {
   deriveMessageId,
+  type SenderLabel,
   type TribeMessage,
   type TribeMessageInput,
 } from '@samewhere/contract';
@@ -24,11 +25,14 @@ import {
 } from './submission';
 
 const MAX_BATCH_SIZE = 1000;
+/** While PostgreSQL writes one partition's batch, this process prepares another's. Each can occupy a pool connection. */
+const PARTITION_COUNT = 3;
 const MAX_TRACKED_FAILURE_COUNT = 10_000;
 
 interface Admission {
   submission: Submission;
   draft: DraftMessage;
+  sender: SenderLabel;
 }
 
 /**
@@ -76,7 +80,8 @@ export function createMessageSender(context: AppContext) {
           applyRateRules(submission, state, now);
         }
         admittedSenderKeys.add(senderKey);
-        return {submission, draft: buildDraftMessage(submission, state)};
+        const draft = buildDraftMessage(submission, state);
+        return {submission, draft, sender: state.sender};
       } catch (error) {
         submission.reject(error);
         return [];
@@ -92,13 +97,14 @@ export function createMessageSender(context: AppContext) {
     );
     const positionsById = new Map(positions.map(row => [row.id, row]));
     const broadcaster = getBroadcaster(context);
-    for (const {submission, draft} of admissions) {
+    for (const {submission, draft, sender} of admissions) {
       const position = positionsById.get(draft.id);
       submission.resolve(
         position
           ? broadcaster.publishChange(
               {...draft, ...position, revision: position.sequence},
               null,
+              sender,
             )
           : getStoredMessage(submission),
       );
@@ -139,22 +145,30 @@ export function createMessageSender(context: AppContext) {
     }
   }
 
-  const queue = createBatchQueue<Submission>({
-    maxBatchSize: MAX_BATCH_SIZE,
-    async flushBatch(submissions) {
-      await processBatch(submissions).catch(error =>
-        submissions.forEach(submission => submission.reject(error)),
-      );
-      return 0;
-    },
-  });
+  const partitions = Array.from({length: PARTITION_COUNT}, () =>
+    createBatchQueue<Submission>({
+      maxBatchSize: MAX_BATCH_SIZE,
+      async flushBatch(submissions) {
+        await processBatch(submissions).catch(error =>
+          submissions.forEach(submission => submission.reject(error)),
+        );
+        return 0;
+      },
+    }),
+  );
+
+  /** A tribe always uses the same partition, which keeps its messages in order. */
+  function enqueueSubmission(submission: Submission) {
+    const tribeHash = parseInt(submission.input.tribeId.slice(0, 8), 16);
+    partitions[tribeHash % PARTITION_COUNT]?.enqueueItem(submission);
+  }
 
   return function sendMessage(senderId: string, input: TribeMessageInput) {
     const messageId = deriveMessageId(senderId, input);
     let result = pendingResults.get(messageId);
     if (!result) {
       result = new Promise<TribeMessage>((resolve, reject) =>
-        queue.enqueueItem({messageId, senderId, input, resolve, reject}),
+        enqueueSubmission({messageId, senderId, input, resolve, reject}),
       ).finally(() => pendingResults.delete(messageId));
       pendingResults.set(messageId, result);
     }

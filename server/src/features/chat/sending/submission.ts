@@ -1,5 +1,6 @@
 import type {
   Mention,
+  SenderLabel,
   TribeMessage,
   TribeMessageInput,
 } from '@samewhere/contract';
@@ -13,6 +14,7 @@ import {
   PARTICIPANT_COLUMNS,
   type Participant,
 } from '../participants';
+import {buildSenderLabelJson} from '../senderLabel';
 
 const NEW_MEMBER_PERIOD_MS = DAY_MS;
 
@@ -29,6 +31,7 @@ export interface Submission {
 export interface SubmissionState extends Participant {
   /** An earlier attempt has stored the message. */
   isStored: boolean | null;
+  sender: SenderLabel;
   isNewMember: boolean;
   blockedWords: string[];
   /** 0 when slow mode is off or does not apply to the sender's role. */
@@ -59,6 +62,7 @@ export function loadSubmissionStates(
   }));
   return queryable.queryRows<SubmissionState>(sql`
     SELECT ${PARTICIPANT_COLUMNS}, to_json(tribe.blocked_words) AS blocked_words,
+           ${buildSenderLabelJson('member')} AS sender,
            (SELECT true FROM tribe_messages WHERE id = request."messageId") AS is_stored,
            tribe.kind <> 'group' AND member.role = 'member' AND NOT member.has_approved_message
              AND member.joined_at > ${addMilliseconds(now, -NEW_MEMBER_PERIOD_MS)} AS is_new_member,
