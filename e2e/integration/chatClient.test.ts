@@ -259,5 +259,6 @@ test('names new speakers without a request, and fetches their avatars later in o
   device.clock.advanceTime(0);
   expect(countRequests('http')).toBe(requestCount);
   device.clock.advanceTime(4 * AVATAR_SPREAD_PER_OPEN_CHAT_MS);
+  device.clock.advanceTime(0);
   expect(countRequests('http')).toBe(requestCount + 1);
 });
