@@ -58,7 +58,7 @@ function selectMatchingCities(words: string[]) {
 
 /** Lists the cities that match `query`, best first. An empty query lists the cities with the most upcoming events. */
 export async function searchCities(
-  {database, getCurrentTime}: AppContext,
+  {database, getCurrentTime}: Pick<AppContext, 'database' | 'getCurrentTime'>,
   {query, cursor, limit}: PageQuery & {query: string},
 ) {
   const sortKey = decodeCursor(cursor, sortKeySchema);
