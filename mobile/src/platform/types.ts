@@ -147,6 +147,8 @@ export interface Platform {
   links: LinkService;
   appleSignIn: AppleSignIn;
   crashReporter: CrashReporter;
+  /** Applies the app's appearance setting to the keyboard, pickers and other system UI. */
+  applyAppearance(appearance: 'system' | 'light' | 'dark'): void;
   /** `source` emits the notifications that arrive on the socket. */
   createPushService(source: PushSource): PushService;
 }

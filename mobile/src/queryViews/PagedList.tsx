@@ -59,6 +59,8 @@ export function PagedList<Row>({
       maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
       contentContainerStyle={StyleSheet.flatten([
         {
+          // Gives an empty state the free height in which to centre itself.
+          flexGrow: 1,
           paddingHorizontal: spacing.screenGutter,
           paddingBottom: bottom + spacing.screenGutter,
         },

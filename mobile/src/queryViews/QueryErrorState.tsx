@@ -27,7 +27,11 @@ export function QueryErrorState({
       icon={isOffline ? 'cloud-off-outline' : 'alert-circle-outline'}
       tone="warning"
       title={isOffline ? "You're offline" : "Couldn't load this"}
-      message={getErrorMessage(error)}
+      message={
+        isOffline
+          ? 'Check your connection and try again.'
+          : getErrorMessage(error)
+      }
       action={{label: 'Try again', onPress: () => void onRetry()}}
     />
   );

@@ -35,6 +35,8 @@ export type ColorToken =
 export interface ToneColors {
   text: string;
   subtle: string;
+  /** Replaces `text` in a solid shape, where a colour dark enough for text would lose its hue. */
+  fill?: string;
 }
 
 interface Palette {
@@ -125,10 +127,10 @@ export const PALETTES: Record<ColorScheme, Palette> = {
       warningSubtle: '#FBF0D5',
     },
     intents: {
-      friends: {text: '#7D5400', subtle: '#EFEAE0'},
-      activity_partners: {text: '#0A6A53', subtle: '#E2EDEA'},
-      group: {text: '#6238C8', subtle: '#ECE7F8'},
-      explore: {text: '#A3246A', subtle: '#F4E5ED'},
+      friends: {text: '#7D5400', subtle: '#FBF0D5', fill: '#D99000'},
+      activity_partners: {text: '#0A6A53', subtle: '#DFF3ED', fill: '#12A37F'},
+      group: {text: '#6238C8', subtle: '#ECE7F8', fill: '#8660F0'},
+      explore: {text: '#A3246A', subtle: '#FAE6F0', fill: '#E0529A'},
     },
     categories: {
       music: {text: '#2955B8', subtle: '#E5EBF6'},

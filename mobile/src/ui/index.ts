@@ -29,6 +29,7 @@ export * from './forms/SearchField';
 export * from './forms/TextField';
 export * from './hooks/useAnnouncement';
 export * from './hooks/useIsLargeFontScale';
+export * from './hooks/useIsNarrowLayout';
 export * from './hooks/usePulseStyle';
 export * from './labels/CategoryTag';
 export * from './labels/CountBadge';

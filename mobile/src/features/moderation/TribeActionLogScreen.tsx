@@ -1,5 +1,5 @@
 import type {TribeAction} from '@samewhere/contract';
-import {formatDayDivider, formatTime, isolateBidi} from '../../formatting';
+import {formatListTimestamp, isolateBidi} from '../../formatting';
 import type {StackScreenProps} from '../../navigation/types';
 import {PagedList} from '../../queryViews';
 import {usePageItems} from '../../services';
@@ -20,12 +20,12 @@ function renderEntry(entry: TribeAction) {
     getModeratedUserName(entry.actor),
     getModeratedUserName(entry.target),
   );
-  const time = `${formatDayDivider(entry.createdAt)} ${formatTime(entry.createdAt)}`;
   return (
     <ListRow
       leading={<IconTile icon={icon} tone={tone} />}
       title={title}
-      subtitle={detail ? `${time} · ${isolateBidi(detail)}` : time}
+      subtitle={detail ? isolateBidi(detail) : undefined}
+      value={formatListTimestamp(entry.createdAt)}
     />
   );
 }

@@ -5,6 +5,11 @@ export type ScreenTarget = {
   [Name in keyof StackParamList]: {name: Name; params?: StackParamList[Name]};
 }[keyof StackParamList];
 
+interface ScreenRoute {
+  name: string;
+  params?: object;
+}
+
 function getConversationTarget({actor}: AppNotification): ScreenTarget {
   return actor
     ? {name: 'Conversation', params: {userId: actor.userId}}
@@ -62,8 +67,8 @@ export function getNotificationTarget(
 }
 
 export function isSameScreen(
-  route: {name: string; params?: object} | undefined,
-  target: ScreenTarget,
+  route: ScreenRoute | undefined,
+  target: ScreenRoute,
 ) {
   const routeParams = new Map(Object.entries(route?.params ?? {}));
   return (
@@ -72,4 +77,26 @@ export function isSameScreen(
       ([key, value]) => routeParams.get(key) === value,
     )
   );
+}
+
+/** The screens, besides its target, that update live with what a notification says. */
+function listLiveScreens(notification: AppNotification): ScreenRoute[] {
+  const {type, variant, refId} = notification;
+  if (type === 'message' || (type === 'connection' && variant !== 'match')) {
+    return [{name: 'Messages'}, getConversationTarget(notification)];
+  }
+  return variant === 'banned'
+    ? [{name: 'TribeChat', params: {tribeId: refId}}]
+    : [];
+}
+
+export function isAlreadyOnScreen(
+  notification: AppNotification,
+  route: ScreenRoute | undefined,
+) {
+  return [
+    {name: 'Notifications'},
+    getNotificationTarget(notification),
+    ...listLiveScreens(notification),
+  ].some(screen => isSameScreen(route, screen));
 }

@@ -1,22 +1,9 @@
-import {
-  NavigationContainerRefContext,
-  type Route,
-} from '@react-navigation/native';
+import {NavigationContainerRefContext} from '@react-navigation/native';
 import type {AppNotification} from '@samewhere/contract';
 import {useContext, useEffect, useEffectEvent, useState} from 'react';
 import {usePlatform} from '../../platform';
 import {useAccountSession, useServerEvent} from '../../services';
-import {getNotificationTarget, isSameScreen} from './notificationTarget';
-
-function isAlreadyOnScreen(
-  notification: AppNotification,
-  route: Route<string> | undefined,
-) {
-  return (
-    route?.name === 'Notifications' ||
-    isSameScreen(route, getNotificationTarget(notification))
-  );
-}
+import {isAlreadyOnScreen} from './notificationTarget';
 
 /** Feeds `notification:new` to the PushService, and returns the notification that the banner should show. */
 export function usePushNotifications() {

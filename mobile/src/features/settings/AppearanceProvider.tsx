@@ -30,7 +30,7 @@ export function useAppearance() {
 
 /** Applies the phone's stored appearance. Renders nothing until it is read, so that the other theme never flashes. */
 export function AppearanceProvider({children}: PropsWithChildren) {
-  const {keyValueStorage} = usePlatform();
+  const {keyValueStorage, applyAppearance} = usePlatform();
   const [appearance, setAppearance] = useState<Appearance | null>(null);
 
   useEffect(() => {
@@ -39,6 +39,12 @@ export function AppearanceProvider({children}: PropsWithChildren) {
       () => setAppearance('system'),
     );
   }, [keyValueStorage]);
+
+  useEffect(() => {
+    if (appearance) {
+      applyAppearance(appearance);
+    }
+  }, [appearance, applyAppearance]);
 
   const setting = useMemo(
     () =>

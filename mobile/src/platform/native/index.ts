@@ -1,5 +1,6 @@
 import {createPushService} from '../pushService';
 import type {Platform} from '../types';
+import {applyAppearance} from './appearance';
 import {appleSignIn} from './appleSignIn';
 import {createCrashReporter} from './crashReporter';
 import {DateTimePicker} from './DateTimePicker';
@@ -20,6 +21,7 @@ export function createNativePlatform(serverUrl: string): Platform {
     share,
     links,
     appleSignIn,
+    applyAppearance,
     createPushService,
   };
 }

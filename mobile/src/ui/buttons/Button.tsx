@@ -7,6 +7,7 @@ import {
   type ForegroundColor,
   type IconName,
 } from '../../theme';
+import {useIsLargeFontScale} from '../hooks/useIsLargeFontScale';
 import {Icon} from '../primitives/Icon';
 import {
   PressableScale,
@@ -53,6 +54,8 @@ export function Button({
 }: ButtonProps) {
   const theme = useTheme();
   const styles = useStyles();
+  // Enlarged labels need the whole width.
+  const isIconHidden = useIsLargeFontScale();
   const color = disabled ? 'textTertiary' : LABEL_COLORS[variant];
   return (
     <PressableScale
@@ -69,7 +72,9 @@ export function Button({
         style,
       ]}>
       <Row gap={small ? 6 : 8} justify="center" style={busy && styles.hidden}>
-        {icon && <Icon name={icon} size={small ? 18 : 20} color={color} />}
+        {icon && !isIconHidden && (
+          <Icon name={icon} size={small ? 18 : 20} color={color} />
+        )}
         <Text
           variant={small ? 'label' : 'headline'}
           weight={variant === 'text' ? '700' : undefined}

@@ -1,11 +1,11 @@
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import {
   MIN_TOUCH_SIZE,
   typography,
   type ForegroundColor,
   type TextVariant,
 } from '../../theme';
-import {Icon} from '../primitives/Icon';
+import {InlineIcon} from '../primitives/InlineIcon';
 import {
   PressableScale,
   type PressableScaleProps,
@@ -43,7 +43,9 @@ export function TextLink({
   ...pressableProps
 }: TextLinkProps) {
   const labelColor = pressableProps.disabled ? 'textTertiary' : color;
-  const inlineMargin = (typography[variant].lineHeight - MIN_TOUCH_SIZE) / 2;
+  const lineHeight =
+    typography[variant].lineHeight * useWindowDimensions().fontScale;
+  const inlineMargin = Math.min(0, lineHeight - MIN_TOUCH_SIZE) / 2;
   return (
     <PressableScale
       aria-label={pressableProps.accessibilityLabel ?? label}
@@ -57,7 +59,9 @@ export function TextLink({
         style={[styles.label, underlined && styles.underlined]}>
         {label}
       </Text>
-      {hasChevron && <Icon name="chevron-right" size={18} color={labelColor} />}
+      {hasChevron && (
+        <InlineIcon name="chevron-right" size={18} color={labelColor} />
+      )}
     </PressableScale>
   );
 }

@@ -77,6 +77,7 @@ export function Composer({
               aria-label={inputProps.placeholder}
               {...inputProps}
               {...focusHandlers}
+              hasSingleLinePlaceholder
               minLines={1}
               maxLines={MAX_VISIBLE_LINES}
             />

@@ -41,7 +41,7 @@ export function MessageStatusLine({
       {status === 'failed' && onRetry && (
         <>
           <Text aria-hidden variant="caption" color={color}>
-            {' ·'}
+            {' · '}
           </Text>
           <TextLink
             label="Retry"
@@ -50,6 +50,7 @@ export function MessageStatusLine({
             underlined
             inline
             onPress={onRetry}
+            style={styles.retry}
           />
         </>
       )}
@@ -57,4 +58,7 @@ export function MessageStatusLine({
   );
 }
 
-const styles = StyleSheet.create({line: {paddingVertical: 4}});
+const styles = StyleSheet.create({
+  line: {paddingVertical: 4},
+  retry: {justifyContent: 'flex-start'},
+});

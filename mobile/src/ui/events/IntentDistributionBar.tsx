@@ -2,7 +2,7 @@ import {INTENTS, type Intent} from '@samewhere/contract';
 import {StyleSheet, View} from 'react-native';
 import {formatInteger} from '../../formatting';
 import {INTENT_DESCRIPTORS, useTheme} from '../../theme';
-import {Icon} from '../primitives/Icon';
+import {InlineIcon} from '../primitives/InlineIcon';
 import {Row} from '../primitives/Row';
 import {Stack} from '../primitives/Stack';
 import {Text} from '../primitives/Text';
@@ -25,7 +25,10 @@ export function IntentDistributionBar({
             key={intent}
             style={[
               styles.segment,
-              {flex: counts[intent], backgroundColor: tones[intent].text},
+              {
+                flex: counts[intent],
+                backgroundColor: tones[intent].fill ?? tones[intent].text,
+              },
             ]}
           />
         ))}
@@ -33,7 +36,7 @@ export function IntentDistributionBar({
       <Row wrap style={styles.legend}>
         {INTENTS.map(intent => (
           <Row key={intent} gap={6} style={styles.legendItem}>
-            <Icon
+            <InlineIcon
               name={INTENT_DESCRIPTORS[intent].icon}
               size={16}
               color={intent}
@@ -55,6 +58,6 @@ const styles = StyleSheet.create({
   bar: {gap: 3},
   segment: {height: 12, minWidth: 8, borderRadius: 4},
   legend: {rowGap: 8},
-  legendItem: {minWidth: '50%', maxWidth: '100%'},
+  legendItem: {paddingEnd: 4, minWidth: '50%', maxWidth: '100%'},
   label: {flexShrink: 1},
 });

@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, type StyleProp, type ViewStyle} from 'react-native';
+import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 import {
   MIN_TOUCH_SIZE,
   radii,
@@ -10,6 +10,7 @@ import {
 } from '../../theme';
 import {TextLink, type Action} from '../buttons/TextLink';
 import {useAnnouncement} from '../hooks/useAnnouncement';
+import {useIsLargeFontScale} from '../hooks/useIsLargeFontScale';
 import {Icon} from '../primitives/Icon';
 import {Row} from '../primitives/Row';
 import {Text} from '../primitives/Text';
@@ -41,6 +42,7 @@ export function Banner({
   style,
 }: BannerProps) {
   const {tones} = useTheme();
+  const isStacked = useIsLargeFontScale();
   const isAlert = tone === 'danger' || tone === 'warning';
   useAnnouncement(
     isAlert
@@ -53,13 +55,23 @@ export function Banner({
       gap={12}
       style={[styles.banner, {backgroundColor: tones[tone].subtle}, style]}>
       <Icon name={icon} color={tone} />
-      <Text variant="footnote" style={styles.text}>
-        {title ? (
-          <Text weight="700">{message ? `${title} ` : title}</Text>
-        ) : null}
-        {message}
-      </Text>
-      {action && <TextLink {...action} color={tone} style={styles.action} />}
+      <View style={[styles.content, !isStacked && styles.inlineContent]}>
+        <Text
+          variant="footnote"
+          style={[styles.text, !isStacked && styles.content]}>
+          {title ? (
+            <Text weight="700">{message ? `${title} ` : title}</Text>
+          ) : null}
+          {message}
+        </Text>
+        {action && (
+          <TextLink
+            {...action}
+            color={tone}
+            style={isStacked ? styles.stackedAction : styles.action}
+          />
+        )}
+      </View>
     </Row>
   );
 }
@@ -70,6 +82,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.cardPadding,
     borderRadius: radii.medium,
   },
-  text: {flex: 1, paddingVertical: 10},
-  action: {maxWidth: '40%'},
+  content: {flex: 1},
+  inlineContent: {flexDirection: 'row', alignItems: 'center', gap: 12},
+  text: {paddingVertical: 10},
+  action: {maxWidth: '45%'},
+  stackedAction: {alignSelf: 'flex-start', marginTop: -10, marginBottom: 4},
 });

@@ -20,6 +20,7 @@ interface ToastController {
 }
 
 const ToastContext = createContext<ToastController | null>(null);
+const ToastVisibilityContext = createContext(false);
 
 /** `const {showToast} = useToast(); showToast('Link copied')`. */
 export function useToast() {
@@ -28,6 +29,11 @@ export function useToast() {
     throw new Error('useToast requires a ToastProvider ancestor');
   }
   return controller;
+}
+
+/** For another overlay in the same position, which waits for the toast. */
+export function useIsToastVisible() {
+  return useContext(ToastVisibilityContext);
 }
 
 /** Shows one transient message under the navigation bar, where the keyboard cannot cover it. An open sheet does. */
@@ -65,7 +71,9 @@ export function ToastProvider({children}: {children: ReactNode}) {
 
   return (
     <ToastContext value={controller}>
-      {children}
+      <ToastVisibilityContext value={toast !== null}>
+        {children}
+      </ToastVisibilityContext>
       {toast && (
         <View
           style={[styles.overlay, {top: insets.top + NAVIGATION_BAR_HEIGHT}]}>

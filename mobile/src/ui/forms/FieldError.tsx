@@ -1,6 +1,6 @@
 import {StyleSheet} from 'react-native';
 import {useAnnouncement} from '../hooks/useAnnouncement';
-import {Icon} from '../primitives/Icon';
+import {InlineIcon} from '../primitives/InlineIcon';
 import {Row} from '../primitives/Row';
 import {Text} from '../primitives/Text';
 
@@ -11,8 +11,13 @@ export function FieldError({message}: {message?: string}) {
     return null;
   }
   return (
-    <Row role="alert" gap={6} align="flex-start" style={styles.shrink}>
-      <Icon name="alert-circle" size={18} color="dangerText" />
+    <Row role="alert" gap={6} style={styles.shrink}>
+      <InlineIcon
+        name="alert-circle"
+        size={18}
+        color="dangerText"
+        textVariant="footnote"
+      />
       <Text
         variant="footnote"
         weight="600"

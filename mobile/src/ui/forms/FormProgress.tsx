@@ -1,18 +1,11 @@
 import {Fragment} from 'react';
-import {
-  useWindowDimensions,
-  View,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import {View, type StyleProp, type ViewStyle} from 'react-native';
 import {COMPACT_MAX_FONT_SCALE, createStyleHook} from '../../theme';
+import {useIsNarrowLayout} from '../hooks/useIsNarrowLayout';
 import {Divider} from '../primitives/Divider';
 import {Icon} from '../primitives/Icon';
 import {Row} from '../primitives/Row';
 import {Text} from '../primitives/Text';
-
-// Below this width, in points at font scale 1, only the current step is labelled.
-const MIN_WIDTH_FOR_ALL_LABELS = 360;
 
 interface FormProgressProps {
   /** The name of each step; `bars` uses the names for screen readers only. */
@@ -30,8 +23,7 @@ export function FormProgress({
   style,
 }: FormProgressProps) {
   const styles = useStyles();
-  const {width, fontScale} = useWindowDimensions();
-  const hasAllLabels = width / fontScale >= MIN_WIDTH_FOR_ALL_LABELS;
+  const hasAllLabels = !useIsNarrowLayout();
   const position = `${currentIndex + 1} of ${steps.length}`;
 
   const renderBar = (step: string, index: number) => (

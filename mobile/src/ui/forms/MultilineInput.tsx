@@ -13,24 +13,31 @@ interface MultilineInputProps extends Omit<BaseInputProps, 'style'> {
   value: string;
   minLines: number;
   maxLines: number;
+  /** Truncates the placeholder to one line; a native multiline input can only wrap it. */
+  hasSingleLinePlaceholder?: boolean;
 }
 
 /** An input that grows and shrinks with its text: an invisible copy of the text sets the height. */
 export function MultilineInput({
   minLines,
   maxLines,
+  placeholder,
+  hasSingleLinePlaceholder,
   ...inputProps
 }: MultilineInputProps) {
   const lineHeight =
     typography.input.lineHeight * useWindowDimensions().fontScale;
-  const visibleText = inputProps.value || inputProps.placeholder || '';
+  const visibleText = inputProps.value || placeholder || '';
+  const isPlaceholderDrawn = hasSingleLinePlaceholder && !inputProps.value;
   return (
     <View style={styles.container}>
       <Text
         aria-hidden
         variant="input"
+        color="textTertiary"
+        numberOfLines={isPlaceholderDrawn ? 1 : undefined}
         style={[
-          styles.measuredText,
+          !isPlaceholderDrawn && styles.measuredText,
           {minHeight: minLines * lineHeight, maxHeight: maxLines * lineHeight},
         ]}>
         {visibleText.slice(0, MAX_MEASURED_LENGTH) + ZERO_WIDTH_SPACE}
@@ -38,6 +45,7 @@ export function MultilineInput({
       <BaseInput
         {...inputProps}
         multiline
+        placeholder={hasSingleLinePlaceholder ? undefined : placeholder}
         style={[StyleSheet.absoluteFill, styles.input]}
       />
     </View>

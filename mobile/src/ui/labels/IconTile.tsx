@@ -23,12 +23,12 @@ export function IconTile({
   filled,
   style,
 }: IconTileProps) {
-  const {text, subtle} = useTheme().tones[tone];
+  const {text, subtle, fill = text} = useTheme().tones[tone];
   const tileStyle = {
     width: size,
     height: size,
     borderRadius: Math.round(size * RADIUS_RATIO),
-    backgroundColor: filled ? text : subtle,
+    backgroundColor: filled ? fill : subtle,
   };
   return (
     <Stack align="center" justify="center" style={[tileStyle, style]}>

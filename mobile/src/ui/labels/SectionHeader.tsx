@@ -1,7 +1,7 @@
 import {StyleSheet, type StyleProp, type ViewStyle} from 'react-native';
 import {MIN_TOUCH_SIZE, type IconName} from '../../theme';
 import {TextLink, type Action} from '../buttons/TextLink';
-import {Icon} from '../primitives/Icon';
+import {InlineIcon} from '../primitives/InlineIcon';
 import {Row} from '../primitives/Row';
 import {Text} from '../primitives/Text';
 
@@ -24,7 +24,7 @@ export function SectionHeader({
 }: SectionHeaderProps) {
   return (
     <Row gap={6} style={[styles.header, style]}>
-      {icon && <Icon name={icon} size={14} color="textTertiary" />}
+      {icon && <InlineIcon name={icon} size={14} color="textTertiary" />}
       <Text
         role="heading"
         variant="overline"

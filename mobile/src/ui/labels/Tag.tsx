@@ -1,6 +1,6 @@
 import {StyleSheet, type StyleProp, type ViewStyle} from 'react-native';
 import {radii, useTheme, type IconName, type Tone} from '../../theme';
-import {Icon} from '../primitives/Icon';
+import {InlineIcon} from '../primitives/InlineIcon';
 import {Row} from '../primitives/Row';
 import {Text} from '../primitives/Text';
 
@@ -10,6 +10,7 @@ export interface TagProps {
   /** `onMedia` is white on the media overlay, for a label over a photo. */
   tone?: Tone | 'onMedia';
   uppercase?: boolean;
+  numberOfLines?: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -19,6 +20,7 @@ export function Tag({
   icon,
   tone = 'neutral',
   uppercase,
+  numberOfLines,
   style,
 }: TagProps) {
   const {colors, tones} = useTheme();
@@ -29,11 +31,12 @@ export function Tag({
     <Row
       gap={4}
       style={[styles.tag, icon && styles.withIcon, {backgroundColor}, style]}>
-      {icon && <Icon name={icon} size={14} color={color} />}
+      {icon && <InlineIcon name={icon} size={14} color={color} />}
       <Text
         variant={uppercase ? 'micro' : 'caption'}
         weight={uppercase ? '800' : '700'}
         color={color}
+        numberOfLines={numberOfLines}
         style={styles.label}>
         {label}
       </Text>

@@ -1,5 +1,6 @@
 import {View, type ViewProps} from 'react-native';
 import {createStyleHook} from '../../theme';
+import {ScrollEdgeFade} from './ScrollEdgeFade';
 import {useBottomBarInsets} from './useBottomBarInsets';
 
 interface BottomBarProps extends ViewProps {
@@ -11,6 +12,7 @@ interface BottomBarProps extends ViewProps {
 export function BottomBar({
   variant = 'elevated',
   style,
+  children,
   ...viewProps
 }: BottomBarProps) {
   const styles = useStyles();
@@ -18,8 +20,10 @@ export function BottomBar({
   return (
     <View
       {...viewProps}
-      style={[styles.bar, styles[variant], {paddingBottom}, style]}
-    />
+      style={[styles.bar, styles[variant], {paddingBottom}, style]}>
+      {variant === 'plain' && <ScrollEdgeFade background="background" />}
+      {children}
+    </View>
   );
 }
 

@@ -30,17 +30,21 @@ export function FormScreen({
   contentStyle,
   children,
 }: FormScreenProps) {
-  const {keyboardOverlap} = useBottomBarInsets();
+  const {keyboardOverlap, paddingBottom} = useBottomBarInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   const visibleFooterHeight = footer ? footerHeight - keyboardOverlap : 0;
   return (
-    <Screen edges={footer ? ['top'] : ['top', 'bottom']}>
+    <Screen>
       {header}
       <KeyboardAwareScrollView
         ref={scrollRef}
         bottomOffset={visibleFooterHeight + CARET_CLEARANCE}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.content, contentStyle]}>
+        contentContainerStyle={[
+          styles.content,
+          !footer && {paddingBottom: paddingBottom + 8},
+          contentStyle,
+        ]}>
         {children}
       </KeyboardAwareScrollView>
       {footer ? (

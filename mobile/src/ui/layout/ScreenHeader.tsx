@@ -1,7 +1,8 @@
 import type {ReactNode} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {MIN_TOUCH_SIZE, spacing, typography, type IconName} from '../../theme';
-import {Icon} from '../primitives/Icon';
+import {useIsNarrowLayout} from '../hooks/useIsNarrowLayout';
+import {InlineIcon} from '../primitives/InlineIcon';
 import {OptionalPressable} from '../primitives/OptionalPressable';
 import {Row} from '../primitives/Row';
 import {Stack} from '../primitives/Stack';
@@ -33,37 +34,45 @@ export function ScreenHeader({
   overlineLabel,
   trailing,
 }: ScreenHeaderProps) {
+  // Avoids wrapping beside the buttons. A pressable overline stays there, since its target would cover them.
+  const isOverlineFullWidth = useIsNarrowLayout() && !onPressOverline;
+  const overlineRow = (
+    <OptionalPressable
+      aria-label={overlineLabel}
+      onPress={onPressOverline}
+      style={[styles.overline, onPressOverline && styles.overlineTarget]}>
+      {overlineIcon && (
+        <InlineIcon
+          name={overlineIcon}
+          size={15}
+          color={onPressOverline ? 'accentText' : 'textTertiary'}
+        />
+      )}
+      <Text
+        variant="overline"
+        color="textTertiary"
+        numberOfLines={2}
+        style={styles.overlineText}>
+        {overline}
+      </Text>
+      {onPressOverline && (
+        <InlineIcon name="chevron-down" size={16} color="textTertiary" />
+      )}
+    </OptionalPressable>
+  );
   return (
-    <Row gap={10} style={styles.header}>
-      <Stack flex={1} align="flex-start">
-        <OptionalPressable
-          aria-label={overlineLabel}
-          onPress={onPressOverline}
-          style={styles.overline}>
-          {overlineIcon && (
-            <Icon
-              name={overlineIcon}
-              size={15}
-              color={onPressOverline ? 'accentText' : 'textTertiary'}
-            />
-          )}
-          <Text
-            variant="overline"
-            color="textTertiary"
-            numberOfLines={2}
-            style={styles.overlineText}>
-            {overline}
+    <View style={styles.header}>
+      {isOverlineFullWidth && overlineRow}
+      <Row gap={10}>
+        <Stack flex={1}>
+          {!isOverlineFullWidth && overlineRow}
+          <Text role="heading" variant="display">
+            {title}
           </Text>
-          {onPressOverline && (
-            <Icon name="chevron-down" size={16} color="textTertiary" />
-          )}
-        </OptionalPressable>
-        <Text role="heading" variant="display">
-          {title}
-        </Text>
-      </Stack>
-      {trailing}
-    </Row>
+        </Stack>
+        {trailing}
+      </Row>
+    </View>
   );
 }
 
@@ -74,11 +83,14 @@ const styles = StyleSheet.create({
     paddingBottom: 10,
   },
   overline: {
-    zIndex: 1,
+    alignSelf: 'flex-start',
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: 4,
+  },
+  overlineTarget: {
+    zIndex: 1,
     marginTop: -TOP_PADDING,
     paddingTop: TOP_PADDING,
     marginBottom: -TITLE_OVERLAP,

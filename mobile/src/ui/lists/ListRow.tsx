@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {spacing, type IconName, type Tone} from '../../theme';
+import {useIsLargeFontScale} from '../hooks/useIsLargeFontScale';
 import {CountBadge} from '../labels/CountBadge';
 import {IconTile} from '../labels/IconTile';
 import {Icon} from '../primitives/Icon';
@@ -43,6 +44,17 @@ export function ListRow({
   ...pressableProps
 }: ListRowProps) {
   const titleColor = tone === 'danger' ? 'dangerText' : 'textPrimary';
+  const isValueStacked = useIsLargeFontScale();
+  const valueText = value ? (
+    <Text
+      variant="footnote"
+      color="textTertiary"
+      align={isValueStacked ? 'left' : 'right'}
+      numberOfLines={2}
+      style={styles.value}>
+      {value}
+    </Text>
+  ) : null;
   return (
     <OptionalPressable {...pressableProps} style={[styles.row, style]}>
       {icon ? <IconTile icon={icon} tone={tone} /> : leading}
@@ -59,18 +71,10 @@ export function ListRow({
         ) : (
           subtitle
         )}
+        {isValueStacked && valueText}
       </Stack>
       <Row gap={4} style={styles.accessories}>
-        {value ? (
-          <Text
-            variant="footnote"
-            color="textTertiary"
-            align="right"
-            numberOfLines={2}
-            style={styles.value}>
-            {value}
-          </Text>
-        ) : null}
+        {!isValueStacked && valueText}
         <CountBadge count={badgeCount} />
         {trailing}
         {hasChevron && <Icon name="chevron-right" color="textTertiary" />}

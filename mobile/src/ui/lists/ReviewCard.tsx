@@ -47,9 +47,9 @@ export function ReviewCard({
       <Row wrap gap={4} style={styles.header}>
         <OptionalPressable onPress={onPressAuthor} style={styles.author}>
           <Avatar user={author} size={36} />
-          <Stack flex={1}>
+          <Stack style={styles.shrink}>
             <Row gap={2}>
-              <Text variant="label" numberOfLines={2} style={styles.title}>
+              <Text variant="label" numberOfLines={2} style={styles.shrink}>
                 {title}
               </Text>
               {onPressAuthor && (
@@ -84,15 +84,16 @@ export function ReviewCard({
 }
 
 const styles = StyleSheet.create({
+  // The tag moves to a line of its own before the title or subtitle wraps.
   header: {marginTop: -4},
   author: {
     flexGrow: 1,
-    flexBasis: 160,
+    flexShrink: 1,
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 8,
   },
-  title: {flexShrink: 1},
+  shrink: {flexShrink: 1},
   quote: {lineHeight: 20},
 });

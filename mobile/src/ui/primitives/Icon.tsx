@@ -7,7 +7,7 @@ import {
   type IconName,
 } from '../../theme';
 
-interface IconProps {
+export interface IconProps {
   name: IconName;
   size?: number;
   color?: ForegroundColor;

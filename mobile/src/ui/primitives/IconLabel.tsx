@@ -6,7 +6,7 @@ import {
   type IconName,
   type TextVariant,
 } from '../../theme';
-import {Icon} from './Icon';
+import {InlineIcon} from './InlineIcon';
 import {Row} from './Row';
 import {Text} from './Text';
 
@@ -31,10 +31,11 @@ export function IconLabel({
   return (
     <Row gap={4} style={[styles.shrink, style]}>
       {icon && (
-        <Icon
+        <InlineIcon
           name={icon}
           size={typography[variant].fontSize + 2}
           color={color}
+          textVariant={variant}
         />
       )}
       <Text

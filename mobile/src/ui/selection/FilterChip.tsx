@@ -4,13 +4,14 @@ import {
   type ForegroundColor,
   type IconName,
 } from '../../theme';
-import {Icon} from '../primitives/Icon';
+import {InlineIcon} from '../primitives/InlineIcon';
 import {
   PressableScale,
   type PressableScaleProps,
 } from '../primitives/PressableScale';
 import {Row} from '../primitives/Row';
 import {Text} from '../primitives/Text';
+import {SelectionFill} from './SelectionFill';
 
 interface FilterChipProps extends Omit<
   PressableScaleProps,
@@ -42,9 +43,10 @@ export function FilterChip({
       aria-checked={role === 'button' ? undefined : selected}
       {...pressableProps}
       style={styles.target}>
-      <Row gap={6} style={[styles.chip, selected && styles.selected]}>
+      <Row gap={6} style={styles.chip}>
+        <SelectionFill selected={selected} style={styles.selected} />
         {icon && (
-          <Icon
+          <InlineIcon
             name={selected ? 'check' : icon}
             size={16}
             color={selected ? 'textOnFill' : iconColor}
@@ -66,13 +68,14 @@ const useStyles = createStyleHook(({colors, radii}) => ({
   chip: {
     minHeight: 38,
     paddingHorizontal: 14,
+    paddingVertical: 4,
     borderRadius: radii.full,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
   selected: {
-    borderColor: colors.accentFill,
+    borderRadius: radii.full,
     backgroundColor: colors.accentFill,
   },
   label: {flexShrink: 1},

@@ -9,6 +9,7 @@ import {Row} from '../primitives/Row';
 import {Stack} from '../primitives/Stack';
 import {Text} from '../primitives/Text';
 import {Radio} from './Radio';
+import {SelectionFill} from './SelectionFill';
 
 interface OptionCardProps extends Omit<PressableScaleProps, 'children'> {
   title: string;
@@ -32,7 +33,7 @@ export function OptionCard({
   ...pressableProps
 }: OptionCardProps) {
   const styles = useStyles();
-  const {text, subtle} = useTheme().tones[tone];
+  const {text, subtle, fill = text} = useTheme().tones[tone];
   const labels = (
     <>
       <Text variant={icon ? 'headline' : 'body'} weight={icon ? '800' : '500'}>
@@ -50,14 +51,11 @@ export function OptionCard({
       role="radio"
       aria-checked={selected}
       {...pressableProps}
-      style={[
-        styles.card,
-        selected && [
-          styles.selected,
-          {borderColor: text, backgroundColor: subtle},
-        ],
-        style,
-      ]}>
+      style={[styles.card, style]}>
+      <SelectionFill
+        selected={selected}
+        style={[styles.selected, {borderColor: fill, backgroundColor: subtle}]}
+      />
       <Row gap={12} style={layout === 'tile' && styles.tileHeader}>
         {icon && layout === 'row' && (
           <IconTile icon={icon} tone={tone} size={44} filled={selected} />
@@ -84,7 +82,6 @@ const useStyles = createStyleHook(({colors, radii}) => ({
     borderColor: colors.divider,
     backgroundColor: colors.surface,
   },
-  // The padding shrinks by the extra border width, so that the content does not move.
-  selected: {borderWidth: 2, paddingHorizontal: 12, paddingVertical: 10},
+  selected: {borderWidth: 2, borderRadius: radii.large},
   tileHeader: {marginTop: 2, marginBottom: 8},
 }));

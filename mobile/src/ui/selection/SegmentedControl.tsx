@@ -6,6 +6,7 @@ import {Icon} from '../primitives/Icon';
 import {PressableScale} from '../primitives/PressableScale';
 import {Row} from '../primitives/Row';
 import {Text} from '../primitives/Text';
+import {SelectionFill} from './SelectionFill';
 
 export interface SegmentOption<Value> {
   value: Value;
@@ -57,10 +58,11 @@ export function SegmentedControl<Value extends string | number>({
             aria-checked={isTabList ? undefined : isSelected}
             onPress={() => onChange(option.value)}
             style={[styles.target, !isLargeFontScale && styles.equalWidth]}>
-            <Row
-              gap={6}
-              justify="center"
-              style={[styles.segment, isSelected && styles[variant]]}>
+            <Row gap={6} justify="center" style={styles.segment}>
+              <SelectionFill
+                selected={isSelected}
+                style={[styles.selection, styles[variant]]}
+              />
               {option.icon && (
                 <Icon name={option.icon} size={18} color={color} />
               )}
@@ -101,11 +103,15 @@ const useStyles = createStyleHook(({colors}) => ({
   segment: {
     flexGrow: 1,
     paddingHorizontal: 4,
-    borderRadius: 11,
     borderWidth: 1,
     borderColor: 'transparent',
   },
-  neutral: {borderColor: colors.border, backgroundColor: colors.surfacePressed},
+  selection: {borderRadius: 11},
+  neutral: {
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surfacePressed,
+  },
   filled: {backgroundColor: colors.accentFill},
   label: {flexShrink: 1},
 }));

@@ -20,6 +20,7 @@ import {
   MIN_TOUCH_SIZE,
   useTheme,
 } from '../../theme';
+import {ScrollEdgeFade} from '../layout/ScrollEdgeFade';
 import {TitleBlock} from '../layout/TitleBlock';
 import {Stack} from '../primitives/Stack';
 import {SheetHandle} from './SheetHandle';
@@ -67,6 +68,7 @@ export function BottomSheet({
     () => ({transform: [{translateY: dragOffset.get()}]}),
     [dragOffset],
   );
+  const safeAreaStyle = {paddingBottom: insets.bottom + 12};
   // On iOS, onModalHide fires while the view controller is still presented; onDismiss, which Android lacks, fires afterwards.
   const closedHandler = {
     [Platform.OS === 'ios' ? 'onDismiss' : 'onModalHide']: () => onClosed?.(),
@@ -104,25 +106,26 @@ export function BottomSheet({
             {minHeight: insets.top + MIN_TOUCH_SIZE},
           ]}
         />
-        <Animated.View
-          style={[styles.sheet, {paddingBottom: insets.bottom}, dragStyle]}>
+        <Animated.View style={[styles.sheet, dragStyle]}>
           <SheetHandle dragOffset={dragOffset} onDismiss={onClose} />
           <ScrollView
             keyboardShouldPersistTaps="handled"
             alwaysBounceVertical={false}
-            contentContainerStyle={styles.content}>
+            contentContainerStyle={[styles.content, !footer && safeAreaStyle]}>
             {title ? (
               <TitleBlock
                 title={title}
                 variant={titleVariant}
                 overline={overline}
                 subtitle={subtitle}
+                style={styles.title}
               />
             ) : null}
             {children}
           </ScrollView>
           {footer ? (
-            <Stack gap={8} style={styles.footer}>
+            <Stack gap={8} style={[styles.footer, safeAreaStyle]}>
+              <ScrollEdgeFade background="backgroundElevated" />
               {footer}
             </Stack>
           ) : null}
@@ -150,9 +153,9 @@ const useStyles = createStyleHook(({colors, radii, spacing}) => ({
     paddingTop: 2,
     paddingBottom: 12,
   },
+  title: {marginBottom: 2},
   footer: {
     paddingHorizontal: spacing.screenGutter,
     paddingTop: 8,
-    paddingBottom: 12,
   },
 }));

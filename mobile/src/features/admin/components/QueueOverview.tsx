@@ -41,16 +41,17 @@ export function QueueOverview({queues, onSelectQueue}: QueueOverviewProps) {
     // An event's card is tall; a single one keeps the next queue in view.
     const cardCount =
       name === 'events' && waitingQueues.length > 1 ? 1 : PREVIEW_CARD_COUNT;
-    const label = totalCount > 1 ? `See all ${totalCount}` : 'See all';
+    const label = `See all ${totalCount}`;
+    const seeAllAction = {
+      label,
+      'aria-label': `${title}: ${label}`,
+      onPress: () => onSelectQueue(name),
+    };
     return (
       <View key={name}>
         <SectionHeader
           title={title}
-          action={{
-            label,
-            'aria-label': `${title}: ${label}`,
-            onPress: () => onSelectQueue(name),
-          }}
+          action={totalCount > cardCount ? seeAllAction : undefined}
         />
         <QueryView query={query} skeleton={<CardSkeleton count={1} />}>
           {() => (

@@ -60,7 +60,7 @@ export function SuspendSheet({
       footer={footer}>
       <TextField
         label="Reason"
-        hint="Shown to them"
+        hint="They'll see this"
         multiline
         minLines={2}
         maxLength={MAX_SUSPENSION_REASON_LENGTH}

@@ -1,12 +1,30 @@
 import {ApiError, type Tribe} from '@samewhere/contract';
+import {ScrollView, StyleSheet} from 'react-native';
 import {isolateBidi} from '../../../formatting';
 import {useAppNavigation} from '../../../navigation/types';
 import {getErrorMessage} from '../../../services';
-import {Banner, BottomBar, EmptyState, Stack} from '../../../ui';
+import {EmptyState, type EmptyStateProps} from '../../../ui';
 
 interface NoAccessStateProps {
   tribe: Tribe | undefined;
   error: unknown;
+}
+
+const NON_MEMBER_STATE: EmptyStateProps = {
+  icon: 'lock-outline',
+  tone: 'neutral',
+  title: "You're not in this tribe",
+  message: 'Only members can read its chat.',
+};
+
+function describeBan(ban: ApiError): EmptyStateProps {
+  const {reason} = ban.details;
+  return {
+    ...NON_MEMBER_STATE,
+    icon: 'account-cancel-outline',
+    message:
+      getErrorMessage(ban) + (reason ? `\nReason: ${isolateBidi(reason)}` : ''),
+  };
 }
 
 /** Replaces the conversation for someone who is not, or is no longer, a member. */
@@ -15,39 +33,24 @@ export function NoAccessState({tribe, error}: NoAccessStateProps) {
   const ban =
     error instanceof ApiError && error.code === 'banned' ? error : null;
   return (
-    <>
-      <Stack flex={1} justify="center">
-        <EmptyState
-          icon="lock-outline"
-          tone="neutral"
-          title="You're not in this tribe"
-          message="Only members can read its chat."
-          action={
-            tribe?.canJoin
-              ? {
-                  label: 'See the tribe',
-                  onPress: () =>
-                    navigation.replace('TribeDetail', {tribeId: tribe.id}),
-                }
-              : {
-                  label: 'Back to your tribes',
-                  onPress: () => navigation.popTo('Tabs', {screen: 'Tribes'}),
-                }
-          }
-        />
-      </Stack>
-      {ban && (
-        <BottomBar>
-          <Banner
-            tone="danger"
-            icon="account-cancel-outline"
-            title={getErrorMessage(ban)}
-            message={
-              ban.details.reason && `Reason: ${isolateBidi(ban.details.reason)}`
-            }
-          />
-        </BottomBar>
-      )}
-    </>
+    <ScrollView contentContainerStyle={styles.content}>
+      <EmptyState
+        {...(ban ? describeBan(ban) : NON_MEMBER_STATE)}
+        action={
+          tribe?.canJoin
+            ? {
+                label: 'See the tribe',
+                onPress: () =>
+                  navigation.replace('TribeDetail', {tribeId: tribe.id}),
+              }
+            : {
+                label: 'Back to your tribes',
+                onPress: () => navigation.popTo('Tabs', {screen: 'Tribes'}),
+              }
+        }
+      />
+    </ScrollView>
   );
 }
+
+const styles = StyleSheet.create({content: {flexGrow: 1}});

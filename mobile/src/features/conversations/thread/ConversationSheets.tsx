@@ -72,7 +72,6 @@ function useMenuActions({
       title: 'Report',
       subtitle: "We can't read your messages, so tell us what happened",
       icon: 'flag-outline',
-      tone: 'danger',
       onPress: () => onChangeSheet('report'),
     },
   ];

@@ -8,7 +8,13 @@ import Animated, {
 } from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createStyleHook, durations} from '../../../theme';
-import {IconButton, PressableScale, useAnnouncement} from '../../../ui';
+import {
+  IconButton,
+  NAVIGATION_BAR_HEIGHT,
+  PressableScale,
+  useAnnouncement,
+  useIsToastVisible,
+} from '../../../ui';
 import {describeNotification} from '../describeNotification';
 import {useOpenNotification} from '../useOpenNotification';
 import {usePushNotifications} from '../usePushNotifications';
@@ -82,8 +88,10 @@ function BannerCard({notification, onOpen, onDismiss}: BannerCardProps) {
 export function NotificationBanner() {
   const {notification, dismissNotification} = usePushNotifications();
   const openNotification = useOpenNotification();
+  const isToastVisible = useIsToastVisible();
   return (
-    notification && (
+    notification &&
+    !isToastVisible && (
       <BannerCard
         key={notification.id}
         notification={notification}
@@ -102,7 +110,8 @@ const useStyles = createStyleHook(({colors, radii, scheme}) => ({
     position: 'absolute',
     start: 10,
     end: 10,
-    marginTop: 4,
+    // Clears the title and buttons of both kinds of top bar.
+    marginTop: NAVIGATION_BAR_HEIGHT + 12,
     paddingEnd: 2,
     flexDirection: 'row',
     alignItems: 'center',

@@ -135,7 +135,7 @@ export function TribeForm({
     <FormScreen
       header={
         <NavigationBar
-          title={tribe ? 'Edit tribe' : 'New tribe'}
+          title={tribe ? 'Edit tribe' : 'Create tribe'}
           backIcon="close"
           onBack={navigation.goBack}
         />
