@@ -226,11 +226,12 @@ test('a member is told why a message is too long, refused, held or restricted, a
     page.getByText('Links from new members are checked first.'),
   ).toBeVisible();
   const messageId = (await ivo.listHistory()).at(-1).id;
+  await expect(page.getByText('Waiting for the host')).toBeVisible();
   await ines.api.reviewTribeMessage({
     params: {tribeId, messageId},
     body: {decision: 'approve'},
   });
-  await expect(page.getByText('Held for review')).toBeHidden();
+  await expect(page.getByText('Waiting for the host')).toBeHidden();
 
   await getComposer(page).fill('Kept draft');
   await ines.api.updatePostingRules({params, body: {slowModeSeconds: 300}});

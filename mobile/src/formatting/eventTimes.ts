@@ -1,10 +1,13 @@
 import type {EventSummary} from '@samewhere/contract';
 import {addMinutes, differenceInCalendarDays, format, parseISO} from 'date-fns';
+import {isolateBidi} from './bidi';
 import {
   formatDayAndMonth,
   formatWeekdayAndDate,
   MAX_WEEKDAY_DISTANCE,
 } from './calendarDays';
+
+const NO_BREAK_SPACE = '\u00A0';
 import type {Instant} from './timestamps';
 
 export type EventTimes = Pick<
@@ -83,6 +86,12 @@ export function formatEventStart(event: EventStart, now?: Instant) {
   return dayOffset >= 0 && dayOffset <= MAX_WEEKDAY_DISTANCE
     ? `${formatEventDay(event, now)} ${time}`
     : `${formatWeekdayAndDate(day, today)}, ${time}`;
+}
+
+/** "Rooftop Jazz at Dusk · Sat 19:30". A line can break after the separator, but not before it or inside the time. */
+export function formatEventTitleAndStart(event: EventStart & {title: string}) {
+  const start = formatEventStart(event).replaceAll(' ', NO_BREAK_SPACE);
+  return `${isolateBidi(event.title)}${NO_BREAK_SPACE}· ${start}`;
 }
 
 /** "Today, 13 May", "Sat, 15 May", or "Fri 14 May – Sun 16 May" for a multi-day event. */

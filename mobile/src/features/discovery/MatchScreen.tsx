@@ -1,7 +1,7 @@
 import type {Connection} from '@samewhere/contract';
 import {useEffect, type ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
-import {formatEventStart, isolateBidi} from '../../formatting';
+import {formatEventTitleAndStart, isolateBidi} from '../../formatting';
 import {useAppNavigation, type StackScreenProps} from '../../navigation/types';
 import {getDisplayableData, QueryErrorState} from '../../queryViews';
 import {useOwnProfile} from '../../services';
@@ -60,9 +60,7 @@ function MatchContent({header, connection}: MatchContentProps) {
         title="It's mutual"
         subtitle={
           `You and ${isolateBidi(displayName)} both connected.` +
-          (sharedEvent
-            ? `\n${isolateBidi(sharedEvent.title)} · ${formatEventStart(sharedEvent)}`
-            : '')
+          (sharedEvent ? `\n${formatEventTitleAndStart(sharedEvent)}` : '')
         }
       />
       <OpenerPicker draft={draft} />
@@ -107,6 +105,6 @@ export function MatchScreen({navigation, route}: StackScreenProps<'Match'>) {
 }
 
 const styles = StyleSheet.create({
-  content: {gap: 4, paddingTop: 0},
+  content: {gap: 10, paddingTop: 0},
   title: {marginBottom: 12},
 });

@@ -30,6 +30,7 @@ export function ProfileScreen({
   const query = useProfileQuery(userId);
   const {data: connections = []} = usePersonConnectionsQuery(userId);
   const profile = getDisplayableData(query);
+  const hasCover = profile !== undefined || !query.error;
   const [sheet, setSheet] = useState<SafetySheetName | null>(null);
   // A block removes the profile from the cache while its sheet is still open.
   const [sheetPerson, setSheetPerson] = useState<UserSummary>();
@@ -67,8 +68,8 @@ export function ProfileScreen({
   }
 
   return (
-    <Screen edges={[]}>
-      <NavigationBar floating onBack={navigation.goBack} />
+    <Screen edges={hasCover ? [] : ['top']}>
+      <NavigationBar floating={hasCover} onBack={navigation.goBack} />
       <QueryView query={query} skeleton={<ProfileSkeleton />}>
         {loadedProfile => (
           <>

@@ -99,7 +99,7 @@ const useStyles = createStyleHook(({colors, radii}) => ({
   button: {
     minHeight: 52,
     justifyContent: 'center',
-    paddingHorizontal: 16,
+    paddingHorizontal: 14,
     paddingVertical: 6,
     borderRadius: radii.large,
   },

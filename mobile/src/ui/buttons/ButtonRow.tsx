@@ -28,7 +28,7 @@ export function ButtonRow({grow = 'all', style, children}: ButtonRowProps) {
           style={[
             styles.cell,
             grow === 'all' && equalCellStyle,
-            index === buttons.length - 1 && styles.lastCell,
+            grow === 'last' && index === buttons.length - 1 && styles.mainCell,
           ]}>
           {button}
         </View>
@@ -40,6 +40,7 @@ export function ButtonRow({grow = 'all', style, children}: ButtonRowProps) {
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', flexWrap: 'wrap', gap: 8},
   stack: {gap: 8},
-  cell: {maxWidth: '100%'},
-  lastCell: {flexGrow: 1},
+  // A button that wraps onto a line of its own fills it.
+  cell: {flexGrow: 1, maxWidth: '100%'},
+  mainCell: {flexGrow: 100},
 });

@@ -76,5 +76,6 @@ const useStyles = createStyleHook(({colors, spacing}) => ({
     alignItems: 'center',
     gap: 10,
     marginEnd: 8,
+    paddingVertical: 6,
   },
 }));

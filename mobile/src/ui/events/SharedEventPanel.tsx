@@ -1,12 +1,8 @@
 import type {SharedEvent} from '@samewhere/contract';
-import {
-  useWindowDimensions,
-  View,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import {View, type StyleProp, type ViewStyle} from 'react-native';
 import {formatEventStart, getEventPhase} from '../../formatting';
 import {createStyleHook} from '../../theme';
+import {useIsNarrowLayout} from '../hooks/useIsNarrowLayout';
 import {IntentTag} from '../labels/IntentTag';
 import {Card} from '../lists/Card';
 import {Divider} from '../primitives/Divider';
@@ -35,8 +31,7 @@ export function SharedEventPanel({
   style,
 }: SharedEventPanelProps) {
   const styles = useStyles();
-  const {width, fontScale} = useWindowDimensions();
-  const isStacked = width / fontScale < MIN_SIDE_BY_SIDE_WIDTH;
+  const isStacked = useIsNarrowLayout(MIN_SIDE_BY_SIDE_WIDTH);
   const isSameIntent = event.viewerIntent === event.intent;
   const attendance =
     getEventPhase(event) === 'ended' ? 'You both went' : "You're both going";

@@ -36,6 +36,7 @@ export function SectionHeader({
         <Text
           variant="caption"
           weight="500"
+          align="right"
           color="textTertiary"
           style={styles.hint}>
           {hint}
@@ -48,6 +49,6 @@ export function SectionHeader({
 
 const styles = StyleSheet.create({
   header: {minHeight: MIN_TOUCH_SIZE},
-  title: {flexGrow: 1, flexShrink: 1},
+  title: {flexGrow: 1, flexShrink: 1, paddingVertical: 10},
   hint: {flexShrink: 1},
 });

@@ -50,7 +50,8 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     paddingHorizontal: 10,
     paddingVertical: 2,
-    borderRadius: radii.full,
+    // Not `full`, which would crowd the corners of a label that wraps.
+    borderRadius: radii.bubble,
   },
   withIcon: {paddingStart: 8},
   label: {flexShrink: 1},

@@ -95,5 +95,5 @@ const styles = StyleSheet.create({
     zIndex: 1,
   },
   side: {minWidth: MIN_TOUCH_SIZE},
-  center: {pointerEvents: 'box-none'},
+  center: {pointerEvents: 'box-none', paddingVertical: 6},
 });

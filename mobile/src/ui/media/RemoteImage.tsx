@@ -6,6 +6,9 @@ import {createStyleHook, durations} from '../../theme';
 // In a browser, expo-image fades an image out instead of in when its parent renders during decoding.
 const FADE_DURATION_MS = Platform.select({native: durations.selection});
 
+/** The `contentPosition` of a person's photo in a wide frame: faces are usually above the centre. */
+export const PORTRAIT_POSITION = {top: '40%', left: '50%'} as const;
+
 interface RemoteImageProps extends Omit<ImageProps, 'source'> {
   image: ImageAsset;
   size?: 'thumbnail' | 'full';

@@ -11,7 +11,11 @@ import {
   type TextVariant,
 } from '../../theme';
 
-const DISPLAY_MAX_FONT_SCALE = 1.5;
+// Keeps `title1` smaller than `display`, and a long word of either on one line.
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.5,
+  title1: 1.7,
+};
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -44,9 +48,7 @@ export function Text(props: TextProps) {
   return (
     <DefaultsContext value={NESTED_DEFAULTS}>
       <NativeText
-        maxFontSizeMultiplier={
-          variant === 'display' ? DISPLAY_MAX_FONT_SCALE : undefined
-        }
+        maxFontSizeMultiplier={variant && MAX_FONT_SCALES[variant]}
         {...textProps}
         style={[
           variant && theme.typography[variant],

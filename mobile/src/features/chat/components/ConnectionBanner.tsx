@@ -26,7 +26,6 @@ export function ConnectionBanner() {
       tone="warning"
       icon="cloud-off-outline"
       title={isOffline ? "You're offline." : "Couldn't refresh."}
-      message="Showing saved messages."
       action={{label: 'Reconnect', onPress: retryConnection}}
       style={styles.banner}
     />

@@ -1,6 +1,7 @@
 import {StyleSheet} from 'react-native';
 import {formatTime} from '../../../formatting';
 import {MessageStatusLine, Stack, Text, type MessageStatus} from '../../../ui';
+import {useTribeQuery} from '../../tribes/queries';
 import {useChatClient} from '../contexts';
 import type {MessageRowData} from '../list/chatRows';
 import {explainHold, explainRefusal} from './messageLabels';
@@ -10,26 +11,42 @@ interface DeliveryStatusProps {
   status: MessageStatus;
 }
 
+/** Admins, not the host, review the messages of a small group and of moderators. */
+function HeldStatusLine({tribeId}: {tribeId: string}) {
+  const tribe = useTribeQuery(tribeId).data;
+  const isReviewedByHost = tribe?.role === 'member' && tribe.kind !== 'group';
+  return (
+    <MessageStatusLine
+      status="held"
+      label={isReviewedByHost ? undefined : 'Waiting for review'}
+    />
+  );
+}
+
 /** The state of the viewer's own message, with the reason when it was refused or held. */
 export function DeliveryStatus({
   row: {message, outboxEntry},
   status,
 }: DeliveryStatusProps) {
   const {outbox} = useChatClient();
-  const labels: Partial<Record<MessageStatus, string>> = {
-    sent: `Sent ${formatTime(message.createdAt)}`,
-    held: 'Held for review',
-  };
   const explanation = outboxEntry?.refusal
     ? explainRefusal(outboxEntry.refusal)
     : message.holdReason && explainHold(message.holdReason);
   return (
     <Stack>
-      <MessageStatusLine
-        status={status}
-        label={labels[status]}
-        onRetry={() => outbox.retryEntry(message.id)}
-      />
+      {status === 'held' ? (
+        <HeldStatusLine tribeId={message.tribeId} />
+      ) : (
+        <MessageStatusLine
+          status={status}
+          label={
+            status === 'sent'
+              ? `Sent ${formatTime(message.createdAt)}`
+              : undefined
+          }
+          onRetry={() => outbox.retryEntry(message.id)}
+        />
+      )}
       {explanation ? (
         <Text
           variant="caption"

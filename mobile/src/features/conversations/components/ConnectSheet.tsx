@@ -4,7 +4,7 @@ import type {
   UserSummary,
 } from '@samewhere/contract';
 import {useState} from 'react';
-import {formatEventStart, isolateBidi} from '../../../formatting';
+import {formatEventTitleAndStart, isolateBidi} from '../../../formatting';
 import {
   BottomSheet,
   Button,
@@ -100,7 +100,7 @@ export function ConnectSheet({
               2
             }>{`Say hi to ${isolateBidi(person.displayName)}`}</Text>
           <Text variant="footnote" color="textSecondary" numberOfLines={2}>
-            {`${isolateBidi(sharedEvent.title)} · ${formatEventStart(sharedEvent)}`}
+            {formatEventTitleAndStart(sharedEvent)}
           </Text>
         </Stack>
       </Row>

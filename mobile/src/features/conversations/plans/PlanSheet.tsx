@@ -1,5 +1,5 @@
 import type {MessageContent, Plan, SharedEvent} from '@samewhere/contract';
-import {formatEventStart, isolateBidi} from '../../../formatting';
+import {formatEventTitleAndStart} from '../../../formatting';
 import {BottomSheet, Button, type SheetProps} from '../../../ui';
 import {createCounterProposal, createProposal} from './planContent';
 import {PlanFields} from './PlanFields';
@@ -42,7 +42,7 @@ export function PlanSheet({
       title={basePlan ? 'Suggest a change' : 'Propose a plan'}
       subtitle={
         sharedEvent
-          ? `${isolateBidi(sharedEvent.title)} · ${formatEventStart(sharedEvent)}`
+          ? formatEventTitleAndStart(sharedEvent)
           : 'Pick a time and a place to meet.'
       }
       footer={

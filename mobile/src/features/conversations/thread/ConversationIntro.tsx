@@ -1,5 +1,5 @@
 import type {ConversationPreview, SharedEvent} from '@samewhere/contract';
-import {formatEventStart, isolateBidi} from '../../../formatting';
+import {formatEventTitleAndStart, isolateBidi} from '../../../formatting';
 import {useAppNavigation} from '../../../navigation/types';
 import {INTENT_DESCRIPTORS} from '../../../theme';
 import {
@@ -63,11 +63,9 @@ export function ConversationIntro({
           <Row gap={12}>
             <EventThumbnail event={sharedEvent} size={48} />
             <Stack flex={1} gap={2}>
-              <Text
-                variant="label"
-                numberOfLines={
-                  2
-                }>{`${isolateBidi(sharedEvent.title)} · ${formatEventStart(sharedEvent)}`}</Text>
+              <Text variant="label" numberOfLines={2}>
+                {formatEventTitleAndStart(sharedEvent)}
+              </Text>
               {listIntentLines(sharedEvent, peer.displayName).map(
                 ({intent, label}) => (
                   <IconLabel

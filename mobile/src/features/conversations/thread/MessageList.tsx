@@ -8,6 +8,7 @@ import {ConversationIntro} from './ConversationIntro';
 import {OpenerSuggestions} from './OpenerSuggestions';
 import {TimelineItem, type MessageHandlers} from './TimelineItem';
 import type {TimelineRow} from './timelineRows';
+import {useEndAnchor} from './useEndAnchor';
 import {useTimeline} from './useTimeline';
 
 const ANCHOR_TO_END = {
@@ -26,6 +27,9 @@ export const MessageList = memo(
       conversation.peer.userId,
     );
     const listRef = useRef<FlashListRef<TimelineRow>>(null);
+    const anchorProps = useEndAnchor(() =>
+      listRef.current?.getNativeScrollRef()?.scrollToEnd({animated: false}),
+    );
     const lastEntry = rows?.at(-1)?.entry;
     const lastOwnMessageId =
       lastEntry?.kind === 'message' && lastEntry.isOwn ? lastEntry.id : null;
@@ -77,7 +81,7 @@ export const MessageList = memo(
           <TimelineItem {...item} {...handlers} conversation={conversation} />
         )}
         ListHeaderComponent={header}
-
+        {...anchorProps}
         maintainVisibleContentPosition={ANCHOR_TO_END}
         onStartReached={loadPreviousPage}
         onStartReachedThreshold={0.5}

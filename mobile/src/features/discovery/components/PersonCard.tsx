@@ -1,6 +1,6 @@
 import type {ExploreCard, Mode} from '@samewhere/contract';
 import {memo} from 'react';
-import {ScrollView, View} from 'react-native';
+import {ScrollView, useWindowDimensions, View} from 'react-native';
 import {useAppNavigation} from '../../../navigation/types';
 import {createStyleHook} from '../../../theme';
 import {
@@ -10,11 +10,15 @@ import {
   Row,
   SharedEventPanel,
   Stack,
+  Tag,
   Text,
   TextLink,
 } from '../../../ui';
 import {formatIntroduction, formatRankingReason, isLongName} from '../cardText';
 import {PhotoPager} from './PhotoPager';
+
+// Below this screen height, in points at font scale 1, the shared event is out of view until the card scrolls.
+const MIN_FULL_CARD_HEIGHT = 700;
 
 interface PersonCardProps {
   card: ExploreCard;
@@ -34,6 +38,7 @@ function PersonCardView({
   const navigation = useAppNavigation();
   const {userId, displayName} = card;
   const [event] = card.sharedEvents;
+  const {height, fontScale} = useWindowDimensions();
   const introduction = formatIntroduction(card);
   return (
     <View style={styles.card}>
@@ -42,6 +47,16 @@ function PersonCardView({
         contentContainerStyle={styles.content}>
         <View style={styles.photo}>
           <PhotoPager card={card} disabled={disabled} />
+          {event && height / fontScale < MIN_FULL_CARD_HEIGHT && (
+            <Row aria-hidden style={styles.eventTag}>
+              <Tag
+                tone="onMedia"
+                icon="calendar-blank-outline"
+                label={event.title}
+                numberOfLines={1}
+              />
+            </Row>
+          )}
           <IconButton
             icon="dots-horizontal"
             label={`More options for ${displayName}`}
@@ -52,13 +67,13 @@ function PersonCardView({
           />
         </View>
         <Stack gap={2} style={styles.details}>
-          <Row gap={12}>
+          <Row wrap justify="space-between" style={styles.nameLine}>
             <PersonName
               role="heading"
               name={displayName}
               age={card.age}
               variant={isLongName(displayName) ? 'title2' : 'title1'}
-              style={styles.fill}
+              style={styles.name}
             />
             <TextLink
               label="Profile"
@@ -110,7 +125,16 @@ const useStyles = createStyleHook(({colors, radii}) => ({
   content: {flexGrow: 1},
   photo: {flexGrow: 1, minHeight: 160},
   optionsButton: {position: 'absolute', top: 20, right: 8},
+  eventTag: {
+    position: 'absolute',
+    bottom: 8,
+    start: 12,
+    end: 12,
+    pointerEvents: 'none',
+  },
   details: {paddingHorizontal: 16, paddingTop: 10, paddingBottom: 12},
+  nameLine: {columnGap: 12, rowGap: 2},
+  name: {flexShrink: 1},
   fill: {flex: 1},
   event: {marginTop: 8},
   reason: {

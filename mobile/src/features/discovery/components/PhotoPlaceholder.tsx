@@ -1,6 +1,7 @@
+import {LinearGradient} from 'expo-linear-gradient';
 import {StyleSheet} from 'react-native';
 import {useTheme} from '../../../theme';
-import {Avatar, Stack, type AvatarUser} from '../../../ui';
+import {Avatar, type AvatarUser} from '../../../ui';
 
 /** Fills its parent with the initial of a person who has no photo. */
 export function PhotoPlaceholder({
@@ -12,15 +13,14 @@ export function PhotoPlaceholder({
 }) {
   const {colors} = useTheme();
   return (
-    <Stack
-      align="center"
-      justify="center"
-      style={[StyleSheet.absoluteFill, {backgroundColor: colors.accentSubtle}]}>
-      <Avatar
-        user={user}
-        size={avatarSize}
-        style={{backgroundColor: colors.surface}}
-      />
-    </Stack>
+    <LinearGradient
+      colors={[colors.accentFill, colors.accentSubtle]}
+      style={[StyleSheet.absoluteFill, styles.container]}>
+      <Avatar user={user} size={avatarSize} />
+    </LinearGradient>
   );
 }
+
+const styles = StyleSheet.create({
+  container: {alignItems: 'center', justifyContent: 'center'},
+});

@@ -9,7 +9,7 @@ import {
 } from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {spacing} from '../../../theme';
-import {RemoteImage, Tag} from '../../../ui';
+import {PORTRAIT_POSITION, RemoteImage, Tag} from '../../../ui';
 import {PhotoPlaceholder} from '../components/PhotoPlaceholder';
 
 const MAX_SCREEN_HEIGHT_SHARE = 0.42;
@@ -45,7 +45,7 @@ export function ProfileCover({profile, onOpenPhoto}: ProfileCoverProps) {
             onPress={() => onOpenPhoto(index)}>
             <RemoteImage
               image={photo}
-              contentPosition={{top: '35%'}}
+              contentPosition={PORTRAIT_POSITION}
               style={{width, height}}
             />
           </Pressable>

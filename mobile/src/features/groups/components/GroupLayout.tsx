@@ -50,11 +50,11 @@ export function GroupLayout({
         />
         <TitleBlock title={title} subtitle={subtitle} align="center" />
         {children}
-      </ScrollView>
-      <BottomBar variant="plain" style={styles.actions}>
         <IconLabel icon="lock-outline" style={styles.privacyNote}>
           {`A private tribe for ${GROUP_SIZE_RANGE} people`}
         </IconLabel>
+      </ScrollView>
+      <BottomBar variant="plain" style={styles.actions}>
         {actions}
       </BottomBar>
     </>
@@ -62,7 +62,12 @@ export function GroupLayout({
 }
 
 const styles = StyleSheet.create({
-  content: {paddingHorizontal: spacing.screenGutter, gap: 10},
-  actions: {gap: 2, paddingTop: 8},
-  privacyNote: {alignSelf: 'center', marginBottom: 6},
+  content: {
+    flexGrow: 1,
+    paddingBottom: 10,
+    paddingHorizontal: spacing.screenGutter,
+    gap: 10,
+  },
+  actions: {gap: 2, paddingTop: 2},
+  privacyNote: {alignSelf: 'center', marginTop: 'auto'},
 });
