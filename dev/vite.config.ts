@@ -1,5 +1,6 @@
+import path from 'node:path';
 import react from '@vitejs/plugin-react';
-import {defineConfig} from 'vite';
+import {defineConfig, type Plugin} from 'vite';
 
 const extensions = [
   '.web.tsx',
@@ -29,10 +30,21 @@ const define = {
   'process.env.EXPO_OS': '"web"',
 };
 
+/** Gives the app's own modules, and no library, the `react-native` that scales fonts. */
+const fontScalingPlugin: Plugin = {
+  name: 'font-scaling',
+  enforce: 'pre',
+  // The alias has already replaced the specifier.
+  resolveId: (specifier, importer) =>
+    specifier === 'react-native-web' && importer?.includes('/mobile/src/')
+      ? path.join(import.meta.dirname, 'src/browser/standIns/reactNative.tsx')
+      : null,
+};
+
 export default defineConfig({
   appType: 'mpa',
   clearScreen: false,
-  plugins: [react()],
+  plugins: [fontScalingPlugin, react()],
   server: {warmup: {clientFiles: ['src/browser/PreviewApp.tsx']}},
   define,
   resolve: {

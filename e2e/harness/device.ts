@@ -71,6 +71,14 @@ export function openLink(page: Page, url: string) {
   return dispatchSystemEvent(page, {name: 'system:link', detail: url});
 }
 
+/** Sets the phone's text size; 2 is 200%. */
+export function setFontScale(page: Page, fontScale: number) {
+  return dispatchSystemEvent(page, {
+    name: 'system:fontScale',
+    detail: fontScale,
+  });
+}
+
 export function emitPush(page: Page, notification: AppNotification) {
   return dispatchSystemEvent(page, {name: 'system:push', detail: notification});
 }

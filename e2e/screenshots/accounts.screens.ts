@@ -19,19 +19,17 @@ import {uploadDemoImage} from './demoContent';
 const BIO =
   'New in town and collecting rooftop views. Will trade restaurant tips for jazz records.';
 const PHOTO_NAMES = ['portraits/maya', 'covers/hike', 'covers/clay'] as const;
-const NARROW = {narrow: true};
-
 test('sign-in screens', async ({openApp, server}) => {
   const email = 'maya.costa@example.com';
   const page = await openApp();
   await expect(getButton(page, 'Continue with Apple')).toBeVisible();
-  await captureScreen(page, 'welcome', NARROW);
+  await captureScreen(page, 'welcome');
   await submitEmail(page, email);
   await page
     .getByLabel('Sign-in code')
     .fill(getIncorrectCode(server.inbox.getLatestSignInCode(email)));
   await expect(getButton(page, 'Try again')).toBeVisible();
-  await captureScreen(page, 'sign-in-code', NARROW);
+  await captureScreen(page, 'sign-in-code');
   await getButton(page, 'Change e-mail').click();
   await captureScreen(page, 'sign-in-email');
   await goOffline(page);
@@ -45,7 +43,7 @@ test('onboarding screens', async ({fixtures, openApp}) => {
   const page = await openApp({user: await fixtures.createAccount()});
   await page.getByRole('textbox', {name: 'Bio'}).fill(BIO);
   await submitAboutStep(page, 'Maya', `${new Date().getFullYear() - 16}-01-01`);
-  await captureScreen(page, 'onboarding-about', NARROW);
+  await captureScreen(page, 'onboarding-about');
   await submitAboutStep(page);
   await page.getByLabel('Search cities').fill('Li');
   await expect(page.getByRole('radio', {name: 'Lima'})).toBeVisible();
@@ -72,7 +70,7 @@ test('onboarding screens', async ({fixtures, openApp}) => {
     buffer: Buffer.from(await createVideoFile({durationSeconds: 24})),
   });
   await expect(page.getByText('Uploaded', {exact: true})).toBeVisible();
-  await captureScreen(page, 'onboarding-media', NARROW);
+  await captureScreen(page, 'onboarding-media');
   await denyMediaAccess(page);
   await getButton(page, 'Add photo 5').click();
   await getButton(page, 'Take a photo').click();
@@ -102,7 +100,7 @@ test('settings screens', async ({fixtures, openApp}) => {
   const page = await openApp({user});
   await page.getByRole('tab', {name: 'You'}).click();
   await expect(getButton(page, /^Blocked people\s*1/)).toBeVisible();
-  await captureScreen(page, 'you', NARROW);
+  await captureScreen(page, 'you');
 
   for (const [openLabel, name, closeLabel] of [
     ['Edit profile', 'you-edit-profile', 'Back'],

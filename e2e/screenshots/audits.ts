@@ -12,11 +12,15 @@ const CONTROL_SELECTOR = [
   ),
 ].join();
 
-export async function listAxeViolations(page: Page) {
-  const {violations} = await new AxeBuilder({page})
+/** Runs every rule, or only `ruleIds`. */
+export async function listAxeViolations(page: Page, ruleIds?: string[]) {
+  // Evaluating axe-core takes longer than an analysis, so a page loads it once.
+  const isLoaded = await page.evaluate(() => 'axe' in window);
+  const axeSource = isLoaded ? ';' : undefined;
+  const {violations} = await new AxeBuilder({page, axeSource})
     // The default mode opens a second page in order to merge results of iframes.
     .setLegacyMode()
-    .options({resultTypes: ['violations']})
+    .options({resultTypes: ['violations'], ...(ruleIds && {runOnly: ruleIds})})
     // A native scroll view is accessible without a tabindex.
     .disableRules('scrollable-region-focusable')
     .analyze();

@@ -73,8 +73,8 @@ async function createConversation(fixtures) {
   return {tribeId, maya, amara};
 }
 
-async function captureSheet(page, name, options) {
-  await captureScreen(page, name, options);
+async function captureSheet(page, name) {
+  await captureScreen(page, name);
   await page.getByRole('button', {name: 'Close sheet'}).click();
   await expect(page.getByRole('dialog')).toHaveCount(0);
 }
@@ -87,10 +87,10 @@ test('tribe chat as the host', async ({openApp, fixtures}) => {
   ).toBeVisible();
   await amara.socket.sendEvent('tribe:typing', {tribeId});
   await expect(page.getByText('is typing')).toBeVisible();
-  await captureScreen(page, 'chat', {narrow: true});
+  await captureScreen(page, 'chat');
 
   await pressAndHold(getChatText(page, REPLY_TEXT));
-  await captureScreen(page, 'chat-menu-host', {narrow: true});
+  await captureScreen(page, 'chat-menu-host');
   await page.getByRole('button', {name: 'More reactions'}).click();
   await captureSheet(page, 'chat-reaction-picker');
   await chooseMessageAction(page, REPLY_TEXT, 'Remove message');
@@ -105,7 +105,7 @@ test('tribe chat as the host', async ({openApp, fixtures}) => {
   await page.getByLabel('Question').fill('Breakfast afterwards?');
   await page.getByRole('button', {name: 'Add an option'}).click();
   await page.getByRole('button', {name: 'Send poll'}).click();
-  await captureSheet(page, 'chat-poll-form', {narrow: true});
+  await captureSheet(page, 'chat-poll-form');
 });
 
 test('tribe chat as a member', async ({openApp, fixtures}) => {
@@ -120,7 +120,7 @@ test('tribe chat as a member', async ({openApp, fixtures}) => {
   await chooseMessageAction(page, REPLY_TEXT, 'Reply');
   await getComposer(page).fill('Can I ride with @');
   await expect(page.getByRole('button', {name: 'Mention Kofi'})).toBeAttached();
-  await captureScreen(page, 'chat-composing', {narrow: true});
+  await captureScreen(page, 'chat-composing');
 
   await maya.api.updatePostingRules({params, body: {slowModeSeconds: 0}});
   await getComposer(page).fill('Last year');
@@ -186,5 +186,5 @@ test('tribe chat states', async ({openApp, fixtures, pageErrors}) => {
   await goOffline(page);
   await sendChatText(page, 'I have two spare seats');
   await expect(page.getByText('Not sent')).toBeVisible();
-  await captureScreen(page, 'chat-offline', {narrow: true});
+  await captureScreen(page, 'chat-offline');
 });

@@ -6,10 +6,8 @@ import {createVideoFile} from '@samewhere/server/test/mediaFiles';
 import {expect, goOffline, test} from '../harness';
 import {getButton} from '../harness/accounts';
 import {dragTopCard, expectTopCard, selectTab} from '../harness/explore';
-import {captureScreen} from './captureScreen';
+import {captureScreen, captureWhenVisible} from './captureScreen';
 import {createPortraitUser, uploadDemoImage} from './demoContent';
-
-const NARROW = {narrow: true};
 
 async function createEvent(fixtures, title, categoryId, cover) {
   const host = await fixtures.createUser();
@@ -67,17 +65,10 @@ async function createExploreScene(fixtures) {
   return {maya, rafa};
 }
 
-async function captureWhenVisible(page, text, name, options?) {
-  await expect(
-    page.getByText(text).filter({visible: true}).first(),
-  ).toBeVisible();
-  await captureScreen(page, name, options);
-}
-
 test('Social Explore and Profile', async ({openApp, fixtures}) => {
   const page = await openApp({user: (await createExploreScene(fixtures)).maya});
   await selectTab(page, 'Explore');
-  await captureWhenVisible(page, 'Shown first', 'explore-social', NARROW);
+  await captureWhenVisible(page, 'Shown first', 'explore-social');
   await dragTopCard(page, 120);
   await captureScreen(page, 'explore-drag');
   await page.mouse.up();
@@ -85,7 +76,7 @@ test('Social Explore and Profile', async ({openApp, fixtures}) => {
   await getButton(page, 'More options for Ines').click();
   await captureWhenVisible(page, 'View profile', 'explore-options');
   await getButton(page, 'View profile').click();
-  await captureWhenVisible(page, 'Ceramics teacher', 'profile', NARROW);
+  await captureWhenVisible(page, 'Ceramics teacher', 'profile');
   await getButton(page, /^Play video/).click();
   await captureScreen(page, 'profile-video');
   await getButton(page, 'Close').click();
@@ -109,14 +100,14 @@ test('Romantic Explore and Match', async ({openApp, fixtures}) => {
   await captureWhenVisible(page, 'First jazz night', 'explore-romantic');
   await getButton(page, 'Filters').click();
   await page.getByRole('radio', {name: 'Rooftop Jazz'}).click();
-  await captureScreen(page, 'explore-filters', NARROW);
+  await captureScreen(page, 'explore-filters');
   await getButton(page, /^Romantic preferences/).click();
-  await captureWhenVisible(page, 'Your gender', 'romantic-preferences', NARROW);
+  await captureWhenVisible(page, 'Your gender', 'romantic-preferences');
   await getButton(page, 'Back').click();
   await sendConnect(rafa, maya, 'romantic');
   await captureWhenVisible(page, 'First jazz night', 'explore-filtered');
   await getButton(page, 'Connect').click();
-  await captureWhenVisible(page, 'Pick an opener', 'match', NARROW);
+  await captureWhenVisible(page, 'Pick an opener', 'match');
 });
 
 test('Explore states', async ({openApp, fixtures}) => {
@@ -146,7 +137,7 @@ test('Explore states', async ({openApp, fixtures}) => {
   await getButton(page, 'Browse events').click();
   await selectTab(page, 'Explore');
   await expectTopCard(page, displayName);
-  await captureScreen(page, 'explore-long-text', NARROW);
+  await captureScreen(page, 'explore-long-text');
   await getButton(page, 'Profile').click();
   await captureWhenVisible(page, 'Report', 'profile-long-text');
   await getButton(page, 'Back').click();
@@ -177,7 +168,7 @@ test('Small group', async ({openApp, fixtures}) => {
   await addMember('Leila', 'Vegetarian, happy to split plates.');
   await addMember('Kofi', 'I know the good dumpling stall.');
   await addMember('Elsa', 'New here. Show me everything.');
-  await captureWhenVisible(page, 'Five of you', 'group-ready', NARROW);
+  await captureWhenVisible(page, 'Five of you', 'group-ready');
   await getButton(page, 'Leave this group').click();
   await captureWhenVisible(page, 'Leave this group?', 'group-leave');
   await getButton(page, 'Leave group').click();

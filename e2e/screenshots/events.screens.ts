@@ -96,18 +96,18 @@ test('browsing and joining events', async ({fixtures, openApp}) => {
   const {viewer} = await createEventCity(fixtures);
   const page = await openApp({user: viewer});
   await expect(getButton(page, /Rooftop Jazz/)).toBeVisible();
-  await captureScreen(page, 'events-list', {narrow: true});
+  await captureScreen(page, 'events-list');
 
   await getButton(page, /Rooftop Jazz/).click();
   await expect(page.getByText('Why people are going')).toBeVisible();
-  await captureScreen(page, 'events-detail', {narrow: true});
+  await captureScreen(page, 'events-detail');
 
   await getButton(page, 'Join event').click();
   await page.getByRole('radio', {name: 'Make friends'}).click();
   await page
     .getByRole('textbox')
     .fill('New in town and coming solo. Say hi if you like Brazilian jazz!');
-  await captureScreen(page, 'events-intent-sheet', {narrow: true});
+  await captureScreen(page, 'events-intent-sheet');
 
   await getButton(page, 'Join event and tribe').click();
   await expect(page.getByRole('dialog')).toBeHidden();
@@ -116,7 +116,7 @@ test('browsing and joining events', async ({fixtures, openApp}) => {
 
   await getButton(page, "See who's going").click();
   await expect(getButton(page, 'Message Amara')).toBeVisible();
-  await captureScreen(page, 'events-attendees', {narrow: true});
+  await captureScreen(page, 'events-attendees');
 
   await getButton(page, 'Search').click();
   await page.getByRole('textbox').fill('Bea');
@@ -183,7 +183,7 @@ test('states of the event list', async ({server, openApp}) => {
   await page.getByRole('checkbox', {name: 'Music'}).click();
   await page.getByRole('radio', {name: 'Any'}).click();
   await expect(getVisibleText(page, /Last updated/)).toBeVisible();
-  await captureScreen(page, 'events-empty-offline', {narrow: true});
+  await captureScreen(page, 'events-empty-offline');
 });
 
 test('creating an event', async ({fixtures, openApp}) => {
@@ -202,7 +202,7 @@ test('creating an event', async ({fixtures, openApp}) => {
   });
   await fillEventBasics(page, 'Clay & Coffee Morning');
   await expect(getButton(page, 'Edit cover image')).toBeVisible();
-  await captureScreen(page, 'events-form-basics', {narrow: true});
+  await captureScreen(page, 'events-form-basics');
   await getButton(page, 'Close').click();
   await captureScreen(page, 'events-form-draft-sheet');
   await getButton(page, 'Close sheet').click();
@@ -210,7 +210,7 @@ test('creating an event', async ({fixtures, openApp}) => {
   await getButton(page, 'Next: when and where').click();
   await fillEventLogistics(page);
   await page.getByRole('textbox', {name: 'Capacity'}).fill('12');
-  await captureScreen(page, 'events-form-logistics', {narrow: true});
+  await captureScreen(page, 'events-form-logistics');
   await getButton(page, 'Next: review').click();
   await captureScreen(page, 'events-form-review');
   await getButton(page, 'Submit for review').click();
@@ -238,7 +238,7 @@ test('hosted events', async ({fixtures, openApp}) => {
   const page = await openApp({user: host});
   await openHostedEvents(page);
   await expect(page.getByText('Edit in review')).toBeVisible();
-  await captureScreen(page, 'events-hosting', {narrow: true});
+  await captureScreen(page, 'events-hosting');
 
   await getButton(page, 'Cancel event').nth(1).click();
   await captureScreen(page, 'events-cancel-sheet');
@@ -272,11 +272,11 @@ test('long and right-to-left text in a running multi-day event', async ({
   await fixtures.joinEvent([host, viewer], event.id, 'activity_partners');
   const page = await openApp({user: viewer, timezoneId: 'America/Lima'});
   await expect(getButton(page, /Street Food/)).toBeVisible();
-  await captureScreen(page, 'events-long-list', {narrow: true});
+  await captureScreen(page, 'events-long-list');
   await getButton(page, /Street Food/).click();
   await expect(page.getByText('Why people are going')).toBeVisible();
-  await captureScreen(page, 'events-long-detail', {narrow: true});
+  await captureScreen(page, 'events-long-detail');
   await getButton(page, "See who's going").click();
   await expect(getButton(page, /^Message/)).toBeVisible();
-  await captureScreen(page, 'events-long-attendees', {narrow: true});
+  await captureScreen(page, 'events-long-attendees');
 });

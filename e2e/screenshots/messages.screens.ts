@@ -60,7 +60,7 @@ test('Connect sheet and plans', async ({fixtures, openApp}) => {
   const {page, inesPage} = await createScenario(fixtures, openApp);
   await selectTab(page, 'Explore');
   await getButton(page, /^Connect/).click();
-  await captureScreen(page, 'connect-openers', {narrow: true});
+  await captureScreen(page, 'connect-openers');
   await selectTab(page, 'Propose a plan');
   await page
     .getByRole('textbox', {name: 'Meeting point'})
@@ -71,7 +71,7 @@ test('Connect sheet and plans', async ({fixtures, openApp}) => {
 
   await openConversation(inesPage, 'Maya');
   await expect(getButton(inesPage, 'Accept plan')).toBeVisible();
-  await captureScreen(inesPage, 'conversation-request', {narrow: true});
+  await captureScreen(inesPage, 'conversation-request');
   await getButton(inesPage, 'Suggest a change').click();
   await inesPage
     .getByRole('textbox', {name: 'Meeting point'})
@@ -81,7 +81,7 @@ test('Connect sheet and plans', async ({fixtures, openApp}) => {
   await openConversation(page, 'Ines');
   await getButton(page, 'Accept plan').click();
   await expect(page.getByTestId('accepted-plan')).toBeVisible();
-  await captureScreen(page, 'conversation-plan-accepted', {narrow: true});
+  await captureScreen(page, 'conversation-plan-accepted');
 });
 
 test('Messages and Requests', async ({fixtures, openApp}) => {
@@ -133,13 +133,13 @@ test('Messages and Requests', async ({fixtures, openApp}) => {
   }
   await goOffline(inesPage);
   await sendPrivateMessage(page, 'Milk or no milk?');
-  await captureScreen(page, 'conversation', {narrow: true});
+  await captureScreen(page, 'conversation');
   await getButton(page, 'Back').click();
   await goOnline(inesPage);
   await expect(getMessage(inesPage, /Milk or no milk/)).toBeVisible();
   await sendPrivateMessage(inesPage, "No milk. I'll bring the pastries.");
   await expect(getButton(page, /Ines.*1 unread/)).toBeVisible();
-  await captureScreen(page, 'messages', {narrow: true});
+  await captureScreen(page, 'messages');
   await getButton(page, 'See all requests').click();
   await captureScreen(page, 'messages-requests');
   await getButton(page, 'Back').click();
@@ -174,7 +174,7 @@ test('keys and safety', async ({fixtures, openApp}) => {
   await getButton(page, 'Back').click();
   await openConversation(page, 'Ines');
   await selectMenuAction(page, 'Safety number');
-  await captureScreen(page, 'conversation-safety-number', {narrow: true});
+  await captureScreen(page, 'conversation-safety-number');
   await getButton(page, 'Back').click();
   await goOffline(inesPage);
   await sendPrivateMessage(page, 'Still on for Friday?');

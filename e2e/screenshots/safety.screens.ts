@@ -23,7 +23,7 @@ import {
   pressButton,
   waitForText,
 } from '../harness/tribes';
-import {captureScreen} from './captureScreen';
+import {captureScreen, captureWhenVisible} from './captureScreen';
 import {createPortraitUser, uploadDemoImage} from './demoContent';
 
 const HOUR_MS = 3_600_000;
@@ -47,16 +47,6 @@ async function createHike(fixtures: Fixtures) {
   return {event, maya, gil, nico, ines, kofi, bruno};
 }
 
-async function captureWithText(
-  page: Page,
-  text: string,
-  name: string,
-  narrow = false,
-) {
-  await waitForText(page, text);
-  await captureScreen(page, name, {narrow});
-}
-
 /** Captures a screen while its requests to `urlPattern` are pending, and after they have failed. */
 async function captureLoadingAndError(
   page: Page,
@@ -73,7 +63,7 @@ async function captureLoadingAndError(
   ).toBeVisible();
   await captureScreen(page, `${name}-loading`);
   failRequests();
-  await captureWithText(page, 'Try again', `${name}-error`);
+  await captureWhenVisible(page, 'Try again', `${name}-error`);
   await page.unrouteAll({behavior: 'wait'});
   await pressButton(page, 'Try again');
 }
@@ -126,39 +116,43 @@ test('admin review', async ({openApp, fixtures, server}) => {
   await captureLoadingAndError(page, /\/admin\//, 'admin-review', () =>
     openFromYouTab(page, 'Admin review'),
   );
-  await captureWithText(page, 'auto-hidden', 'admin-review', true);
+  await captureWhenVisible(page, 'auto-hidden', 'admin-review');
   await page.getByRole('tab', {name: 'Reports'}).click();
-  await captureWithText(page, 'The trail is closed', 'admin-reports', true);
+  await captureWhenVisible(page, 'The trail is closed', 'admin-reports');
 
   await pressCardButton(getReviewCard(page, 'Gil'), 'Details');
-  await captureWithText(page, 'Every pace', 'admin-report-message', true);
+  await captureWhenVisible(page, 'Every pace', 'admin-report-message');
   await page.getByText('removed a message').scrollIntoViewIfNeeded();
   await captureScreen(page, 'admin-report-record');
   await navigateBack(page);
   await pressCardButton(getReviewCard(page, 'Nico'), 'Details');
-  await captureWithText(page, 'As reported', 'admin-report-profile');
+  await captureWhenVisible(page, 'As reported', 'admin-report-profile');
   await pressButton(page, 'Remove content');
-  await captureWithText(page, 'Clear the profile', 'admin-remove-sheet');
+  await captureWhenVisible(page, 'Clear the profile', 'admin-remove-sheet');
   await closeSheet(page);
   await pressButton(page, 'Suspend user');
-  await captureWithText(page, 'Suspend account', 'admin-suspend-sheet', true);
+  await captureWhenVisible(page, 'Suspend account', 'admin-suspend-sheet');
   await closeSheet(page);
   await navigateBack(page);
 
   await openAdminRecord(page, 'Suspended accounts');
-  await captureWithText(page, 'Lift suspension', 'admin-suspensions');
+  await captureWhenVisible(page, 'Lift suspension', 'admin-suspensions');
   await navigateBack(page);
   await openAdminRecord(page, 'Action log');
   await page.getByRole('tab', {name: 'Everyone'}).click();
-  await captureWithText(page, 'Reports hid', 'admin-action-log');
+  await captureWhenVisible(page, 'Reports hid', 'admin-action-log');
   await navigateBack(page);
   await page.getByRole('radio', {name: 'Held messages'}).click();
-  await captureWithText(page, 'Has a link', 'admin-held-messages');
+  await captureWhenVisible(page, 'Has a link', 'admin-held-messages');
   await getAdminWithEmptyQueues(fixtures);
   await page.getByRole('tab', {name: 'All'}).click();
   await waitForText(page, 'Nothing to review');
   await goOffline(page);
-  await captureWithText(page, "You're offline.", 'admin-review-empty-offline');
+  await captureWhenVisible(
+    page,
+    "You're offline.",
+    'admin-review-empty-offline',
+  );
 });
 
 test('notifications', async ({openApp, fixtures, server}) => {
@@ -169,7 +163,7 @@ test('notifications', async ({openApp, fixtures, server}) => {
     'notifications',
     () => getBell(emptyPage).click(),
   );
-  await captureWithText(emptyPage, 'all caught up', 'notifications-empty');
+  await captureWhenVisible(emptyPage, 'all caught up', 'notifications-empty');
 
   server.clock.advanceTime(-26 * HOUR_MS);
   const {event, maya, ines, kofi, nico} = await createHike(fixtures);
@@ -193,9 +187,9 @@ test('notifications', async ({openApp, fixtures, server}) => {
   await captureScreen(page, 'notification-banner');
   await pressButton(page, 'Hide notification');
   await getBell(page).click();
-  await captureWithText(page, 'wants to connect', 'notifications', true);
+  await captureWhenVisible(page, 'wants to connect', 'notifications');
   await goOffline(page);
-  await captureWithText(page, "You're offline.", 'notifications-offline');
+  await captureWhenVisible(page, "You're offline.", 'notifications-offline');
 });
 
 test('report and block', async ({openApp, fixtures}) => {
@@ -204,21 +198,21 @@ test('report and block', async ({openApp, fixtures}) => {
   await page.getByRole('tab', {name: 'Explore'}).click();
   await pressButton(page, 'Profile');
   await pressButton(page, 'Report');
-  await captureWithText(page, 'Something else', 'report-sheet-reasons', true);
+  await captureWhenVisible(page, 'Something else', 'report-sheet-reasons');
   await pressButton(page, /^Fake/);
   await page.getByRole('textbox').fill('These photos belong to someone else.');
   await captureScreen(page, 'report-sheet-details');
   await closeSheet(page);
   await pressButton(page, 'Block');
-  await captureWithText(page, 'Your conversation ends', 'block-sheet');
+  await captureWhenVisible(page, 'Your conversation ends', 'block-sheet');
   await closeSheet(page);
   await navigateBack(page);
 
   await openFromYouTab(page, 'Blocked people');
-  await captureWithText(page, "haven't blocked", 'blocked-people-empty');
+  await captureWhenVisible(page, "haven't blocked", 'blocked-people-empty');
   await maya.api.blockUser(buildUserRequest(gil));
   await maya.api.blockUser(buildUserRequest(nico));
-  await captureWithText(page, 'Nico', 'blocked-people', true);
+  await captureWhenVisible(page, 'Nico', 'blocked-people');
   await pressButton(page, /^Unblock .Gil/);
-  await captureWithText(page, "isn't restored", 'unblock-sheet');
+  await captureWhenVisible(page, "isn't restored", 'unblock-sheet');
 });

@@ -16,7 +16,7 @@ import {
   pressButton,
   waitForText,
 } from '../harness/tribes';
-import {captureScreen} from './captureScreen';
+import {captureScreen, captureWhenVisible} from './captureScreen';
 import {createPortraitUser, uploadDemoImage} from './demoContent';
 
 const NAMES = [
@@ -54,16 +54,6 @@ async function createHostedHike(fixtures: Fixtures) {
   });
   await fixtures.joinEvent(users, hike.id);
   return {users, hike};
-}
-
-async function captureAfterText(
-  page: Page,
-  text: string | RegExp,
-  name: string,
-  options?: {narrow: boolean},
-) {
-  await waitForText(page, text);
-  await captureScreen(page, name, options);
 }
 
 test('tribes', async ({fixtures, openApp}) => {
@@ -114,25 +104,23 @@ test('tribes', async ({fixtures, openApp}) => {
 
   const page = await openApp({user: maya});
   await openTribesTab(page);
-  await captureAfterText(page, 'Cold Water Club', 'tribes', {narrow: true});
+  await captureWhenVisible(page, 'Cold Water Club', 'tribes');
   await goOffline(page);
-  await captureAfterText(page, "You're offline", 'tribes-offline');
+  await captureWhenVisible(page, "You're offline", 'tribes-offline');
   await goOnline(page);
   await expect(page.getByRole('alert')).toHaveCount(0);
 
   await pressButton(page, 'See all open tribes');
-  await captureAfterText(page, 'Five minutes each', 'tribes-discover', {
-    narrow: true,
-  });
+  await captureWhenVisible(page, 'Five minutes each', 'tribes-discover');
   await pressButton(page, /^Ridge Car Pool/);
-  await captureAfterText(page, 'Join tribe', 'tribe-preview');
+  await captureWhenVisible(page, 'Join tribe', 'tribe-preview');
   await navigateBack(page);
   await page.getByLabel('Search tribes').fill('chess');
-  await captureAfterText(page, 'No tribes match', 'tribes-discover-empty');
+  await captureWhenVisible(page, 'No tribes match', 'tribes-discover-empty');
   await navigateBack(page);
 
   await pressButton(page, 'Create tribe');
-  await captureAfterText(page, 'New tribe', 'tribe-create', {narrow: true});
+  await captureWhenVisible(page, 'Who can join', 'tribe-create');
   await pressButton(page, /^Linked event/);
   await expect(page.getByRole('radio', {name: 'Night Market'})).toBeVisible();
   await captureScreen(page, 'tribe-link-event');
@@ -140,28 +128,26 @@ test('tribes', async ({fixtures, openApp}) => {
   await pressButton(page, 'Close');
 
   await openTribeDetails(page, group.name);
-  await captureAfterText(page, 'Joined just now', 'tribe-detail-group');
+  await captureWhenVisible(page, 'Joined just now', 'tribe-detail-group');
   await navigateBack(page, 2);
   await openTribeDetails(page, sketchers.name);
-  await captureAfterText(page, 'Joined just now', 'tribe-detail', {
-    narrow: true,
-  });
+  await captureWhenVisible(page, 'Joined just now', 'tribe-detail');
   await pressButton(page, 'Leave tribe');
-  await captureAfterText(page, 'becomes the host', 'tribe-leave');
+  await captureWhenVisible(page, 'becomes the host', 'tribe-leave');
   await closeSheet(page);
   await captureScreen(page, 'tribe-detail-end');
   await pressButton(page, 'See all members');
-  await captureAfterText(page, 'Amara', 'tribe-members', {narrow: true});
+  await captureWhenVisible(page, 'Amara', 'tribe-members');
   await pressButton(page, 'Manage Ines');
-  await captureAfterText(page, 'Make host', 'tribe-member-menu');
+  await captureWhenVisible(page, 'Make host', 'tribe-member-menu');
   await closeSheet(page);
 
   await openLink(page, 'samewhere://invites/unknown');
-  await captureAfterText(page, 'no longer works', 'tribe-invite-invalid');
+  await captureWhenVisible(page, 'no longer works', 'tribe-invite-invalid');
   await openLink(page, swimmers.inviteUrl);
-  await captureAfterText(page, 'Join tribe', 'tribe-invite');
+  await captureWhenVisible(page, 'Join tribe', 'tribe-invite');
   await page.goto(swimmers.inviteUrl);
-  await captureAfterText(page, 'Open in Samewhere', 'tribe-invite-page');
+  await captureWhenVisible(page, 'Open in Samewhere', 'tribe-invite-page');
 });
 
 test('tribes while loading, failing and empty', async ({
@@ -174,14 +160,14 @@ test('tribes while loading, failing and empty', async ({
     user: await fixtures.createUser({cityId: await fixtures.createCity()}),
   });
   await openTribesTab(page);
-  await captureAfterText(page, 'No tribes yet', 'tribes-empty');
+  await captureWhenVisible(page, 'No tribes yet', 'tribes-empty');
 
   const routes: Route[] = [];
   await page.route('**/invites/*', route => routes.push(route));
   await openLink(page, 'samewhere://invites/pending');
-  await captureAfterText(page, 'Tribe invite', 'tribe-invite-loading');
+  await captureWhenVisible(page, 'Tribe invite', 'tribe-invite-loading');
   await Promise.all(routes.map(route => route.abort('internetdisconnected')));
-  await captureAfterText(page, 'Try again', 'tribe-invite-error');
+  await captureWhenVisible(page, 'Try again', 'tribe-invite-error');
 });
 
 test('host tools', async ({fixtures, openApp}) => {
@@ -191,7 +177,7 @@ test('host tools', async ({fixtures, openApp}) => {
   const params = {tribeId};
   const page = await openApp({user: maya});
   await openTribeModeration(page, hike.title);
-  await captureAfterText(page, 'Nobody is timed out', 'moderation-empty');
+  await captureWhenVisible(page, 'Nobody is timed out', 'moderation-empty');
 
   const spam = await postMessage(
     nico,
@@ -224,25 +210,23 @@ test('host tools', async ({fixtures, openApp}) => {
     params,
     body: {target: {userId: kofi.userId}, durationMinutes: 42},
   });
-  await captureAfterText(page, 'min left', 'moderation', {narrow: true});
+  await captureWhenVisible(page, 'min left', 'moderation');
 
   await pressButton(page, 'Time out');
-  await captureAfterText(page, 'Time out for', 'moderation-timeout', {
-    narrow: true,
-  });
+  await captureWhenVisible(page, 'Time out for', 'moderation-timeout');
   await closeSheet(page);
   await pressButton(page, /^Nico/);
   await pressButton(page, 'Remove from tribe');
-  await captureAfterText(page, 'Remove and ban', 'moderation-ban');
+  await captureWhenVisible(page, 'Remove and ban', 'moderation-ban');
   await closeSheet(page);
   await pressButton(page, /^Blocked words/);
-  await captureAfterText(page, 'promo code', 'moderation-blocked-words');
+  await captureWhenVisible(page, 'promo code', 'moderation-blocked-words');
   await closeSheet(page);
   await page.getByText('Selling tickets').scrollIntoViewIfNeeded();
   await captureScreen(page, 'moderation-restrictions');
   await pressButton(page, 'See all reported messages');
-  await captureAfterText(page, 'Hidden member', 'moderation-reports');
+  await captureWhenVisible(page, 'Hidden member', 'moderation-reports');
   await navigateBack(page);
   await pressButton(page, 'Action log');
-  await captureAfterText(page, 'set slow mode', 'moderation-log');
+  await captureWhenVisible(page, 'set slow mode', 'moderation-log');
 });

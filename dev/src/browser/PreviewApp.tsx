@@ -20,6 +20,10 @@ const platform: Platform = {
   links,
   appleSignIn,
   crashReporter: {recordError: error => console.error('Crash report', error)},
+  applyAppearance(appearance) {
+    document.documentElement.style.colorScheme =
+      appearance === 'system' ? '' : appearance;
+  },
   createPushService: createFakePushService,
 };
 

@@ -2,6 +2,7 @@ import type {AppNotification} from '@samewhere/contract';
 
 /** What a phone's operating system would deliver to the app. */
 export interface SystemEvents {
+  'system:fontScale': number;
   'system:link': string;
   'system:push': AppNotification;
 }

@@ -1,12 +1,16 @@
 import type {PanelData} from '../../panel/types';
+import {setFontScale, useFontScale} from '../standIns/fontScale';
 import {setMediaAccessDenied} from '../standIns/mediaAccess';
 import {emitSystemEvent} from '../systemEvents';
+
+const FONT_SCALES = [1, 1.5, 2];
 
 function openLink(formData: FormData) {
   emitSystemEvent('system:link', String(formData.get('url')).trim());
 }
 
 export function DeviceSection({pushScript}: Pick<PanelData, 'pushScript'>) {
+  const currentFontScale = useFontScale();
   return (
     <section>
       <h2>Phone</h2>
@@ -44,6 +48,20 @@ export function DeviceSection({pushScript}: Pick<PanelData, 'pushScript'>) {
             onClick={() => setMediaAccessDenied(false)}>
             Allow
           </button>
+        </div>
+        <div className="row">
+          <div>
+            <small>Text size</small>
+          </div>
+          {FONT_SCALES.map(fontScale => (
+            <button
+              key={fontScale}
+              className="button"
+              aria-pressed={fontScale === currentFontScale}
+              onClick={() => setFontScale(fontScale)}>
+              {fontScale * 100}%
+            </button>
+          ))}
         </div>
       </div>
     </section>

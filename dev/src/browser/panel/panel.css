@@ -191,3 +191,7 @@
     opacity: 0.6;
   }
 }
+
+.button[aria-pressed='true'] {
+  box-shadow: inset 0 0 0 2px currentColor;
+}
