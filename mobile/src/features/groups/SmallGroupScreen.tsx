@@ -85,7 +85,6 @@ export function SmallGroupScreen({
           {
             title: 'Report group',
             icon: 'flag-outline',
-            tone: 'danger',
             onPress: () => setSheet('report'),
           },
         ]}

@@ -5,7 +5,7 @@ import {StyleSheet, View} from 'react-native';
 // Unlike React Native's, this Pressable is always cancelled by the card's pan gesture.
 import {Pressable} from 'react-native-gesture-handler';
 import {createStyleHook, useTheme} from '../../../theme';
-import {RemoteImage, Row} from '../../../ui';
+import {PORTRAIT_POSITION, RemoteImage, Row} from '../../../ui';
 import {PhotoPlaceholder} from './PhotoPlaceholder';
 
 interface PhotoPagerProps {
@@ -43,6 +43,7 @@ export function PhotoPager({card, disabled}: PhotoPagerProps) {
         <RemoteImage
           key={photo.id}
           image={photo}
+          contentPosition={PORTRAIT_POSITION}
           label={
             photoIndex === index ? `Photo ${index + 1} of ${photos.length}` : ''
           }

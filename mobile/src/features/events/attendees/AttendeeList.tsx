@@ -32,7 +32,7 @@ export function AttendeeList({
         title="Here for the same reason"
         action={
           onSelectViewerIntent && {
-            label: 'Only these',
+            label: 'See all',
             onPress: onSelectViewerIntent,
           }
         }

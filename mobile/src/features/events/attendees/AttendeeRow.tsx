@@ -46,5 +46,9 @@ const styles = StyleSheet.create({
   // The target extends into the row's padding, which leaves the name and the tag room for one line.
   trailing: {marginStart: -8, marginEnd: -14},
   onNameLine: {alignSelf: 'flex-start', marginTop: 3},
-  viewerLabel: {minWidth: MIN_TOUCH_SIZE, paddingVertical: 14},
+  viewerLabel: {
+    minWidth: MIN_TOUCH_SIZE,
+    paddingVertical: 14,
+    paddingHorizontal: 8,
+  },
 });

@@ -14,6 +14,7 @@ import {
   Row,
   Stack,
   Text,
+  useIsNarrowLayout,
   type CardProps,
 } from '../../../ui';
 import {AttendeePreview} from './AttendeePreview';
@@ -29,6 +30,13 @@ export function EventCard({
   const navigation = useAppNavigation();
   const isApproved = event.status === 'approved';
   const isRunning = isApproved && getEventPhase(event) === 'running';
+  const isNarrow = useIsNarrowLayout();
+  const statusLine = (
+    <Row wrap gap={6} justify="space-between" style={styles.statusLine}>
+      {isApproved && <AttendeePreview event={event} maxCount={3} />}
+      <EventStatusTag event={event} variant={variant} />
+    </Row>
+  );
   return (
     <Card padding={0} style={style}>
       <PressableScale
@@ -49,18 +57,18 @@ export function EventCard({
         <Row gap={12} align="flex-start">
           <EventThumbnail event={event} />
           <Stack flex={1} gap={4}>
-            <Text variant="headline" numberOfLines={2}>
+            <Text variant="headline" numberOfLines={isNarrow ? 3 : 2}>
               {event.title}
             </Text>
-            <IconLabel icon="map-marker-outline" numberOfLines={1}>
+            <IconLabel
+              icon="map-marker-outline"
+              numberOfLines={isNarrow ? 2 : 1}>
               {event.venue}
             </IconLabel>
-            <Row wrap gap={6} justify="space-between" style={styles.statusLine}>
-              {isApproved && <AttendeePreview event={event} maxCount={3} />}
-              <EventStatusTag event={event} variant={variant} />
-            </Row>
+            {!isNarrow && statusLine}
           </Stack>
         </Row>
+        {isNarrow && statusLine}
       </PressableScale>
       {children ? (
         <Stack gap={10} style={styles.footer}>

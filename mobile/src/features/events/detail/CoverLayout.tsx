@@ -2,7 +2,7 @@ import {useIsFocused} from '@react-navigation/native';
 import type {EventSummary} from '@samewhere/contract';
 import {LinearGradient} from 'expo-linear-gradient';
 import {useState, type ReactNode} from 'react';
-import {ScrollView, StatusBar, View} from 'react-native';
+import {ScrollView, StatusBar, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useAppNavigation} from '../../../navigation/types';
 import {createStyleHook, useTheme} from '../../../theme';
@@ -15,7 +15,8 @@ import {
   Text,
 } from '../../../ui';
 
-const COVER_HEIGHT = 276;
+const MAX_COVER_HEIGHT = 276;
+const MAX_SCREEN_HEIGHT_SHARE = 0.33;
 const CONTENT_OVERLAP = 24;
 
 interface CoverLayoutProps {
@@ -39,6 +40,10 @@ export function CoverLayout({
   const goBack = () => navigation.goBack();
   const topInset = useSafeAreaInsets().top;
   const barHeight = topInset + NAVIGATION_BAR_HEIGHT;
+  const coverHeight = Math.min(
+    MAX_COVER_HEIGHT,
+    useWindowDimensions().height * MAX_SCREEN_HEIGHT_SHARE,
+  );
   const [isBarOpaque, setIsBarOpaque] = useState(false);
   return (
     <Screen edges={[]}>
@@ -65,10 +70,10 @@ export function CoverLayout({
         onScroll={({nativeEvent}) =>
           setIsBarOpaque(
             nativeEvent.contentOffset.y >
-              COVER_HEIGHT - CONTENT_OVERLAP - barHeight,
+              coverHeight - CONTENT_OVERLAP - barHeight,
           )
         }>
-        <EventCover event={event} height={COVER_HEIGHT} />
+        <EventCover event={event} height={coverHeight} />
         {event.cover && (
           <LinearGradient
             colors={[colors.backdrop, 'transparent']}

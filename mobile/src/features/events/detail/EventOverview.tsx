@@ -18,6 +18,8 @@ import {
 import {EventFacts} from '../components/EventFacts';
 import {EventStatusTag} from '../components/EventStatusTag';
 
+const MAX_LARGE_TITLE_LENGTH = 40;
+
 function describeTimeRange(event: EventDetails) {
   const isPhoneOnCityTime =
     event.utcOffsetMinutes === -new Date().getTimezoneOffset();
@@ -37,7 +39,11 @@ export function EventOverview({event}: {event: EventDetails}) {
         <CategoryTag categoryId={event.categoryId} />
         <EventStatusTag event={event} variant="detail" />
       </Row>
-      <Text role="heading" variant="title1">
+      <Text
+        role="heading"
+        variant={
+          event.title.length > MAX_LARGE_TITLE_LENGTH ? 'title2' : 'title1'
+        }>
         {event.title}
       </Text>
       {host && (

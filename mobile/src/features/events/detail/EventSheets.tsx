@@ -40,7 +40,6 @@ export function useEventMenuActions({event, actions}: EventViewProps) {
     menuActions.push({
       title: 'Report event',
       icon: 'flag-outline',
-      tone: 'danger',
       onPress: () => actions.openSheet('report'),
     });
   }

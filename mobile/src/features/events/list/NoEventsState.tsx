@@ -1,7 +1,9 @@
-import {StyleSheet, View} from 'react-native';
+import {Image, StyleSheet, View} from 'react-native';
 import {useAppNavigation} from '../../../navigation/types';
-import {useTheme} from '../../../theme';
+import {radii, useTheme} from '../../../theme';
 import {EmptyState, IconTile, Row} from '../../../ui';
+import comedyCover from '../assets/comedyCover.jpg';
+import musicCover from '../assets/musicCover.jpg';
 
 export function NoEventsState() {
   const navigation = useAppNavigation();
@@ -10,23 +12,19 @@ export function NoEventsState() {
     <EmptyState
       illustration={
         <Row>
-          <IconTile
-            icon="music"
-            tone="nightlife"
-            size={72}
-            filled
-            style={styles.startTile}
+          <Image
+            aria-hidden
+            source={musicCover}
+            style={[styles.cover, styles.startTile]}
           />
           <View
             style={[styles.centerTile, {backgroundColor: colors.background}]}>
             <IconTile icon="calendar-plus" tone="accent" size={92} />
           </View>
-          <IconTile
-            icon="microphone-variant"
-            tone="comedy"
-            size={72}
-            filled
-            style={styles.endTile}
+          <Image
+            aria-hidden
+            source={comedyCover}
+            style={[styles.cover, styles.endTile]}
           />
         </Row>
       }
@@ -46,6 +44,7 @@ export function NoEventsState() {
 }
 
 const styles = StyleSheet.create({
+  cover: {width: 72, height: 72, borderRadius: radii.medium},
   startTile: {transform: [{translateY: 10}, {rotate: '-12deg'}]},
   centerTile: {zIndex: 1, marginHorizontal: -16, padding: 4, borderRadius: 29},
   endTile: {transform: [{translateY: 10}, {rotate: '12deg'}]},
