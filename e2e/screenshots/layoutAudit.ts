@@ -24,7 +24,10 @@ function findLayoutDefects() {
 
   /** Compares `element` with each ancestor that is painted or clips, up to a scroll view on that axis. */
   function isOverflowing(element: Element, axis: 'X' | 'Y') {
-    const [start, end] = axis === 'X' ? ['left', 'right'] : ['top', 'bottom'];
+    const [start, end] =
+      axis === 'X'
+        ? (['left', 'right'] as const)
+        : (['top', 'bottom'] as const);
     const box = element.getBoundingClientRect();
     for (let node = element.parentElement; node; node = node.parentElement) {
       const style = getComputedStyle(node);
@@ -56,7 +59,7 @@ function findLayoutDefects() {
     const walker = document.createTreeWalker(element, NodeFilter.SHOW_TEXT);
     const range = document.createRange();
     for (let node = walker.nextNode(); node; node = walker.nextNode()) {
-      for (const {0: word, index} of node.textContent.matchAll(
+      for (const {0: word, index} of node.textContent!.matchAll(
         /[\p{Script=Latin}\d@./]+/gu,
       )) {
         range.setStart(node, index);
@@ -92,7 +95,7 @@ function findLayoutDefects() {
         ...listBrokenWords(text).map(
           word => `line break inside "${word}": "${excerpt}"`,
         ),
-      ].filter(defect => defect !== false);
+      ].filter(defect => typeof defect === 'string');
     });
 }
 

@@ -1,5 +1,7 @@
+import {useRoute} from '@react-navigation/native';
 import {StyleSheet} from 'react-native';
 import {formatTime} from '../../../formatting';
+import type {StackScreenProps} from '../../../navigation/types';
 import {MessageStatusLine, Stack, Text, type MessageStatus} from '../../../ui';
 import {useTribeQuery} from '../../tribes/queries';
 import {useChatClient} from '../contexts';
@@ -12,7 +14,8 @@ interface DeliveryStatusProps {
 }
 
 /** Admins, not the host, review the messages of a small group and of moderators. */
-function HeldStatusLine({tribeId}: {tribeId: string}) {
+function HeldStatusLine() {
+  const {tribeId} = useRoute<StackScreenProps<'TribeChat'>['route']>().params;
   const tribe = useTribeQuery(tribeId).data;
   const isReviewedByHost = tribe?.role === 'member' && tribe.kind !== 'group';
   return (
@@ -35,7 +38,7 @@ export function DeliveryStatus({
   return (
     <Stack>
       {status === 'held' ? (
-        <HeldStatusLine tribeId={message.tribeId} />
+        <HeldStatusLine />
       ) : (
         <MessageStatusLine
           status={status}
