@@ -6,7 +6,12 @@ import {createVideoFile} from '@samewhere/server/test/mediaFiles';
 import {expect, goOffline, test} from '../harness';
 import {getButton} from '../harness/accounts';
 import {dragTopCard, expectTopCard, selectTab} from '../harness/explore';
-import {captureScreen, captureWhenVisible} from './captureScreen';
+import {
+  captureScreen,
+  captureStableImage,
+  captureWhenVisible,
+  saveImage,
+} from './captureScreen';
 import {createPortraitUser, uploadDemoImage} from './demoContent';
 
 async function createEvent(fixtures, title, categoryId, cover) {
@@ -70,7 +75,8 @@ test('Social Explore and Profile', async ({openApp, fixtures}) => {
   await selectTab(page, 'Explore');
   await captureWhenVisible(page, 'Shown first', 'explore-social');
   await dragTopCard(page, 120);
-  await captureScreen(page, 'explore-drag');
+  // One variant only, since a resize would cancel the gesture.
+  await saveImage('explore-drag-dark.png', await captureStableImage(page));
   await page.mouse.up();
   await getButton(page, 'Close sheet').click();
   await getButton(page, 'More options for Ines').click();

@@ -1,13 +1,11 @@
 import {CITY_IDS} from '@samewhere/dev/demo/content/cities';
 import {getDemoEmail} from '@samewhere/dev/demo/content/people/index';
-import {createScriptedPhones} from '@samewhere/dev/demo/phones/scriptedPhones';
 import {seedDemo} from '@samewhere/dev/demo/seed/seedDemo';
 import {signInWithIdentity} from '@samewhere/server/features/auth/signIn';
 import {buildCityUpsert} from '@samewhere/server/features/cities/cityUpsert';
 import {DAY_MS} from '@samewhere/server/infrastructure/durations';
 import {TEST_CITIES} from '@samewhere/server/test/testDatabase';
 import {test} from '../harness';
-import {autoHideNotifications} from '../harness/conversations';
 import {selectTab} from '../harness/explore';
 import {
   navigateBack,
@@ -21,7 +19,7 @@ import {composePhoneFrames} from './phoneFrames';
 test("the README's pictures, as the demo city's attendee", async ({
   server,
   openApp,
-}, testInfo) => {
+}) => {
   // A morning, so that the list starts with the same day's events.
   server.clock.setTime(
     new Date(new Date(Date.now() + DAY_MS).setUTCHours(9, 41)),
@@ -32,11 +30,6 @@ test("the README's pictures, as the demo city's attendee", async ({
     ),
   );
   await seedDemo(server.app);
-  const phones = createScriptedPhones(server.context, {
-    serverUrl: server.url,
-    storageDirectory: testInfo.outputPath('phones'),
-  });
-  await phones.start();
   const {userId, accessToken} = await signInWithIdentity(server.context, {
     provider: 'email',
     subject: getDemoEmail('maya'),
@@ -49,7 +42,6 @@ test("the README's pictures, as the demo city's attendee", async ({
   await page.clock.setSystemTime(server.clock.getCurrentTime());
   await waitForText(page, 'Rooftop Jazz');
   await page.reload();
-  await autoHideNotifications(page);
 
   const images = {dark: {}, light: {}};
   async function captureSchemes(text, name) {
@@ -60,24 +52,22 @@ test("the README's pictures, as the demo city's attendee", async ({
     }
   }
 
-  await selectTab(page, 'Messages');
-  await captureSchemes('when exactly do I clap', 'messages');
-  await selectTab(page, 'Events');
   await captureSchemes('Rooftop Jazz', 'events');
   await pressButton(page, /Rooftop Jazz at Dusk/);
   await captureSchemes('Why people are going', 'event');
   await navigateBack(page);
   await selectTab(page, 'Explore');
   await captureSchemes('Shown first', 'explore');
+  await selectTab(page, 'Tribes');
+  await captureSchemes('Small group', 'tribes');
   await openTribeChat(page, 'Sunrise Ridge Hike');
   await captureSchemes('Trailhead, 05:50', 'chat');
-  await phones.stop();
 
   for (const [colorScheme, screens] of Object.entries(images)) {
-    const {events, event, explore, chat, messages} = screens;
+    const {events, event, explore, tribes, chat} = screens;
     await saveImage(
       `screens-${colorScheme}.webp`,
-      await composePhoneFrames(page, [events, event, explore, chat, messages]),
+      await composePhoneFrames(page, [events, event, explore, tribes, chat]),
     );
   }
 });

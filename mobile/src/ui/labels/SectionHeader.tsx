@@ -1,6 +1,7 @@
 import {StyleSheet, type StyleProp, type ViewStyle} from 'react-native';
 import {MIN_TOUCH_SIZE, type IconName} from '../../theme';
 import {TextLink, type Action} from '../buttons/TextLink';
+import {useIsLargeFontScale} from '../hooks/useIsLargeFontScale';
 import {InlineIcon} from '../primitives/InlineIcon';
 import {Row} from '../primitives/Row';
 import {Text} from '../primitives/Text';
@@ -22,21 +23,24 @@ export function SectionHeader({
   action,
   style,
 }: SectionHeaderProps) {
+  const isLargeFontScale = useIsLargeFontScale();
   return (
-    <Row gap={6} style={[styles.header, style]}>
-      {icon && <InlineIcon name={icon} size={14} color="textTertiary" />}
-      <Text
-        role="heading"
-        variant="overline"
-        color="textTertiary"
-        style={styles.title}>
-        {title}
-      </Text>
+    <Row wrap={isLargeFontScale} style={[styles.header, style]}>
+      <Row gap={6} style={styles.heading}>
+        {icon && <InlineIcon name={icon} size={14} color="textTertiary" />}
+        <Text
+          role="heading"
+          variant="overline"
+          color="textTertiary"
+          style={styles.title}>
+          {title}
+        </Text>
+      </Row>
       {hint ? (
         <Text
           variant="caption"
           weight="500"
-          align="right"
+
           color="textTertiary"
           style={styles.hint}>
           {hint}
@@ -48,7 +52,8 @@ export function SectionHeader({
 }
 
 const styles = StyleSheet.create({
-  header: {minHeight: MIN_TOUCH_SIZE},
-  title: {flexGrow: 1, flexShrink: 1, paddingVertical: 10},
-  hint: {flexShrink: 1},
+  header: {minHeight: MIN_TOUCH_SIZE, columnGap: 8, alignContent: 'center'},
+  heading: {flexGrow: 1, flexShrink: 1},
+  title: {flexShrink: 1, paddingVertical: 6},
+  hint: {flexShrink: 1, paddingVertical: 4},
 });
