@@ -34,3 +34,8 @@ input[dir],
 textarea[dir] {
   outline: none;
 }
+
+/* A phone wraps a word that is wider than its row; a browser would let it overflow. */
+:where([dir]) {
+  min-width: 0;
+}

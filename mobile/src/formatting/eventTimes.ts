@@ -6,8 +6,7 @@ import {
   formatWeekdayAndDate,
   MAX_WEEKDAY_DISTANCE,
 } from './calendarDays';
-
-const NO_BREAK_SPACE = '\u00A0';
+import {appendDetail} from './metadata';
 import type {Instant} from './timestamps';
 
 export type EventTimes = Pick<
@@ -88,10 +87,9 @@ export function formatEventStart(event: EventStart, now?: Instant) {
     : `${formatWeekdayAndDate(day, today)}, ${time}`;
 }
 
-/** "Rooftop Jazz at Dusk · Sat 19:30". A line can break after the separator, but not before it or inside the time. */
+/** "Rooftop Jazz at Dusk · Sat 19:30". */
 export function formatEventTitleAndStart(event: EventStart & {title: string}) {
-  const start = formatEventStart(event).replaceAll(' ', NO_BREAK_SPACE);
-  return `${isolateBidi(event.title)}${NO_BREAK_SPACE}· ${start}`;
+  return appendDetail(isolateBidi(event.title), formatEventStart(event));
 }
 
 /** "Today, 13 May", "Sat, 15 May", or "Fri 14 May – Sun 16 May" for a multi-day event. */

@@ -2,4 +2,5 @@ export * from './bidi';
 export * from './counts';
 export * from './durations';
 export * from './eventTimes';
+export * from './metadata';
 export * from './timestamps';

@@ -31,5 +31,5 @@ export const durations = {
 
 export const MIN_TOUCH_SIZE = 44;
 
-/** Font scale cap for text in a box that cannot grow: tab labels and badges. */
+/** Font scale cap for text in a box that cannot grow: tab labels, badges and counters. */
 export const COMPACT_MAX_FONT_SCALE = 1.3;

@@ -18,6 +18,7 @@ import {
   Stack,
   Text,
   TitleBlock,
+  useIsLargeFontScale,
 } from '../../ui';
 import {PairAvatars} from './components/PairAvatars';
 import {usePeerRecord} from './MessagingProvider';
@@ -56,6 +57,7 @@ function SafetyNumberComparison({
 }: ComparisonProps) {
   const {keyTrust} = usePeerRecord(peer.userId);
   const runWrite = useLocalWrite();
+  const isLargeFontScale = useIsLargeFontScale();
   const isVerified = keyTrust === 'verified';
   return (
     <>
@@ -74,10 +76,13 @@ function SafetyNumberComparison({
             {digitGroups.map((digits, index) => (
               <Text
                 key={index}
-                variant="title2"
+                variant={isLargeFontScale ? 'headline' : 'title2'}
                 weight="700"
                 align="center"
-                style={styles.digits}>
+                style={[
+                  styles.digits,
+                  isLargeFontScale && styles.enlargedDigits,
+                ]}>
                 {digits}
               </Text>
             ))}
@@ -138,6 +143,7 @@ export function SafetyNumberScreen({
 const styles = StyleSheet.create({
   content: {gap: 20, padding: spacing.screenGutter},
 
+  enlargedDigits: {minWidth: '50%'},
   digits: {
     minWidth: '33%',
     paddingVertical: 8,

@@ -63,6 +63,7 @@ export function BlockedPeopleScreen({
                   label="Unblock"
                   aria-label={`Unblock ${isolateBidi(person.displayName)}`}
                   onPress={() => unblock.openSheet(person)}
+                  style={styles.unblockButton}
                 />
               }
             />
@@ -93,5 +94,6 @@ export function BlockedPeopleScreen({
 }
 
 const styles = StyleSheet.create({
+  unblockButton: {marginVertical: 10},
   header: {marginTop: 6, marginBottom: spacing.cardGap},
 });

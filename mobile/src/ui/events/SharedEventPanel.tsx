@@ -1,6 +1,6 @@
 import type {SharedEvent} from '@samewhere/contract';
 import {View, type StyleProp, type ViewStyle} from 'react-native';
-import {formatEventStart, getEventPhase} from '../../formatting';
+import {appendDetail, formatEventStart, getEventPhase} from '../../formatting';
 import {createStyleHook} from '../../theme';
 import {useIsNarrowLayout} from '../hooks/useIsNarrowLayout';
 import {IntentTag} from '../labels/IntentTag';
@@ -43,10 +43,9 @@ export function SharedEventPanel({
           <Text variant="label" numberOfLines={2}>
             {event.title}
           </Text>
-          <Text
-            variant="caption"
-            weight="500"
-            color="textSecondary">{`${attendance} · ${formatEventStart(event)}`}</Text>
+          <Text variant="caption" weight="500" color="textSecondary">
+            {appendDetail(attendance, formatEventStart(event))}
+          </Text>
         </Stack>
       </Row>
       <Divider />

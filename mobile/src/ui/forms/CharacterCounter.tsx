@@ -1,4 +1,5 @@
 import {formatInteger} from '../../formatting';
+import {COMPACT_MAX_FONT_SCALE} from '../../theme';
 import {Text, type TextProps} from '../primitives/Text';
 
 interface CharacterCounterProps extends Pick<TextProps, 'style'> {
@@ -24,6 +25,7 @@ export function CharacterCounter({
       variant="caption"
       color={length > maxLength ? 'dangerText' : 'textTertiary'}
       align="right"
+      maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
       style={style}>
       {`${formatInteger(length)}/${formatInteger(maxLength)}`}
     </Text>

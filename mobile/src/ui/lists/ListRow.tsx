@@ -26,6 +26,8 @@ export interface ListRowProps extends Omit<PressableScaleProps, 'children'> {
   badgeCount?: number;
   /** Must not be interactive when the row has `onPress`. */
   trailing?: ReactNode;
+  /** A trailing tag or link; at a large font scale it moves below the text. */
+  accessory?: ReactNode;
   hasChevron?: boolean;
 }
 
@@ -39,17 +41,18 @@ export function ListRow({
   value,
   badgeCount = 0,
   trailing,
+  accessory,
   hasChevron,
   style,
   ...pressableProps
 }: ListRowProps) {
   const titleColor = tone === 'danger' ? 'dangerText' : 'textPrimary';
-  const isValueStacked = useIsLargeFontScale();
+  const isStacked = useIsLargeFontScale();
   const valueText = value ? (
     <Text
       variant="footnote"
       color="textTertiary"
-      align={isValueStacked ? 'left' : 'right'}
+      align={isStacked ? 'left' : 'right'}
       numberOfLines={2}
       style={styles.value}>
       {value}
@@ -71,11 +74,13 @@ export function ListRow({
         ) : (
           subtitle
         )}
-        {isValueStacked && valueText}
+        {isStacked && valueText}
+        {isStacked && accessory ? <Row>{accessory}</Row> : null}
       </Stack>
       <Row gap={4} style={styles.accessories}>
-        {!isValueStacked && valueText}
+        {!isStacked && valueText}
         <CountBadge count={badgeCount} />
+        {!isStacked && accessory}
         {trailing}
         {hasChevron && <Icon name="chevron-right" color="textTertiary" />}
       </Row>

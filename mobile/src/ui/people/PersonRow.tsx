@@ -1,5 +1,10 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, type StyleProp, type ViewStyle} from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import {spacing, type ForegroundColor, type IconName} from '../../theme';
 import {Icon} from '../primitives/Icon';
 import {IconLabel} from '../primitives/IconLabel';
@@ -9,6 +14,9 @@ import {Stack} from '../primitives/Stack';
 import {Text} from '../primitives/Text';
 import {Avatar, type AvatarUser} from './Avatar';
 import {PersonName} from './PersonName';
+
+// The width, at font scale 1, below which `trailing` moves to a line of its own.
+const MIN_CONTENT_WIDTH = 120;
 
 interface PersonRowProps {
   user: AvatarUser;
@@ -45,11 +53,12 @@ export function PersonRow({
   onPress,
   style,
 }: PersonRowProps) {
+  const flexBasis = MIN_CONTENT_WIDTH * useWindowDimensions().fontScale;
   return (
-    <Row gap={8} style={[styles.row, style]}>
+    <Row wrap justify="flex-end" style={[styles.row, style]}>
       <OptionalPressable
         onPress={onPress}
-        style={[styles.content, compact && styles.compactContent]}>
+        style={[styles.content, compact && styles.compactContent, {flexBasis}]}>
         <Avatar
           user={user}
           size={compact ? 36 : 48}
@@ -85,9 +94,10 @@ export function PersonRow({
 }
 
 const styles = StyleSheet.create({
-  row: {paddingHorizontal: spacing.cardPadding},
+  row: {columnGap: 8, paddingHorizontal: spacing.cardPadding},
   content: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 12,

@@ -9,7 +9,7 @@ export function OriginLine({text, action}: {text: string; action: Action}) {
         variant="caption"
         weight="500"
         color="textTertiary"
-        numberOfLines={2}
+
         style={styles.text}>
         {text}
       </Text>

@@ -1,5 +1,9 @@
 import type {ReportGroup} from '@samewhere/contract';
-import {formatRelativeTime, isolateBidi} from '../../../formatting';
+import {
+  appendDetail,
+  formatRelativeTime,
+  isolateBidi,
+} from '../../../formatting';
 import {useAppNavigation} from '../../../navigation/types';
 import {ReviewCard, type ButtonProps} from '../../../ui';
 import {REPORT_REASONS} from '../../safety/reportReasons';
@@ -20,10 +24,13 @@ function describeOrigin({
 }: ReportGroup) {
   const time = formatRelativeTime(createdAt);
   if (targetType === 'tribe_message') {
-    return `In ${isolateBidi(content.title)} · ${time}`;
+    return appendDetail(`In ${isolateBidi(content.title)}`, time);
   }
   return targetUser && targetType !== 'user'
-    ? `${TARGET_WORDING[targetType].userRole}: ${isolateBidi(targetUser.displayName)} · ${time}`
+    ? appendDetail(
+        `${TARGET_WORDING[targetType].userRole}: ${isolateBidi(targetUser.displayName)}`,
+        time,
+      )
     : `Reported ${time}`;
 }
 

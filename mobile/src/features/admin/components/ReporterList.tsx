@@ -25,7 +25,7 @@ export function ReporterList({reports}: Pick<ReportDetail, 'reports'>) {
               leading={<Avatar user={reporter} size={32} />}
               title={reporter?.displayName ?? 'Anonymous'}
               subtitle={`Reported ${formatRelativeTime(createdAt)}`}
-              trailing={
+              accessory={
                 <Tag tone="neutral" label={REPORT_REASONS[reason].label} />
               }
             />

@@ -43,7 +43,7 @@ export function RestrictionRow({
           ) : null}
         </>
       }
-      trailing={
+      accessory={
         canLift && (
           <TextLink
             label={label}

@@ -1,4 +1,5 @@
 import type {AppNotification} from '@samewhere/contract';
+import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {createStyleHook} from '../../../theme';
 import {Avatar, IconTile, Stack, Text} from '../../../ui';
@@ -9,12 +10,15 @@ const IMAGE_SIZE = 44;
 interface NotificationContentProps {
   notification: AppNotification;
   maxLineCount?: number;
+  /** Shown below the two lines. */
+  children?: ReactNode;
 }
 
 /** The image and the two lines of a notification, for a row or the banner. */
 export function NotificationContent({
   notification,
   maxLineCount,
+  children,
 }: NotificationContentProps) {
   const styles = useStyles();
   const {actor, read} = notification;
@@ -48,6 +52,7 @@ export function NotificationContent({
           numberOfLines={maxLineCount}>
           {detail}
         </Text>
+        {children}
       </Stack>
     </>
   );

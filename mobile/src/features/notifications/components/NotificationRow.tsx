@@ -2,7 +2,7 @@ import type {AppNotification} from '@samewhere/contract';
 import {View} from 'react-native';
 import {formatListTimestamp, formatRelativeTime} from '../../../formatting';
 import {createStyleHook} from '../../../theme';
-import {PressableScale, Stack, Text} from '../../../ui';
+import {PressableScale, Stack, Text, useIsLargeFontScale} from '../../../ui';
 import {describeNotification} from '../describeNotification';
 import {NotificationContent} from './NotificationContent';
 
@@ -15,16 +15,22 @@ export function NotificationRow({notification, onPress}: NotificationRowProps) {
   const styles = useStyles();
   const {read, createdAt} = notification;
   const {title, detail} = describeNotification(notification);
+  const isStacked = useIsLargeFontScale();
+  const timestamp = (
+    <Text variant="caption" color={read ? 'textTertiary' : 'accentText'}>
+      {formatListTimestamp(createdAt)}
+    </Text>
+  );
   return (
     <PressableScale
       aria-label={`${read ? '' : 'Unread: '}${title}, ${formatRelativeTime(createdAt)}. ${detail}`}
       onPress={onPress}
       style={styles.row}>
-      <NotificationContent notification={notification} />
+      <NotificationContent notification={notification}>
+        {isStacked && timestamp}
+      </NotificationContent>
       <Stack align="flex-end" gap={8} style={styles.status}>
-        <Text variant="caption" color={read ? 'textTertiary' : 'accentText'}>
-          {formatListTimestamp(createdAt)}
-        </Text>
+        {!isStacked && timestamp}
         {!read && <View style={styles.unreadDot} />}
       </Stack>
     </PressableScale>

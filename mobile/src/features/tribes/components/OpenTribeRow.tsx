@@ -2,7 +2,14 @@ import type {TribePreview} from '@samewhere/contract';
 import {StyleSheet} from 'react-native';
 import {useAppNavigation} from '../../../navigation/types';
 import {spacing} from '../../../theme';
-import {PressableScale, Row, Stack, Tag, Text} from '../../../ui';
+import {
+  PressableScale,
+  Row,
+  Stack,
+  Tag,
+  Text,
+  useIsLargeFontScale,
+} from '../../../ui';
 import {describeLinkedEvent, formatMemberCount} from '../tribeText';
 import {JoinTribeButton} from './JoinTribeButton';
 import {TribeImage} from './TribeImage';
@@ -11,15 +18,20 @@ import {TribeImage} from './TribeImage';
 export function OpenTribeRow({tribe}: {tribe: TribePreview}) {
   const navigation = useAppNavigation();
   const isMember = tribe.role !== null;
+  const isStacked = useIsLargeFontScale();
+  const Container = isStacked ? Stack : Row;
+  const joinedTag = isMember && (
+    <Tag label="Joined" icon="check" tone="success" />
+  );
   return (
-    <Row gap={10} style={styles.row}>
+    <Container style={styles.row}>
       <PressableScale
         onPress={() =>
           navigation.push(isMember ? 'TribeChat' : 'TribeDetail', {
             tribeId: tribe.id,
           })
         }
-        style={styles.summary}>
+        style={[styles.summary, !isStacked && styles.fill]}>
         <TribeImage tribe={tribe} />
         <Stack flex={1} gap={2}>
           <Text variant="headline" numberOfLines={2}>
@@ -35,22 +47,23 @@ export function OpenTribeRow({tribe}: {tribe: TribePreview}) {
               .filter(Boolean)
               .join(' · ')}
           </Text>
+          {isStacked && <Row>{joinedTag}</Row>}
         </Stack>
-        {isMember && <Tag label="Joined" icon="check" tone="success" />}
+        {!isStacked && joinedTag}
       </PressableScale>
       {!isMember && <JoinTribeButton tribe={tribe} style={styles.button} />}
-    </Row>
+    </Container>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {paddingHorizontal: spacing.cardPadding},
+  fill: {flex: 1},
+  row: {columnGap: 10, paddingHorizontal: spacing.cardPadding},
   summary: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 12,
     paddingVertical: 12,
   },
-  button: {minWidth: 60},
+  button: {minWidth: 60, marginVertical: 12},
 });
