@@ -91,9 +91,11 @@ describe('outbox', () => {
   test('fails only a refused message, with its reason', async () => {
     const {device, enqueueText, listTexts} = await createChat();
 
-    ['Hi', 'Hi', 'Hi', 'Hi', 'Sorry'].forEach(text => enqueueText(text));
+    [...Array(6).fill('Anyone?'), 'Sorry'].forEach(text => enqueueText(text));
 
-    await expect.poll(listTexts).toEqual(['Hi', 'Hi', 'Hi', 'Sorry']);
+    await expect
+      .poll(listTexts)
+      .toEqual([...Array(5).fill('Anyone?'), 'Sorry']);
     expect(device.listOutboxEntries()).toMatchObject([
       {status: 'failed', refusal: {rule: 'repeat'}},
     ]);

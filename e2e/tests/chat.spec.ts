@@ -211,7 +211,7 @@ test('a member is told why a message is too long, refused, held or restricted, a
   await expect(getButton(page, 'Send')).toBeDisabled();
   await expect(getComposer(page)).toHaveValue('a'.repeat(2001));
 
-  await Promise.all([1, 2, 3].map(() => ivo.sendMessage('Anyone?')));
+  await Promise.all([1, 2, 3, 4, 5].map(() => ivo.sendMessage('Anyone?')));
   await sendChatText(page, 'Anyone?');
   await expect(
     page.getByText("You've just sent this several times."),

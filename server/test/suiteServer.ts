@@ -6,6 +6,8 @@ export async function startSuiteServer(
   options?: Parameters<typeof startTestServer>[0],
 ) {
   const server = await startTestServer(options);
+  // A poll while a test has moved the clock would purge sessions and uploads. Tests call `runDueJobs` instead.
+  await server.app.jobRunner.stopPolling();
   afterEach(server.clock.resetTime);
   afterAll(server.close);
   return server;

@@ -193,10 +193,12 @@ export async function createLeakScenario(scenario: Scenario) {
       }
       await suspendUser(admin, suspendedUser);
       await deletedUser.api.deleteAccount();
-      await host.api.reviewTribeMessage({
-        params: {tribeId: ids.tribeId, messageId: removedMessage.id},
-        body: {decision: 'remove'},
+      const hostSocket = await host.connectSocket();
+      await hostSocket.sendEvent('tribe:remove', {
+        tribeId: ids.tribeId,
+        messageId: removedMessage.id,
       });
+      hostSocket.socket.disconnect();
     },
   };
 }

@@ -45,6 +45,8 @@ export const reportGroupSchema = reportTargetSchema.extend({
   id: idSchema,
   /** The reported user, or the author, host or owner. Null for a deleted account and for a small group. */
   targetUser: reviewedUserSchema.nullable(),
+  /** Also true for a deleted account, whose suspension applies when its identity signs up again. */
+  canSuspend: z.boolean(),
   content: reportedContentSchema,
   /** `removed` is a deleted message, a cancelled event, a closed tribe or a deleted account. */
   contentStatus: z.enum(['visible', 'hidden', 'removed']),

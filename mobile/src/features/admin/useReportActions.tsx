@@ -7,7 +7,7 @@ import type {ButtonProps} from '../../ui';
 import {useSheetTarget} from '../safety/useSheetTarget';
 import {DecisionSheet} from './components/DecisionSheet';
 import {SuspendSheet} from './components/SuspendSheet';
-import {canSuspendUser, TARGET_WORDING} from './reportWording';
+import {DELETED_USER_NAME, TARGET_WORDING} from './reportWording';
 import {useAdminDecision, type AdminDecision} from './useAdminDecision';
 
 function createDecision(
@@ -50,7 +50,7 @@ export function useReportActions(onDecided?: () => void) {
         onPress: () => removal.openSheet(report),
       },
     ];
-    if (canSuspendUser(report.targetUser)) {
+    if (report.canSuspend) {
       actions.push({
         label: 'Suspend',
         'aria-label': 'Suspend user',
@@ -80,24 +80,22 @@ export function useReportActions(onDecided?: () => void) {
   function renderSuspendSheet(report: ReportGroup) {
     const {id, targetType, targetUser, reason} = report;
     return (
-      targetUser && (
-        <SuspendSheet
-          key={id}
-          {...suspension.sheetProps}
-          displayName={targetUser.displayName}
-          initialReason={DEFAULT_SUSPENSION_REASONS[reason]}
-          removalLabel={
-            targetType === 'tribe_message'
-              ? undefined
-              : TARGET_WORDING[targetType].removal.label
-          }
-          onSuspend={options =>
-            submitDecision(
-              createDecision(report, {action: 'suspend_user', ...options}),
-            )
-          }
-        />
-      )
+      <SuspendSheet
+        key={id}
+        {...suspension.sheetProps}
+        displayName={targetUser?.displayName ?? DELETED_USER_NAME}
+        initialReason={DEFAULT_SUSPENSION_REASONS[reason]}
+        removalLabel={
+          targetType === 'tribe_message'
+            ? undefined
+            : TARGET_WORDING[targetType].removal.label
+        }
+        onSuspend={options =>
+          submitDecision(
+            createDecision(report, {action: 'suspend_user', ...options}),
+          )
+        }
+      />
     );
   }
 

@@ -12,6 +12,7 @@ import {
   deleteExpiredCodes,
   sendEmailCode,
 } from './emailCodes';
+import {deleteExpiredPlaceholders} from './retainedSanctions';
 import {deleteExpiredSessions, refreshSession, signOut} from './sessions';
 import {signInWithIdentity} from './signIn';
 
@@ -47,5 +48,6 @@ export function registerAuthFeature({context, router, jobRunner}: FeatureHost) {
     await deleteExpiredCodes(context);
     await deleteExpiredNonces(context);
     await deleteExpiredSessions(context);
+    await deleteExpiredPlaceholders(context);
   });
 }

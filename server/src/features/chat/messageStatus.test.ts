@@ -75,6 +75,19 @@ test("lets an author delete their message repeatedly, and refuses another member
   expect(await reader.getListItem()).toMatchObject({lastMessage: null});
 });
 
+test('serves an image until its author has deleted the last message that uses it', async () => {
+  const {author, upload, message} = await createChatWithImage('First');
+  const secondMessage = await author.sendMessage('Second', {
+    imageId: upload.id,
+  });
+
+  await author.removeMessage(message);
+  expect(await getStatusCode(upload.url)).toBe(200);
+
+  await author.removeMessage(secondMessage);
+  expect(await getStatusCode(upload.url)).toBe(404);
+});
+
 test('shows a held message only to its author, also after it is removed', async () => {
   const {owner, author, reader, upload, message, reference, reviewMessage} =
     await createChatWithImage('Secret https://example.com');

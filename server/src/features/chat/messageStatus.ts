@@ -130,7 +130,8 @@ export async function changeMessageStatus(
   if (!NEXT_STATUSES[message.status].includes(status)) {
     return false;
   }
-  if (message.imageId) {
+  // An author's own deletion only ends this use of the image, which may also be their profile photo.
+  if (message.imageId && change.removedBy !== 'author') {
     await setUploadsRestricted(
       transaction,
       [message.imageId],

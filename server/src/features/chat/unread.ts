@@ -1,11 +1,11 @@
 import {CHAT_LIMITS, type LastMessage, type Mention} from '@samewhere/contract';
 import sql, {raw, type Sql} from 'sql-template-tag';
 import type {Queryable} from '../../infrastructure/database/database';
+import {truncateGraphemes} from '../../infrastructure/graphemes';
 import {buildVisibilityCondition} from '../safety/visibility';
 import {buildHiddenMentionIds, maskMentions} from './mentionMasking';
 
 const MAX_PREVIEW_GRAPHEME_COUNT = 140;
-const graphemeSegmenter = new Intl.Segmenter();
 
 export interface LastMessageRow extends LastMessage {
   mentions: Mention[] | null;
@@ -53,16 +53,8 @@ export function buildLastMessageJson(
 }
 
 function shortenPreview(text: string) {
-  if (text.length <= MAX_PREVIEW_GRAPHEME_COUNT) {
-    return text;
-  }
-  let graphemeCount = 0;
-  for (const {index} of graphemeSegmenter.segment(text)) {
-    if (++graphemeCount > MAX_PREVIEW_GRAPHEME_COUNT) {
-      return `${text.slice(0, index)}…`;
-    }
-  }
-  return text;
+  const preview = truncateGraphemes(text, MAX_PREVIEW_GRAPHEME_COUNT);
+  return preview === text ? text : `${preview}…`;
 }
 
 export function mapLastMessage(row: LastMessageRow | null): LastMessage | null {

@@ -1,6 +1,7 @@
 import type {EventEdit, EventListItem} from '@samewhere/contract';
 import sql from 'sql-template-tag';
 import type {AppContext} from '../../infrastructure/context';
+import {truncateGraphemes} from '../../infrastructure/graphemes';
 import type {MediaUrls} from '../../infrastructure/mediaUrls';
 import {
   buildUserSummaryJson,
@@ -39,8 +40,6 @@ export interface EventRow extends Pick<
 }
 
 const ATTENDEE_PREVIEW_COUNT = sql`4`;
-
-const graphemeSegmenter = new Intl.Segmenter();
 
 /** Stops after the first visible attendees, so its cost does not depend on the attendee count. */
 function buildFirstAttendeesJson(viewerId: string) {
@@ -108,8 +107,7 @@ export function mapEventRow(
     host: host && mapUserSummary(mediaUrls, host),
     edit: edit && mapEdit(mediaUrls, edit),
     attendeePreviews: firstAttendees.map(({displayName, avatarId}) => ({
-      initial:
-        graphemeSegmenter.segment(displayName).containing(0)?.segment ?? '',
+      initial: truncateGraphemes(displayName, 1),
       avatar: mediaUrls.signOptionalImage(avatarId),
     })),
   };

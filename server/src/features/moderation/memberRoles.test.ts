@@ -51,7 +51,7 @@ test.each([
     const {tribeId, params, ...users} = await createScenario();
     const {api} = users[actorName];
     const author = await connectChatMember(users[targetName], tribeId);
-    const {id: messageId} = await author.sendMessage('Hello');
+    const {id: messageId} = await author.sendMessage('I will kill you');
 
     expect([
       await getOutcome(

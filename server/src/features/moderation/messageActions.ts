@@ -75,6 +75,23 @@ function createAlreadyReviewedError({id, status}: LockedMessage) {
   );
 }
 
+export function assertMessageHeld(message: LockedMessage) {
+  if (message.status !== 'held') {
+    throw createAlreadyReviewedError(message);
+  }
+}
+
+async function assertMessageReported(
+  transaction: Transaction,
+  message: LockedMessage,
+) {
+  const openReportCount = await transaction.execute(sql`
+    SELECT FROM reports WHERE target_id = ${message.id} AND target_type = 'tribe_message' AND status = 'open'`);
+  if (openReportCount === 0) {
+    throw createAlreadyReviewedError(message);
+  }
+}
+
 export function createMessageNotFoundError(tribeId: string, messageId: string) {
   return new ApiError(
     'not_found',
@@ -139,9 +156,7 @@ export async function approveHeldMessage(
 ) {
   const {message} = decision;
   await authorizeReview(transaction, decision);
-  if (message.status !== 'held') {
-    throw createAlreadyReviewedError(message);
-  }
+  assertMessageHeld(message);
   await changeMessageStatus(context, transaction, {message, status: 'visible'});
   await recordDecision(context, transaction, 'approve_message', decision);
 }
@@ -154,11 +169,7 @@ export async function keepReportedMessage(
 ) {
   const {message} = decision;
   await authorizeReview(transaction, decision);
-  const openReportCount = await transaction.execute(sql`
-    SELECT FROM reports WHERE target_id = ${message.id} AND target_type = 'tribe_message' AND status = 'open'`);
-  if (openReportCount === 0) {
-    throw createAlreadyReviewedError(message);
-  }
+  await assertMessageReported(transaction, message);
   await resolveOpenReports(transaction, {
     targetType: 'tribe_message',
     targetId: message.id,
@@ -176,10 +187,24 @@ export async function keepReportedMessage(
   await recordDecision(context, transaction, 'dismiss_reports', decision);
 }
 
+/** Refuses a message that an earlier Approve or Keep has taken out of the queue. */
+async function removeQueuedMessage(
+  context: AppContext,
+  transaction: Transaction,
+  decision: MessageDecision,
+) {
+  if (decision.message.status === 'visible') {
+    // Otherwise the refusal would tell a host whether a message that only admins review has reports.
+    await authorizeReview(transaction, decision);
+    await assertMessageReported(transaction, decision.message);
+  }
+  await removeMessageAsModerator(context, transaction, decision);
+}
+
 const HANDLER_BY_DECISION = {
   keep: keepReportedMessage,
   approve: approveHeldMessage,
-  remove: removeMessageAsModerator,
+  remove: removeQueuedMessage,
 };
 
 export function reviewMessage(

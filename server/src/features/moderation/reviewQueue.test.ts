@@ -161,6 +161,25 @@ test('never publishes a held message after its removal', async () => {
   expect(await reporters[0].listHistory()).toEqual([]);
 });
 
+test.each([
+  ['approve', LINK_TEXT],
+  ['keep', 'An unpopular opinion'],
+])('refuses Remove after an earlier decision to %s', async (decision, text) => {
+  const {tribeId, nico, reporters, reviewMessage} = await createScenario();
+  const message = await nico.sendMessage(text);
+  await reportTribeMessage(decision === 'keep' ? reporters : [], message.id);
+  await createReviewer(await fixtures.getAdmin(), tribeId).reviewMessage(
+    message,
+    decision,
+  );
+
+  await expect(reviewMessage(message, 'remove')).rejects.toMatchObject({
+    code: 'already_reviewed',
+  });
+
+  expect(await nico.listHistory()).toMatchObject([{text, status: 'visible'}]);
+});
+
 test('pages a queue oldest first, with its total and the options of a poll', async () => {
   const {params, host, nico} = await createScenario();
   await nico.sendMessage(LINK_TEXT);
@@ -256,7 +275,7 @@ test('leaves a report about a moderator to admins, and out of the action log', a
   expect((await nico.api.listTribeActions({params})).items).toMatchObject([
     {action: 'promote_member'},
   ]);
-  await reviewMessage(message, 'remove');
+  await host.removeMessage(message);
   expect(await listAdminReportTargetIds()).toContain(message.id);
 });
 

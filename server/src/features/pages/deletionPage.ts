@@ -93,16 +93,18 @@ export function buildDeletionPage(
       <ul>
         <li>
           Your tribe messages, under “Deleted user”, unless you choose to erase
-          them. Published events stay without your name.
+          them or your account is suspended. Published events stay without your
+          name.
         </li>
         <li>Private messages already delivered to other people’s phones.</li>
         <li>
           Reports, with a copy of what was reported, and the moderation log.
         </li>
         <li>
-          If you are suspended, banned or timed out in a tribe, or blocked by
-          someone: that restriction and a keyed hash of your sign-in identity,
-          with no end date, so that signing up again doesn’t lift it.
+          If you are suspended, banned or timed out in a tribe, blocked by
+          someone, or named in a report that isn’t decided yet: that record and
+          a keyed hash of your sign-in identity, for as long as it applies, so
+          that signing up again doesn’t lift it.
         </li>
       </ul>
       <p>Can’t receive the code? Write to $${renderMailLink(supportEmail)}.</p>

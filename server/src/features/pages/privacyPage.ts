@@ -105,7 +105,7 @@ export function buildPrivacyPage(supportEmail: string) {
       <p>
         <a href="$${PAGE_PATHS.deleteAccount}">Deleting your account</a> takes
         effect at once. That page lists what stays, including the keyed hash
-        that keeps a suspension, tribe ban or block in force.
+        that keeps a suspension, tribe ban, block or open report in force.
       </p>
       <h2>Your choices</h2>
       <p>

@@ -193,6 +193,18 @@ test('lets a suspended user refresh and delete, and keeps the suspension until a
   await expect(signUp(user.email)).resolves.toHaveProperty('userId');
 });
 
+test("does not show a suspended user's messages again when they delete their account", async () => {
+  const {host, member, params} = await createTribeMembers();
+  await postMessage(member, params, 'Cheap passes');
+  await suspendUser(member);
+
+  await member.api.deleteAccount();
+
+  expect((await host.api.listTribeMessages({params})).items).toMatchObject([
+    {status: 'removed', text: ''},
+  ]);
+});
+
 test('keeps the suspension when a sign-in races the deletion', async () => {
   const user = await fixtures.createUser();
   await suspendUser(user);

@@ -19,7 +19,7 @@ import {
  * The identity locks keep a concurrent sign-in from missing the retained sanctions. Unlike `FOR NO KEY UPDATE`,
  * `FOR UPDATE` also stops other transactions from adding rows that refer to the user.
  */
-async function lockAccount(
+async function lockAccountForDeletion(
   context: AppContext,
   transaction: Transaction,
   userId: string,
@@ -27,10 +27,8 @@ async function lockAccount(
   for (const identity of await listIdentities(transaction, userId)) {
     await lockIdentity(transaction, hashIdentity(context, identity));
   }
-  return (
-    (await transaction.execute(
-      sql`SELECT FROM users WHERE id = ${userId} FOR UPDATE`,
-    )) === 1
+  return transaction.queryOptionalRow<{isSuspended: boolean}>(
+    sql`SELECT suspended_at IS NOT NULL AS is_suspended FROM users WHERE id = ${userId} FOR UPDATE`,
   );
 }
 
@@ -75,7 +73,7 @@ async function deleteProfile(transaction: Transaction, userId: string) {
     sql`DELETE FROM profiles WHERE user_id = ${userId} RETURNING photo_ids || video_id AS upload_ids`,
   );
   const uploadIds = profile?.uploadIds ?? [];
-  // An upload that a report keeps as evidence outlives the profile.
+  // A report or a message can keep the upload, which must still stop being served.
   await setUploadsRestricted(transaction, uploadIds, true);
   await deleteUploads(transaction, uploadIds);
 }
@@ -86,7 +84,8 @@ export function deleteAccount(
   {userId, eraseMessages}: {userId: string; eraseMessages: boolean},
 ) {
   return context.database.runTransaction(async transaction => {
-    if (!(await lockAccount(context, transaction, userId))) {
+    const account = await lockAccountForDeletion(context, transaction, userId);
+    if (!account) {
       return;
     }
     transaction.runAfterCommit(() =>
@@ -94,7 +93,11 @@ export function deleteAccount(
     );
     await removeUserFromEvents(context, transaction, userId);
     await removeUserFromTribes(context, transaction, userId);
-    await detachUserMessages(context, transaction, {userId, eraseMessages});
+    await detachUserMessages(context, transaction, {
+      userId,
+      // Messages without an author are visible to everyone, which would undo the suspension that hides them.
+      eraseMessages: eraseMessages || account.isSuspended,
+    });
     await invalidatePeerLists(context, transaction, userId);
     await releaseIdentities(context, transaction, userId);
     await deleteProfile(transaction, userId);

@@ -1,5 +1,6 @@
 import {expect, test} from 'vitest';
 import {listOutcomes} from '../../../test/accounts';
+import {sendConnect} from '../../../test/discoveryScenario';
 import {startSuiteServer} from '../../../test/suiteServer';
 
 const {fixtures} = await startSuiteServer();
@@ -67,6 +68,19 @@ test.each([
     ]);
   },
 );
+
+test('stays open through a connection and closes after an unmatch', async () => {
+  const {viewer, person, leaveEvent, leaveTribe} = await createAttendees();
+  await sendConnect(viewer, person, 'romantic');
+  const {id: connectionId} = await sendConnect(person, viewer, 'romantic');
+  await leaveEvent();
+  await leaveTribe();
+  expect(await getProfile(viewer, person)).toMatchObject({sharedEvents: []});
+
+  await person.api.endConnection({params: {connectionId}});
+
+  await expect(getProfile(viewer, person)).rejects.toMatchObject(UNAVAILABLE);
+});
 
 test('opens for its owner and for admins, and for strangers only once it hosts an approved event', async () => {
   const [stranger, host] = await fixtures.createUsers(2);

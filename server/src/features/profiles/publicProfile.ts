@@ -11,14 +11,16 @@ import {
 import {buildVisibilityCondition} from '../safety/visibility';
 import {findProfile} from './repository';
 
-/** SQL condition for "`viewerId` has a reason to know `userId`", whatever blocks and suspensions apply. */
+/**
+ * SQL condition for "`viewerId` has a reason to know `userId`", whatever blocks and suspensions apply.
+ * An open conversation always has a connection; a conversation's own rows outlive an unmatch.
+ */
 export function buildRelationshipCondition(viewerId: string, userId: string) {
   return sql`(EXISTS (SELECT FROM attendances own JOIN attendances other USING (event_id)
                      WHERE own.user_id = ${viewerId} AND other.user_id = ${userId})
          OR EXISTS (SELECT FROM tribe_members own JOIN tribe_members other USING (tribe_id)
                      WHERE own.user_id = ${viewerId} AND other.user_id = ${userId})
          OR EXISTS (SELECT FROM disclosed_connections WHERE user_id = ${viewerId} AND other_user_id = ${userId})
-         OR EXISTS (SELECT FROM conversation_participants WHERE user_id = ${viewerId} AND peer_id = ${userId})
          OR EXISTS (SELECT FROM events WHERE host_id = ${userId} AND status = 'approved'))`;
 }
 

@@ -60,12 +60,15 @@ test("sends nothing to the blocker's phone when the blocked user blocks and unbl
     members: [host, mira, ivo],
   } = await createEventChat(fixtures, ['Host', 'Mira', 'Ivo']);
   await mira.api.blockUser(buildUserRequest(ivo));
+  await mira.waitForMessage(await host.sendMessage('Start'));
+  mira.socket.receivedEvents.length = 0;
 
   await ivo.api.blockUser(buildUserRequest(mira));
   await ivo.api.unblockUser(buildUserRequest(mira));
   await mira.waitForMessage(await host.sendMessage('Marker'));
 
-  expect(mira.socket.listPayloads('visibility:change')).toHaveLength(1);
+  expect(mira.socket.listPayloads('visibility:change')).toEqual([]);
+  expect(mira.socket.listPayloads('cache:invalidate')).toEqual([]);
 });
 
 test('ends the connection and the conversation, and refuses Connect in both directions', async () => {

@@ -40,17 +40,15 @@ async function deleteConversationAndNotifications(
     DELETE FROM notifications WHERE user_id = ANY(${userIds}) AND actor_id = ANY(${userIds})`);
 }
 
-/** Skips a user who has blocked the viewer: nothing changes for them, and the viewer must not be able to reach their phone. */
-async function announceBlockChange(
-  context: AppContext,
+/** Omits a user who has blocked the viewer: nothing changes for them, and the viewer must not be able to reach their phone. */
+async function listAffectedUserIds(
   transaction: Transaction,
   {viewerId, userId}: UserPair,
 ) {
   const reverseBlockCount = await transaction.execute(
     sql`SELECT FROM blocks WHERE blocker_id = ${userId} AND blocked_id = ${viewerId}`,
   );
-  const userIds = reverseBlockCount > 0 ? [viewerId] : [viewerId, userId];
-  announceVisibilityChange(context, transaction, userIds);
+  return reverseBlockCount > 0 ? [viewerId] : [viewerId, userId];
 }
 
 /** Idempotent. Succeeds for an unknown user too, so that the response discloses nothing about `userId`. */
@@ -61,10 +59,14 @@ export async function blockUser(context: AppContext, pair: UserPair) {
   }
   await context.database.runTransaction(async transaction => {
     await lockUserPair(transaction, pair);
-    if (await insertBlock(transaction, pair, context.getCurrentTime())) {
-      await announceBlockChange(context, transaction, pair);
+    if (!(await insertBlock(transaction, pair, context.getCurrentTime()))) {
+      return;
+    }
+    const userIds = await listAffectedUserIds(transaction, pair);
+    announceVisibilityChange(context, transaction, userIds);
+    if (userIds.includes(userId)) {
       await endConnectionsBetween(context, transaction, viewerId, userId);
-      await deleteConversationAndNotifications(transaction, [viewerId, userId]);
+      await deleteConversationAndNotifications(transaction, userIds);
     }
   });
 }
@@ -78,7 +80,8 @@ export function unblockUser(context: AppContext, pair: UserPair) {
       sql`DELETE FROM blocks WHERE blocker_id = ${viewerId} AND blocked_id = ${userId}`,
     );
     if (rowCount === 1) {
-      await announceBlockChange(context, transaction, pair);
+      const userIds = await listAffectedUserIds(transaction, pair);
+      announceVisibilityChange(context, transaction, userIds);
       refreshWaitingLists(context, transaction, [viewerId, userId]);
     }
   });

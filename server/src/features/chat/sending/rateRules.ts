@@ -1,11 +1,17 @@
 import {ApiError} from '@samewhere/contract';
 import {LRUCache} from 'lru-cache';
 import {SECOND_MS} from '../../../infrastructure/durations';
+import {truncateGraphemes} from '../../../infrastructure/graphemes';
 import {createTokenBuckets} from '../../../infrastructure/tokenBuckets';
 import type {Submission, SubmissionState} from './submission';
 
 export const FLOOD_LIMIT = {capacity: 15, refillPerSecond: 2};
-export const REPEAT_LIMIT = {maxCount: 3, windowSeconds: 30};
+/** `maxCount` lets a fast burst of five through. Short interjections, such as "ha" or an emoji, are exempt. */
+const REPEAT_LIMIT = {
+  maxCount: 5,
+  windowSeconds: 30,
+  maxExemptGraphemeCount: 3,
+};
 const MAX_TRACKED_SENDER_COUNT = 20_000;
 
 interface RecentText {
@@ -26,6 +32,18 @@ function assertNoWait(
       retryAfterSeconds: Math.ceil(waitMs / SECOND_MS),
     });
   }
+}
+
+function isExemptFromRepeatRule({
+  text,
+  imageId,
+  pollOptions,
+}: Submission['input']) {
+  return (
+    !imageId &&
+    !pollOptions &&
+    truncateGraphemes(text, REPEAT_LIMIT.maxExemptGraphemeCount) === text
+  );
 }
 
 /** Slow mode reads the database. The repeat and flood rules count per process, since a sender uses one socket. */
@@ -57,7 +75,7 @@ export function createRateRules() {
         ? recent.sentAtMs + REPEAT_LIMIT.windowSeconds * SECOND_MS - nowMs
         : 0;
     const count = recent && remainingWindowMs > 0 ? recent.count + 1 : 1;
-    if (count > REPEAT_LIMIT.maxCount) {
+    if (count > REPEAT_LIMIT.maxCount && !isExemptFromRepeatRule(input)) {
       assertNoWait(
         remainingWindowMs,
         'repeat',

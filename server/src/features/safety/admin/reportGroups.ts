@@ -26,6 +26,8 @@ export interface ReportGroupRow extends Omit<
   'targetUser' | 'content'
 > {
   targetUser: ReviewedUserRow | null;
+  /** For a deleted account, the placeholder that holds its sanctions. */
+  targetUserId: string | null;
   content: ReportedContentRow;
   tribeId: string | null;
 }
@@ -45,7 +47,8 @@ const GROUPED_REPORTS = sql`FROM reports grouped
 
 /** Selects a `ReportGroupRow` for each `report`; the caller adds the WHERE clause. */
 export const REPORT_GROUP_QUERY = sql`
-  SELECT report.id, report.target_type, report.target_id, report.tribe_id, report.created_at,
+  SELECT report.id, report.target_type, report.target_id, report.target_user_id, report.tribe_id, report.created_at,
+         EXISTS (SELECT FROM users WHERE id = report.target_user_id AND role <> 'admin' AND suspended_at IS NULL) AS can_suspend,
          ${buildReviewedUserLookup(sql`report.target_user_id`)} AS target_user,
          ${REPORTED_CONTENT_JSON} AS content, ${CONTENT_STATUS} AS content_status, summary.*
     FROM reports report,

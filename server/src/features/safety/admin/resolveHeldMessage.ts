@@ -5,6 +5,7 @@ import type {Transaction} from '../../../infrastructure/database/database';
 import {lockMessage} from '../../chat/messageStatus';
 import {
   approveHeldMessage,
+  assertMessageHeld,
   removeMessageAsModerator,
 } from '../../moderation/messageActions';
 import {applySuspension} from './suspensions';
@@ -39,12 +40,13 @@ export function resolveHeldMessage(
       await suspendAuthor(context, transaction, key, resolution.reason);
     }
     const message = await lockMessage(transaction, key.messageId);
-    if (message?.status !== 'held') {
+    if (!message) {
       throw new ApiError(
-        message ? 'already_reviewed' : 'not_found',
-        `no held message with messageId=${key.messageId}`,
+        'not_found',
+        `no message with messageId=${key.messageId}`,
       );
     }
+    assertMessageHeld(message);
     const applyDecision =
       resolution.action === 'approve'
         ? approveHeldMessage

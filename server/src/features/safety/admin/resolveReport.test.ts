@@ -1,4 +1,5 @@
 import {expect, test} from 'vitest';
+import {findTablesContaining, signInByEmail} from '../../../../test/accounts';
 import {listOutcomes} from '../../../../test/eventHelpers';
 import {createPhotoFile, createVideoFile} from '../../../../test/mediaFiles';
 import {
@@ -14,8 +15,11 @@ import {
   saveProfileFields,
 } from '../../../../test/safetyFixtures';
 import {startSuiteServer} from '../../../../test/suiteServer';
+import {hashIdentity} from '../../auth/identities';
+import {deleteExpiredPlaceholders} from '../../auth/retainedSanctions';
 
-const {fixtures} = await startSuiteServer();
+const server = await startSuiteServer();
+const {fixtures} = server;
 const admin = await fixtures.getAdmin();
 const otherAdmin = await fixtures.createUser({role: 'admin'});
 const getLatestNotification = async ({api}: typeof admin) =>
@@ -179,18 +183,51 @@ test.each([
   },
 );
 
-test('keeps the report open when its user has been deleted and cannot be suspended', async () => {
+async function createReportedDeletedAccount() {
   const {
     members: [host, gil],
   } = await createEventChat(fixtures, ['Host', 'Gil']);
   await reportTarget(host, 'user', gil.userId);
   await gil.api.deleteAccount();
+  return gil;
+}
 
-  await expect(
-    resolveTarget(admin, gil.userId, {action: 'suspend_user'}),
-  ).rejects.toMatchObject({code: 'user_unavailable'});
+test.each(['before', 'after'])(
+  'suspends a reported user who deleted their account, %s they sign up again',
+  async order => {
+    const gil = await createReportedDeletedAccount();
+    await deleteExpiredPlaceholders(server.context);
+    if (order === 'after') {
+      await signInByEmail(server, gil.email);
+    }
+    expect(await findReportGroup(admin, gil.userId)).toMatchObject({
+      targetUser: null,
+      canSuspend: true,
+    });
 
-  expect(await findReportGroup(admin, gil.userId)).toBeDefined();
+    await resolveTarget(admin, gil.userId, {action: 'suspend_user'});
+
+    await deleteExpiredPlaceholders(server.context);
+    await expect(signInByEmail(server, gil.email)).rejects.toMatchObject({
+      code: 'suspended',
+    });
+  },
+);
+
+test("erases a deleted account's identity hash once its reports are dismissed", async () => {
+  const gil = await createReportedDeletedAccount();
+  const identityHash = hashIdentity(server.context, {
+    provider: 'email',
+    subject: gil.email,
+  });
+  expect(await findTablesContaining(server, identityHash)).toEqual([
+    'retained_identities',
+  ]);
+
+  await resolveTarget(admin, gil.userId, {action: 'dismiss'});
+  await server.app.jobRunner.runDueJobs();
+
+  expect(await findTablesContaining(server, identityHash)).toEqual([]);
 });
 
 test.each(['user', 'tribe_message', 'event', 'tribe'] as const)(

@@ -34,17 +34,17 @@ interface Decision {
 /** Takes the decision's locks in the order user, event, tribe, message. Returns the message, if the target is one. */
 async function lockDecisionRows(
   transaction: Transaction,
-  {targetType, targetId, targetUser}: ReportGroupRow,
+  {targetType, targetId, targetUserId}: ReportGroupRow,
   {action}: ReportResolution,
 ) {
-  if (targetUser) {
-    await lockAccount(transaction, targetUser.userId);
+  if (targetUserId) {
+    await lockAccount(transaction, targetUserId);
   }
   if (targetType === 'event') {
     await lockEvent(transaction, targetId);
   }
-  if (targetUser && action === 'suspend_user') {
-    await lockUserTribes(transaction, targetUser.userId);
+  if (targetUserId && action === 'suspend_user') {
+    await lockUserTribes(transaction, targetUserId);
   }
   if (targetType === 'tribe') {
     await lockTribe(transaction, targetId);
@@ -65,11 +65,11 @@ function recordDecision(
   {adminId, report}: Decision,
   action: ModerationActionType,
 ) {
-  const {targetType, targetId, targetUser, tribeId, content} = report;
+  const {targetType, targetId, targetUserId, tribeId, content} = report;
   return recordModerationAction(context, transaction, {
     action,
     actorId: adminId,
-    targetUserId: targetUser?.userId,
+    targetUserId,
     // A dismissal stays out of the tribe's own log, whose readers must not learn of the report.
     tribeId: action === 'close_tribe' ? targetId : tribeId,
     detail:
@@ -121,7 +121,7 @@ async function suspendTargetUser(
   resolution: ReportResolution,
 ) {
   const {adminId, message, report} = decision;
-  if (!report.targetUser) {
+  if (!report.targetUserId) {
     throw new ApiError(
       'user_unavailable',
       `reportId=${report.id} names no user who can be suspended`,
@@ -129,7 +129,7 @@ async function suspendTargetUser(
   }
   await applySuspension(context, transaction, {
     adminId,
-    userId: report.targetUser.userId,
+    userId: report.targetUserId,
     reason: resolution.reason ?? DEFAULT_SUSPENSION_REASONS[report.reason],
   });
   // Otherwise a hidden message would stay hidden with no report left to decide it.

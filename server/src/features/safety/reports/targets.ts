@@ -40,6 +40,7 @@ const loadUserSnapshot: SnapshotLoader = (transaction, reporter, userId) =>
      WHERE profile.user_id = ${userId}
        AND (${reporter.isAdmin} OR profile.user_id = ${reporter.userId}
          OR ${buildRelationshipCondition(reporter.userId, userId)}
+         OR EXISTS (SELECT FROM conversation_participants WHERE user_id = ${reporter.userId} AND peer_id = ${userId})
          OR EXISTS (SELECT FROM blocks WHERE blocker_id = ${reporter.userId} AND blocked_id = ${userId})
          OR EXISTS (SELECT FROM blocks WHERE blocker_id = ${userId} AND blocked_id = ${reporter.userId} AND has_ended_contact)
          OR EXISTS (SELECT FROM connection_refusals WHERE kind = 'unmatch'
