@@ -51,7 +51,7 @@ async function drawPhoneFrames(imageUrls: string[]) {
     fillRoundRect('#8A909C', width / 2 - 67, height - 13, 134, 5, 3);
     context.restore();
   }
-  return canvas.toDataURL('image/webp', 0.88);
+  return canvas.toDataURL('image/webp', 0.82);
 }
 
 /** Returns a WebP image of PNG screenshots of `page`, side by side in phone frames. */

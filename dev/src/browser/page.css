@@ -35,7 +35,8 @@ textarea[dir] {
   outline: none;
 }
 
-/* A phone wraps a word that is wider than its row; a browser would let it overflow. */
+/* Yoga's defaults for a flex item, which react-native-web applies to views but not to text. */
 :where([dir]) {
+  flex-shrink: 0;
   min-width: 0;
 }

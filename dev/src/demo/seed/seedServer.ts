@@ -37,7 +37,7 @@ async function signInPerson(
 export async function startSeedServer({config, mailer}: AppContext) {
   let currentTime = new Date();
   const app = await buildApp({
-    config,
+    config: {...config, logLevel: 'warn'},
     mailer,
     appleClient: null,
     getCurrentTime: () => currentTime,
