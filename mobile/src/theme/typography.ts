@@ -47,3 +47,10 @@ export const typography = {
 } as const satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;
+
+const MAX_LARGE_TITLE_LENGTH = 40;
+
+/** The variant for the user-written title of a detail screen. */
+export function getTitleVariant(title: string): TextVariant {
+  return title.length > MAX_LARGE_TITLE_LENGTH ? 'title2' : 'title1';
+}

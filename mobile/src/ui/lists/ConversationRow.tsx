@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {spacing, type ForegroundColor, type IconName} from '../../theme';
+import {useIsLargeFontScale} from '../hooks/useIsLargeFontScale';
 import {CountBadge, formatBadgeLabel} from '../labels/CountBadge';
 import {Icon} from '../primitives/Icon';
 import {IconLabel} from '../primitives/IconLabel';
@@ -44,6 +45,13 @@ export function ConversationRow({
   ...pressableProps
 }: ConversationRowProps) {
   const isUnread = unreadCount > 0;
+  const isStacked = useIsLargeFontScale();
+  const maxLineCount = isStacked ? 2 : 1;
+  const timestampText = timestamp ? (
+    <Text variant="caption" color={isUnread ? 'accentText' : 'textTertiary'}>
+      {timestamp}
+    </Text>
+  ) : null;
   const labelParts = [
     formatBadgeLabel(title, unreadCount),
     isMuted && 'muted',
@@ -60,25 +68,24 @@ export function ConversationRow({
       <Stack flex={1} gap={2}>
         <Row gap={8}>
           <Row flex={1} gap={6}>
-            <Text variant="headline" numberOfLines={1} style={styles.title}>
+            <Text
+              variant="headline"
+              numberOfLines={maxLineCount}
+              style={styles.title}>
               {title}
             </Text>
             {isMuted && (
               <Icon name="bell-off-outline" size={16} color="textTertiary" />
             )}
           </Row>
-          <Text
-            variant="caption"
-            color={isUnread ? 'accentText' : 'textTertiary'}>
-            {timestamp}
-          </Text>
+          {!isStacked && timestampText}
         </Row>
         <Row gap={8}>
           <Text
             variant="label"
             weight="500"
             color={isUnread ? 'textPrimary' : 'textTertiary'}
-            numberOfLines={1}
+            numberOfLines={maxLineCount}
             style={styles.preview}>
             {preview}
           </Text>
@@ -88,10 +95,11 @@ export function ConversationRow({
           <IconLabel
             icon={context.icon}
             color={context.color}
-            numberOfLines={1}>
+            numberOfLines={maxLineCount}>
             {context.label}
           </IconLabel>
         )}
+        {isStacked && timestampText}
       </Stack>
     </PressableScale>
   );

@@ -69,6 +69,7 @@ export function ReviewCard({
         <Text
           variant="label"
           weight="400"
+          align="auto"
           style={styles.quote}>{`“${isolateBidi(quote)}”`}</Text>
       ) : null}
       {children}

@@ -7,7 +7,7 @@ import {createStyleHook, durations} from '../../theme';
 const FADE_DURATION_MS = Platform.select({native: durations.selection});
 
 /** The `contentPosition` of a person's photo in a wide frame: faces are usually above the centre. */
-export const PORTRAIT_POSITION = {top: '40%', left: '50%'} as const;
+export const PORTRAIT_POSITION = {top: '42%', left: '50%'} as const;
 
 interface RemoteImageProps extends Omit<ImageProps, 'source'> {
   image: ImageAsset;

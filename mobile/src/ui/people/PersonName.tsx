@@ -1,8 +1,9 @@
-import {isolateBidi, stripBidiControls} from '../../formatting';
+import {
+  isolateBidi,
+  LEFT_TO_RIGHT_MARK,
+  stripBidiControls,
+} from '../../formatting';
 import {Text, type TextProps} from '../primitives/Text';
-
-// Without it, a right-to-left name would set the direction of the whole line.
-const LEFT_TO_RIGHT_MARK = '\u200E';
 
 interface PersonNameProps extends Omit<TextProps, 'children'> {
   name: string;
@@ -20,7 +21,7 @@ export function PersonName({
     <Text variant={variant} {...textProps}>
       {age ? LEFT_TO_RIGHT_MARK + isolateBidi(name) : stripBidiControls(name)}
       {age ? (
-        <Text weight="500" color="textSecondary">{`, ${age}`}</Text>
+        <Text weight="500" color="textSecondary">{`,\u00A0${age}`}</Text>
       ) : null}
     </Text>
   );

@@ -1,20 +1,32 @@
 import {StyleSheet} from 'react-native';
-import {Row, Text, TextLink, type Action} from '../../../ui';
+import {
+  Row,
+  Stack,
+  Text,
+  TextLink,
+  useIsLargeFontScale,
+  type Action,
+} from '../../../ui';
 
 /** Says where an item under review comes from, with a link to its context. */
 export function OriginLine({text, action}: {text: string; action: Action}) {
+  const isStacked = useIsLargeFontScale();
+  const Container = isStacked ? Stack : Row;
   return (
-    <Row gap={8} style={styles.row}>
+    <Container
+      gap={8}
+      align={isStacked ? 'flex-start' : 'center'}
+      style={styles.row}>
       <Text
         variant="caption"
         weight="500"
         color="textTertiary"
 
-        style={styles.text}>
+        style={!isStacked && styles.text}>
         {text}
       </Text>
       <TextLink inline hasChevron {...action} />
-    </Row>
+    </Container>
   );
 }
 

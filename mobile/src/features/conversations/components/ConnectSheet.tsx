@@ -13,6 +13,7 @@ import {
   SegmentedControl,
   Stack,
   Text,
+  useIsLargeFontScale,
   type SheetProps,
 } from '../../../ui';
 import {useOpenerDraft} from '../openers/useOpenerDraft';
@@ -47,6 +48,7 @@ export function ConnectSheet({
   const planForm = usePlanForm(sharedEvent, plan =>
     submitContent(createProposal(plan)),
   );
+  const isLargeFontScale = useIsLargeFontScale();
   const canProposePlan = [
     sharedEvent.viewerIntent,
     sharedEvent.intent,
@@ -91,7 +93,13 @@ export function ConnectSheet({
         </Stack>
       }>
       <Row gap={10}>
-        <PairAvatars person={person} size={48} ringColor="backgroundElevated" />
+        {!isLargeFontScale && (
+          <PairAvatars
+            person={person}
+            size={48}
+            ringColor="backgroundElevated"
+          />
+        )}
         <Stack flex={1}>
           <Text
             role="heading"

@@ -36,6 +36,12 @@ test('quotes nothing when the note has no visible character', () => {
   expect(listSocialOpeners({note: '\u200B'}).join()).not.toContain('“');
 });
 
+test('keeps an opener left-to-right when it starts with a right-to-left note', () => {
+  expect(listSocialOpeners({note: 'שלום!'})[1]).toContain(
+    '“\u200E\u2068שלום!\u2069”',
+  );
+});
+
 test('keeps placeholders in a title as text and drops direction overrides', () => {
   expect(listSocialOpeners({title: '$& {note}\u202E night'})[0]).toContain(
     'at $& {note} night too',

@@ -65,6 +65,6 @@ export function EventFacts({
 }
 
 const styles = StyleSheet.create({
-  fact: {flexGrow: 1, minWidth: '45%', maxWidth: '100%'},
+  fact: {flexGrow: 1, maxWidth: '100%'},
   text: {flexShrink: 1},
 });

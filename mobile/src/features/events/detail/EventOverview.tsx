@@ -6,7 +6,7 @@ import {
   isolateBidi,
 } from '../../../formatting';
 import {useAppNavigation} from '../../../navigation/types';
-import {MIN_TOUCH_SIZE} from '../../../theme';
+import {getTitleVariant, MIN_TOUCH_SIZE} from '../../../theme';
 import {
   Avatar,
   CategoryTag,
@@ -17,8 +17,6 @@ import {
 } from '../../../ui';
 import {EventFacts} from '../components/EventFacts';
 import {EventStatusTag} from '../components/EventStatusTag';
-
-const MAX_LARGE_TITLE_LENGTH = 40;
 
 function describeTimeRange(event: EventDetails) {
   const isPhoneOnCityTime =
@@ -39,11 +37,7 @@ export function EventOverview({event}: {event: EventDetails}) {
         <CategoryTag categoryId={event.categoryId} />
         <EventStatusTag event={event} variant="detail" />
       </Row>
-      <Text
-        role="heading"
-        variant={
-          event.title.length > MAX_LARGE_TITLE_LENGTH ? 'title2' : 'title1'
-        }>
+      <Text role="heading" variant={getTitleVariant(event.title)}>
         {event.title}
       </Text>
       {host && (

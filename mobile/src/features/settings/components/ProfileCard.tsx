@@ -11,6 +11,7 @@ import {
   Text,
   useIsLargeFontScale,
 } from '../../../ui';
+import {isLongName} from '../../discovery/cardText';
 
 export function ProfileCard() {
   const navigation = useAppNavigation();
@@ -28,8 +29,7 @@ export function ProfileCard() {
           <PersonName
             name={profile.displayName}
             age={profile.age}
-            variant="title2"
-            numberOfLines={2}
+            variant={isLongName(profile.displayName) ? 'label' : 'title2'}
           />
           <Text variant="footnote" color="textTertiary" numberOfLines={1}>
             {email ?? 'Signed in with Apple'}

@@ -1,7 +1,7 @@
 import type {TribePreview} from '@samewhere/contract';
 import {StyleSheet} from 'react-native';
 import {useAppNavigation} from '../../../navigation/types';
-import {radii} from '../../../theme';
+import {getTitleVariant, radii} from '../../../theme';
 import {
   EventThumbnail,
   GroupedCard,
@@ -30,7 +30,7 @@ export function TribeIntroduction({tribe}: {tribe: TribePreview}) {
         <TribeCover tribe={tribe} height={168} style={styles.cover} />
       )}
       <Stack gap={8}>
-        <Text role="heading" variant="title1">
+        <Text role="heading" variant={getTitleVariant(tribe.name)}>
           {tribe.name}
         </Text>
         <Row wrap gap={6}>
