@@ -17,6 +17,8 @@ CREATE INDEX users_admins ON users (id) WHERE role = 'admin';
 CREATE TABLE blocks (
   blocker_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   blocked_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  -- Whether the block deleted a connection or conversation. The blocked user may then still report the blocker.
+  has_ended_contact boolean NOT NULL DEFAULT false,
   created_at timestamptz(3) NOT NULL DEFAULT now(),
   PRIMARY KEY (blocker_id, blocked_id),
   CHECK (blocker_id <> blocked_id)

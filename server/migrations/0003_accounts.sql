@@ -57,6 +57,8 @@ CREATE TABLE profiles (
   romantic_enabled boolean NOT NULL,
   active_mode discovery_mode NOT NULL,
   last_active_at timestamptz(3) NOT NULL DEFAULT now(),
+  -- Earlier values of last_active_at, newest first, so that every page of Explore can rank by the same instant.
+  earlier_active_times timestamptz(3)[] NOT NULL DEFAULT '{}',
   updated_at timestamptz(3) NOT NULL DEFAULT now()
 );
 CREATE INDEX profiles_by_video ON profiles (video_id) WHERE video_id IS NOT NULL;

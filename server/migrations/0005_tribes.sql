@@ -11,6 +11,8 @@ CREATE TABLE tribes (
   member_count integer NOT NULL DEFAULT 0 CHECK (member_count >= 0),
   -- Advanced under the row lock by every change to a message.
   revision bigint NOT NULL DEFAULT 0,
+  -- Advanced when an author is suspended or reinstated, which changes what members may see without changing a message.
+  visibility_version integer NOT NULL DEFAULT 0,
   last_message_at timestamptz(3),
   pinned_message_id uuid,
   slow_mode_seconds integer NOT NULL DEFAULT 0,
@@ -33,6 +35,8 @@ CREATE TABLE tribe_members (
   role_order smallint NOT NULL GENERATED ALWAYS AS (CASE role WHEN 'owner' THEN 0 WHEN 'moderator' THEN 1 ELSE 2 END) STORED,
   -- Messages with a higher sequence are unread. Starts at the tribe's revision on joining.
   last_read_sequence bigint NOT NULL,
+  -- The tribe's entry in Notifications counts as read up to this sequence, while its messages stay unread.
+  notification_read_sequence bigint NOT NULL DEFAULT 0,
   muted boolean NOT NULL DEFAULT false,
   has_approved_message boolean NOT NULL DEFAULT false,
   joined_at timestamptz(3) NOT NULL DEFAULT now(),

@@ -1,6 +1,3 @@
--- Advanced when an author is suspended or reinstated, which changes what members may see without changing a message.
-ALTER TABLE tribes ADD COLUMN visibility_version integer NOT NULL DEFAULT 0;
-
 CREATE TABLE tribe_messages (
   -- Derived from the tribe, the sender and clientMessageId, so a retry conflicts with its first attempt.
   id uuid PRIMARY KEY,

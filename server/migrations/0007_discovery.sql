@@ -1,8 +1,5 @@
 CREATE TYPE gender AS ENUM ('woman', 'man', 'nonbinary');
 
--- Earlier values of last_active_at, newest first, so that every page of Explore can rank by the same instant.
-ALTER TABLE profiles ADD COLUMN earlier_active_times timestamptz(3)[] NOT NULL DEFAULT '{}';
-
 CREATE TABLE skips (
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   mode discovery_mode NOT NULL,

@@ -58,9 +58,3 @@ CREATE TABLE notifications (
 CREATE INDEX notifications_by_user ON notifications (user_id, created_at, id);
 CREATE INDEX notifications_by_actor ON notifications (actor_id) WHERE actor_id IS NOT NULL;
 CREATE UNIQUE INDEX notifications_one_unread_per_subject ON notifications (user_id, type, ref_id) WHERE NOT read;
-
--- A tribe's entry in Notifications counts as read up to this sequence, while its messages stay unread.
-ALTER TABLE tribe_members ADD COLUMN notification_read_sequence bigint NOT NULL DEFAULT 0;
-
--- Whether the block deleted a connection or conversation. The blocked user may then still report the blocker.
-ALTER TABLE blocks ADD COLUMN has_ended_contact boolean NOT NULL DEFAULT false;
