@@ -81,7 +81,7 @@ test('long and right-to-left text in tribes and reviews', async ({
   await captureWhenVisible(page, 'Reported by', 'long-text-moderation');
   await navigateBack(page);
   await pressButton(page, /4 members/);
-  await captureWhenVisible(page, 'Joined just now', 'long-text-tribe-detail');
+  await captureWhenVisible(page, /^Joined /, 'long-text-tribe-detail');
   await navigateBack(page, 2);
   await selectTab(page, 'You');
   await captureWhenVisible(page, 'Social mode', 'long-text-you');

@@ -128,10 +128,10 @@ test('tribes', async ({fixtures, openApp}) => {
   await pressButton(page, 'Close');
 
   await openTribeDetails(page, group.name);
-  await captureWhenVisible(page, 'Joined just now', 'tribe-detail-group');
+  await captureWhenVisible(page, /^Joined /, 'tribe-detail-group');
   await navigateBack(page, 2);
   await openTribeDetails(page, sketchers.name);
-  await captureWhenVisible(page, 'Joined just now', 'tribe-detail');
+  await captureWhenVisible(page, /^Joined /, 'tribe-detail');
   await pressButton(page, 'Leave tribe');
   await captureWhenVisible(page, 'becomes the host', 'tribe-leave');
   await closeSheet(page);

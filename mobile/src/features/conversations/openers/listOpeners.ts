@@ -3,7 +3,13 @@ import {
   type Mode,
   type SharedEvent,
 } from '@samewhere/contract';
-import {getEventPhase, stripBidiControls} from '../../../formatting';
+import {
+  getEventPhase,
+  hasRightToLeftText,
+  isolateBidi,
+  LEFT_TO_RIGHT_MARK,
+  stripBidiControls,
+} from '../../../formatting';
 import {
   CATEGORY_OPENERS,
   ENDED_EVENT_OPENERS,
@@ -19,6 +25,13 @@ const LEADING_SENTENCES = /^.{20,}?(?:[.!?](?= )|[。！？])/u;
 
 function normalizeLine(text: string) {
   return stripBidiControls(text).replace(/\s+/g, ' ').trim();
+}
+
+/** Openers are editable, so they get invisible characters only where the direction would otherwise change. */
+function embedUserText(text: string) {
+  return hasRightToLeftText(text)
+    ? LEFT_TO_RIGHT_MARK + isolateBidi(text)
+    : text;
 }
 
 function getNoteExcerpt(note: string) {
@@ -55,9 +68,11 @@ export function listOpeners(
   // One pass with a function, so that `$&` or `{note}` inside a title stays text.
   return listTemplates(mode, event, now).map(template =>
     template.replace(/\{event\}|\{note\}/g, placeholder =>
-      placeholder === '{event}'
-        ? normalizeLine(event.title)
-        : getNoteExcerpt(event.note),
+      embedUserText(
+        placeholder === '{event}'
+          ? normalizeLine(event.title)
+          : getNoteExcerpt(event.note),
+      ),
     ),
   );
 }
