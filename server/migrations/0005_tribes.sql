@@ -8,6 +8,8 @@ CREATE TABLE tribes (
   cover_id uuid REFERENCES uploads ON DELETE SET NULL,
   visibility text NOT NULL CHECK (visibility IN ('open', 'invite')),
   invite_code text UNIQUE,
+  -- Made by the creator's phone; identifies a retry of the request.
+  client_tribe_id uuid,
   member_count integer NOT NULL DEFAULT 0 CHECK (member_count >= 0),
   -- Advanced under the row lock by every change to a message.
   revision bigint NOT NULL DEFAULT 0,

@@ -48,6 +48,12 @@ export const tribeInputSchema = z.object({
 });
 export type TribeInput = z.infer<typeof tribeInputSchema>;
 
+const newTribeInputSchema = tribeInputSchema.extend({
+  /** A repeated id updates the tribe that it created, so a retry creates no second one. */
+  clientTribeId: idSchema.optional(),
+});
+export type NewTribeInput = z.infer<typeof newTribeInputSchema>;
+
 /** What someone may see before joining. */
 export const tribePreviewSchema = z.object({
   id: idSchema,
@@ -138,7 +144,7 @@ export const tribeRoutes = {
     path: '/tribes',
     summary: 'Create a tribe',
     access: 'onboarded',
-    body: tribeInputSchema,
+    body: newTribeInputSchema,
     response: tribeSchema,
   },
   discoverTribes: {

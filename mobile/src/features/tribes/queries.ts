@@ -15,6 +15,8 @@ import {
   type InfiniteData,
   type QueryClient,
 } from '@tanstack/react-query';
+import {useState} from 'react';
+import {v4 as generateUuid} from 'uuid';
 import {
   createPagedQueryOptions,
   useApiClient,
@@ -144,12 +146,14 @@ function useTribeMutation<Variables = void>(
   });
 }
 
+/** Edits the tribe with `tribeId`, or creates one however often the request is repeated. */
 export function useSaveTribeMutation(tribeId?: string) {
   const apiClient = useApiClient();
+  const [clientTribeId] = useState(() => generateUuid());
   return useTribeMutation((body: TribeInput) =>
     tribeId
       ? apiClient.updateTribe({params: {tribeId}, body})
-      : apiClient.createTribe({body}),
+      : apiClient.createTribe({body: {...body, clientTribeId}}),
   );
 }
 

@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {TRIBE_LIMITS} from '@samewhere/contract';
 import {expect, test} from 'vitest';
 import {connectChatMember} from '../../../test/chatFixtures';
@@ -30,6 +31,28 @@ test('makes the creator the owner and lists the tribe for them', async () => {
   expect((await owner.api.listTribes()).items).toMatchObject([
     {...expected, unreadCount: 0, lastMessage: null},
   ]);
+});
+
+test('creates one tribe for each owner when a clientTribeId is repeated', async () => {
+  const [owner, otherOwner] = await fixtures.createUsers(2);
+  const clientTribeId = randomUUID();
+  const cover = await owner.api.uploadFile(await createPhotoFile());
+  const fields = {clientTribeId, coverId: cover.id};
+
+  const attempts = await Promise.all([
+    createTestTribe(owner, fields),
+    createTestTribe(owner, fields),
+  ]);
+  const corrected = await createTestTribe(owner, {
+    ...fields,
+    name: 'Corrected name',
+  });
+  const otherTribe = await createTestTribe(otherOwner, {clientTribeId});
+
+  expect(attempts.map(({id}) => id)).toEqual([corrected.id, corrected.id]);
+  expect(corrected.cover?.id).toBe(cover.id);
+  expect(listNames(await owner.api.listTribes())).toEqual(['Corrected name']);
+  expect(otherTribe.id).not.toBe(corrected.id);
 });
 
 test.each([

@@ -1,4 +1,9 @@
-import {ApiError, TRIBE_LIMITS, type TribeInput} from '@samewhere/contract';
+import {
+  ApiError,
+  TRIBE_LIMITS,
+  type NewTribeInput,
+  type TribeInput,
+} from '@samewhere/contract';
 import sql from 'sql-template-tag';
 import type {AppContext} from '../../infrastructure/context';
 import type {Transaction} from '../../infrastructure/database/database';
@@ -62,13 +67,38 @@ async function lockOwnedCustomTribe(
   return access;
 }
 
+/** Finds the tribe that an earlier attempt of the same request created. */
+function findEarlierAttempt(
+  transaction: Transaction,
+  ownerId: string,
+  clientTribeId: string | undefined,
+) {
+  return transaction.queryOptionalRow<MemberKey>(sql`
+    SELECT member.tribe_id, member.user_id FROM tribe_members member JOIN tribes tribe ON tribe.id = member.tribe_id
+     WHERE member.user_id = ${ownerId} AND member.role = 'owner'
+       AND tribe.client_tribe_id = ${clientTribeId} AND tribe.closed_at IS NULL`);
+}
+
 export function createCustomTribe(
   context: AppContext,
   {userId: ownerId, cityId}: OnboardedViewer,
-  input: TribeInput,
+  input: NewTribeInput,
 ) {
   return context.database.runTransaction(async transaction => {
     await lockActiveUser(transaction, ownerId);
+    const earlierAttempt = await findEarlierAttempt(
+      transaction,
+      ownerId,
+      input.clientTribeId,
+    );
+    // The owner may have corrected the form after losing the response.
+    if (earlierAttempt) {
+      return applyTribeChanges(context, transaction, earlierAttempt, {
+        eventId: null,
+        coverId: null,
+        ...input,
+      });
+    }
     await assertBelowOwnedTribeLimit(transaction, ownerId);
     await attachUploads(transaction, {
       ...COVER_RULE,
@@ -87,41 +117,52 @@ export function createCustomTribe(
   });
 }
 
-export function updateCustomTribe(
+async function applyTribeChanges(
   context: AppContext,
+  transaction: Transaction,
   caller: MemberKey,
   input: Partial<TribeInput>,
 ) {
   const {tribeId, userId} = caller;
-  return context.database.runTransaction(async transaction => {
-    assertTribeOpen(await lockOwnedCustomTribe(transaction, caller));
-    const previous = await transaction.queryRow<TribeInput>(sql`
+  assertTribeOpen(await lockOwnedCustomTribe(transaction, caller));
+  const previous = await transaction.queryRow<TribeInput>(sql`
       SELECT name, description, event_id, cover_id, visibility FROM tribes WHERE id = ${tribeId}`);
-    const next = {...previous, ...input};
-    const newCityId =
-      next.eventId && next.eventId !== previous.eventId
-        ? await getLinkedEventCityId(transaction, next.eventId, userId)
-        : null;
-    // Anyone could obtain the code of an open tribe.
-    const newInviteCode =
-      previous.visibility === 'open' && next.visibility === 'invite'
-        ? generateInviteCode()
-        : null;
-    await replaceUploads(transaction, {
-      ...COVER_RULE,
-      ownerId: userId,
-      previousIds: [previous.coverId],
-      nextIds: [next.coverId],
-    });
-    await transaction.execute(sql`
+  const next = {...previous, ...input};
+  const newCityId =
+    next.eventId && next.eventId !== previous.eventId
+      ? await getLinkedEventCityId(transaction, next.eventId, userId)
+      : null;
+  // Anyone could obtain the code of an open tribe.
+  const newInviteCode =
+    previous.visibility === 'open' && next.visibility === 'invite'
+      ? generateInviteCode()
+      : null;
+  await replaceUploads(transaction, {
+    ...COVER_RULE,
+    ownerId: userId,
+    previousIds: [previous.coverId],
+    nextIds: [next.coverId],
+  });
+  await transaction.execute(sql`
       UPDATE tribes
          SET name = ${next.name}, description = ${next.description}, event_id = ${next.eventId},
              cover_id = ${next.coverId}, visibility = ${next.visibility},
              city_id = coalesce(${newCityId}, city_id), invite_code = coalesce(${newInviteCode}, invite_code)
        WHERE id = ${tribeId}`);
 
-    const tribe = await getTribeDetails(context, transaction, tribeId, userId);
-    const {
+  const tribe = await getTribeDetails(context, transaction, tribeId, userId);
+  const {
+    name,
+    description,
+    cover,
+    eventId,
+    event,
+    isEventCancelled,
+    visibility,
+  } = tribe;
+  broadcastTribeUpdate(context, transaction, {
+    tribeId,
+    changes: {
       name,
       description,
       cover,
@@ -129,24 +170,22 @@ export function updateCustomTribe(
       event,
       isEventCancelled,
       visibility,
-    } = tribe;
-    broadcastTribeUpdate(context, transaction, {
-      tribeId,
-      changes: {
-        name,
-        description,
-        cover,
-        eventId,
-        event,
-        isEventCancelled,
-        visibility,
-      },
-    });
-    if (newInviteCode) {
-      await notifyReviewQueueChanged(context, transaction, tribeId);
-    }
-    return tribe;
+    },
   });
+  if (newInviteCode) {
+    await notifyReviewQueueChanged(context, transaction, tribeId);
+  }
+  return tribe;
+}
+
+export function updateCustomTribe(
+  context: AppContext,
+  caller: MemberKey,
+  input: Partial<TribeInput>,
+) {
+  return context.database.runTransaction(transaction =>
+    applyTribeChanges(context, transaction, caller, input),
+  );
 }
 
 export function closeCustomTribe(context: AppContext, caller: MemberKey) {

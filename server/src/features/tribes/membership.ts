@@ -19,6 +19,7 @@ interface NewTribe {
   cityId: string;
   visibility: TribeVisibility;
   ownerId: string;
+  clientTribeId?: string;
 }
 
 interface NewMembers {
@@ -82,13 +83,15 @@ export async function createTribe(
     cityId,
     visibility,
     ownerId,
+    clientTribeId,
   }: NewTribe,
 ) {
   const inviteCode = kind === 'custom' ? generateInviteCode() : null;
   const {tribeId} = await transaction.queryRow<{tribeId: string}>(sql`
-    INSERT INTO tribes (kind, name, description, event_id, cover_id, city_id, visibility, invite_code, created_at)
+    INSERT INTO tribes (kind, name, description, event_id, cover_id, city_id, visibility, invite_code, client_tribe_id,
+                        created_at)
     VALUES (${kind}, ${name}, ${description}, ${eventId}, ${coverId}, ${cityId}, ${visibility}, ${inviteCode},
-            ${context.getCurrentTime()})
+            ${clientTribeId}, ${context.getCurrentTime()})
     RETURNING id AS tribe_id`);
   await insertMembers(
     context,
