@@ -97,6 +97,13 @@ export default defineConfig(
     files: ['{contract,mobile}/src/**/*.{ts,tsx}'],
     ignores: TEST_FILES,
     rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'date-fns',
+          message: 'Import date-fns/<function>; Metro bundles every re-export.',
+        },
+      ],
       'no-restricted-globals': [
         'error',
         {

@@ -1,4 +1,5 @@
-import {format, isSameYear} from 'date-fns';
+import {format} from 'date-fns/format';
+import {isSameYear} from 'date-fns/isSameYear';
 
 /** A weekday name identifies a date only within this many days of today. */
 export const MAX_WEEKDAY_DISTANCE = 6;

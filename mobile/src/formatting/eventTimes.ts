@@ -1,5 +1,8 @@
 import type {EventSummary} from '@samewhere/contract';
-import {addMinutes, differenceInCalendarDays, format, parseISO} from 'date-fns';
+import {addMinutes} from 'date-fns/addMinutes';
+import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
+import {format} from 'date-fns/format';
+import {parseISO} from 'date-fns/parseISO';
 import {isolateBidi} from './bidi';
 import {
   formatDayAndMonth,

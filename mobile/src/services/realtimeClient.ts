@@ -145,6 +145,12 @@ export function createRealtimeClient(
       socket.on<string>(name, listener);
       return () => void socket.off<string>(name, listener);
     },
+    /** Calls `listener` at each ping of the server. */
+    subscribeToHeartbeat(listener: () => void): Unsubscribe {
+      socket.io.on('ping', listener);
+      return () => void socket.io.off('ping', listener);
+    },
+
     /** Calls `listener` after every connection, the first included. */
     subscribeToConnect: (listener: () => void): Unsubscribe =>
       statusStore.subscribe(status => status === 'connected' && listener()),

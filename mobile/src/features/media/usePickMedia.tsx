@@ -41,8 +41,7 @@ export function usePickMedia() {
       .catch(() => null);
     const outcome = checkPickResult(result, source);
     if (outcome.files.length > 0) {
-      // Older Android pickers ignore the selection limit.
-      request?.onPicked(outcome.files.slice(0, selectionLimit));
+      request?.onPicked(outcome.files);
     }
     setProblem(outcome.problem);
     setIsVisible(outcome.problem !== null);

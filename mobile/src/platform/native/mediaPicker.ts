@@ -6,7 +6,7 @@ import {
   type Asset,
   type ImagePickerResponse,
 } from 'react-native-image-picker';
-import {PERMISSIONS, RESULTS, request} from 'react-native-permissions';
+import {PERMISSIONS, request, RESULTS} from 'react-native-permissions';
 import type {
   MediaKind,
   MediaPicker,
@@ -23,6 +23,9 @@ const ENCODING_OPTIONS = {
   assetRepresentationMode: 'compatible',
 } as const;
 
+/** Longer than the animation that closes iOS's library picker. */
+const IOS_DISMISSAL_DURATION_MS = 600;
+
 async function launchPicker({
   kind,
   source,
@@ -31,7 +34,14 @@ async function launchPicker({
 }: PickMediaOptions): Promise<ImagePickerResponse> {
   const options = {...ENCODING_OPTIONS, mediaType: kind};
   if (source === 'library') {
-    return launchImageLibrary({...options, selectionLimit});
+    const response = await launchImageLibrary({...options, selectionLimit});
+    // The library answers without waiting for the dismissal, during which iOS refuses to present a sheet.
+    if (Platform.OS === 'ios' && !response.didCancel) {
+      await new Promise<void>(resolve =>
+        setTimeout(resolve, IOS_DISMISSAL_DURATION_MS),
+      );
+    }
+    return response;
   }
   // On iOS the library opens a black viewfinder after a denial. Android's
   // camera app needs no permission, as the manifest does not declare CAMERA.

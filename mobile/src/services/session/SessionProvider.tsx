@@ -1,4 +1,5 @@
 import {QueryClientProvider} from '@tanstack/react-query';
+import {Image} from 'expo-image';
 import {
   createContext,
   use,
@@ -23,9 +24,25 @@ export function SessionProvider({children}: PropsWithChildren) {
   // Serves the screens outside an account; each account gets its own client.
   const [publicQueryClient] = useState(createQueryClient);
 
+  const [restoreError, setRestoreError] = useState<Error>();
+
   useEffect(() => {
-    void sessionManager.restoreSession();
+    sessionManager.restoreSession().catch(setRestoreError);
+    return sessionManager.store.subscribe(({account}, previous) => {
+      // The image cache is shared by all accounts on the phone.
+      if (previous.account && !account) {
+        void Promise.allSettled([
+          Image.clearMemoryCache(),
+          Image.clearDiskCache(),
+        ]);
+      }
+    });
   }, [sessionManager]);
+
+  // The keychain can fail temporarily. The error boundary reports that and offers a restart.
+  if (restoreError) {
+    throw restoreError;
+  }
 
   return (
     <SessionManagerContext value={sessionManager}>

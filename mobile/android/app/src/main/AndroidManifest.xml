@@ -7,6 +7,7 @@
   <uses-permission android:name="android.permission.READ_EXTERNAL_STORAGE" tools:node="remove"/>
   <uses-permission android:name="android.permission.WRITE_EXTERNAL_STORAGE" tools:node="remove"/>
 
+  <!-- The interface is in English, so a right-to-left system language must not mirror it. -->
   <application
       android:name=".MainApplication"
       android:allowBackup="false"
@@ -14,7 +15,7 @@
       android:enableOnBackInvokedCallback="false"
       android:icon="@mipmap/ic_launcher"
       android:label="@string/app_name"
-      android:supportsRtl="true"
+      android:supportsRtl="false"
       android:theme="@style/AppTheme">
     <activity
         android:name=".MainActivity"

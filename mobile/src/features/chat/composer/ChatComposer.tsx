@@ -2,6 +2,7 @@ import {CHAT_LIMITS, type Mention, type Tribe} from '@samewhere/contract';
 import {
   useCallback,
   useImperativeHandle,
+  useLayoutEffect,
   useRef,
   useState,
   type Ref,
@@ -48,6 +49,11 @@ export function ChatComposer({ref, tribe, onSent}: ChatComposerProps) {
   const [draft, setDraft] = useDraft(tribeId);
   // Counted from the end, so it stays right between a keystroke and its selection event.
   const [lengthAfterCaret, setLengthAfterCaret] = useState(0);
+  // A phone can deliver a keystroke and its selection event with no render between them.
+  const textLengthRef = useRef(0);
+  useLayoutEffect(() => {
+    textLengthRef.current = draft.text.length;
+  }, [draft.text]);
   const restriction = usePostingRestriction(tribe);
   const slowModeSeconds = tribe.role === 'member' ? tribe.slowModeSeconds : 0;
   const waitSeconds = useRemainingSeconds(
@@ -94,6 +100,7 @@ export function ChatComposer({ref, tribe, onSent}: ChatComposerProps) {
   }));
 
   function changeText(text: string) {
+    textLengthRef.current = text.length;
     updateDraft({text});
     if (
       text.length > draft.text.length &&
@@ -141,7 +148,7 @@ export function ChatComposer({ref, tribe, onSent}: ChatComposerProps) {
       onChangeText={changeText}
       onSelectionChange={({nativeEvent}) =>
         setLengthAfterCaret(
-          Math.max(0, draft.text.length - nativeEvent.selection.end),
+          Math.max(0, textLengthRef.current - nativeEvent.selection.end),
         )
       }
       onSend={sendDraft}
