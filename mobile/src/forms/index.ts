@@ -1,1 +1,5 @@
+export * from './parseOptionalInteger';
+export * from './useDiscardGuard';
 export * from './useSchemaForm';
+export * from './useStoredDraft';
+export * from './WallClockField';

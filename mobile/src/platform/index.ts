@@ -1,2 +1,3 @@
 export {PlatformProvider, usePlatform} from './PlatformProvider';
 export type * from './types';
+export {useSystemActions} from './useSystemActions';

@@ -82,3 +82,5 @@ export * from './sheets/ActionSheet';
 export * from './sheets/BottomSheet';
 export * from './sheets/ConfirmSheet';
 export * from './sheets/useDeferredSheetAction';
+export * from './sheets/useSheetGroup';
+export * from './sheets/useSheetTarget';

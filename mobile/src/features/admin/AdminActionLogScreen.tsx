@@ -2,12 +2,15 @@ import type {ActionLogScope} from '@samewhere/contract';
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import type {StackScreenProps} from '../../navigation/types';
-import {OfflineBanner, PagedList} from '../../queryViews';
+import {
+  createGroupedListProps,
+  OfflineBanner,
+  PagedList,
+} from '../../queryViews';
 import {usePageItems} from '../../services';
 import {spacing} from '../../theme';
 import {
   EmptyState,
-  GroupedItem,
   NavigationBar,
   Screen,
   SegmentedControl,
@@ -48,12 +51,10 @@ export function AdminActionLogScreen({
       <PagedList
         key={scope}
         query={query}
-        rows={entries}
-        keyExtractor={entry => entry.id}
-        renderItem={({item, index}) => (
-          <GroupedItem isFirst={index === 0} isLast={item === entries.at(-1)}>
-            <LoggedActionRow entry={item} />
-          </GroupedItem>
+        {...createGroupedListProps(
+          entries,
+          entry => entry.id,
+          entry => <LoggedActionRow entry={entry} />,
         )}
         emptyState={
           <EmptyState

@@ -6,7 +6,7 @@ import {
   stripBidiControls,
 } from '../../formatting';
 import type {StackScreenProps} from '../../navigation/types';
-import {OfflineBanner, PagedList} from '../../queryViews';
+import {MutationSheet, OfflineBanner, PagedList} from '../../queryViews';
 import {usePageItems} from '../../services';
 import {spacing} from '../../theme';
 import {
@@ -15,9 +15,8 @@ import {
   NavigationBar,
   ReviewCard,
   Screen,
+  useSheetTarget,
 } from '../../ui';
-import {useSheetTarget} from '../safety/useSheetTarget';
-import {DecisionSheet} from './components/DecisionSheet';
 import {useSuspensionsQuery} from './queries';
 import {DELETED_USER_NAME} from './reportWording';
 import {useAdminDecision} from './useAdminDecision';
@@ -89,7 +88,8 @@ export function AdminSuspensionsScreen({
         }
       />
       {target && (
-        <DecisionSheet
+        <MutationSheet
+          cancelLabel="Not now"
           {...sheetProps}
           title="Lift this suspension?"
           message={describeLift(target)}

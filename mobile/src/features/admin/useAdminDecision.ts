@@ -1,5 +1,5 @@
 import {useMutation} from '@tanstack/react-query';
-import {useErrorToast} from '../../queryViews';
+import {useRunWithRetry} from '../../queryViews';
 import {
   getErrorMessage,
   isRetryableError,
@@ -19,7 +19,7 @@ export interface AdminDecision {
 export function useAdminDecision(onDecided?: () => void) {
   const apiClient = useApiClient();
   const {showToast} = useToast();
-  const showErrorToast = useErrorToast();
+  const runWithRetry = useRunWithRetry();
   const mutation = useMutation({
     mutationFn: ({sendRequest}: AdminDecision) => sendRequest(apiClient),
     meta: {
@@ -47,19 +47,12 @@ export function useAdminDecision(onDecided?: () => void) {
     }
   }
 
-  /** For a decision that has no sheet in which to show a failure. */
-  function submitWithToast(decision: AdminDecision) {
-    submitDecision(decision).catch((error: unknown) =>
-      showErrorToast(error, () => submitWithToast(decision)),
-    );
-  }
-
   return {
     submitDecision,
     hasSubmitted: mutation.isPending || mutation.isSuccess,
     getButtonProps: (decision: AdminDecision) => ({
       busy: mutation.isPending && mutation.variables.key === decision.key,
-      onPress: () => submitWithToast(decision),
+      onPress: () => runWithRetry(() => submitDecision(decision)),
     }),
   };
 }

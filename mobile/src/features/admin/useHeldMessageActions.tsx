@@ -4,8 +4,7 @@ import {
   type HeldMessageResolution,
   type ReviewedUser,
 } from '@samewhere/contract';
-import type {ButtonProps} from '../../ui';
-import {useSheetTarget} from '../safety/useSheetTarget';
+import {useSheetTarget, type ButtonProps} from '../../ui';
 import {SuspendSheet} from './components/SuspendSheet';
 import {canSuspendUser} from './reportWording';
 import {useAdminDecision, type AdminDecision} from './useAdminDecision';

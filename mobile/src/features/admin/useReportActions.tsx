@@ -3,9 +3,8 @@ import {
   type ReportGroup,
   type ReportResolution,
 } from '@samewhere/contract';
-import type {ButtonProps} from '../../ui';
-import {useSheetTarget} from '../safety/useSheetTarget';
-import {DecisionSheet} from './components/DecisionSheet';
+import {MutationSheet} from '../../queryViews';
+import {useSheetTarget, type ButtonProps} from '../../ui';
 import {SuspendSheet} from './components/SuspendSheet';
 import {DELETED_USER_NAME, TARGET_WORDING} from './reportWording';
 import {useAdminDecision, type AdminDecision} from './useAdminDecision';
@@ -64,7 +63,8 @@ export function useReportActions(onDecided?: () => void) {
   function renderRemovalSheet(report: ReportGroup) {
     const {label, consequence} = TARGET_WORDING[report.targetType].removal;
     return (
-      <DecisionSheet
+      <MutationSheet
+        cancelLabel="Not now"
         {...removal.sheetProps}
         title="Remove content?"
         message={consequence}

@@ -1,7 +1,7 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useEffect, useState} from 'react';
+import {useEffect} from 'react';
 import type {StackScreenProps} from '../../navigation/types';
-import {QueryErrorState} from '../../queryViews';
+import {QueryErrorState, useLastDefinedValue} from '../../queryViews';
 import {isRetryableError, useIsAppInForeground} from '../../services';
 import {Screen} from '../../ui';
 import {useTribeQuery} from '../tribes/queries';
@@ -14,11 +14,7 @@ import {ChatSessionContext, useChatClient} from './contexts';
 function TribeChat({tribeId}: {tribeId: string}) {
   const session = useChatClient().getSession(tribeId);
   const {data, error, refetch} = useTribeQuery(tribeId);
-  // A block resets the query. Keeping the last result keeps the composer and any open sheet mounted.
-  const [tribe, setTribe] = useState(data);
-  if (data && data !== tribe) {
-    setTribe(data);
-  }
+  const tribe = useLastDefinedValue(data);
   const isFocused = useIsFocused();
   const isOnScreen = useIsAppInForeground() && isFocused;
   const hasAccess = tribe?.role !== null && isRetryableError(error);

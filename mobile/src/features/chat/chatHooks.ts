@@ -6,8 +6,7 @@ import {
 import {useEffect} from 'react';
 import {useStore} from 'zustand';
 import {useShallow} from 'zustand/react/shallow';
-import {getErrorMessage, isRetryableError} from '../../services';
-import {useToast} from '../../ui';
+import {useRunWithRetry} from '../../queryViews';
 import {useChatClient, useChatSession} from './contexts';
 import type {ChatState} from './sync/chatStore';
 
@@ -67,21 +66,6 @@ export function useOptimisticMessage(message: TribeMessage) {
     ),
   );
   return responses.reduce(applyResponse, message);
-}
-
-/** Returns a function that runs a write and, if it fails, explains why in a toast with Retry. */
-export function useRunWithRetry() {
-  const {showToast} = useToast();
-  return function runWithRetry(runWrite: () => Promise<unknown>) {
-    runWrite().catch(error =>
-      showToast(getErrorMessage(error), {
-        tone: 'danger',
-        action: isRetryableError(error)
-          ? {label: 'Retry', onPress: () => runWithRetry(runWrite)}
-          : undefined,
-      }),
-    );
-  };
 }
 
 export function useSendResponse(messageId: string) {

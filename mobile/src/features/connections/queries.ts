@@ -1,4 +1,4 @@
-import {hasErrorCode, type Mode, type Resource} from '@samewhere/contract';
+import {hasErrorCode, type Resource} from '@samewhere/contract';
 import {useInfiniteQuery, useMutation, useQuery} from '@tanstack/react-query';
 import {createPagedQueryOptions, useApiClient} from '../../services';
 
@@ -11,7 +11,7 @@ const CONNECTION_RESOURCES: Resource[] = [
   'badges',
 ];
 
-export const INCOMING_REQUESTS_KEY = ['connections', 'incoming'] as const;
+const INCOMING_REQUESTS_KEY = ['connections', 'incoming'] as const;
 
 /** Social requests that wait for the viewer's answer, newest first. Pages carry `totalCount`. */
 export function useIncomingRequestsQuery() {
@@ -66,15 +66,6 @@ export function useMarkConnectionSeenMutation() {
     mutationFn: (connectionId: string) =>
       apiClient.markConnectionSeen({params: {connectionId}}),
     meta: {invalidatedResources: ['connections', 'notifications', 'badges']},
-  });
-}
-
-export function useCreateConnectionMutation() {
-  const apiClient = useApiClient();
-  return useMutation({
-    mutationFn: (body: {userId: string; mode: Mode}) =>
-      apiClient.createConnection({body}),
-    meta: {invalidatedResources: CONNECTION_RESOURCES},
   });
 }
 

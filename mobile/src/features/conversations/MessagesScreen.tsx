@@ -1,14 +1,12 @@
 import {useEffect, useMemo} from 'react';
 import type {TabScreenProps} from '../../navigation/types';
-import {OfflineBanner, PagedList} from '../../queryViews';
-import {usePageItems} from '../../services';
 import {
-  EmptyState,
-  GroupedItem,
-  Screen,
-  ScreenHeader,
-  SectionHeader,
-} from '../../ui';
+  createGroupedListProps,
+  OfflineBanner,
+  PagedList,
+} from '../../queryViews';
+import {usePageItems} from '../../services';
+import {EmptyState, Screen, ScreenHeader, SectionHeader} from '../../ui';
 import {useIncomingRequestsQuery} from '../connections/queries';
 import {NotificationBell} from '../notifications/components/NotificationBell';
 import {ConversationListItem} from './list/ConversationListItem';
@@ -53,12 +51,10 @@ export function MessagesScreen({navigation}: TabScreenProps<'Messages'>) {
       />
       <PagedList
         query={query}
-        rows={rows}
-        keyExtractor={row => row.conversation.id}
-        renderItem={({item, index}) => (
-          <GroupedItem isFirst={index === 0} isLast={index === rows.length - 1}>
-            <ConversationListItem row={item} />
-          </GroupedItem>
+        {...createGroupedListProps(
+          rows,
+          row => row.conversation.id,
+          row => <ConversationListItem row={row} />,
         )}
         ListHeaderComponent={
           <>

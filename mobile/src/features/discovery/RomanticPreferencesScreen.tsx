@@ -1,10 +1,13 @@
 import type {RomanticPreferences} from '@samewhere/contract';
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
-import {useSchemaForm} from '../../forms';
-import {useDiscardGuard} from '../../forms/useDiscardGuard';
+import {useDiscardGuard, useSchemaForm} from '../../forms';
 import type {StackScreenProps} from '../../navigation/types';
-import {MutationErrorBanner, QueryErrorState} from '../../queryViews';
+import {
+  MutationErrorBanner,
+  QueryErrorState,
+  useLastDefinedValue,
+} from '../../queryViews';
 import {ModeAccent, spacing} from '../../theme';
 import {
   Banner,
@@ -76,13 +79,14 @@ export function RomanticPreferencesScreen({
   navigation,
 }: StackScreenProps<'RomanticPreferences'>) {
   const {data, error, refetch} = useRomanticPreferencesQuery();
+  const preferences = useLastDefinedValue(data);
   const header = (
     <NavigationBar title="Romantic preferences" onBack={navigation.goBack} />
   );
   return (
     <ModeAccent mode="romantic">
-      {data ? (
-        <PreferencesForm header={header} preferences={data} />
+      {preferences ? (
+        <PreferencesForm header={header} preferences={preferences} />
       ) : (
         <Screen>
           {header}

@@ -3,6 +3,7 @@ import {
   type RomanticPreferencesInput,
 } from '@samewhere/contract';
 import {z} from 'zod';
+import {parseOptionalInteger} from '../../forms/parseOptionalInteger';
 
 export interface PreferencesFormValues extends Pick<
   RomanticPreferencesInput,
@@ -12,15 +13,11 @@ export interface PreferencesFormValues extends Pick<
   maxAge: string;
 }
 
-function parseAgeBound(text: string) {
-  return text.trim() === '' ? null : Number(text.normalize('NFKC'));
-}
-
 export const preferencesFormSchema = z.preprocess(
   (values: PreferencesFormValues) => ({
     ...values,
-    minAge: parseAgeBound(values.minAge),
-    maxAge: parseAgeBound(values.maxAge),
+    minAge: parseOptionalInteger(values.minAge),
+    maxAge: parseOptionalInteger(values.maxAge),
   }),
   romanticPreferencesInputSchema,
 );

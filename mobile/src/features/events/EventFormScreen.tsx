@@ -1,7 +1,8 @@
 import type {EventDetails} from '@samewhere/contract';
 import {useState} from 'react';
-import {useStoredDraft} from '../../forms/useStoredDraft';
+import {useStoredDraft} from '../../forms';
 import type {StackScreenProps} from '../../navigation/types';
+import {useLastDefinedValue} from '../../queryViews';
 import {Screen} from '../../ui';
 import {EventLoadingScreen} from './components/EventLoadingScreen';
 import {eventDraftSchema, getEventDraftKey} from './form/eventDraft';
@@ -29,8 +30,9 @@ function DraftLoader({event}: {event?: EventDetails}) {
 
 function EventLoader({eventId}: {eventId: string}) {
   const query = useEventQuery(eventId);
-  return query.data ? (
-    <DraftLoader event={query.data} />
+  const event = useLastDefinedValue(query.data);
+  return event ? (
+    <DraftLoader event={event} />
   ) : (
     <EventLoadingScreen query={query} />
   );

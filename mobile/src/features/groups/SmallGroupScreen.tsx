@@ -1,18 +1,16 @@
 import type {SmallGroup} from '@samewhere/contract';
-import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import type {StackScreenProps} from '../../navigation/types';
-import {OfflineBanner, QueryView} from '../../queryViews';
-import {getErrorMessage} from '../../services';
+import {MutationSheet, OfflineBanner, QueryView} from '../../queryViews';
 import {spacing} from '../../theme';
 import {
   ActionSheet,
-  ConfirmSheet,
   EmptyState,
   IconButton,
   NavigationBar,
   RowSkeleton,
   Screen,
+  useSheetGroup,
 } from '../../ui';
 import {ReportSheet} from '../safety/components/ReportSheet';
 import {FormerGroup} from './components/FormerGroup';
@@ -27,18 +25,17 @@ export function SmallGroupScreen({
   const {eventId} = route.params;
   const query = useSmallGroupQuery(eventId);
   const leaveMutation = useSmallGroupMutation('leaveSmallGroup', eventId);
-  const [sheet, setSheet] = useState<'options' | 'leave' | 'report' | null>(
-    null,
-  );
+  const {openSheet, getSheetProps} = useSheetGroup<
+    'options' | 'leave' | 'report'
+  >();
   const placedGroup = query.data?.status === 'placed' ? query.data : null;
-  const closeSheet = () => setSheet(null);
   const openEvent = () =>
     navigation.navigate('EventDetail', {eventId}, {pop: true});
 
   function renderGroup(group: SmallGroup) {
     switch (group.status) {
       case 'placed':
-        return <PlacedGroup group={group} onLeave={() => setSheet('leave')} />;
+        return <PlacedGroup group={group} onLeave={() => openSheet('leave')} />;
       case 'waiting':
         return <WaitingGroup group={group} />;
       case 'left':
@@ -68,7 +65,7 @@ export function SmallGroupScreen({
             <IconButton
               icon="dots-horizontal"
               label="Group options"
-              onPress={() => setSheet('options')}
+              onPress={() => openSheet('options')}
             />
           )
         }
@@ -78,38 +75,30 @@ export function SmallGroupScreen({
         {renderGroup}
       </QueryView>
       <ActionSheet
-        visible={sheet === 'options'}
-        onClose={closeSheet}
+        {...getSheetProps('options')}
         actions={[
           {title: 'View event', icon: 'calendar-blank', onPress: openEvent},
           {
             title: 'Report group',
             icon: 'flag-outline',
-            onPress: () => setSheet('report'),
+            onPress: () => openSheet('report'),
           },
         ]}
       />
-      <ConfirmSheet
-        visible={sheet === 'leave'}
+      <MutationSheet
+        {...getSheetProps('leave')}
         title="Leave this group?"
         message="You can't come back to it, but you can ask for another. You're still going to the event."
         confirmLabel="Leave group"
         destructive
-        busy={leaveMutation.isPending}
-        error={leaveMutation.error && getErrorMessage(leaveMutation.error)}
-        onConfirm={() =>
-          leaveMutation.mutate(undefined, {onSuccess: closeSheet})
-        }
-        onClose={closeSheet}
-        onClosed={leaveMutation.reset}
+        onConfirm={leaveMutation.mutateAsync}
       />
       {placedGroup && (
         <ReportSheet
-          visible={sheet === 'report'}
+          {...getSheetProps('report')}
           targetType="tribe"
           targetId={placedGroup.tribeId}
           targetName="this group"
-          onClose={closeSheet}
         />
       )}
     </Screen>

@@ -1,13 +1,10 @@
 import type {TribeAction} from '@samewhere/contract';
 import {formatListTimestamp, isolateBidi} from '../../formatting';
 import type {StackScreenProps} from '../../navigation/types';
-import {PagedList} from '../../queryViews';
+import {createGroupedListProps, PagedList} from '../../queryViews';
 import {usePageItems} from '../../services';
 import {EmptyState, IconTile, ListRow} from '../../ui';
-import {
-  createGroupedListProps,
-  listStyles,
-} from '../tribes/components/listLayout';
+import {listStyles} from '../tribes/components/listStyles';
 import {useTribeQuery} from '../tribes/queries';
 import {describeModerationAction} from './actionText';
 import {HostToolScreen} from './components/HostToolScreen';

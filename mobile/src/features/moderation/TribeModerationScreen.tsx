@@ -1,6 +1,11 @@
 import {reviewKindSchema, type TribePostingRules} from '@samewhere/contract';
 import type {StackScreenProps} from '../../navigation/types';
-import {getDisplayableData, PagedList, QueryView} from '../../queryViews';
+import {
+  createGroupedListProps,
+  getDisplayableData,
+  PagedList,
+  QueryView,
+} from '../../queryViews';
 import {usePageItems} from '../../services';
 import {
   Banner,
@@ -12,10 +17,7 @@ import {
   SectionHeader,
   Stack,
 } from '../../ui';
-import {
-  createGroupedListProps,
-  listStyles,
-} from '../tribes/components/listLayout';
+import {listStyles} from '../tribes/components/listStyles';
 import {useTribeQuery} from '../tribes/queries';
 import {HostToolScreen} from './components/HostToolScreen';
 import {PostingRulesSection} from './components/PostingRulesSection';

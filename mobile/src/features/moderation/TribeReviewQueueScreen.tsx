@@ -4,7 +4,7 @@ import {PagedList} from '../../queryViews';
 import {usePageItems} from '../../services';
 import {spacing} from '../../theme';
 import {CardSkeleton, EmptyState} from '../../ui';
-import {listStyles} from '../tribes/components/listLayout';
+import {listStyles} from '../tribes/components/listStyles';
 import {useTribeQuery} from '../tribes/queries';
 import {HostToolScreen} from './components/HostToolScreen';
 import {ReviewItemCard} from './components/ReviewItemCard';

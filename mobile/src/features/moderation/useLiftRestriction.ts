@@ -1,26 +1,24 @@
 import type {TribeRestriction} from '@samewhere/contract';
 import {isolateBidi} from '../../formatting';
-import {useErrorToast} from '../../queryViews';
+import {useRunWithRetry} from '../../queryViews';
 import {useToast} from '../../ui';
 import {useLiftRestrictionMutation} from './queries';
 
 export function useLiftRestriction(tribeId: string) {
   const mutation = useLiftRestrictionMutation(tribeId);
   const {showToast} = useToast();
-  const showErrorToast = useErrorToast();
+  const runWithRetry = useRunWithRetry();
 
   function liftRestriction(
     restriction: Pick<TribeRestriction, 'id' | 'kind'>,
     displayName: string,
   ) {
-    mutation.mutateAsync(restriction.id).then(
-      () =>
-        showToast(
-          `${isolateBidi(displayName)} can ${restriction.kind === 'ban' ? 'join' : 'post'} again`,
-        ),
-      (error: unknown) =>
-        showErrorToast(error, () => liftRestriction(restriction, displayName)),
-    );
+    runWithRetry(async () => {
+      await mutation.mutateAsync(restriction.id);
+      showToast(
+        `${isolateBidi(displayName)} can ${restriction.kind === 'ban' ? 'join' : 'post'} again`,
+      );
+    });
   }
 
   return {

@@ -1,6 +1,6 @@
 import {PROFILE_LIMITS} from '@samewhere/contract';
 import {useState} from 'react';
-import {useStoredDraft} from '../../forms/useStoredDraft';
+import {useStoredDraft} from '../../forms';
 import {useHardwareBack} from '../../navigation/useHardwareBack';
 import {MutationErrorBanner} from '../../queryViews';
 import {

@@ -1,7 +1,6 @@
 import {citySchema, isAdult, profileInputSchema} from '@samewhere/contract';
 import {useEffect, useState} from 'react';
-import {useSchemaForm} from '../../forms';
-import {useDraftAutosave} from '../../forms/useStoredDraft';
+import {useDraftAutosave, useSchemaForm} from '../../forms';
 import {getErrorCodeMessage} from '../../services';
 import {useProfileMedia} from '../media';
 import {useSaveProfileMutation} from '../settings/queries';

@@ -13,11 +13,11 @@ import {
   PersonRow,
   Screen,
   Text,
+  useSheetTarget,
 } from '../../ui';
 import {ReportSheet} from './components/ReportSheet';
 import {UnblockSheet} from './components/UnblockSheet';
 import {useBlocksQuery} from './queries';
-import {useSheetTarget} from './useSheetTarget';
 
 export function BlockedPeopleScreen({
   navigation,

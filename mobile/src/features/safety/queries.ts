@@ -20,17 +20,12 @@ export function useBlocksQuery() {
   );
 }
 
-/** `onSuccess` also runs when the change has already unmounted the caller. */
-export function useBlockMutation(
-  operation: 'blockUser' | 'unblockUser',
-  onSuccess: () => void,
-) {
+export function useBlockMutation(operation: 'blockUser' | 'unblockUser') {
   const apiClient = useApiClient();
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (userId: string) => apiClient[operation]({params: {userId}}),
     onSuccess() {
-      onSuccess();
       // `visibility:change` does the same, but only while the socket is connected.
       resetCachedUsers(queryClient);
     },

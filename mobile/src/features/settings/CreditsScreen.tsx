@@ -1,4 +1,5 @@
 import type {StackScreenProps} from '../../navigation/types';
+import {useSystemActions} from '../../platform';
 import {
   AppMark,
   FormScreen,
@@ -8,7 +9,6 @@ import {
   TitleBlock,
 } from '../../ui';
 import {ExternalLinkRow} from './components/HelpRows';
-import {useHelpLinks} from './useHelpLinks';
 
 const CREDITS = [
   {
@@ -49,7 +49,7 @@ const CREDITS = [
 ] as const;
 
 export function CreditsScreen({navigation}: StackScreenProps<'Credits'>) {
-  const {openUrl} = useHelpLinks();
+  const {openUrl} = useSystemActions();
   return (
     <FormScreen
       header={<NavigationBar title="Credits" onBack={navigation.goBack} />}>

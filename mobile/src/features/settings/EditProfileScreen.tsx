@@ -1,8 +1,7 @@
 import {profileInputSchema} from '@samewhere/contract';
 import {useRef, useState} from 'react';
 import type {KeyboardAwareScrollViewRef} from 'react-native-keyboard-controller';
-import {useSchemaForm} from '../../forms';
-import {useDiscardGuard} from '../../forms/useDiscardGuard';
+import {useDiscardGuard, useSchemaForm} from '../../forms';
 import type {StackScreenProps} from '../../navigation/types';
 import {MutationErrorBanner} from '../../queryViews';
 import {useOwnProfile} from '../../services';

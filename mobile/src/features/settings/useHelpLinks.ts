@@ -1,26 +1,17 @@
 import {PAGE_PATHS} from '@samewhere/contract';
-import {usePlatform} from '../../platform';
-import {useToast} from '../../ui';
+import {usePlatform, useSystemActions} from '../../platform';
 import {useServerInfoQuery} from './queries';
 
 export function useHelpLinks() {
-  const {links, serverUrl} = usePlatform();
-  const {showToast} = useToast();
+  const {serverUrl} = usePlatform();
+  const {openUrl} = useSystemActions();
   const supportEmail = useServerInfoQuery().data?.supportEmail;
-
-  function openUrl(
-    url: string,
-    failureMessage = "Couldn't open your browser.",
-  ) {
-    links.openUrl(url).catch(() => showToast(failureMessage, {tone: 'danger'}));
-  }
 
   const openPage = (name: keyof typeof PAGE_PATHS) =>
     openUrl(serverUrl + PAGE_PATHS[name]);
 
   return {
     supportEmail,
-    openUrl,
     openPage,
     // Until the address has loaded, the terms page gives it.
     contactSupport: () =>

@@ -1,9 +1,8 @@
 import {useState} from 'react';
 import type {StackScreenProps} from '../../navigation/types';
-import {PagedList} from '../../queryViews';
+import {createGroupedListProps, PagedList} from '../../queryViews';
 import {useDebouncedValue, useOwnProfile, usePageItems} from '../../services';
 import {EmptyState} from '../../ui';
-import {createGroupedListProps} from './components/listLayout';
 import {OpenTribeRow} from './components/OpenTribeRow';
 import {SearchScreen} from './components/SearchScreen';
 import {useDiscoverTribesQuery} from './queries';

@@ -1,7 +1,12 @@
 import type {Tribe} from '@samewhere/contract';
 import {useState} from 'react';
 import {useAppNavigation, type StackScreenProps} from '../../navigation/types';
-import {getDisplayableData, OfflineBanner, QueryView} from '../../queryViews';
+import {
+  getDisplayableData,
+  OfflineBanner,
+  QueryView,
+  useLastDefinedValue,
+} from '../../queryViews';
 import {
   Banner,
   Button,
@@ -116,6 +121,7 @@ export function TribeDetailScreen({
   const {tribeId} = route.params;
   const query = useTribeQuery(tribeId);
   const tribe = getDisplayableData(query);
+  const sheetTribe = useLastDefinedValue(query.data);
   const {joinTribe, isJoining} = useJoinTribe(tribeId, 'replace');
   const [openSheet, setOpenSheet] = useState<TribeSheetName | null>(null);
   const editButton = tribe && canEditTribe(tribe) && (
@@ -145,9 +151,9 @@ export function TribeDetailScreen({
           {data => <TribeSections tribe={data} onOpenSheet={setOpenSheet} />}
         </QueryView>
       </FormScreen>
-      {query.data && (
+      {sheetTribe && (
         <TribeSheets
-          tribe={query.data}
+          tribe={sheetTribe}
           openSheet={openSheet}
           onClose={() => setOpenSheet(null)}
         />

@@ -1,7 +1,7 @@
 import type {UseQueryResult} from '@tanstack/react-query';
-import {useState, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {useAppNavigation, type StackScreenProps} from '../../navigation/types';
-import {QueryErrorState} from '../../queryViews';
+import {QueryErrorState, useLastDefinedValue} from '../../queryViews';
 import {CardSkeleton, FormScreen, NavigationBar} from '../../ui';
 import {useEventQuery} from '../events/queries';
 import {TribeForm} from './components/TribeForm';
@@ -12,16 +12,12 @@ interface FormLoaderProps<Data> {
   children(data: Data): ReactNode;
 }
 
-/** Keeps the first result of `query`, so that a refetch or a cache reset cannot unmount the form and lose its draft. */
 function FormLoader<Data>({
   query,
   children: renderForm,
 }: FormLoaderProps<Data>) {
   const navigation = useAppNavigation();
-  const [initialData, setInitialData] = useState(query.data);
-  if (initialData === undefined && query.data !== undefined) {
-    setInitialData(query.data);
-  }
+  const initialData = useLastDefinedValue(query.data);
   return initialData === undefined ? (
     <FormScreen
       header={<NavigationBar backIcon="close" onBack={navigation.goBack} />}>

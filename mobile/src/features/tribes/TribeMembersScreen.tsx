@@ -1,10 +1,9 @@
 import {useState} from 'react';
 import type {StackScreenProps} from '../../navigation/types';
-import {PagedList} from '../../queryViews';
+import {createGroupedListProps, PagedList} from '../../queryViews';
 import {useDebouncedValue, usePageItems} from '../../services';
 import {EmptyState} from '../../ui';
 import {useMemberActions} from '../moderation/useMemberActions';
-import {createGroupedListProps} from './components/listLayout';
 import {MemberRow} from './components/MemberRow';
 import {SearchScreen} from './components/SearchScreen';
 import {useTribeMembersQuery, useTribeQuery} from './queries';

@@ -2,13 +2,17 @@ import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, useMemo} from 'react';
 import {formatBadgeCount} from '../../formatting';
 import {useAppNavigation} from '../../navigation/types';
-import {OfflineBanner, PagedList} from '../../queryViews';
+import {
+  createGroupedListProps,
+  OfflineBanner,
+  PagedList,
+} from '../../queryViews';
 import {usePageItems} from '../../services';
 import {EmptyState, IconButton, Screen, ScreenHeader} from '../../ui';
 import {NotificationBell} from '../notifications/components/NotificationBell';
 import {useBadgesQuery} from '../notifications/queries';
 import {DiscoverCarousel} from './components/DiscoverCarousel';
-import {createGroupedListProps, listStyles} from './components/listLayout';
+import {listStyles} from './components/listStyles';
 import {OwnTribeRow} from './components/OwnTribeRow';
 import {useDiscoverTribesQuery, useTribeListQuery} from './queries';
 import {sortTribesByActivity} from './tribeText';

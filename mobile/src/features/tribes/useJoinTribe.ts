@@ -1,5 +1,5 @@
 import {useAppNavigation} from '../../navigation/types';
-import {useErrorToast} from '../../queryViews';
+import {useRunWithRetry} from '../../queryViews';
 import {useJoinTribeMutation} from './queries';
 
 /** Joins a tribe that needs no invite code and opens its chat. */
@@ -8,17 +8,17 @@ export function useJoinTribe(
   navigationMethod: 'push' | 'replace' = 'push',
 ) {
   const navigation = useAppNavigation();
-  const showErrorToast = useErrorToast();
+  const runWithRetry = useRunWithRetry();
   const mutation = useJoinTribeMutation();
 
   function joinTribe() {
     // The callbacks of `mutate` would be lost when the joined tribe leaves the Discover list first.
-    mutation.mutateAsync({tribeId}).then(
-      () =>
-        navigation.isFocused() &&
-        navigation[navigationMethod]('TribeChat', {tribeId}),
-      (error: unknown) => showErrorToast(error, joinTribe),
-    );
+    runWithRetry(async () => {
+      await mutation.mutateAsync({tribeId});
+      if (navigation.isFocused()) {
+        navigation[navigationMethod]('TribeChat', {tribeId});
+      }
+    });
   }
 
   return {

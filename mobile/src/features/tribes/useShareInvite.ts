@@ -1,19 +1,13 @@
 import type {Tribe} from '@samewhere/contract';
-import {usePlatform} from '../../platform';
-import {useToast} from '../../ui';
+import {useSystemActions} from '../../platform';
 
 /** Returns a function that opens the system's share sheet with a tribe's invite link. */
 export function useShareInvite() {
-  const {share} = usePlatform();
-  const {showToast} = useToast();
+  const {shareLink} = useSystemActions();
   return ({name, inviteUrl}: Tribe) => {
     const title = `Join ${name} on Samewhere`;
     if (inviteUrl) {
-      share
-        .shareLink({url: inviteUrl, title, message: title})
-        .catch(() =>
-          showToast("Couldn't open sharing. Try again.", {tone: 'danger'}),
-        );
+      shareLink({url: inviteUrl, title, message: title});
     }
   };
 }

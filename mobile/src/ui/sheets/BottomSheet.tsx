@@ -1,5 +1,6 @@
-import type {ReactNode} from 'react';
+import {useEffect, type ReactNode} from 'react';
 import {
+  Keyboard,
   Platform,
   Pressable,
   ScrollView,
@@ -69,6 +70,13 @@ export function BottomSheet({
     [dragOffset],
   );
   const safeAreaStyle = {paddingBottom: insets.bottom + 12};
+  // iOS would otherwise bring the keyboard back between two sheets.
+  useEffect(() => {
+    if (visible) {
+      Keyboard.dismiss();
+    }
+  }, [visible]);
+
   // On iOS, onModalHide fires while the view controller is still presented; onDismiss, which Android lacks, fires afterwards.
   const closedHandler = {
     [Platform.OS === 'ios' ? 'onDismiss' : 'onModalHide']: () => onClosed?.(),

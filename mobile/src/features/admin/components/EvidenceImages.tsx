@@ -1,8 +1,13 @@
 import type {ImageAsset} from '@samewhere/contract';
 import {StyleSheet} from 'react-native';
 import {radii} from '../../../theme';
-import {ImageViewer, PressableScale, RemoteImage, Row} from '../../../ui';
-import {useSheetTarget} from '../../safety/useSheetTarget';
+import {
+  ImageViewer,
+  PressableScale,
+  RemoteImage,
+  Row,
+  useSheetTarget,
+} from '../../../ui';
 
 /** Thumbnails of images under review, each of which opens at full size. */
 export function EvidenceImages({images}: {images: ImageAsset[]}) {

@@ -68,6 +68,8 @@ export function QueueOverview({queues, onSelectQueue}: QueueOverviewProps) {
 
   return (
     <ScrollView
+      // Also governs taps in a card's sheet, which is a descendant in the React tree.
+      keyboardShouldPersistTaps="handled"
       contentContainerStyle={[
         styles.content,
         {paddingBottom: bottom + spacing.screenGutter},

@@ -1,6 +1,6 @@
-import {memo, useState} from 'react';
+import {memo} from 'react';
 import type {PickedFile} from '../../../platform';
-import {ActionSheet, IconButton} from '../../../ui';
+import {ActionSheet, IconButton, useSheetGroup} from '../../../ui';
 import {usePickMedia} from '../../media/usePickMedia';
 import type {MessageContent} from '../sync/outboxEntry';
 import {PollSheet} from './PollSheet';
@@ -15,22 +15,18 @@ export const AttachButton = memo(function AttachButtonContent({
   onPickPhoto,
   onCreatePoll,
 }: AttachButtonProps) {
-  const [visibleSheet, setVisibleSheet] = useState<'menu' | 'poll' | null>(
-    null,
-  );
+  const {openSheet, getSheetProps} = useSheetGroup<'menu' | 'poll'>();
   const {openPicker, pickerSheet} = usePickMedia();
-  const closeSheet = () => setVisibleSheet(null);
   return (
     <>
       <IconButton
         icon="plus"
         label="Add a photo or poll"
-        onPress={() => setVisibleSheet('menu')}
+        onPress={() => openSheet('menu')}
       />
       <ActionSheet
-        visible={visibleSheet === 'menu'}
+        {...getSheetProps('menu')}
         label="Add to the chat"
-        onClose={closeSheet}
         actions={[
           {
             title: 'Photo',
@@ -48,16 +44,12 @@ export const AttachButton = memo(function AttachButtonContent({
             subtitle: 'Decide on a time or place together',
             icon: 'poll',
             tone: 'group',
-            onPress: () => setVisibleSheet('poll'),
+            onPress: () => openSheet('poll'),
           },
         ]}
       />
       {pickerSheet}
-      <PollSheet
-        visible={visibleSheet === 'poll'}
-        onClose={closeSheet}
-        onSubmit={onCreatePoll}
-      />
+      <PollSheet {...getSheetProps('poll')} onSubmit={onCreatePoll} />
     </>
   );
 });

@@ -1,7 +1,7 @@
 import type {FlashListRef} from '@shopify/flash-list';
 import {useCallback, useRef, useState} from 'react';
 import type {NativeScrollEvent, NativeSyntheticEvent} from 'react-native';
-import {useRunWithRetry} from '../chatHooks';
+import {useRunWithRetry} from '../../../queryViews';
 import {useChatSession} from '../contexts';
 import type {ChatRow} from './chatRows';
 

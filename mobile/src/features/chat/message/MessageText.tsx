@@ -1,10 +1,10 @@
 import type {TribeMessage} from '@samewhere/contract';
 import {stripBidiControls} from '../../../formatting';
 import {useAppNavigation} from '../../../navigation/types';
-import {usePlatform} from '../../../platform';
+import {useSystemActions} from '../../../platform';
 import {useAccountSession} from '../../../services';
 import {createStyleHook} from '../../../theme';
-import {Text, useToast, type TextProps} from '../../../ui';
+import {Text, type TextProps} from '../../../ui';
 import {splitTextSegments, type TextSegment} from './textSegments';
 import {useMenuProps} from './useMenuProps';
 
@@ -21,17 +21,14 @@ function SegmentLink({
 }: SegmentLinkProps) {
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const {links} = usePlatform();
-  const {showToast} = useToast();
+  const {openUrl} = useSystemActions();
   const {userId} = useAccountSession();
 
   function openTarget() {
     if (mention) {
       navigation.navigate('Profile', {userId: mention.userId});
     } else if (url) {
-      links
-        .openUrl(url)
-        .catch(() => showToast("Couldn't open that link.", {tone: 'danger'}));
+      openUrl(url);
     }
   }
 

@@ -1,7 +1,6 @@
 import {useImperativeHandle, useState, type Ref} from 'react';
-import {Keyboard} from 'react-native';
 import {useAccountSession} from '../../../services';
-import {ImageViewer} from '../../../ui';
+import {ImageViewer, useSheetGroup} from '../../../ui';
 import {BanSheet} from '../../moderation/components/BanSheet';
 import {TimeoutSheet} from '../../moderation/components/TimeoutSheet';
 import {ReportSheet} from '../../safety/components/ReportSheet';
@@ -24,7 +23,8 @@ interface MessageSheetsProps extends Pick<MenuOptions, 'tribe' | 'onCompose'> {
 export function MessageSheets({ref, tribe, onCompose}: MessageSheetsProps) {
   const {userId} = useAccountSession();
   const [messageId, setMessageId] = useState('');
-  const [visibleSheet, setVisibleSheet] = useState<SheetName | null>(null);
+  const {visibleSheet, openSheet, closeSheet, getSheetProps} =
+    useSheetGroup<SheetName>();
   const storedMessage = useChatState(({timeline}) =>
     timeline?.getMessage(messageId),
   );
@@ -37,22 +37,17 @@ export function MessageSheets({ref, tribe, onCompose}: MessageSheetsProps) {
 
   useImperativeHandle(ref, () => ({
     openSheet(sheetName, id) {
-      Keyboard.dismiss();
       setMessageId(id);
-      setVisibleSheet(sheetName);
+      openSheet(sheetName);
     },
   }));
 
   if (visibleSheet === 'image' && !message?.image) {
-    setVisibleSheet(null);
+    closeSheet();
   }
   if (!messageId) {
     return null;
   }
-  const getSheetProps = (sheetName: SheetName) => ({
-    visible: visibleSheet === sheetName,
-    onClose: () => setVisibleSheet(null),
-  });
   const authorProps = {
     tribeId: tribe.id,
     target: {messageId},
@@ -67,7 +62,7 @@ export function MessageSheets({ref, tribe, onCompose}: MessageSheetsProps) {
           tribe={tribe}
           message={message}
           outboxEntry={outboxEntry}
-          onOpenSheet={setVisibleSheet}
+          onOpenSheet={openSheet}
           onCompose={onCompose}
         />
       )}

@@ -3,11 +3,12 @@ import {
   type Tribe,
   type TribeMessage,
 } from '@samewhere/contract';
-import {setStringAsync} from 'expo-clipboard';
 import {isolateBidi} from '../../../formatting';
+import {useSystemActions} from '../../../platform';
+import {useRunWithRetry} from '../../../queryViews';
 import {useAccountQuery, useAccountSession} from '../../../services';
-import {useToast, type SheetAction} from '../../../ui';
-import {useChatState, useRunWithRetry, useSender} from '../chatHooks';
+import type {SheetAction} from '../../../ui';
+import {useChatState, useSender} from '../chatHooks';
 import {useChatClient, useChatSession} from '../contexts';
 import type {MessageContent, OutboxEntry} from '../sync/outboxEntry';
 
@@ -34,7 +35,7 @@ export function useMenuActions(
   const isAdmin = useAccountQuery().data?.role === 'admin';
   const {outbox} = useChatClient();
   const {pinMessage} = useChatSession();
-  const {showToast} = useToast();
+  const {copyText} = useSystemActions();
   const runWithRetry = useRunWithRetry();
   const {sender, name} = useSender(message.senderId);
   const isPinned = useChatState(state => state.pinnedMessageId === message.id);
@@ -48,10 +49,7 @@ export function useMenuActions(
   const copyAction: SheetAction | false = message.text !== '' && {
     title: 'Copy text',
     icon: 'content-copy',
-    onPress: () =>
-      runWithRetry(() =>
-        setStringAsync(message.text).then(() => showToast('Copied')),
-      ),
+    onPress: () => copyText(message.text),
   };
   const deleteAction = {
     title: 'Delete',

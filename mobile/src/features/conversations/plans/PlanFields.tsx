@@ -3,12 +3,10 @@ import {
   type Plan,
   type SharedEvent,
 } from '@samewhere/contract';
-import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {formatLocalDate, formatLocalTime} from '../../../formatting';
-import type {SchemaForm} from '../../../forms';
-import {usePlatform} from '../../../platform';
-import {FieldError, PickerField, Row, Stack, TextField} from '../../../ui';
+import {WallClockField, type SchemaForm} from '../../../forms';
+import {FieldError, Row, Stack, TextField} from '../../../ui';
 import {getCurrentLocalTime} from './planTimes';
 
 interface PlanFieldsProps {
@@ -17,35 +15,36 @@ interface PlanFieldsProps {
 }
 
 export function PlanFields({form, sharedEvent}: PlanFieldsProps) {
-  const {DateTimePicker} = usePlatform();
-  const [openPicker, setOpenPicker] = useState<'date' | 'time' | null>(null);
   const date = form.values.localTime.slice(0, 10);
   const time = formatLocalTime(form.values.localTime);
-  const closePicker = () => setOpenPicker(null);
-
-  function setLocalTime(localTime: string) {
-    closePicker();
+  const setLocalTime = (localTime: string) =>
     form.setValue('localTime', localTime);
-  }
 
   return (
     <Stack gap={12}>
       <Stack gap={6}>
         <Row gap={12} wrap>
-          <PickerField
+          <WallClockField
             label="Day"
             placeholder="Pick a day"
             icon="calendar-blank-outline"
             value={formatLocalDate(date, 'EEE d MMM')}
-            onPress={() => setOpenPicker('date')}
+            picker={{
+              mode: 'date',
+              title: 'Day to meet',
+              value: date,
+              minimumDate: getCurrentLocalTime(sharedEvent).slice(0, 10),
+            }}
+            onChange={pickedDate => setLocalTime(`${pickedDate}T${time}`)}
             style={styles.picker}
           />
-          <PickerField
+          <WallClockField
             label="Time"
             placeholder="Pick a time"
             icon="clock-outline"
             value={time}
-            onPress={() => setOpenPicker('time')}
+            picker={{mode: 'time', title: 'Time to meet', value: time}}
+            onChange={pickedTime => setLocalTime(`${date}T${pickedTime}`)}
             style={styles.picker}
           />
         </Row>
@@ -65,23 +64,6 @@ export function PlanFields({form, sharedEvent}: PlanFieldsProps) {
         placeholder="I'll be in a yellow jacket"
         maxLength={PRIVATE_MESSAGE_LIMITS.maxPlanNoteLength}
         {...form.getTextFieldProps('note')}
-      />
-      <DateTimePicker
-        visible={openPicker === 'date'}
-        mode="date"
-        title="Day to meet"
-        value={date}
-        minimumDate={getCurrentLocalTime(sharedEvent).slice(0, 10)}
-        onConfirm={pickedDate => setLocalTime(`${pickedDate}T${time}`)}
-        onCancel={closePicker}
-      />
-      <DateTimePicker
-        visible={openPicker === 'time'}
-        mode="time"
-        title="Time to meet"
-        value={time}
-        onConfirm={pickedTime => setLocalTime(`${date}T${pickedTime}`)}
-        onCancel={closePicker}
       />
     </Stack>
   );

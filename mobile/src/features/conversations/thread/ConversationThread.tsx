@@ -1,5 +1,6 @@
 import type {ConversationPreview} from '@samewhere/contract';
-import {useCallback, useState} from 'react';
+import {useCallback} from 'react';
+import {useSheetTarget} from '../../../ui';
 import type {LocalMessage} from '../engine/records';
 import {usePeerRecord} from '../MessagingProvider';
 import {AcceptedPlanBar} from '../plans/AcceptedPlanBar';
@@ -22,21 +23,8 @@ export function ConversationThread({
   const {acceptedPlan} = plans;
   const draft = useMessageDraft(peerId);
   const runWrite = useLocalWrite();
-  const [visibleSheet, setVisibleSheet] = useState<'plan' | 'message' | null>(
-    null,
-  );
-  const [planTarget, setPlanTarget] = useState<PlanSheetTarget>();
-  const [selectedMessage, setSelectedMessage] = useState<LocalMessage>();
-  const closeSheet = () => setVisibleSheet(null);
-
-  const openPlanSheet = useCallback((target: PlanSheetTarget) => {
-    setPlanTarget(target);
-    setVisibleSheet('plan');
-  }, []);
-  const openMessageOptions = useCallback((message: LocalMessage) => {
-    setSelectedMessage(message);
-    setVisibleSheet('message');
-  }, []);
+  const planSheet = useSheetTarget<PlanSheetTarget>();
+  const optionsSheet = useSheetTarget<LocalMessage>();
   const acceptPlan = useCallback(
     ({basePlan, proposalId}: Required<PlanSheetTarget>) =>
       runWrite(engine =>
@@ -53,40 +41,38 @@ export function ConversationThread({
       {acceptedPlan && (
         <AcceptedPlanBar
           plan={acceptedPlan}
-          onChange={() => openPlanSheet({basePlan: acceptedPlan})}
+          onChange={() => planSheet.openSheet({basePlan: acceptedPlan})}
         />
       )}
       <MessageList
         conversation={conversation}
         onSelectOpener={draft.appendText}
-        onOpenOptions={openMessageOptions}
+        onOpenOptions={optionsSheet.openSheet}
         onAcceptPlan={acceptPlan}
-        onCounterPlan={openPlanSheet}
+        onCounterPlan={planSheet.openSheet}
       />
       <ConversationFooter
         conversation={conversation}
         draft={draft}
-        onProposePlan={() => openPlanSheet({})}
+        onProposePlan={() => planSheet.openSheet({})}
       />
-      {planTarget && (
+      {planSheet.target && (
         <PlanSheet
           // Reopening the sheet for the same target keeps what was typed.
-          key={JSON.stringify(planTarget)}
-          {...planTarget}
-          visible={visibleSheet === 'plan'}
+          key={JSON.stringify(planSheet.target)}
+          {...planSheet.target}
+          {...planSheet.sheetProps}
           sharedEvent={conversation.sharedEvent}
           onSend={content =>
             runWrite(engine => engine.sendMessage(peerId, content))
           }
-          onClose={closeSheet}
         />
       )}
-      {selectedMessage && (
+      {optionsSheet.target && (
         <MessageOptionsSheet
-          visible={visibleSheet === 'message'}
+          {...optionsSheet.sheetProps}
           peerId={peerId}
-          message={selectedMessage}
-          onClose={closeSheet}
+          message={optionsSheet.target}
         />
       )}
     </>

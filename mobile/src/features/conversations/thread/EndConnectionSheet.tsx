@@ -1,7 +1,7 @@
 import type {ConversationConnection} from '@samewhere/contract';
 import {useAppNavigation} from '../../../navigation/types';
-import {getErrorMessage} from '../../../services';
-import {ConfirmSheet, type SheetProps} from '../../../ui';
+import {MutationSheet} from '../../../queryViews';
+import type {SheetProps} from '../../../ui';
 import {useEndConnectionMutation} from '../../connections/queries';
 
 const UNMATCH_TEXT = {
@@ -26,22 +26,15 @@ export function EndConnectionSheet({
   ...sheetProps
 }: SheetProps & {connection: ConversationConnection}) {
   const navigation = useAppNavigation();
-  const {mutate, isPending, error, reset} = useEndConnectionMutation();
-
-  function leaveConversation() {
-    sheetProps.onClose();
-    navigation.goBack();
-  }
+  const mutation = useEndConnectionMutation();
 
   return (
-    <ConfirmSheet
+    <MutationSheet
       {...sheetProps}
       {...getEndConnectionText(connection)}
       destructive
-      busy={isPending}
-      error={error && getErrorMessage(error)}
-      onConfirm={() => mutate(connection.id, {onSuccess: leaveConversation})}
-      onClosed={reset}
+      onConfirm={() => mutation.mutateAsync(connection.id)}
+      onCompleted={navigation.goBack}
     />
   );
 }

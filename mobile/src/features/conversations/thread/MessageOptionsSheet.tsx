@@ -1,10 +1,5 @@
-import {setStringAsync} from 'expo-clipboard';
-import {
-  ActionSheet,
-  useToast,
-  type SheetAction,
-  type SheetProps,
-} from '../../../ui';
+import {useSystemActions} from '../../../platform';
+import {ActionSheet, type SheetAction, type SheetProps} from '../../../ui';
 import {getDeliveryState, type LocalMessage} from '../engine/records';
 import {usePeerRecord} from '../MessagingProvider';
 import {useLocalWrite} from '../useLocalWrite';
@@ -19,15 +14,14 @@ export function MessageOptionsSheet({
   message,
   ...sheetProps
 }: MessageOptionsSheetProps) {
-  const {showToast} = useToast();
+  const {copyText} = useSystemActions();
   const runWrite = useLocalWrite();
   const {failure} = getDeliveryState(usePeerRecord(peerId), message);
   const actions: SheetAction[] = [
     {
       title: 'Copy text',
       icon: 'content-copy',
-      onPress: () =>
-        void setStringAsync(message.text).then(() => showToast('Copied')),
+      onPress: () => copyText(message.text),
     },
   ];
   // A plan message has changed the state of other plan cards, so it can only be retried or superseded.

@@ -1,28 +1,18 @@
 import type {EventListItem} from '@samewhere/contract';
 import {isolateBidi} from '../../../formatting';
-import {getErrorMessage} from '../../../services';
-import {ConfirmSheet, useToast, type SheetProps} from '../../../ui';
+import {MutationSheet} from '../../../queryViews';
+import type {SheetProps} from '../../../ui';
 import {useCancelEventMutation} from '../mutations';
 
 export function CancelEventSheet({
   event,
   ...sheetProps
 }: SheetProps & {event: EventListItem}) {
-  const {showToast} = useToast();
   const mutation = useCancelEventMutation();
   const title = isolateBidi(event.title);
 
-  function cancelEvent() {
-    mutation.mutate(event.id, {
-      onSuccess() {
-        sheetProps.onClose();
-        showToast('Event cancelled');
-      },
-    });
-  }
-
   return (
-    <ConfirmSheet
+    <MutationSheet
       {...sheetProps}
       title="Cancel this event?"
       message={
@@ -33,9 +23,8 @@ export function CancelEventSheet({
       confirmLabel="Yes, cancel it"
       cancelLabel="Keep event"
       destructive
-      busy={mutation.isPending}
-      error={mutation.error && getErrorMessage(mutation.error)}
-      onConfirm={cancelEvent}
+      successMessage="Event cancelled"
+      onConfirm={() => mutation.mutateAsync(event.id)}
     />
   );
 }

@@ -1,20 +1,16 @@
 import type {EventDetails} from '@samewhere/contract';
-import {useState} from 'react';
 import {formatLocalDate, formatLocalTime} from '../../../formatting';
 import {useAppNavigation} from '../../../navigation/types';
-import {usePlatform} from '../../../platform';
-import {
-  getErrorCodeMessage,
-  getErrorMessage,
-  isRetryableError,
-} from '../../../services';
-import {useToast} from '../../../ui';
+import {useSystemActions} from '../../../platform';
+import {useRunWithRetry} from '../../../queryViews';
+import {getErrorCodeMessage} from '../../../services';
+import {useSheetGroup, useToast} from '../../../ui';
 import {useJoinTribeMutation} from '../../tribes/queries';
 import {getEventState} from '../eventState';
 
 type SheetName = 'intent' | 'menu' | 'leave' | 'cancel' | 'report';
 
-export type EventActions = ReturnType<typeof useEventActions>;
+type EventActions = ReturnType<typeof useEventActions>;
 
 /** What the controls of the event screen do, and which of its sheets is open. */
 export function useEventActions(
@@ -22,10 +18,11 @@ export function useEventActions(
   refetchEvent: () => Promise<{data?: EventDetails}>,
 ) {
   const navigation = useAppNavigation();
-  const {share, links} = usePlatform();
+  const {openUrl, shareLink} = useSystemActions();
+  const runWithRetry = useRunWithRetry();
   const {showToast} = useToast();
   const joinTribeMutation = useJoinTribeMutation();
-  const [openSheetName, setOpenSheetName] = useState<SheetName | null>(null);
+  const {openSheet, getSheetProps} = useSheetGroup<SheetName>();
   const {id: eventId, title, startLocal} = event;
 
   async function requestJoin() {
@@ -39,7 +36,7 @@ export function useEventActions(
         {tone: 'danger'},
       );
     } else {
-      setOpenSheetName('intent');
+      openSheet('intent');
     }
   }
 
@@ -48,18 +45,8 @@ export function useEventActions(
     if (event.viewerTribeStatus === 'member') {
       openChat();
     } else if (event.viewerAttendance) {
-      joinTribeMutation.mutate(
-        {tribeId},
-        {
-          onSuccess: openChat,
-          onError: error =>
-            showToast(getErrorMessage(error), {
-              tone: 'danger',
-              action: isRetryableError(error)
-                ? {label: 'Retry', onPress: () => openTribe(tribeId)}
-                : undefined,
-            }),
-        },
+      runWithRetry(() =>
+        joinTribeMutation.mutateAsync({tribeId}, {onSuccess: openChat}),
       );
     } else {
       void requestJoin();
@@ -67,11 +54,8 @@ export function useEventActions(
   }
 
   return {
-    openSheet: setOpenSheetName,
-    getSheetProps: (name: SheetName) => ({
-      visible: openSheetName === name,
-      onClose: () => setOpenSheetName(null),
-    }),
+    openSheet,
+    getSheetProps,
     startJoin: () => void requestJoin(),
     openTribe,
     isJoiningTribe: joinTribeMutation.isPending,
@@ -82,20 +66,14 @@ export function useEventActions(
     openForm: () => navigation.navigate('EventForm', {eventId}),
     openEventList: () => navigation.popTo('Tabs', {screen: 'Events'}),
     shareEvent: (url: string) =>
-      void share
-        .shareLink({
-          url,
-          title,
-          message: `${title}, ${formatLocalDate(startLocal, 'EEE d MMM')} at ${formatLocalTime(startLocal)}`,
-        })
-        .catch(() => showToast("Couldn't share this event.", {tone: 'danger'})),
+      shareLink({
+        url,
+        title,
+        message: `${title}, ${formatLocalDate(startLocal, 'EEE d MMM')} at ${formatLocalTime(startLocal)}`,
+      }),
     // Phones offer their calendar for an opened .ics link, but not for a shared .ics file.
     addToCalendar: (url: string) =>
-      void links
-        .openUrl(url)
-        .catch(() =>
-          showToast("Couldn't open your calendar.", {tone: 'danger'}),
-        ),
+      openUrl(url, "Couldn't open your calendar."),
   };
 }
 

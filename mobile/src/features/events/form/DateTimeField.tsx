@@ -1,8 +1,7 @@
-import {useState} from 'react';
-import {Keyboard, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {formatLocalDate, formatLocalTime} from '../../../formatting';
-import {usePlatform} from '../../../platform';
-import {FormField, PickerField, Row} from '../../../ui';
+import {WallClockField} from '../../../forms';
+import {FormField, Row} from '../../../ui';
 
 interface DateTimeFieldProps {
   label: 'Start' | 'End';
@@ -23,58 +22,34 @@ export function DateTimeField({
   error,
   onChange,
 }: DateTimeFieldProps) {
-  const {DateTimePicker} = usePlatform();
-  const [openMode, setOpenMode] = useState<'date' | 'time' | null>(null);
   const [date = '', time = ''] = (value || defaultValue).split('T');
-  const closePicker = () => setOpenMode(null);
-
-  function openPicker(mode: 'date' | 'time') {
-    Keyboard.dismiss();
-    setOpenMode(mode);
-  }
-
-  function confirmValue(nextValue: string) {
-    closePicker();
-    onChange(nextValue);
-  }
 
   return (
     <FormField label={label} error={error}>
       <Row wrap gap={8}>
-        <PickerField
+        <WallClockField
           label={`${label} date`}
           isLabelHidden
           placeholder="Date"
           value={value && formatLocalDate(value)}
-          onPress={() => openPicker('date')}
+          picker={{
+            mode: 'date',
+            value: date,
+            minimumDate: date < minimumDate ? date : minimumDate,
+          }}
+          onChange={nextDate => onChange(`${nextDate}T${time}`)}
           style={styles.date}
         />
-        <PickerField
+        <WallClockField
           label={`${label} time`}
           isLabelHidden
           placeholder="Time"
           value={formatLocalTime(value)}
-          onPress={() => openPicker('time')}
+          picker={{mode: 'time', value: time}}
+          onChange={nextTime => onChange(`${date}T${nextTime}`)}
           style={styles.time}
         />
       </Row>
-      <DateTimePicker
-        visible={openMode === 'date'}
-        mode="date"
-        title={`${label} date`}
-        value={date}
-        minimumDate={date < minimumDate ? date : minimumDate}
-        onConfirm={nextDate => confirmValue(`${nextDate}T${time}`)}
-        onCancel={closePicker}
-      />
-      <DateTimePicker
-        visible={openMode === 'time'}
-        mode="time"
-        title={`${label} time`}
-        value={time}
-        onConfirm={nextTime => confirmValue(`${date}T${nextTime}`)}
-        onCancel={closePicker}
-      />
     </FormField>
   );
 }

@@ -4,6 +4,7 @@ import {
   formatEventTimeRange,
   formatLocalDate,
 } from '../../../formatting';
+import {parseOptionalInteger} from '../../../forms';
 import {
   Button,
   ButtonRow,
@@ -17,7 +18,6 @@ import {
 } from '../../../ui';
 import {CoverField} from '../../media';
 import {EventFacts} from '../components/EventFacts';
-import {parseCapacity} from './formValues';
 import type {StepProps} from './useEventForm';
 
 /** The event as other people will see it. */
@@ -30,7 +30,7 @@ export function ReviewStep({
   },
 }: StepProps) {
   const categoryId = values.categoryId ?? 'other';
-  const capacity = parseCapacity(values.capacity);
+  const capacity = parseOptionalInteger(values.capacity);
   // The signed URL in a restored draft may have expired, so the picked file comes first.
   const {image, file} = cover.items[0] ?? {};
   const description = values.description.trim();

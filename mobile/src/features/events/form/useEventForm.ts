@@ -2,8 +2,7 @@ import {ApiError, hasErrorCode, type EventDetails} from '@samewhere/contract';
 import {useState} from 'react';
 import {Keyboard} from 'react-native';
 import {v4 as generateUuid} from 'uuid';
-import {useSchemaForm} from '../../../forms';
-import {useDraftAutosave} from '../../../forms/useStoredDraft';
+import {useDraftAutosave, useSchemaForm} from '../../../forms';
 import {getErrorMessage, useOwnProfile} from '../../../services';
 import {
   createAssetDraft,

@@ -1,19 +1,15 @@
 import type {Tribe} from '@samewhere/contract';
 import {formatCount} from '../../../formatting';
-import {useErrorToast} from '../../../queryViews';
+import {useRunWithRetry} from '../../../queryViews';
 import {Avatar, ListRow, TextLink} from '../../../ui';
 import {useDemoteHiddenModeratorsMutation} from '../queries';
 
 /** Lets an owner take the host tools from moderators who are missing from the member list. */
 export function HiddenModeratorsRow({tribe}: {tribe: Tribe}) {
   const mutation = useDemoteHiddenModeratorsMutation(tribe.id);
-  const showErrorToast = useErrorToast();
+  const runWithRetry = useRunWithRetry();
 
-  function demoteModerators() {
-    mutation.mutate(undefined, {
-      onError: error => showErrorToast(error, demoteModerators),
-    });
-  }
+  const demoteModerators = () => runWithRetry(mutation.mutateAsync);
 
   return (
     <ListRow

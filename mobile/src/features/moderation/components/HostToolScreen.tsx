@@ -3,7 +3,7 @@ import type {ComponentProps, ReactNode} from 'react';
 import {useAppNavigation} from '../../../navigation/types';
 import {getDisplayableData, OfflineBanner} from '../../../queryViews';
 import {NavigationBar, Screen} from '../../../ui';
-import {listStyles} from '../../tribes/components/listLayout';
+import {listStyles} from '../../tribes/components/listStyles';
 
 interface HostToolScreenProps extends Pick<
   ComponentProps<typeof OfflineBanner>,

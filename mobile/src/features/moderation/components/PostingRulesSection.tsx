@@ -6,7 +6,7 @@ import {
 import {useState} from 'react';
 import {View} from 'react-native';
 import {formatCount, formatDuration} from '../../../formatting';
-import {useErrorToast} from '../../../queryViews';
+import {useRunWithRetry} from '../../../queryViews';
 import {
   GroupedCard,
   ListRow,
@@ -31,18 +31,15 @@ export function PostingRulesSection({
   rules: TribePostingRules;
 }) {
   const mutation = useUpdatePostingRulesMutation(tribeId);
-  const showErrorToast = useErrorToast();
+  const runWithRetry = useRunWithRetry();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const {slowModeSeconds, isModeratorsOnly, blockedWords} = {
     ...rules,
     ...(mutation.isPending && mutation.variables),
   };
 
-  function updateRules(changes: PostingRulesInput) {
-    mutation.mutate(changes, {
-      onError: error => showErrorToast(error, () => updateRules(changes)),
-    });
-  }
+  const updateRules = (changes: PostingRulesInput) =>
+    runWithRetry(() => mutation.mutateAsync(changes));
 
   return (
     <View>

@@ -1,7 +1,7 @@
 import type {ImageAsset, ReviewDecision, ReviewItem} from '@samewhere/contract';
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
-import {useErrorToast} from '../../../queryViews';
+import {useRunWithRetry} from '../../../queryViews';
 import {radii} from '../../../theme';
 import {
   IconLabel,
@@ -60,13 +60,13 @@ export function ReviewItemCard({
   const {author, holdReason} = item;
   const mutation = useReviewMessageMutation(tribeId, item.messageId);
   const {showToast} = useToast();
-  const showErrorToast = useErrorToast();
+  const runWithRetry = useRunWithRetry();
 
   function submitDecision(decision: ReviewDecision) {
-    mutation.mutateAsync(decision).then(
-      () => showToast(DECISIONS[decision].result),
-      (error: unknown) => showErrorToast(error, () => submitDecision(decision)),
-    );
+    runWithRetry(async () => {
+      await mutation.mutateAsync(decision);
+      showToast(DECISIONS[decision].result);
+    });
   }
 
   function buildDecisionAction(decision: ReviewDecision): ButtonProps {

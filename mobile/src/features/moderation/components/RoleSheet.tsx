@@ -1,7 +1,7 @@
 import type {TribeMember, TribeRole} from '@samewhere/contract';
 import {isolateBidi} from '../../../formatting';
+import {MutationSheet} from '../../../queryViews';
 import type {SheetProps} from '../../../ui';
-import {MutationSheet} from '../../tribes/components/MutationSheet';
 import {useSetMemberRoleMutation} from '../queries';
 
 export const ROLE_CHANGES = {
@@ -49,8 +49,7 @@ export function RoleSheet({
       message={message}
       confirmLabel={label}
       successMessage={`${name} is now ${roleName}`}
-      mutation={mutation}
-      variables={nextRole}
+      onConfirm={() => mutation.mutateAsync(nextRole)}
     />
   );
 }

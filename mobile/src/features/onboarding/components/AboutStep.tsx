@@ -1,11 +1,8 @@
 import {MIN_BIRTH_DATE} from '@samewhere/contract';
 import {formatISO} from 'date-fns/formatISO';
 import {subYears} from 'date-fns/subYears';
-import {useState} from 'react';
-import {Keyboard} from 'react-native';
-import type {SchemaForm} from '../../../forms';
-import {usePlatform} from '../../../platform';
-import {PickerField, Stack, Text, TitleBlock} from '../../../ui';
+import {WallClockField, type SchemaForm} from '../../../forms';
+import {Stack, Text, TitleBlock} from '../../../ui';
 import {
   BioField,
   formatBirthDate,
@@ -19,19 +16,6 @@ const formatDateYearsAgo = (yearCount: number) =>
   formatISO(subYears(Date.now(), yearCount), {representation: 'date'});
 
 export function AboutStep({form}: {form: SchemaForm<OnboardingValues>}) {
-  const {DateTimePicker} = usePlatform();
-  const [isPickerVisible, setIsPickerVisible] = useState(false);
-
-  function openPicker() {
-    Keyboard.dismiss();
-    setIsPickerVisible(true);
-  }
-
-  function confirmBirthDate(birthDate: string) {
-    setIsPickerVisible(false);
-    form.setValue('birthDate', birthDate);
-  }
-
   return (
     <>
       <TitleBlock
@@ -41,7 +25,7 @@ export function AboutStep({form}: {form: SchemaForm<OnboardingValues>}) {
       />
       <NameField {...form.getTextFieldProps('displayName')} />
       <Stack gap={8}>
-        <PickerField
+        <WallClockField
           label="Birth date"
           icon="cake-variant-outline"
           placeholder="Pick a date"
@@ -49,23 +33,20 @@ export function AboutStep({form}: {form: SchemaForm<OnboardingValues>}) {
             form.values.birthDate && formatBirthDate(form.values.birthDate)
           }
           error={form.getFieldError('birthDate')}
-          onPress={openPicker}
+          picker={{
+            mode: 'date',
+            value:
+              form.values.birthDate || formatDateYearsAgo(INITIAL_PICKER_AGE),
+            minimumDate: MIN_BIRTH_DATE,
+            maximumDate: formatDateYearsAgo(0),
+          }}
+          onChange={birthDate => form.setValue('birthDate', birthDate)}
         />
         <Text variant="caption" weight="500" color="textTertiary">
           People only see your age. You can't change it later.
         </Text>
       </Stack>
       <BioField {...form.getTextFieldProps('bio')} />
-      <DateTimePicker
-        visible={isPickerVisible}
-        mode="date"
-        title="Birth date"
-        value={form.values.birthDate || formatDateYearsAgo(INITIAL_PICKER_AGE)}
-        minimumDate={MIN_BIRTH_DATE}
-        maximumDate={formatDateYearsAgo(0)}
-        onConfirm={confirmBirthDate}
-        onCancel={() => setIsPickerVisible(false)}
-      />
     </>
   );
 }

@@ -1,13 +1,7 @@
 import type {UserSummary} from '@samewhere/contract';
 import {isolateBidi} from '../../../formatting';
-import {getErrorMessage} from '../../../services';
-import {
-  ConfirmSheet,
-  GroupedCard,
-  ListRow,
-  useToast,
-  type SheetProps,
-} from '../../../ui';
+import {MutationSheet} from '../../../queryViews';
+import {GroupedCard, ListRow, type SheetProps} from '../../../ui';
 import {useBlockMutation} from '../queries';
 
 interface BlockSheetProps extends Omit<SheetProps, 'onClosed'> {
@@ -21,26 +15,20 @@ export function BlockSheet({
   onClose,
   onBlocked,
 }: BlockSheetProps) {
-  const {showToast} = useToast();
   const name = isolateBidi(person.displayName);
-  const block = useBlockMutation('blockUser', () => {
-    onClose();
-    showToast(`You blocked ${name}`);
-    onBlocked?.();
-  });
+  const block = useBlockMutation('blockUser');
 
   return (
-    <ConfirmSheet
+    <MutationSheet
       visible={visible}
       title={`Block ${name}?`}
       message="You can undo this under You, in Blocked people."
-      confirmLabel={block.error ? 'Retry' : 'Block'}
+      confirmLabel="Block"
       destructive
-      busy={block.isPending}
-      error={block.error && getErrorMessage(block.error)}
-      onConfirm={() => block.mutate(person.userId)}
+      successMessage={`You blocked ${name}`}
+      onConfirm={() => block.mutateAsync(person.userId)}
       onClose={onClose}
-      onClosed={block.reset}>
+      onCompleted={onBlocked}>
       <GroupedCard>
         <ListRow
           icon="eye-off-outline"
@@ -58,6 +46,6 @@ export function BlockSheet({
           subtitle="They only see that you aren't available"
         />
       </GroupedCard>
-    </ConfirmSheet>
+    </MutationSheet>
   );
 }

@@ -1,10 +1,10 @@
 import type {Tribe} from '@samewhere/contract';
 import {useState} from 'react';
 import {View} from 'react-native';
+import {MutationSheet} from '../../../queryViews';
 import {GroupedCard, ListRow} from '../../../ui';
 import {useResetInviteMutation} from '../queries';
 import {useShareInvite} from '../useShareInvite';
-import {MutationSheet} from './MutationSheet';
 
 export function InviteSection({tribe}: {tribe: Tribe}) {
   const shareInvite = useShareInvite();
@@ -35,8 +35,7 @@ export function InviteSection({tribe}: {tribe: Tribe}) {
         message="Links you've already shared will stop working. Current members stay in the tribe."
         confirmLabel="Reset link"
         successMessage="New invite link ready"
-        mutation={resetMutation}
-        variables={undefined}
+        onConfirm={resetMutation.mutateAsync}
         onClose={() => setIsResetVisible(false)}
       />
     </View>

@@ -1,17 +1,14 @@
 import type {Tribe} from '@samewhere/contract';
-import {useErrorToast} from '../../../queryViews';
+import {useRunWithRetry} from '../../../queryViews';
 import {SwitchRow} from '../../../ui';
 import {useMuteTribeMutation} from '../queries';
 
 export function MuteRow({tribe}: {tribe: Tribe}) {
   const mutation = useMuteTribeMutation(tribe.id);
-  const showErrorToast = useErrorToast();
+  const runWithRetry = useRunWithRetry();
 
-  function setMuted(muted: boolean) {
-    mutation.mutate(muted, {
-      onError: error => showErrorToast(error, () => setMuted(muted)),
-    });
-  }
+  const setMuted = (muted: boolean) =>
+    runWithRetry(() => mutation.mutateAsync(muted));
 
   return (
     <SwitchRow

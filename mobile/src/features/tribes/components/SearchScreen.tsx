@@ -3,7 +3,7 @@ import type {ComponentProps, ReactNode} from 'react';
 import {useAppNavigation} from '../../../navigation/types';
 import {OfflineBanner} from '../../../queryViews';
 import {NavigationBar, Screen, SearchField} from '../../../ui';
-import {listStyles} from './listLayout';
+import {listStyles} from './listStyles';
 
 interface SearchScreenProps extends Pick<
   ComponentProps<typeof OfflineBanner>,

@@ -8,8 +8,7 @@ import {
 } from '@samewhere/contract';
 import {useRef, useState} from 'react';
 import type {KeyboardAwareScrollViewRef} from 'react-native-keyboard-controller';
-import {useSchemaForm} from '../../../forms';
-import {useDiscardGuard} from '../../../forms/useDiscardGuard';
+import {useDiscardGuard, useSchemaForm} from '../../../forms';
 import {useAppNavigation} from '../../../navigation/types';
 import {MutationErrorBanner} from '../../../queryViews';
 import {

@@ -1,10 +1,10 @@
 import type {Tribe} from '@samewhere/contract';
 import {isolateBidi} from '../../../formatting';
 import {useAppNavigation} from '../../../navigation/types';
+import {MutationSheet} from '../../../queryViews';
 import {ReportSheet} from '../../safety/components/ReportSheet';
 import {useCloseTribeMutation, useLeaveTribeMutation} from '../queries';
 import {describeLeaveConsequences} from '../tribeText';
-import {MutationSheet} from './MutationSheet';
 
 export type TribeSheetName = 'leave' | 'close' | 'report';
 
@@ -28,8 +28,7 @@ export function TribeSheets({tribe, openSheet, onClose}: TribeSheetsProps) {
         message={describeLeaveConsequences(tribe)}
         confirmLabel="Leave"
         successMessage={`You left ${name}`}
-        mutation={leaveMutation}
-        variables={undefined}
+        onConfirm={leaveMutation.mutateAsync}
         onClose={onClose}
         onCompleted={() => navigation.popTo('Tabs', {screen: 'Tribes'})}
       />
@@ -40,8 +39,7 @@ export function TribeSheets({tribe, openSheet, onClose}: TribeSheetsProps) {
         message="Members can still read the chat, but nobody can post or join. This can't be undone."
         confirmLabel="Close for everyone"
         successMessage="Tribe closed"
-        mutation={closeMutation}
-        variables={undefined}
+        onConfirm={closeMutation.mutateAsync}
         onClose={onClose}
       />
       <ReportSheet

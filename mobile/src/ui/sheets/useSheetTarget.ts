@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useCallback, useState} from 'react';
 
 /** State of one sheet that serves every row of a list. `target` outlasts `visible`, for the closing animation. */
 export function useSheetTarget<Target>() {
@@ -7,9 +7,9 @@ export function useSheetTarget<Target>() {
   return {
     target,
     sheetProps: {visible, onClose: () => setVisible(false)},
-    openSheet(nextTarget: Target) {
+    openSheet: useCallback((nextTarget: Target) => {
       setTarget(nextTarget);
       setVisible(true);
-    },
+    }, []),
   };
 }

@@ -1,22 +1,5 @@
 import {expect, test} from 'vitest';
-import {parseCapacity} from './formValues';
 import {shiftEndTime} from './schedule';
-
-test.each([
-  [' ', null],
-  [' 40 ', 40],
-  ['1,200', 1200],
-  ['1.200', 1200],
-  ['1\u00A0200', 1200],
-  ['４０', 40],
-  ['٤٠', 40],
-  ['۴۰', 40],
-  ['2.5', NaN],
-  ['-3', NaN],
-  ['1e3', NaN],
-])('reads the capacity "%s" as %s', (text, expectedCapacity) => {
-  expect(parseCapacity(text)).toBe(expectedCapacity);
-});
 
 test('ends an event two hours after its first start time', () => {
   expect(shiftEndTime({startLocal: '', endLocal: ''}, '2030-12-31T23:00')).toBe(

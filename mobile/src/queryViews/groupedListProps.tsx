@@ -1,7 +1,5 @@
 import type {ReactNode} from 'react';
-import {StyleSheet} from 'react-native';
-import {spacing} from '../../../theme';
-import {GroupedItem} from '../../../ui';
+import {GroupedItem} from '../ui';
 
 /** The PagedList props that draw `items` as one grouped card. */
 export function createGroupedListProps<Item>(
@@ -21,12 +19,3 @@ export function createGroupedListProps<Item>(
     ),
   };
 }
-
-export const listStyles = StyleSheet.create({
-  belowNavigationBar: {paddingTop: 8},
-  /** A banner or search field between the screen's header and its list. */
-  fixedHeader: {
-    marginHorizontal: spacing.screenGutter,
-    marginBottom: spacing.cardGap,
-  },
-});
