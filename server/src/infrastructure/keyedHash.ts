@@ -7,6 +7,11 @@ export function computeKeyedHash(secret: string, purpose: string, value = '') {
     .digest('base64url');
 }
 
+/** A 256-bit key for one `purpose`. */
+export function deriveKey(secret: string, purpose: string, value = '') {
+  return Buffer.from(computeKeyedHash(secret, purpose, value), 'base64url');
+}
+
 export function areHashesEqual(actualHash: string, expectedHash: string) {
   const actualBytes = Buffer.from(actualHash);
   const expectedBytes = Buffer.from(expectedHash);

@@ -6,7 +6,7 @@ import {
   MINUTE_MS,
   SECOND_MS,
 } from '../../infrastructure/durations';
-import {computeKeyedHash} from '../../infrastructure/keyedHash';
+import {deriveKey} from '../../infrastructure/keyedHash';
 import type {Viewer} from '../../infrastructure/viewer';
 
 export const ACCESS_TOKEN_LIFETIME_MS = 15 * MINUTE_MS;
@@ -17,7 +17,7 @@ interface TokenContext {
 }
 
 const deriveSigningKey = (authSecret: string) =>
-  Buffer.from(computeKeyedHash(authSecret, 'access-token'), 'base64url');
+  deriveKey(authSecret, 'access-token');
 
 export function signAccessToken(
   {config, getCurrentTime}: TokenContext,

@@ -1,10 +1,10 @@
 import {ApiError} from '@samewhere/contract';
-import {compactDecrypt, CompactEncrypt} from 'jose';
 import sql from 'sql-template-tag';
 import {z} from 'zod';
 import type {AppContext} from '../../infrastructure/context';
 import {addMilliseconds, HOUR_MS} from '../../infrastructure/durations';
-import {computeKeyedHash} from '../../infrastructure/keyedHash';
+import {decryptText, encryptText} from '../../infrastructure/encryption';
+import {computeKeyedHash, deriveKey} from '../../infrastructure/keyedHash';
 import {signInWithIdentity} from './signIn';
 
 interface AppleCredential {
@@ -22,10 +22,7 @@ export const revokeAppleTokenJob = {
 };
 
 const deriveEncryptionKey = ({config}: AppContext) =>
-  Buffer.from(
-    computeKeyedHash(config.authSecret, 'apple-token-encryption'),
-    'base64url',
-  );
+  deriveKey(config.authSecret, 'apple-token-encryption');
 
 function requireAppleClient({appleClient}: AppContext) {
   if (!appleClient) {
@@ -64,9 +61,10 @@ export async function signInWithApple(
     authorizationCode,
     subject,
   );
-  const encryptedToken = await new CompactEncrypt(Buffer.from(refreshToken))
-    .setProtectedHeader({alg: 'dir', enc: 'A256GCM'})
-    .encrypt(deriveEncryptionKey(context));
+  const encryptedToken = await encryptText(
+    deriveEncryptionKey(context),
+    refreshToken,
+  );
   return signInWithIdentity(
     context,
     {provider: 'apple', subject, encryptedToken},
@@ -78,12 +76,8 @@ export async function revokeAppleToken(
   context: AppContext,
   encryptedToken: string,
 ) {
-  const {plaintext} = await compactDecrypt(
-    encryptedToken,
-    deriveEncryptionKey(context),
-  );
   await requireAppleClient(context).revokeRefreshToken(
-    Buffer.from(plaintext).toString(),
+    await decryptText(deriveEncryptionKey(context), encryptedToken),
   );
 }
 

@@ -20,17 +20,6 @@ export function listCodes(
       FROM sign_in_codes WHERE email_hash = ${emailHash} AND created_at > ${createdAfter} ORDER BY id DESC`);
 }
 
-/** Returns the code requested from the IP address that has `newerCodeCount` newer ones. */
-export function findIpAddressCode(
-  queryable: Queryable,
-  ipAddressHash: string,
-  newerCodeCount: number,
-) {
-  return queryable.queryOptionalRow<Pick<CodeRow, 'createdAt'>>(sql`
-    SELECT created_at FROM sign_in_codes WHERE ip_address_hash = ${ipAddressHash}
-     ORDER BY created_at DESC OFFSET ${newerCodeCount} LIMIT 1`);
-}
-
 export async function insertCode(
   queryable: Queryable,
   code: {

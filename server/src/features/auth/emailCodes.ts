@@ -13,16 +13,15 @@ import {areHashesEqual, computeKeyedHash} from '../../infrastructure/keyedHash';
 import {isRecipientRefusal} from '../../infrastructure/mail';
 import {buildCodeMail, type CodePurpose} from './codeMail';
 import {
-  assertNoWait,
+  assertBelowIpAddressLimit,
   EMAIL_CODE_LIMITS,
-  getHourlyWaitSeconds,
   getLimitWindowStart,
   requireDailyAttempts,
+  requireHourlyAllowance,
 } from './emailCodeLimits';
 import {
   deleteCode,
   deleteCodesCreatedBefore,
-  findIpAddressCode,
   incrementFailureCount,
   insertCode,
   listCodes,
@@ -34,8 +33,7 @@ import {hashIdentity, lockIdentity} from './identities';
 /** Advice to clients, so that slow mail does not lead people to use up their allowance. */
 const RESEND_DELAY_SECONDS = 30;
 
-const {maxCodesPerHour, maxIpAddressCodesPerHour, maxFailuresPerCode} =
-  EMAIL_CODE_LIMITS;
+const {maxFailuresPerCode} = EMAIL_CODE_LIMITS;
 
 interface EmailCode {
   email: string;
@@ -89,19 +87,8 @@ function reserveCode(
       transaction,
       emailCode.email,
     );
-    assertNoWait(
-      'hourly_codes',
-      getHourlyWaitSeconds(codes[maxCodesPerHour - 1], now),
-    );
-    const ipAddressCode = await findIpAddressCode(
-      transaction,
-      ipAddressHash,
-      maxIpAddressCodesPerHour - 1,
-    );
-    assertNoWait(
-      'hourly_ip_address_codes',
-      getHourlyWaitSeconds(ipAddressCode, now),
-    );
+    const nextWaitSeconds = requireHourlyAllowance(codes, now);
+    await assertBelowIpAddressLimit(transaction, ipAddressHash, now);
     return {
       codeId: await insertCode(transaction, {
         emailHash,
@@ -109,7 +96,7 @@ function reserveCode(
         codeHash: hashCode(context, emailCode),
         createdAt: now,
       }),
-      nextWaitSeconds: getHourlyWaitSeconds(codes[maxCodesPerHour - 2], now),
+      nextWaitSeconds,
     };
   });
 }

@@ -11,7 +11,7 @@ import {
   decodeCursor,
 } from '../../infrastructure/database/pagination';
 import {computeKeyedHash} from '../../infrastructure/keyedHash';
-import {createMessageNotFoundError} from '../moderation/messageActions';
+import {createMessageNotFoundError} from '../moderation/messageDecisions';
 import {assertCanRead, getParticipant} from './participants';
 import {
   findViewerMessage,

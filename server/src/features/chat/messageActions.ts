@@ -1,12 +1,11 @@
 import {ApiError, type MessageReference} from '@samewhere/contract';
 import sql from 'sql-template-tag';
 import type {AppContext} from '../../infrastructure/context';
-import type {Transaction} from '../../infrastructure/database/database';
 import {recordModerationAction} from '../moderation/actionLog';
 import {
   createMessageNotFoundError,
   removeMessageAsModerator,
-} from '../moderation/messageActions';
+} from '../moderation/messageDecisions';
 import {notifyReviewQueueChanged} from '../moderation/reviewQueue';
 import {
   assertTribeModerator,

@@ -1,10 +1,10 @@
 import {ApiError, type TribeRole} from '@samewhere/contract';
 import sql, {type Sql} from 'sql-template-tag';
+import {createBatchedCall} from '../../infrastructure/batchQueue';
 import type {Queryable} from '../../infrastructure/database/database';
 import {getSecondsUntil} from '../../infrastructure/durations';
 import {createSuspensionError} from '../auth/authentication';
 import type {MemberKey} from '../tribes/access';
-import {createBatchedCall} from './batchQueue';
 
 const LOADER_DELAY_MS = 20;
 

@@ -1,10 +1,10 @@
 import type {MessageReference} from '@samewhere/contract';
 import sql from 'sql-template-tag';
+import {createBatchedCall} from '../../infrastructure/batchQueue';
 import type {AppContext} from '../../infrastructure/context';
 import type {Queryable} from '../../infrastructure/database/database';
 import {markSubjectNotificationsRead} from '../notifications/createNotifications';
 import type {MemberKey} from '../tribes/access';
-import {createBatchedCall} from './batchQueue';
 import {assertCanRead, createParticipantLoader} from './participants';
 
 type ReadMarker = MemberKey & MessageReference;

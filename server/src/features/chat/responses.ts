@@ -1,12 +1,12 @@
-import {
-  ApiError,
-  type MessageReference,
-  type MessageResponse,
-  type TribeMessage,
+import type {
+  MessageReference,
+  MessageResponse,
+  TribeMessage,
 } from '@samewhere/contract';
+import {createBatchedCall} from '../../infrastructure/batchQueue';
 import type {AppContext} from '../../infrastructure/context';
+import {assertNoWait} from '../../infrastructure/rateLimits';
 import {createTokenBuckets} from '../../infrastructure/tokenBuckets';
-import {createBatchedCall} from './batchQueue';
 import {assertCanRespond, createParticipantLoader} from './participants';
 import {storeResponses, type ResponseRequest} from './storeResponses';
 
@@ -35,14 +35,10 @@ export function createResponseRecorder(context: AppContext) {
     const request = {...response, userId};
     const now = getCurrentTime();
     assertCanRespond(await loadParticipant(request), now);
-    const retryAfterSeconds = buckets.takeToken(userId, now);
-    if (retryAfterSeconds > 0) {
-      throw new ApiError(
-        'rate_limited',
-        `more than ${RESPONSE_LIMIT.refillPerSecond} reactions or votes a second`,
-        {retryAfterSeconds},
-      );
-    }
+    assertNoWait(
+      buckets.takeToken(userId, now),
+      `more than ${RESPONSE_LIMIT.refillPerSecond} reactions or votes a second`,
+    );
     return {message: await storeResponse(request)};
   };
 }

@@ -1,14 +1,12 @@
-import {routes} from '@samewhere/contract';
 import type {FeatureHost} from '../../infrastructure/featureHost';
 import {ensureCitiesImported} from './importCities';
-import {searchCities} from './searchCities';
+import {registerCityRoutes} from './routes';
 
-export async function registerCitiesFeature({context, router}: FeatureHost) {
+export async function registerCitiesFeature(host: FeatureHost) {
+  const {context} = host;
   const importResult = await ensureCitiesImported(context.database);
   if (importResult) {
     context.logger.info(importResult, 'imported cities');
   }
-  router.handleRoute(routes.searchCities, ({query}) =>
-    searchCities(context, query),
-  );
+  registerCityRoutes(host);
 }

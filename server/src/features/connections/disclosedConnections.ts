@@ -8,7 +8,7 @@ import type {AppContext} from '../../infrastructure/context';
 import type {Queryable} from '../../infrastructure/database/database';
 import {buildPage} from '../../infrastructure/database/pagination';
 import {buildTimeKeyset} from '../../infrastructure/database/timeKeyset';
-import {listSharedEventRows, mapSharedEvent} from '../events/eventSummary';
+import {loadPrimarySharedEvents} from '../events/eventSummary';
 import {
   buildAgeExpression,
   buildUserSummaryJson,
@@ -35,7 +35,7 @@ function buildViewerCondition(viewerId: string) {
 }
 
 async function queryConnections(
-  {mediaUrls, getCurrentTime}: AppContext,
+  context: AppContext,
   queryable: Queryable,
   {
     viewerId,
@@ -43,27 +43,24 @@ async function queryConnections(
     orderAndLimit = empty,
   }: {viewerId: string; condition: Sql; orderAndLimit?: Sql},
 ): Promise<Connection[]> {
-  const now = getCurrentTime();
+  const now = context.getCurrentTime();
   const rows = await queryable.queryRows<ConnectionRow>(sql`
     SELECT connection.id, connection.mode, connection.status, connection.is_incoming_request, connection.created_at,
            ${buildUserSummaryJson('profile')} AS user, ${buildAgeExpression('profile', now)} AS age
       FROM disclosed_connections connection JOIN profiles profile ON profile.user_id = connection.other_user_id
      WHERE ${buildViewerCondition(viewerId)} AND ${condition}
      ${orderAndLimit}`);
-  const sharedEventRows = await listSharedEventRows(queryable, {
+  const sharedEvents = await loadPrimarySharedEvents(
+    context,
+    queryable,
     viewerId,
-    userIds: rows.map(row => row.user.userId),
-    endsAfter: new Date(0),
-    now,
-  });
-  return rows.map(({user, ...connection}) => {
-    const eventRow = sharedEventRows.find(row => row.userId === user.userId);
-    return {
-      ...connection,
-      ...mapUserSummary(mediaUrls, user),
-      sharedEvent: eventRow ? mapSharedEvent(mediaUrls, eventRow) : null,
-    };
-  });
+    rows.map(row => row.user.userId),
+  );
+  return rows.map(({user, ...connection}) => ({
+    ...connection,
+    ...mapUserSummary(context.mediaUrls, user),
+    sharedEvent: sharedEvents.get(user.userId) ?? null,
+  }));
 }
 
 /** Returns the connection as `viewerId` may know it. Answers alike for an unknown id and another user's. */

@@ -1,11 +1,11 @@
 import {ApiError, MAX_DAILY_SOCIAL_REQUEST_COUNT} from '@samewhere/contract';
 import sql from 'sql-template-tag';
 import type {Transaction} from '../../infrastructure/database/database';
+import {addMilliseconds, DAY_MS} from '../../infrastructure/durations';
 import {
-  addMilliseconds,
-  DAY_MS,
-  getSecondsUntil,
-} from '../../infrastructure/durations';
+  assertNoWait,
+  queryWindowWaitSeconds,
+} from '../../infrastructure/rateLimits';
 import {
   assertModeEnabled,
   buildEligibilityCondition,
@@ -14,6 +14,7 @@ import {
   getContactPeriodCutoff,
   listSharedEventRows,
 } from '../events/eventSummary';
+import {createUserUnavailableError} from '../safety/visibility';
 import type {ConnectRequest} from './repository';
 
 interface RefusalState {
@@ -55,7 +56,7 @@ export async function authorizeConnect(
     state.otherRefusal === 'unmatch' ||
     (state.ownRefusal === 'unmatch' && mode === 'romantic')
   ) {
-    throw new ApiError('user_unavailable', `userId=${userId} is not available`);
+    throw createUserUnavailableError(userId);
   }
   return {wasDeclined: state.otherRefusal === 'decline'};
 }
@@ -69,22 +70,20 @@ export async function consumeRequestQuota(
   await transaction.execute(
     sql`DELETE FROM social_request_log WHERE user_id = ${userId} AND created_at <= ${addMilliseconds(now, -DAY_MS)}`,
   );
-  const limitingEntry = await transaction.queryOptionalRow<{
-    createdAt: string;
-  }>(sql`
-    SELECT created_at FROM social_request_log WHERE user_id = ${userId}
-     ORDER BY created_at DESC OFFSET ${MAX_DAILY_SOCIAL_REQUEST_COUNT - 1} LIMIT 1`);
-  if (limitingEntry) {
-    const availableAt = addMilliseconds(limitingEntry.createdAt, DAY_MS);
-    throw new ApiError(
-      'rate_limited',
-      `at most ${MAX_DAILY_SOCIAL_REQUEST_COUNT} new Social requests are allowed in 24 hours`,
-      {
-        rule: 'daily_requests',
-        retryAfterSeconds: getSecondsUntil(availableAt, now),
-      },
-    );
-  }
+  const waitSeconds = await queryWindowWaitSeconds(
+    transaction,
+    {
+      entriesQuery: sql`SELECT created_at FROM social_request_log WHERE user_id = ${userId}`,
+      maxCount: MAX_DAILY_SOCIAL_REQUEST_COUNT,
+      windowMs: DAY_MS,
+    },
+    now,
+  );
+  assertNoWait(
+    waitSeconds,
+    `at most ${MAX_DAILY_SOCIAL_REQUEST_COUNT} new Social requests are allowed in 24 hours`,
+    'daily_requests',
+  );
   await transaction.execute(
     sql`INSERT INTO social_request_log (user_id, created_at) VALUES (${userId}, ${now})`,
   );

@@ -4,12 +4,7 @@ import type {
   Queryable,
   Transaction,
 } from '../../infrastructure/database/database';
-
-/** The acting user and the other person. */
-export interface UserPair {
-  viewerId: string;
-  userId: string;
-}
+import type {UserPair} from '../profiles/userPair';
 
 export interface ConnectRequest extends UserPair {
   mode: Mode;
@@ -25,16 +20,6 @@ export interface ConnectionRecord {
 
 function buildPairCondition({viewerId, userId}: UserPair) {
   return sql`(requester_id, recipient_id) IN ((${viewerId}::uuid, ${userId}::uuid), (${userId}::uuid, ${viewerId}::uuid))`;
-}
-
-/** Serializes every change between two users, and each user's daily request count. */
-export async function lockUserPair(
-  transaction: Transaction,
-  {viewerId, userId}: UserPair,
-) {
-  await transaction.execute(
-    sql`SELECT FROM users WHERE id IN (${viewerId}, ${userId}) ORDER BY id FOR NO KEY UPDATE`,
-  );
 }
 
 export function findConnectionRecord(

@@ -1,6 +1,7 @@
 import type {AppContext} from '../../infrastructure/context';
 import type {Transaction} from '../../infrastructure/database/database';
 import {ensureConversation} from '../conversations/repository';
+import type {UserPair} from '../profiles/userPair';
 import {
   createConnectionNotification,
   invalidateConnections,
@@ -11,7 +12,6 @@ import {
   findConnectionRecord,
   insertConnection,
   upsertRomanticInterest,
-  type UserPair,
 } from './repository';
 
 async function createMatch(

@@ -1,17 +1,16 @@
 import {ApiError} from '@samewhere/contract';
 import type {AppContext} from '../../infrastructure/context';
 import type {Transaction} from '../../infrastructure/database/database';
-import {createValidationError} from '../../infrastructure/errors';
+import {lockUserPair} from '../profiles/userLocks';
+import {assertDifferentUsers, type UserPair} from '../profiles/userPair';
 import {assertUserVisible} from '../safety/visibility';
 import {getConnection} from './disclosedConnections';
 import {invalidateConnections} from './notifications';
 import {
   deleteConnections,
   deleteRomanticInterest,
-  lockUserPair,
   upsertRefusal,
   type ConnectRequest,
-  type UserPair,
 } from './repository';
 import {sendRomanticConnect} from './romantic';
 import {
@@ -33,9 +32,7 @@ export async function requestConnection(
   {mode, ...pair}: ConnectRequest,
 ) {
   const {viewerId, userId} = pair;
-  if (userId === viewerId) {
-    throw createValidationError('userId', "must not be the viewer's own id");
-  }
+  assertDifferentUsers(pair);
   await lockUserPair(transaction, pair);
   await assertUserVisible(transaction, viewerId, userId);
   const sendConnect =

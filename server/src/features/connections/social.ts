@@ -2,6 +2,7 @@ import {randomUUID} from 'node:crypto';
 import type {AppContext} from '../../infrastructure/context';
 import type {Transaction} from '../../infrastructure/database/database';
 import {ensureConversation} from '../conversations/repository';
+import type {UserPair} from '../profiles/userPair';
 import {
   createConnectionNotification,
   invalidateConnections,
@@ -15,7 +16,6 @@ import {
   updateConnectionStatus,
   upsertRefusal,
   type ConnectionRecord,
-  type UserPair,
 } from './repository';
 
 export async function acceptSocialRequest(

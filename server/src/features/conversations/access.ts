@@ -1,7 +1,7 @@
 import type {ConversationConnection} from '@samewhere/contract';
 import sql, {type Sql} from 'sql-template-tag';
 import type {Queryable} from '../../infrastructure/database/database';
-import type {UserPair} from '../connections/repository';
+import type {UserPair} from '../profiles/userPair';
 import {buildVisibilityCondition} from '../safety/visibility';
 
 /**

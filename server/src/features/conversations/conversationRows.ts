@@ -2,9 +2,12 @@ import type {ConversationPreview} from '@samewhere/contract';
 import sql, {type Sql} from 'sql-template-tag';
 import type {AppContext} from '../../infrastructure/context';
 import type {Queryable} from '../../infrastructure/database/database';
-import {listSharedEventRows, mapSharedEvent} from '../events/eventSummary';
-import {mapUserSummary, type UserSummaryRow} from '../profiles/userSummary';
-import {buildUserLookup} from '../safety/userLookup';
+import {loadPrimarySharedEvents} from '../events/eventSummary';
+import {
+  buildUserLookup,
+  mapUserSummary,
+  type UserSummaryRow,
+} from '../profiles/userSummary';
 import {buildPendingMessageCondition} from './repository';
 
 interface PeerColumns {
@@ -30,23 +33,24 @@ export function buildConversationColumns(peerId: Sql, now: Date) {
 
 /** Loads the shared events of all `peerIds` in one query, and returns the function that completes their rows. */
 export async function createConversationMapper(
-  {mediaUrls, getCurrentTime}: AppContext,
+  context: AppContext,
   queryable: Queryable,
   viewerId: string,
   peerIds: string[],
 ) {
-  const eventRows = await listSharedEventRows(queryable, {
+  const sharedEvents = await loadPrimarySharedEvents(
+    context,
+    queryable,
     viewerId,
-    userIds: peerIds,
-    endsAfter: new Date(0),
-    now: getCurrentTime(),
+    peerIds,
+  );
+  return <Row extends PeerColumns>({
+    user,
+    publicKey,
+    ...conversation
+  }: Row) => ({
+    ...conversation,
+    peer: {...mapUserSummary(context.mediaUrls, user), publicKey},
+    sharedEvent: sharedEvents.get(user.userId) ?? null,
   });
-  return <Row extends PeerColumns>({user, publicKey, ...conversation}: Row) => {
-    const eventRow = eventRows.find(row => row.userId === user.userId);
-    return {
-      ...conversation,
-      peer: {...mapUserSummary(mediaUrls, user), publicKey},
-      sharedEvent: eventRow ? mapSharedEvent(mediaUrls, eventRow) : null,
-    };
-  };
 }

@@ -8,10 +8,10 @@ import type {AppContext} from '../../infrastructure/context';
 import type {Queryable} from '../../infrastructure/database/database';
 import {buildPage} from '../../infrastructure/database/pagination';
 import {buildTimeKeyset} from '../../infrastructure/database/timeKeyset';
-import {createValidationError} from '../../infrastructure/errors';
 import {authorizeConnect} from '../connections/permissions';
-import {lockUserPair, type UserPair} from '../connections/repository';
 import {requestConnection} from '../connections/service';
+import {lockUserPair} from '../profiles/userLocks';
+import {assertDifferentUsers, type UserPair} from '../profiles/userPair';
 import {assertUserVisible} from '../safety/visibility';
 import {
   buildConnectionQuery,
@@ -25,14 +25,9 @@ import {
 } from './conversationRows';
 import {ensureConversation} from './repository';
 
-async function assertPeerAvailable(
-  queryable: Queryable,
-  {viewerId, userId}: UserPair,
-) {
-  if (userId === viewerId) {
-    throw createValidationError('userId', "must differ from the caller's id");
-  }
-  await assertUserVisible(queryable, viewerId, userId);
+async function assertPeerAvailable(queryable: Queryable, pair: UserPair) {
+  assertDifferentUsers(pair);
+  await assertUserVisible(queryable, pair.viewerId, pair.userId);
 }
 
 async function getPairConversation<Result extends ConversationPreview>(

@@ -1,8 +1,8 @@
 import {idSchema, instantSchema} from '@samewhere/contract';
-import {compactDecrypt, CompactEncrypt} from 'jose';
 import {z} from 'zod';
-import {createValidationError} from '../../infrastructure/errors';
-import {computeKeyedHash} from '../../infrastructure/keyedHash';
+import {createInvalidCursorError} from '../../infrastructure/database/pagination';
+import {decryptText, encryptText} from '../../infrastructure/encryption';
+import {deriveKey} from '../../infrastructure/keyedHash';
 
 const positionSchema = z.object({
   rankedAt: instantSchema,
@@ -22,31 +22,16 @@ type ExplorePosition = z.infer<typeof positionSchema>;
  * and a chosen `rankedAt` would let a client search for the exact time.
  */
 export function createCursorCodec(secret: string, viewerId: string) {
-  const key = Buffer.from(
-    computeKeyedHash(secret, 'explore-cursor', viewerId),
-    'base64url',
-  );
+  const key = deriveKey(secret, 'explore-cursor', viewerId);
   return {
     encodeCursor: (position: ExplorePosition) =>
-      new CompactEncrypt(
-        Buffer.from(JSON.stringify(positionSchema.parse(position))),
-      )
-        .setProtectedHeader({alg: 'dir', enc: 'A256GCM'})
-        .encrypt(key),
+      encryptText(key, JSON.stringify(positionSchema.parse(position))),
 
     async decodeCursor(cursor: string) {
       try {
-        const {plaintext} = await compactDecrypt(cursor, key, {
-          keyManagementAlgorithms: ['dir'],
-        });
-        return positionSchema.parse(
-          JSON.parse(Buffer.from(plaintext).toString()),
-        );
+        return positionSchema.parse(JSON.parse(await decryptText(key, cursor)));
       } catch {
-        throw createValidationError(
-          'cursor',
-          'is not a nextCursor of this list',
-        );
+        throw createInvalidCursorError();
       }
     },
   };

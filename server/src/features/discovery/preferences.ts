@@ -13,6 +13,7 @@ import {
   DAY_MS,
   getSecondsUntil,
 } from '../../infrastructure/durations';
+import {lockOwnUser} from '../profiles/userLocks';
 
 type PreferencesRow = RomanticPreferencesInput & {
   genderChangedAt: string | null;
@@ -56,9 +57,7 @@ export function saveRomanticPreferences(
     input.shownGenders.includes(value),
   );
   return database.runTransaction(async transaction => {
-    await transaction.execute(
-      sql`SELECT FROM users WHERE id = ${userId} FOR NO KEY UPDATE`,
-    );
+    await lockOwnUser(transaction, userId);
     const current = await getRomanticPreferences(transaction, userId, now);
     const isGenderChange = gender !== current.gender;
     if (isGenderChange && current.genderLockedUntil) {

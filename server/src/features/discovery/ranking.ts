@@ -1,6 +1,6 @@
 import type {RankingReason} from '@samewhere/contract';
 import sql, {empty} from 'sql-template-tag';
-import {computeKeyedHash} from '../../infrastructure/keyedHash';
+import {deriveKey} from '../../infrastructure/keyedHash';
 import {buildActivityLevelExpression} from './activity';
 import {
   buildDecidedUsersQuery,
@@ -28,8 +28,7 @@ export interface RankingRequest extends ExploreScope {
 }
 
 export function deriveHashSeed(secret: string) {
-  const hash = computeKeyedHash(secret, 'explore-order');
-  return Buffer.from(hash, 'base64url').readUIntBE(0, 6);
+  return deriveKey(secret, 'explore-order').readUIntBE(0, 6);
 }
 
 /** XOR makes the value the same for both people; the outer hash makes one viewer's order independent of another's. */

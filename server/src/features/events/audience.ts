@@ -21,15 +21,3 @@ export async function invalidateEventForParticipants(
   );
   return userIds;
 }
-
-export async function invalidateAdminQueue(
-  context: AppContext,
-  transaction: Transaction,
-) {
-  const {adminIds} = await transaction.queryRow<{adminIds: string[]}>(
-    sql`SELECT ARRAY(SELECT id FROM users WHERE role = 'admin') AS admin_ids`,
-  );
-  transaction.runAfterCommit(() =>
-    context.realtime.invalidateResources(adminIds, ['admin']),
-  );
-}

@@ -3,12 +3,15 @@ import sql from 'sql-template-tag';
 import type {AppContext} from '../../infrastructure/context';
 import {truncateGraphemes} from '../../infrastructure/graphemes';
 import type {MediaUrls} from '../../infrastructure/mediaUrls';
+import {buildCityJson} from '../cities/repository';
 import {
+  buildUserLookup,
   buildUserSummaryJson,
   mapUserSummary,
   type UserSummaryRow,
 } from '../profiles/userSummary';
 import {buildVisibilityCondition} from '../safety/visibility';
+import {buildBanCondition} from '../tribes/restrictionConditions';
 import {
   buildEventSummaryJson,
   mapEventSummary,
@@ -44,7 +47,7 @@ const ATTENDEE_PREVIEW_COUNT = sql`4`;
 /** Stops after the first visible attendees, so its cost does not depend on the attendee count. */
 function buildFirstAttendeesJson(viewerId: string) {
   return sql`to_json(ARRAY(
-    SELECT (SELECT ${buildUserSummaryJson('profile')} FROM profiles profile WHERE profile.user_id = attendance.user_id)
+    SELECT ${buildUserLookup(sql`attendance.user_id`)}
       FROM attendances attendance
      WHERE attendance.event_id = event.id AND ${buildVisibilityCondition(viewerId, sql`attendance.user_id`)}
      ORDER BY attendance.joined_at, attendance.user_id LIMIT ${ATTENDEE_PREVIEW_COUNT}))`;
@@ -55,8 +58,7 @@ function buildTribeStatusExpression(viewerId: string) {
     SELECT CASE
       WHEN tribe.closed_at IS NOT NULL THEN 'closed'
       WHEN EXISTS (SELECT FROM tribe_members WHERE tribe_id = tribe.id AND user_id = ${viewerId}) THEN 'member'
-      WHEN EXISTS (SELECT FROM tribe_restrictions
-                    WHERE tribe_id = tribe.id AND user_id = ${viewerId} AND kind = 'ban') THEN 'banned' END
+      WHEN ${buildBanCondition(viewerId)} THEN 'banned' END
       FROM tribes tribe WHERE tribe.event_id = event.id AND tribe.kind = 'event'), 'not_member')`;
 }
 
@@ -67,8 +69,7 @@ export function buildEventColumns(viewer: EventViewer, now: Date) {
     ${buildEventSummaryJson('event', now)} AS summary,
     event.start_at, event.end_at, event.venue, event.description, event.capacity,
     event.status, event.reject_reason, event.attendee_count,
-    (SELECT json_build_object('id', id, 'name', name, 'region', region, 'country', country, 'timezone', timezone)
-       FROM cities WHERE id = event.city_id) AS city,
+    ${buildCityJson(sql`event.city_id`)} AS city,
     (SELECT ${buildUserSummaryJson('host')} FROM profiles host
       WHERE host.user_id = event.host_id AND ${buildVisibilityCondition(userId, sql`host.user_id`)}) AS host,
     CASE WHEN ${buildHostOrAdminCondition(viewer)} THEN ${EVENT_EDIT_JSON} END AS edit,

@@ -4,6 +4,7 @@ import {
   type SharedEvent,
 } from '@samewhere/contract';
 import sql, {raw, type Sql} from 'sql-template-tag';
+import type {AppContext} from '../../infrastructure/context';
 import type {Queryable} from '../../infrastructure/database/database';
 import {addMilliseconds, DAY_MS} from '../../infrastructure/durations';
 import type {MediaUrls} from '../../infrastructure/mediaUrls';
@@ -80,4 +81,23 @@ export function listSharedEventRows(
       JOIN attendances other ON other.event_id = own.event_id AND other.user_id = ANY(${userIds}::uuid[])
      WHERE own.user_id = ${viewerId}
      ORDER BY event.end_at > ${now} DESC, own.intent = other.intent DESC, event.start_at, event.id`);
+}
+
+/** Returns, by user id, the one event to show beside each of `userIds`, however long ago it ended. */
+export async function loadPrimarySharedEvents(
+  {mediaUrls, getCurrentTime}: AppContext,
+  queryable: Queryable,
+  viewerId: string,
+  userIds: string[],
+) {
+  const rows = await listSharedEventRows(queryable, {
+    viewerId,
+    userIds,
+    endsAfter: new Date(0),
+    now: getCurrentTime(),
+  });
+  // A later entry overwrites an earlier one, so reversing keeps each user's first row.
+  return new Map(
+    rows.reverse().map(row => [row.userId, mapSharedEvent(mediaUrls, row)]),
+  );
 }

@@ -8,8 +8,10 @@ import sql from 'sql-template-tag';
 import type {AppContext} from '../../infrastructure/context';
 import type {Transaction} from '../../infrastructure/database/database';
 import {createNotifications} from '../notifications/createNotifications';
-import {attachUploads, replaceUploads} from '../uploads/service';
-import {invalidateAdminQueue, invalidateEventForParticipants} from './audience';
+import {lockActiveUser} from '../profiles/userLocks';
+import {invalidateAdminQueue} from '../safety/admin/queueInvalidation';
+import {attachUploads, COVER_RULE, replaceUploads} from '../uploads/service';
+import {invalidateEventForParticipants} from './audience';
 import {
   applySubmission,
   matchesSubmission,
@@ -20,7 +22,6 @@ import {cancelEvent} from './lifecycle';
 import {convertEventTimes} from './localTimes';
 import {
   insertEvent,
-  lockActiveUser,
   lockEvent,
   saveEvent,
   type StoredEvent,
@@ -30,8 +31,6 @@ import {
   createEventNotFoundError,
   type EventViewer,
 } from './visibility';
-
-const COVER_RULE = {kind: 'photo', field: 'coverId'} as const;
 
 async function buildSubmission(
   context: AppContext,

@@ -3,15 +3,15 @@ import sql from 'sql-template-tag';
 import type {AppContext} from '../../infrastructure/context';
 import type {Transaction} from '../../infrastructure/database/database';
 import {syncGroupRequests} from '../groups/placement';
-import {buildVisibilityCondition} from '../safety/visibility';
+import {lockJoinableTribes} from '../groups/repository';
+import {lockActiveUsers} from '../profiles/userLocks';
+import {
+  buildVisibilityCondition,
+  createUserUnavailableError,
+} from '../safety/visibility';
 import {addTribeMembers} from '../tribes/membership';
 import {assertNotCancelled, assertNotEnded} from './eventRules';
-import {
-  createUserUnavailableError,
-  lockActiveUsers,
-  lockEvent,
-  type StoredEvent,
-} from './repository';
+import {lockEvent, type StoredEvent} from './repository';
 import {createEventNotFoundError} from './visibility';
 
 export interface JoinRequest extends AttendanceInput {
@@ -64,7 +64,7 @@ function admitCandidates(
   activeUserIds: string[],
   now: Date,
 ) {
-  const refusalByUserId = new Map<string, unknown>();
+  const refusalByUserId = new Map<string, ApiError>();
   let {attendeeCount} = event;
   for (const candidate of candidates) {
     try {
@@ -76,6 +76,9 @@ function admitCandidates(
         attendeeCount++;
       }
     } catch (refusal) {
+      if (!(refusal instanceof ApiError)) {
+        throw refusal;
+      }
       refusalByUserId.set(candidate.userId, refusal);
     }
   }
@@ -122,6 +125,7 @@ export function commitJoinRequests(
     const userIds = admitted
       .filter(({previousIntent}) => !previousIntent)
       .map(({userId}) => userId);
+    await lockJoinableTribes(transaction, eventId);
     // A ban or a closed tribe keeps a user out of the tribe, not out of the event.
     await addTribeMembers(context, transaction, {
       tribeId: event.tribeId,

@@ -3,12 +3,8 @@ import sql from 'sql-template-tag';
 import type {AppContext} from '../../infrastructure/context';
 import type {Transaction} from '../../infrastructure/database/database';
 import {syncGroupRequests} from '../groups/placement';
-import {lockActiveUser, lockEvent} from './repository';
-
-interface AttendanceKey {
-  eventId: string;
-  userId: string;
-}
+import {lockActiveUser} from '../profiles/userLocks';
+import {lockEvent, type AttendanceKey} from './repository';
 
 /** Deletes the attendance, if there is one. The caller holds the user and event locks. */
 export async function deleteAttendance(

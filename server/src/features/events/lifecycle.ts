@@ -2,9 +2,10 @@ import sql from 'sql-template-tag';
 import type {AppContext} from '../../infrastructure/context';
 import type {Transaction} from '../../infrastructure/database/database';
 import {createNotifications} from '../notifications/createNotifications';
+import {invalidateAdminQueue} from '../safety/admin/queueInvalidation';
 import {deleteUploads} from '../uploads/service';
 import {deleteAttendance} from './leaving';
-import {invalidateAdminQueue, invalidateEventForParticipants} from './audience';
+import {invalidateEventForParticipants} from './audience';
 import {listCoverIds, listUnusedCoverIds} from './eventRules';
 import {lockEvent, saveEvent, type StoredEvent} from './repository';
 

@@ -1,4 +1,4 @@
-import {ApiError, type CategoryId, type EventStatus} from '@samewhere/contract';
+import type {CategoryId, EventStatus} from '@samewhere/contract';
 import sql from 'sql-template-tag';
 import type {Transaction} from '../../infrastructure/database/database';
 
@@ -35,35 +35,17 @@ export interface StoredEvent extends EventContent, EventLogistics {
   edit: StoredEdit | null;
 }
 
+export interface AttendanceKey {
+  eventId: string;
+  userId: string;
+}
+
 // Both expressions expect the `events` table under the alias `event`.
 export const EVENT_TRIBE_ID = sql`(SELECT id FROM tribes WHERE event_id = event.id AND kind = 'event')`;
 export const EVENT_EDIT_JSON = sql`(
   SELECT json_build_object('title', title, 'categoryId', category_id, 'description', description,
                            'coverId', cover_id, 'rejectReason', reject_reason)
     FROM event_edits WHERE event_id = event.id)`;
-
-/**
- * Serializes each user's writes with each other, and with that user's suspension or deletion.
- * Returns the ids of the users who are neither suspended nor deleted.
- */
-export async function lockActiveUsers(
-  transaction: Transaction,
-  userIds: string[],
-) {
-  const rows = await transaction.queryRows<{id: string}>(sql`
-    SELECT id FROM users WHERE id = ANY(${userIds}) AND suspended_at IS NULL ORDER BY id FOR NO KEY UPDATE`);
-  return rows.map(({id}) => id);
-}
-
-export function createUserUnavailableError(userId: string) {
-  return new ApiError('user_unavailable', `userId=${userId} is not available`);
-}
-
-export async function lockActiveUser(transaction: Transaction, userId: string) {
-  if ((await lockActiveUsers(transaction, [userId])).length === 0) {
-    throw createUserUnavailableError(userId);
-  }
-}
 
 export async function lockEvent(transaction: Transaction, eventId: string) {
   await transaction.execute(

@@ -4,16 +4,18 @@ import type {AppContext} from '../../infrastructure/context';
 import type {Transaction} from '../../infrastructure/database/database';
 import {recordModerationAction} from '../moderation/actionLog';
 import {createNotifications} from '../notifications/createNotifications';
+import {lockActiveUser} from '../profiles/userLocks';
+import {invalidateAdminQueue} from '../safety/admin/queueInvalidation';
 import {renameEventTribe} from '../tribes/lifecycle';
 import {createTribe} from '../tribes/membership';
 import {deleteUploads} from '../uploads/service';
-import {invalidateAdminQueue, invalidateEventForParticipants} from './audience';
+import {invalidateEventForParticipants} from './audience';
 import {
   assertNotCancelled,
   assertNotEnded,
   listUnusedCoverIds,
 } from './eventRules';
-import {lockActiveUser, lockEvent, saveEvent} from './repository';
+import {lockEvent, saveEvent} from './repository';
 import {createEventNotFoundError} from './visibility';
 
 interface ReviewRequest {

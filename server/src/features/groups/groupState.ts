@@ -1,4 +1,4 @@
-import {ApiError, GROUP_LIMITS, type SmallGroup} from '@samewhere/contract';
+import {GROUP_LIMITS, type SmallGroup} from '@samewhere/contract';
 import sql from 'sql-template-tag';
 import type {AppContext} from '../../infrastructure/context';
 import type {Queryable} from '../../infrastructure/database/database';
@@ -7,7 +7,11 @@ import {
   mapEventSummary,
   type EventSummaryRow,
 } from '../events/eventSummary';
-import {buildReadableCondition} from '../events/visibility';
+import type {AttendanceKey} from '../events/repository';
+import {
+  buildReadableCondition,
+  createEventNotFoundError,
+} from '../events/visibility';
 import {
   buildAgeExpression,
   buildUserSummaryJson,
@@ -15,7 +19,7 @@ import {
   type UserSummaryRow,
 } from '../profiles/userSummary';
 import {buildVisibilityCondition} from '../safety/visibility';
-import {buildCurrentGroupQuery, type AttendanceKey} from './repository';
+import {buildCurrentGroupQuery} from './repository';
 
 interface GroupStateRow {
   event: EventSummaryRow;
@@ -79,7 +83,7 @@ export async function getSmallGroup(
   const now = context.getCurrentTime();
   const state = await findGroupState(context.database, key, now);
   if (!state) {
-    throw new ApiError('not_found', `no event with eventId=${key.eventId}`);
+    throw createEventNotFoundError(key.eventId);
   }
   const {tribeId, isUpcoming} = state;
   const event = mapEventSummary(context.mediaUrls, state.event);

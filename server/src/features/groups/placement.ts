@@ -14,8 +14,9 @@ import {
   insertGroupRequests,
   insertPlacements,
   listEventsWithRequests,
+  listOpenGroups,
   listWaitingUsers,
-  lockOpenGroups,
+  lockJoinableTribes,
   lockUpcomingEvent,
   type UpcomingEvent,
 } from './repository';
@@ -82,10 +83,11 @@ export async function placeWaitingUsers(
   if (!event) {
     return;
   }
+  await lockJoinableTribes(transaction, eventId);
   const waitingUsers = await listWaitingUsers(transaction, eventId);
   const plans = planPlacements(
     waitingUsers,
-    await lockOpenGroups(transaction, eventId),
+    await listOpenGroups(transaction, eventId),
   );
   for (const plan of plans) {
     await applyGroupPlan(context, transaction, event, plan);

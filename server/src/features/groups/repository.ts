@@ -6,11 +6,6 @@ import type {
 } from '../../infrastructure/database/database';
 import type {OpenGroup, WaitingUser} from './planPlacements';
 
-export interface AttendanceKey {
-  eventId: string;
-  userId: string;
-}
-
 export interface UpcomingEvent {
   id: string;
   title: string;
@@ -85,14 +80,27 @@ export function listWaitingUsers(queryable: Queryable, eventId: string) {
      ORDER BY request.sequence`);
 }
 
-/** Locks the groups that have room, so that none closes before its new members are added. */
-export function lockOpenGroups(transaction: Transaction, eventId: string) {
-  return transaction.queryRows<OpenGroup>(sql`
+const OPEN_GROUP_CONDITION = sql`
+  tribe.kind = 'group' AND tribe.closed_at IS NULL AND tribe.member_count < ${GROUP_LIMITS.maxSize}`;
+
+/** Locks the event's tribe and its groups with room together, in the id order in which a chat batch locks them. */
+export async function lockJoinableTribes(
+  transaction: Transaction,
+  eventId: string,
+) {
+  await transaction.execute(sql`
+    SELECT FROM tribes tribe
+     WHERE tribe.event_id = ${eventId} AND (tribe.kind = 'event' OR ${OPEN_GROUP_CONDITION})
+     ORDER BY tribe.id FOR NO KEY UPDATE`);
+}
+
+/** Oldest first. */
+export function listOpenGroups(queryable: Queryable, eventId: string) {
+  return queryable.queryRows<OpenGroup>(sql`
     SELECT tribe.id AS tribe_id, ARRAY(SELECT user_id FROM tribe_members WHERE tribe_id = tribe.id) AS member_ids
       FROM tribes tribe
-     WHERE tribe.event_id = ${eventId} AND tribe.kind = 'group' AND tribe.closed_at IS NULL
-       AND tribe.member_count > 0 AND tribe.member_count < ${GROUP_LIMITS.maxSize}
-     ORDER BY tribe.created_at, tribe.id FOR NO KEY UPDATE`);
+     WHERE tribe.event_id = ${eventId} AND ${OPEN_GROUP_CONDITION}
+     ORDER BY tribe.created_at, tribe.id`);
 }
 
 export async function insertPlacements(

@@ -1,13 +1,10 @@
 import {ApiError} from '@samewhere/contract';
 import type {AppContext} from '../../infrastructure/context';
+import type {AttendanceKey} from '../events/repository';
 import {removeTribeMember} from '../tribes/membership';
 import {getSmallGroup} from './groupState';
 import {invalidateGroups, placeWaitingUsers} from './placement';
-import {
-  insertGroupRequests,
-  lockUpcomingEvent,
-  type AttendanceKey,
-} from './repository';
+import {insertGroupRequests, lockUpcomingEvent} from './repository';
 
 export async function requestSmallGroup(
   context: AppContext,

@@ -14,6 +14,7 @@ import {buildPage} from '../../infrastructure/database/pagination';
 import {buildTimeKeyset} from '../../infrastructure/database/timeKeyset';
 import {buildHiddenMentionIds, maskMentions} from '../chat/mentionMasking';
 import {assertTribeModerator, type MemberKey} from '../tribes/access';
+import {buildActiveRestrictionCondition} from '../tribes/restrictionConditions';
 import {
   buildModeratedUserJson,
   mapModeratedUser,
@@ -81,7 +82,7 @@ export async function listReviewQueue(
            (SELECT joined_at FROM tribe_members WHERE tribe_id = ${tribeId} AND user_id = message.sender_id) AS author_joined_at,
            (SELECT kind FROM tribe_restrictions
              WHERE tribe_id = ${tribeId} AND user_id = message.sender_id
-               AND (kind = 'ban' OR expires_at > ${context.getCurrentTime()})) AS author_restriction
+               AND ${buildActiveRestrictionCondition(context.getCurrentTime())}) AS author_restriction
       FROM tribe_messages message,
            LATERAL (SELECT count(*) AS report_count, mode() WITHIN GROUP (ORDER BY reason) AS report_reason FROM reports
                      WHERE target_id = message.id AND target_type = 'tribe_message' AND status = 'open') open_reports
@@ -122,7 +123,7 @@ export async function listRestrictions(
            member.role, ${buildModeratedUserJson(userId, sql`restriction.user_id`)} AS user
       FROM tribe_restrictions restriction LEFT JOIN tribe_members member USING (tribe_id, user_id)
      WHERE restriction.tribe_id = ${tribeId}
-       AND (restriction.kind = 'ban' OR restriction.expires_at > ${context.getCurrentTime()})
+       AND ${buildActiveRestrictionCondition(context.getCurrentTime())}
        AND ${buildPagingClause('restriction', 'DESC', page)}`);
   return buildPage(rows, page.limit, getSortKey, ({user, role, ...fields}) => ({
     ...fields,

@@ -2,7 +2,6 @@ import {
   ApiError,
   TRIBE_MODERATION_LIMITS,
   type BanInput,
-  type MemberTarget,
   type TimeoutInput,
 } from '@samewhere/contract';
 import sql from 'sql-template-tag';
@@ -21,72 +20,10 @@ import {
   type TribeAccess,
 } from '../tribes/access';
 import {removeTribeMember} from '../tribes/membership';
-import {
-  applyMessageRemoval,
-  createMessageNotFoundError,
-} from './messageActions';
+import {applyMessageRemoval} from './messageDecisions';
+import {resolveRestrictionTarget} from './restrictionTarget';
 import {buildHostReviewCondition} from './reviewQueue';
 import {recordTribeAction} from './tribeActions';
-
-async function getAuthorId(
-  transaction: Transaction,
-  tribeId: string,
-  messageId: string,
-) {
-  const message = await transaction.queryOptionalRow<{
-    senderId: string | null;
-  }>(sql`
-    SELECT sender_id FROM tribe_messages WHERE id = ${messageId} AND tribe_id = ${tribeId}`);
-  if (!message) {
-    throw createMessageNotFoundError(tribeId, messageId);
-  }
-  if (!message.senderId) {
-    throw new ApiError(
-      'user_unavailable',
-      `the author of messageId=${messageId} has no account`,
-    );
-  }
-  return message.senderId;
-}
-
-async function hasPostedInTribe(
-  transaction: Transaction,
-  {tribeId, userId}: MemberKey,
-) {
-  const messageCount = await transaction.execute(sql`
-    SELECT FROM tribe_messages WHERE sender_id = ${userId} AND tribe_id = ${tribeId} LIMIT 1`);
-  return messageCount > 0;
-}
-
-/**
- * Accepts a former member who has posted, so that leaving does not avoid a restriction.
- * No error names the user, who may be hidden from `actor`.
- */
-async function resolveTarget(
-  transaction: Transaction,
-  actor: TribeAccess,
-  target: MemberTarget,
-) {
-  const userId =
-    'userId' in target
-      ? target.userId
-      : await getAuthorId(transaction, actor.tribeId, target.messageId);
-  if (userId === actor.userId) {
-    throw new ApiError('forbidden', 'target must not be the caller');
-  }
-  const access = await assertOutranksUser(transaction, actor, userId);
-  if (
-    access.role === null &&
-    access.banReason === null &&
-    !(await hasPostedInTribe(transaction, access))
-  ) {
-    throw new ApiError(
-      'not_found',
-      `target is not a member of tribeId=${actor.tribeId}`,
-    );
-  }
-  return access;
-}
 
 /** A null `expiresAt` is a ban. Replaces a timeout but never a ban; returns whether it was stored. */
 async function storeRestriction(
@@ -145,7 +82,7 @@ export function banMember(
     context.database,
     caller,
     async (transaction, actor) => {
-      const member = await resolveTarget(transaction, actor, target);
+      const member = await resolveRestrictionTarget(transaction, actor, target);
       if (removeRecentMessages) {
         await purgeRecentMessages(context, transaction, actor, member.userId);
       }
@@ -190,7 +127,7 @@ export function timeOutMember(
     context.database,
     caller,
     async (transaction, actor) => {
-      const member = await resolveTarget(transaction, actor, target);
+      const member = await resolveRestrictionTarget(transaction, actor, target);
       const now = context.getCurrentTime();
       const expiresAt = addMilliseconds(now, durationMinutes * MINUTE_MS);
       if (

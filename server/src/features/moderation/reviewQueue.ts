@@ -2,7 +2,7 @@ import type {ReviewKind} from '@samewhere/contract';
 import sql, {raw, type Sql} from 'sql-template-tag';
 import type {AppContext} from '../../infrastructure/context';
 import type {Transaction} from '../../infrastructure/database/database';
-import {invalidateAdminQueue} from '../events/audience';
+import {invalidateAdminQueue} from '../safety/admin/queueInvalidation';
 
 /**
  * SQL condition for "the tribe's own moderators review this message". Messages in a small group,

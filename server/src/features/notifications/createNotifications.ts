@@ -6,7 +6,7 @@ import type {
   Queryable,
   Transaction,
 } from '../../infrastructure/database/database';
-import {buildUserLookup} from '../safety/userLookup';
+import {buildUserLookup} from '../profiles/userSummary';
 import {buildVisibilityCondition} from '../safety/visibility';
 import {mapNotification, type NotificationRow} from './notificationRows';
 
@@ -82,10 +82,10 @@ export async function markSubjectNotificationsRead(
   if (rowCount === 0) {
     return;
   }
-  const refreshPhones = () => invalidateNotifications(context, [userId]);
+  const emitInvalidation = () => invalidateNotifications(context, [userId]);
   if ('runAfterCommit' in queryable) {
-    queryable.runAfterCommit(refreshPhones);
+    queryable.runAfterCommit(emitInvalidation);
   } else {
-    refreshPhones();
+    emitInvalidation();
   }
 }

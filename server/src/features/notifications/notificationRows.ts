@@ -1,7 +1,6 @@
 import type {AppNotification} from '@samewhere/contract';
 import type {MediaUrls} from '../../infrastructure/mediaUrls';
-import type {UserSummaryRow} from '../profiles/userSummary';
-import {mapOptionalUser} from '../safety/userLookup';
+import {mapOptionalUser, type UserSummaryRow} from '../profiles/userSummary';
 
 export interface NotificationRow extends Omit<
   AppNotification,

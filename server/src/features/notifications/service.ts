@@ -6,7 +6,7 @@ import {buildTimeKeyset} from '../../infrastructure/database/timeKeyset';
 import {addMilliseconds, DAY_MS} from '../../infrastructure/durations';
 import {buildUnreadCount, countUnreadTribeMessages} from '../chat/unread';
 import {countUnreadPrivateMessages} from '../conversations/unread';
-import {buildUserLookup} from '../safety/userLookup';
+import {buildUserLookup} from '../profiles/userSummary';
 import {invalidateNotifications} from './createNotifications';
 import {buildNotificationEntries} from './entries';
 import {mapNotification, type NotificationRow} from './notificationRows';

@@ -14,8 +14,10 @@ import type {Transaction} from '../../infrastructure/database/database';
 import {createValidationError} from '../../infrastructure/errors';
 import type {Viewer} from '../../infrastructure/viewer';
 import {listIdentities} from '../auth/identities';
+import {hasCity} from '../cities/repository';
 import {replaceUploads} from '../uploads/service';
-import {findProfile, hasCity, lockOwnUser, upsertProfile} from './repository';
+import {findProfile, upsertProfile} from './repository';
+import {lockOwnUser} from './userLocks';
 
 export async function getAccount(
   context: AppContext,

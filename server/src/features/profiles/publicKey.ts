@@ -3,7 +3,7 @@ import type {AppContext} from '../../infrastructure/context';
 import type {Viewer} from '../../infrastructure/viewer';
 import {revokeOtherSessions} from '../auth/sessions';
 import {buildVisibilityCondition} from '../safety/visibility';
-import {lockOwnUser} from './repository';
+import {lockOwnUser} from './userLocks';
 
 /** An account has one messaging device, so replacing its key signs every other session out. */
 export function registerPublicKey(

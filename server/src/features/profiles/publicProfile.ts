@@ -1,4 +1,4 @@
-import {ApiError, type PublicProfile} from '@samewhere/contract';
+import type {PublicProfile} from '@samewhere/contract';
 import sql from 'sql-template-tag';
 import type {AppContext} from '../../infrastructure/context';
 import type {Queryable} from '../../infrastructure/database/database';
@@ -8,7 +8,10 @@ import {
   listSharedEventRows,
   mapSharedEvent,
 } from '../events/eventSummary';
-import {buildVisibilityCondition} from '../safety/visibility';
+import {
+  buildVisibilityCondition,
+  createUserUnavailableError,
+} from '../safety/visibility';
 import {findProfile} from './repository';
 
 /**
@@ -49,7 +52,7 @@ export async function getPublicProfile(
     (await canOpenProfile(database, viewer.userId, userId));
   const profile = hasAccess && (await findProfile(context, database, userId));
   if (!profile) {
-    throw new ApiError('user_unavailable', `userId=${userId} is not available`);
+    throw createUserUnavailableError(userId);
   }
   const now = context.getCurrentTime();
   const sharedEventRows = await listSharedEventRows(database, {

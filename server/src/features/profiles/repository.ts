@@ -13,7 +13,7 @@ import type {
   Queryable,
   Transaction,
 } from '../../infrastructure/database/database';
-import {createDeletionError} from '../auth/authentication';
+import {buildCityJson} from '../cities/repository';
 
 interface ProfileRow {
   userId: string;
@@ -30,17 +30,6 @@ interface ProfileRow {
   updatedAt: string;
 }
 
-/** Locks the caller's row, and refuses a caller whose account a concurrent request has deleted. */
-export async function lockOwnUser(transaction: Transaction, userId: string) {
-  const user = await transaction.queryOptionalRow<{publicKey: string | null}>(
-    sql`SELECT public_key FROM users WHERE id = ${userId} FOR NO KEY UPDATE`,
-  );
-  if (!user) {
-    throw createDeletionError();
-  }
-  return user;
-}
-
 /** Returns the whole profile, private fields included. */
 export async function findProfile(
   {mediaUrls, getCurrentTime}: AppContext,
@@ -51,8 +40,7 @@ export async function findProfile(
     SELECT profile.user_id, profile.display_name, profile.birth_date, profile.bio, profile.photo_ids,
            profile.city_id, profile.active_mode, profile.updated_at, users.public_key,
            json_build_object('social', profile.social_enabled, 'romantic', profile.romantic_enabled) AS modes,
-           (SELECT json_build_object('id', id, 'name', name, 'region', region, 'country', country, 'timezone', timezone)
-              FROM cities WHERE id = profile.city_id) AS city,
+           ${buildCityJson(sql`profile.city_id`)} AS city,
            (SELECT json_build_object('id', id, 'width', width, 'height', height, 'durationSeconds', duration_seconds)
               FROM uploads WHERE id = profile.video_id) AS video
       FROM profiles profile JOIN users ON users.id = profile.user_id
@@ -69,13 +57,6 @@ export async function findProfile(
     avatar: photos[0] ?? null,
     video: video && {...video, ...mediaUrls.signVideo(video.id)},
   };
-}
-
-export async function hasCity(queryable: Queryable, cityId: string) {
-  return (
-    (await queryable.execute(sql`SELECT FROM cities WHERE id = ${cityId}`)) ===
-    1
-  );
 }
 
 export async function upsertProfile(

@@ -1,5 +1,5 @@
 import type {UserSummary} from '@samewhere/contract';
-import sql, {raw} from 'sql-template-tag';
+import sql, {raw, type Sql} from 'sql-template-tag';
 import type {MediaUrls} from '../../infrastructure/mediaUrls';
 
 export interface UserSummaryRow {
@@ -25,4 +25,17 @@ export function mapUserSummary(
   {userId, displayName, avatarId}: UserSummaryRow,
 ): UserSummary {
   return {userId, displayName, avatar: mediaUrls.signOptionalImage(avatarId)};
+}
+
+/** SQL for a `UserSummaryRow` as JSON, or null. Applies no visibility filter. */
+export function buildUserLookup(userIdColumn: Sql) {
+  return sql`(SELECT ${buildUserSummaryJson('summary_profile')}
+                FROM profiles summary_profile WHERE summary_profile.user_id = ${userIdColumn})`;
+}
+
+export function mapOptionalUser(
+  mediaUrls: MediaUrls,
+  row: UserSummaryRow | null,
+) {
+  return row && mapUserSummary(mediaUrls, row);
 }

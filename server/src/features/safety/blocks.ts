@@ -4,9 +4,9 @@ import type {AppContext} from '../../infrastructure/context';
 import type {Transaction} from '../../infrastructure/database/database';
 import {buildPage} from '../../infrastructure/database/pagination';
 import {buildTimeKeyset} from '../../infrastructure/database/timeKeyset';
-import {createValidationError} from '../../infrastructure/errors';
-import {lockUserPair, type UserPair} from '../connections/repository';
 import {endConnectionsBetween} from '../connections/service';
+import {lockUserPair} from '../profiles/userLocks';
+import {assertDifferentUsers, type UserPair} from '../profiles/userPair';
 import {mapUserSummary, type UserSummaryRow} from '../profiles/userSummary';
 import {
   announceVisibilityChange,
@@ -54,9 +54,7 @@ async function listAffectedUserIds(
 /** Idempotent. Succeeds for an unknown user too, so that the response discloses nothing about `userId`. */
 export async function blockUser(context: AppContext, pair: UserPair) {
   const {viewerId, userId} = pair;
-  if (viewerId === userId) {
-    throw createValidationError('userId', "must differ from the caller's id");
-  }
+  assertDifferentUsers(pair);
   await context.database.runTransaction(async transaction => {
     await lockUserPair(transaction, pair);
     if (!(await insertBlock(transaction, pair, context.getCurrentTime()))) {

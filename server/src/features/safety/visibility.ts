@@ -17,7 +17,12 @@ export function buildVisibilityCondition(
   ) IS NOT TRUE`;
 }
 
-export async function isUserVisible(
+/** Answers alike for a blocked, suspended, deleted or unknown user. */
+export function createUserUnavailableError(userId: string) {
+  return new ApiError('user_unavailable', `userId=${userId} is not available`);
+}
+
+export async function assertUserVisible(
   queryable: Queryable,
   viewerId: string,
   userId: string,
@@ -25,16 +30,7 @@ export async function isUserVisible(
   const rowCount = await queryable.execute(sql`
     SELECT FROM profiles profile
      WHERE profile.user_id = ${userId} AND ${buildVisibilityCondition(viewerId, sql`profile.user_id`)}`);
-  return rowCount === 1;
-}
-
-/** Answers alike for a blocked, suspended, deleted or unknown user. */
-export async function assertUserVisible(
-  queryable: Queryable,
-  viewerId: string,
-  userId: string,
-) {
-  if (!(await isUserVisible(queryable, viewerId, userId))) {
-    throw new ApiError('user_unavailable', `userId=${userId} is not available`);
+  if (rowCount === 0) {
+    throw createUserUnavailableError(userId);
   }
 }

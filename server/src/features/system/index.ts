@@ -1,19 +1,9 @@
-import {routes} from '@samewhere/contract';
-import sql from 'sql-template-tag';
 import type {FeatureHost} from '../../infrastructure/featureHost';
 import {registerAppLinkRoutes} from './appLinks';
+import {registerSystemRoutes} from './routes';
 
-export function registerSystemFeature({context, router, fastify}: FeatureHost) {
-  router.handleRoute(routes.checkHealth, async () => {
-    await context.database.execute(sql`SELECT 1`);
-    return {status: 'ok' as const};
-  });
-
-  router.handleRoute(routes.getServerInfo, () => ({
-    supportEmail: context.config.supportEmail,
-    supportsAppleSignIn: context.appleClient !== null,
-  }));
-
-  fastify.get('/openapi.json', {schema: {hide: true}}, () => fastify.swagger());
+export function registerSystemFeature(host: FeatureHost) {
+  const {context, fastify} = host;
+  registerSystemRoutes(host);
   registerAppLinkRoutes(fastify, context.config);
 }

@@ -9,11 +9,11 @@ import type {AppContext} from '../../infrastructure/context';
 import type {Transaction} from '../../infrastructure/database/database';
 import {createValidationError} from '../../infrastructure/errors';
 import type {OnboardedViewer} from '../../infrastructure/viewer';
-import {lockActiveUser} from '../events/repository';
 import {buildListedCondition} from '../events/visibility';
 import {notifyReviewQueueChanged} from '../moderation/reviewQueue';
 import {recordTribeAction} from '../moderation/tribeActions';
-import {attachUploads, replaceUploads} from '../uploads/service';
+import {lockActiveUser} from '../profiles/userLocks';
+import {attachUploads, COVER_RULE, replaceUploads} from '../uploads/service';
 import {
   assertCustomTribe,
   assertTribeOpen,
@@ -25,8 +25,6 @@ import {generateInviteCode} from './inviteCodes';
 import {broadcastTribeUpdate, closeTribe} from './lifecycle';
 import {createTribe} from './membership';
 import {getTribeDetails} from './tribeDetails';
-
-const COVER_RULE = {kind: 'photo', field: 'coverId'} as const;
 
 /** A tribe that is linked to an event is listed in that event's city. */
 async function getLinkedEventCityId(

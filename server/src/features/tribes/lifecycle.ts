@@ -1,5 +1,5 @@
 import type {ServerEventPayload} from '@samewhere/contract';
-import sql, {type Sql} from 'sql-template-tag';
+import sql from 'sql-template-tag';
 import type {AppContext} from '../../infrastructure/context';
 import type {Transaction} from '../../infrastructure/database/database';
 import {emitToTribe} from '../chat/subscriptions';
@@ -40,7 +40,7 @@ export async function closeTribe(
   context: AppContext,
   transaction: Transaction,
   tribeId: string,
-  actorId: string | null = null,
+  actorId: string,
 ) {
   const closedCount = await transaction.execute(sql`
     UPDATE tribes SET closed_at = ${context.getCurrentTime()} WHERE id = ${tribeId} AND closed_at IS NULL`);
@@ -52,7 +52,7 @@ export async function closeTribe(
     changes: {isClosed: true},
   });
   const members = await transaction.queryRows<{userId: string}>(sql`
-    SELECT user_id FROM tribe_members WHERE tribe_id = ${tribeId} AND user_id IS DISTINCT FROM ${actorId}`);
+    SELECT user_id FROM tribe_members WHERE tribe_id = ${tribeId} AND user_id <> ${actorId}`);
   await createNotifications(context, transaction, {
     userIds: members.map(({userId}) => userId),
     type: 'tribe_moderation',
@@ -61,26 +61,26 @@ export async function closeTribe(
   });
 }
 
-/** Locks in id order, as every statement that locks several tribes does. */
-function lockTribesOfMembers(transaction: Transaction, memberCondition: Sql) {
+/** Locks every tribe that a suspension or deletion changes in one statement, which keeps the id order across its steps. */
+export function lockUserTribes(transaction: Transaction, userId: string) {
   return transaction.queryRows<{tribeId: string}>(sql`
     SELECT id AS tribe_id FROM tribes
-     WHERE id IN (SELECT tribe_id FROM tribe_members WHERE ${memberCondition})
+     WHERE id = ANY(ARRAY(SELECT tribe_id FROM tribe_members WHERE user_id = ${userId}
+                          UNION SELECT tribe_id FROM tribe_messages WHERE sender_id = ${userId}))
      ORDER BY id FOR NO KEY UPDATE`);
 }
 
-/** For a suspension: the user stays a member, and stays the owner where nobody else is left. */
-export async function transferOwnedTribes(
+/**
+ * Call after a suspension starts, which passes on the user's tribes, and after it ends, since a tribe
+ * whose other members all left meanwhile has no owner.
+ */
+export async function ensureActiveOwners(
   context: AppContext,
   transaction: Transaction,
   userId: string,
 ) {
-  const tribes = await lockTribesOfMembers(
-    transaction,
-    sql`user_id = ${userId} AND role = 'owner'`,
-  );
-  for (const {tribeId} of tribes) {
-    await ensureActiveOwner(context, transaction, tribeId, userId);
+  for (const {tribeId} of await lockUserTribes(transaction, userId)) {
+    await ensureActiveOwner(context, transaction, tribeId);
   }
 }
 
@@ -90,11 +90,7 @@ export async function removeUserFromTribes(
   transaction: Transaction,
   userId: string,
 ) {
-  const tribes = await lockTribesOfMembers(
-    transaction,
-    sql`user_id = ${userId}`,
-  );
-  for (const {tribeId} of tribes) {
+  for (const {tribeId} of await lockUserTribes(transaction, userId)) {
     await removeTribeMember(context, transaction, {tribeId, userId});
   }
 }

@@ -9,6 +9,7 @@ import {
 import {lockTribe, type MemberKey} from './access';
 import {generateInviteCode} from './inviteCodes';
 import {ensureActiveOwner} from './ownership';
+import {buildBanCondition} from './restrictionConditions';
 
 interface NewTribe {
   kind: TribeKind;
@@ -55,7 +56,7 @@ async function insertMembers(
       SELECT tribe.id, new_user_id, ${role}, tribe.revision, ${context.getCurrentTime()}
         FROM tribes tribe, unnest(${userIds}::uuid[]) new_user_id
        WHERE tribe.id = ${tribeId} AND tribe.closed_at IS NULL
-         AND NOT EXISTS (SELECT FROM tribe_restrictions WHERE tribe_id = tribe.id AND user_id = new_user_id AND kind = 'ban')
+         AND NOT ${buildBanCondition(sql`new_user_id`)}
       ON CONFLICT (tribe_id, user_id) DO NOTHING
       RETURNING user_id),
     counted_tribe AS (UPDATE tribes SET member_count = member_count + (SELECT count(*) FROM new_member) WHERE id = ${tribeId})

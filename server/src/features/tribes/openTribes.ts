@@ -13,6 +13,7 @@ import {
 } from '../../infrastructure/database/pagination';
 import type {OnboardedViewer} from '../../infrastructure/viewer';
 import {buildVisibilityCondition} from '../safety/visibility';
+import {buildBanCondition} from './restrictionConditions';
 import {buildTextSearchCondition} from './textSearch';
 import {
   buildTribePreviewColumns,
@@ -36,7 +37,7 @@ async function listOpenTribes(
       JOIN tribe_members owner ON owner.tribe_id = tribe.id AND owner.role = 'owner'
      WHERE tribe.kind = 'custom' AND tribe.visibility = 'open' AND tribe.closed_at IS NULL AND ${condition}
        AND ${buildVisibilityCondition(viewerId, sql`owner.user_id`)}
-       AND NOT EXISTS (SELECT FROM tribe_restrictions WHERE tribe_id = tribe.id AND user_id = ${viewerId} AND kind = 'ban')
+       AND NOT ${buildBanCondition(viewerId)}
        AND ${sortKey ? sql`(tribe.member_count, tribe.id) < (${sortKey[0]}, ${sortKey[1]})` : sql`TRUE`}
      ORDER BY tribe.member_count DESC, tribe.id DESC
      LIMIT ${limit + 1}`);

@@ -2,7 +2,7 @@ import {ApiError} from '@samewhere/contract';
 import sql from 'sql-template-tag';
 import type {AppContext} from '../../infrastructure/context';
 import type {Transaction} from '../../infrastructure/database/database';
-import {lockActiveUser} from '../events/repository';
+import {lockActiveUser} from '../profiles/userLocks';
 import {
   assertNotBanned,
   assertTribeMember,
@@ -13,7 +13,7 @@ import {
 } from './access';
 import {createInvalidInviteError} from './inviteCodes';
 import {addTribeMember, removeTribeMember} from './membership';
-import {buildEligibilityCondition, getTribeDetails} from './tribeDetails';
+import {buildJoinableCondition, getTribeDetails} from './tribeDetails';
 
 async function assertEligibleOrInvited(
   transaction: Transaction,
@@ -22,7 +22,7 @@ async function assertEligibleOrInvited(
 ) {
   const matchCount = await transaction.execute(sql`
     SELECT FROM tribes tribe
-     WHERE tribe.id = ${tribeId} AND (tribe.invite_code = ${inviteCode} OR ${buildEligibilityCondition(userId)})`);
+     WHERE tribe.id = ${tribeId} AND (tribe.invite_code = ${inviteCode} OR ${buildJoinableCondition(userId)})`);
   if (matchCount === 0) {
     throw inviteCode
       ? createInvalidInviteError()

@@ -30,14 +30,13 @@ export async function transferOwnership(
 }
 
 /**
- * Passes a locked tribe whose owner is missing, suspended or `departingUserId` to the
+ * Passes a locked tribe whose owner is missing or suspended to the
  * longest-standing moderator, else member. Without a successor, nothing changes.
  */
 export async function ensureActiveOwner(
   context: AppContext,
   transaction: Transaction,
   tribeId: string,
-  departingUserId: string | null = null,
 ) {
   const successor = await transaction.queryOptionalRow<{
     userId: string;
@@ -46,7 +45,7 @@ export async function ensureActiveOwner(
     SELECT member.user_id, member.role = 'owner' AS is_owner
       FROM tribe_members member
       JOIN users account ON account.id = member.user_id AND account.suspended_at IS NULL
-     WHERE member.tribe_id = ${tribeId} AND member.user_id IS DISTINCT FROM ${departingUserId}
+     WHERE member.tribe_id = ${tribeId}
        AND EXISTS (SELECT FROM tribes WHERE id = ${tribeId} AND closed_at IS NULL)
      ORDER BY member.role_order, member.joined_at, member.user_id
      LIMIT 1`);

@@ -38,7 +38,7 @@ interface TribeRow
 }
 
 /** SQL condition for "`userId` needs no invite code to join `tribe`". */
-export function buildEligibilityCondition(userId: string) {
+export function buildJoinableCondition(userId: string) {
   return sql`(tribe.kind = 'custom' AND tribe.visibility = 'open'
     OR tribe.kind = 'event' AND (
       EXISTS (SELECT FROM attendances WHERE event_id = tribe.event_id AND user_id = ${userId})
@@ -73,7 +73,7 @@ export async function getTribeDetails(
            (SELECT pinned.id FROM tribe_messages pinned
              WHERE pinned.id = tribe.pinned_message_id
                AND ${buildVisibilityCondition(viewerId, sql`pinned.sender_id`)}) AS pinned_message_id,
-           ${buildEligibilityCondition(viewerId)} AS is_eligible,
+           ${buildJoinableCondition(viewerId)} AS is_eligible,
            timeout.expires_at AS timeout_expires_at, coalesce(timeout.reason, '') AS timeout_reason
       FROM tribes tribe
       LEFT JOIN tribe_members member ON member.tribe_id = tribe.id AND member.user_id = ${viewerId}

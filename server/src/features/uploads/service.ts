@@ -14,6 +14,9 @@ interface AttachmentRule {
   field: string;
 }
 
+/** The `AttachmentRule` of an event's or a tribe's cover, without its owner. */
+export const COVER_RULE = {kind: 'photo', field: 'coverId'} as const;
+
 export const deleteUploadFilesJob = {
   name: 'delete_upload_files',
   payloadSchema: z.object({uploadIds: z.array(idSchema)}),

@@ -1,6 +1,7 @@
 import multipart from '@fastify/multipart';
-import {ApiError, routes} from '@samewhere/contract';
+import {routes} from '@samewhere/contract';
 import type {FeatureHost} from '../../infrastructure/featureHost';
+import {assertNoWait} from '../../infrastructure/rateLimits';
 import {createTokenBuckets} from '../../infrastructure/tokenBuckets';
 import {createUpload} from './createUpload';
 import {
@@ -24,17 +25,10 @@ export async function registerUploadRoute({
   await fastify.register(multipart, MULTIPART_OPTIONS);
 
   router.handleRoute(routes.createUpload, ({viewer, request}) => {
-    const retryAfterSeconds = uploadBuckets.takeToken(
-      viewer.userId,
-      context.getCurrentTime(),
+    assertNoWait(
+      uploadBuckets.takeToken(viewer.userId, context.getCurrentTime()),
+      `uploads are limited to ${MAX_BURST_UPLOAD_COUNT} at once, then ${SUSTAINED_UPLOADS_PER_MINUTE} a minute`,
     );
-    if (retryAfterSeconds > 0) {
-      throw new ApiError(
-        'rate_limited',
-        `uploads are limited to ${MAX_BURST_UPLOAD_COUNT} at once, then ${SUSTAINED_UPLOADS_PER_MINUTE} a minute`,
-        {retryAfterSeconds},
-      );
-    }
     assertContentLength(request);
     return createUpload(context, viewer.userId, readMultipartFile(request));
   });

@@ -5,6 +5,10 @@ import {createValidationError} from '../errors';
 /** An instant inside a cursor. ISO 8601 allows year 0 and any number of decimals, which PostgreSQL rejects. */
 export const cursorInstantSchema = instantSchema.regex(/^[12].*\.\d{3}Z$/);
 
+export function createInvalidCursorError() {
+  return createValidationError('cursor', 'is not a nextCursor of this list');
+}
+
 /** Returns the sort key held by `cursor`, or null for the first page. */
 export function decodeCursor<SortKey>(
   cursor: string | undefined,
@@ -18,7 +22,7 @@ export function decodeCursor<SortKey>(
       JSON.parse(Buffer.from(cursor, 'base64url').toString()),
     );
   } catch {
-    throw createValidationError('cursor', 'is not a nextCursor of this list');
+    throw createInvalidCursorError();
   }
 }
 

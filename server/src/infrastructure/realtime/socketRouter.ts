@@ -9,6 +9,7 @@ import {
 import type {z} from 'zod';
 import type {AppContext} from '../context';
 import {convertToApiError, convertZodError} from '../errors';
+import {assertNoWait} from '../rateLimits';
 import {createTokenBuckets} from '../tokenBuckets';
 import type {ServerSocket} from './realtime';
 
@@ -55,17 +56,10 @@ export function createSocketRouter({
     input: unknown,
   ): Promise<Acknowledgement> {
     try {
-      const retryAfterSeconds = eventBuckets.takeToken(
-        socket.data.userId,
-        getCurrentTime(),
+      assertNoWait(
+        eventBuckets.takeToken(socket.data.userId, getCurrentTime()),
+        `more than ${EVENT_RATE_LIMIT.refillPerSecond} socket events a second`,
       );
-      if (retryAfterSeconds > 0) {
-        throw new ApiError(
-          'rate_limited',
-          `more than ${EVENT_RATE_LIMIT.refillPerSecond} socket events a second`,
-          {retryAfterSeconds},
-        );
-      }
       const handleEvent = eventHandlers.get(name);
       if (!handleEvent) {
         throw new ApiError('not_found', 'unknown socket event name');

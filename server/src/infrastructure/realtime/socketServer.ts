@@ -1,8 +1,8 @@
 import type {Server as HttpServer} from 'node:http';
-import {ApiError} from '@samewhere/contract';
 import {Server} from 'socket.io';
 import type {AppContext} from '../context';
 import {convertToApiError} from '../errors';
+import {assertNoWait} from '../rateLimits';
 import {createTokenBuckets} from '../tokenBuckets';
 import type {TokenAuthenticator} from '../viewer';
 import {
@@ -47,17 +47,10 @@ export function authenticateSockets(
     const viewer = await authenticateToken(
       typeof token === 'string' ? token : '',
     );
-    const retryAfterSeconds = connectionBuckets.takeToken(
-      viewer.userId,
-      getCurrentTime(),
+    assertNoWait(
+      connectionBuckets.takeToken(viewer.userId, getCurrentTime()),
+      `more than ${CONNECTION_RATE_LIMIT.refillPerSecond} connections a second`,
     );
-    if (retryAfterSeconds > 0) {
-      throw new ApiError(
-        'rate_limited',
-        `more than ${CONNECTION_RATE_LIMIT.refillPerSecond} connections a second`,
-        {retryAfterSeconds},
-      );
-    }
     return viewer;
   }
 

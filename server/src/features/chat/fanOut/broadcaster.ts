@@ -1,4 +1,5 @@
 import type {MessageStatus, SenderLabel} from '@samewhere/contract';
+import {createBatchQueue} from '../../../infrastructure/batchQueue';
 import type {AppContext} from '../../../infrastructure/context';
 import type {Realtime} from '../../../infrastructure/realtime/realtime';
 import {mapMessage, type MessageRow} from '../messageRows';
@@ -6,7 +7,6 @@ import {loadAudiences, type TribeAudience} from './audiences';
 import {emitDigests, getVisibleCountDelta, loadPreviews} from './digests';
 import {emitLiveEvents} from './liveEvents';
 import type {MessageChange} from './messageChange';
-import {createBatchQueue} from '../batchQueue';
 
 /**
  * The wait after a flush is `costFactor` times the time that its socket writes took, within the bounds. Batches

@@ -5,9 +5,9 @@ import {
   type TribeMessageInput,
 } from '@samewhere/contract';
 import {LRUCache} from 'lru-cache';
+import {createBatchQueue} from '../../../infrastructure/batchQueue';
 import type {AppContext} from '../../../infrastructure/context';
 import {DatabaseUnavailableError} from '../../../infrastructure/database/database';
-import {createBatchQueue} from '../batchQueue';
 import {getBroadcaster} from '../fanOut/broadcaster';
 import {assertCanPost, createNonMemberError} from '../participants';
 import {findViewerMessage} from '../repository';

@@ -1,7 +1,10 @@
-import {ApiError} from '@samewhere/contract';
 import {LRUCache} from 'lru-cache';
 import {SECOND_MS} from '../../../infrastructure/durations';
 import {truncateGraphemes} from '../../../infrastructure/graphemes';
+import {
+  assertNoWait,
+  getWindowWaitSeconds,
+} from '../../../infrastructure/rateLimits';
 import {createTokenBuckets} from '../../../infrastructure/tokenBuckets';
 import type {Submission, SubmissionState} from './submission';
 
@@ -19,19 +22,6 @@ interface RecentText {
   /** How many times in a row the sender has posted `text`. */
   count: number;
   sentAtMs: number;
-}
-
-function assertNoWait(
-  waitMs: number,
-  rule: 'slow_mode' | 'repeat' | 'flood',
-  message: string,
-) {
-  if (waitMs > 0) {
-    throw new ApiError('rate_limited', message, {
-      rule,
-      retryAfterSeconds: Math.ceil(waitMs / SECOND_MS),
-    });
-  }
 }
 
 function isExemptFromRepeatRule({
@@ -62,9 +52,9 @@ export function createRateRules() {
     const nowMs = now.getTime();
     if (slowModeSeconds > 0 && lastSentAt) {
       assertNoWait(
-        Date.parse(lastSentAt) + slowModeSeconds * SECOND_MS - nowMs,
-        'slow_mode',
+        getWindowWaitSeconds(lastSentAt, slowModeSeconds * SECOND_MS, now),
         `slowModeSeconds=${slowModeSeconds} has not elapsed since the caller's last message`,
+        'slow_mode',
       );
     }
     const key = `${input.tribeId}:${senderId}`;
@@ -77,15 +67,15 @@ export function createRateRules() {
     const count = recent && remainingWindowMs > 0 ? recent.count + 1 : 1;
     if (count > REPEAT_LIMIT.maxCount && !isExemptFromRepeatRule(input)) {
       assertNoWait(
-        remainingWindowMs,
-        'repeat',
+        Math.ceil(remainingWindowMs / SECOND_MS),
         `text: was sent ${REPEAT_LIMIT.maxCount} times in a row`,
+        'repeat',
       );
     }
     assertNoWait(
-      floodBuckets.takeToken(key, now) * SECOND_MS,
-      'flood',
+      floodBuckets.takeToken(key, now),
       `more than ${FLOOD_LIMIT.refillPerSecond} messages a second`,
+      'flood',
     );
     recentTexts.set(key, {text, count, sentAtMs: nowMs});
   };

@@ -8,14 +8,14 @@ import {
   HOUR_MS,
   MINUTE_MS,
 } from '../../../infrastructure/durations';
-import {invalidateAdminQueue} from '../../events/audience';
 import {buildHostReviewCondition} from '../../moderation/reviewQueue';
 import {getFullMessageText, type MessageText} from '../reports/messageText';
+import {invalidateAdminQueue} from './queueInvalidation';
 import {
   buildReviewedUserLookup,
   mapReviewedUser,
   type ReviewedUserRow,
-} from '../userLookup';
+} from './reviewedUser';
 
 export const ESCALATION_CHECK_INTERVAL_MS = MINUTE_MS;
 const ESCALATION_DELAY_MS = HOUR_MS;

@@ -8,8 +8,11 @@ import sql, {type Sql} from 'sql-template-tag';
 import type {AppContext} from '../../../infrastructure/context';
 import {buildPage} from '../../../infrastructure/database/pagination';
 import {buildTimeKeyset} from '../../../infrastructure/database/timeKeyset';
-import type {UserSummaryRow} from '../../profiles/userSummary';
-import {buildUserLookup, mapOptionalUser} from '../userLookup';
+import {
+  buildUserLookup,
+  mapOptionalUser,
+  type UserSummaryRow,
+} from '../../profiles/userSummary';
 
 const MAX_LISTED_SANCTION_COUNT = 10;
 const SANCTION_ACTIONS: ModerationActionType[] = [

@@ -6,11 +6,14 @@ import type {
 } from '@samewhere/contract';
 import sql from 'sql-template-tag';
 import type {AppContext} from '../../../infrastructure/context';
-import type {UserSummaryRow} from '../../profiles/userSummary';
-import {buildUserLookup, mapOptionalUser} from '../userLookup';
-import {listUserSanctions} from './loggedActions';
-import {getOpenReport} from './openReport';
 import {
+  buildUserLookup,
+  mapOptionalUser,
+  type UserSummaryRow,
+} from '../../profiles/userSummary';
+import {listUserSanctions} from './loggedActions';
+import {
+  getOpenReport,
   mapReportedContent,
   mapReportGroup,
   REPORTED_CONTENT_JSON,

@@ -1,7 +1,8 @@
-import type {
-  PageQuery,
-  ReportedContent,
-  ReportGroup,
+import {
+  ApiError,
+  type PageQuery,
+  type ReportedContent,
+  type ReportGroup,
 } from '@samewhere/contract';
 import sql from 'sql-template-tag';
 import type {AppContext} from '../../../infrastructure/context';
@@ -13,7 +14,7 @@ import {
   buildReviewedUserLookup,
   mapReviewedUser,
   type ReviewedUserRow,
-} from '../userLookup';
+} from './reviewedUser';
 
 export interface ReportedContentRow {
   title: string;
@@ -46,7 +47,7 @@ const GROUPED_REPORTS = sql`FROM reports grouped
   WHERE grouped.target_id = report.target_id AND grouped.target_type = report.target_type AND grouped.status = 'open'`;
 
 /** Selects a `ReportGroupRow` for each `report`; the caller adds the WHERE clause. */
-export const REPORT_GROUP_QUERY = sql`
+const REPORT_GROUP_QUERY = sql`
   SELECT report.id, report.target_type, report.target_id, report.target_user_id, report.tribe_id, report.created_at,
          EXISTS (SELECT FROM users WHERE id = report.target_user_id AND role <> 'admin' AND suspended_at IS NULL) AS can_suspend,
          ${buildReviewedUserLookup(sql`report.target_user_id`)} AS target_user,
@@ -99,4 +100,21 @@ export async function countReportGroups(queryable: Queryable) {
     sql`SELECT count(DISTINCT target_id) AS group_count FROM reports WHERE status = 'open'`,
   );
   return groupCount;
+}
+
+/** Returns the group of an open report, or throws `already_reviewed` or `not_found`. */
+export async function getOpenReport(queryable: Queryable, reportId: string) {
+  const report = await queryable.queryOptionalRow<ReportGroupRow>(
+    sql`${REPORT_GROUP_QUERY} WHERE report.id = ${reportId} AND report.status = 'open'`,
+  );
+  if (report) {
+    return report;
+  }
+  const rowCount = await queryable.execute(
+    sql`SELECT FROM reports WHERE id = ${reportId}`,
+  );
+  throw new ApiError(
+    rowCount === 1 ? 'already_reviewed' : 'not_found',
+    `no open report with reportId=${reportId}`,
+  );
 }

@@ -7,7 +7,7 @@ import {
   approveHeldMessage,
   assertMessageHeld,
   removeMessageAsModerator,
-} from '../../moderation/messageActions';
+} from '../../moderation/messageDecisions';
 import {applySuspension} from './suspensions';
 
 interface HeldMessageKey {

@@ -8,21 +8,21 @@ import sql from 'sql-template-tag';
 import type {AppContext} from '../../../infrastructure/context';
 import type {Transaction} from '../../../infrastructure/database/database';
 import {lockMessage, type LockedMessage} from '../../chat/messageStatus';
-import {invalidateAdminQueue} from '../../events/audience';
 import {cancelEvent} from '../../events/lifecycle';
 import {lockEvent} from '../../events/repository';
 import {recordModerationAction} from '../../moderation/actionLog';
 import {
   keepReportedMessage,
   removeMessageAsModerator,
-} from '../../moderation/messageActions';
+} from '../../moderation/messageDecisions';
+import {lockUsers} from '../../profiles/userLocks';
 import {lockTribe} from '../../tribes/access';
-import {closeTribe} from '../../tribes/lifecycle';
-import {resolveOpenReports} from '../reportResolution';
+import {closeTribe, lockUserTribes} from '../../tribes/lifecycle';
+import {resolveOpenReports} from '../reports/resolveOpenReports';
 import {clearProfile} from './clearProfile';
-import {getOpenReport} from './openReport';
-import type {ReportGroupRow} from './reportGroups';
-import {applySuspension, lockAccount, lockUserTribes} from './suspensions';
+import {invalidateAdminQueue} from './queueInvalidation';
+import {getOpenReport, type ReportGroupRow} from './reportGroups';
+import {applySuspension} from './suspensions';
 
 interface Decision {
   adminId: string;
@@ -38,7 +38,7 @@ async function lockDecisionRows(
   {action}: ReportResolution,
 ) {
   if (targetUserId) {
-    await lockAccount(transaction, targetUserId);
+    await lockUsers(transaction, [targetUserId]);
   }
   if (targetType === 'event') {
     await lockEvent(transaction, targetId);

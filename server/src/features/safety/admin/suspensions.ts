@@ -7,39 +7,25 @@ import {buildTimeKeyset} from '../../../infrastructure/database/timeKeyset';
 import {addMilliseconds, DAY_MS} from '../../../infrastructure/durations';
 import {createSuspensionError} from '../../auth/authentication';
 import {invalidateAuthorVisibility} from '../../chat/authorVisibility';
-import {invalidateAdminQueue} from '../../events/audience';
 import {recordModerationAction} from '../../moderation/actionLog';
-import type {UserSummaryRow} from '../../profiles/userSummary';
-import {transferOwnedTribes} from '../../tribes/lifecycle';
-import {ensureActiveOwner} from '../../tribes/ownership';
-import {buildUserLookup, mapOptionalUser} from '../userLookup';
+import {lockUsers} from '../../profiles/userLocks';
+import {
+  buildUserLookup,
+  mapOptionalUser,
+  type UserSummaryRow,
+} from '../../profiles/userSummary';
+import {ensureActiveOwners} from '../../tribes/lifecycle';
+import {createUserUnavailableError} from '../visibility';
 import {
   announceVisibilityChange,
   listRelatedUserIds,
   refreshWaitingLists,
 } from '../visibilityChanges';
+import {invalidateAdminQueue} from './queueInvalidation';
 
 interface SuspensionChange {
   adminId: string;
   userId: string;
-}
-
-export function lockAccount(transaction: Transaction, userId: string) {
-  return transaction.queryOptionalRow<{
-    isAdmin: boolean;
-    isSuspended: boolean;
-  }>(sql`
-    SELECT role = 'admin' AS is_admin, suspended_at IS NOT NULL AS is_suspended
-      FROM users WHERE id = ${userId} FOR NO KEY UPDATE`);
-}
-
-/** Locks every tribe that a suspension changes in one statement, which keeps the id order across its steps. */
-export function lockUserTribes(transaction: Transaction, userId: string) {
-  return transaction.queryRows<{tribeId: string}>(sql`
-    SELECT id AS tribe_id FROM tribes
-     WHERE id IN (SELECT tribe_id FROM tribe_members WHERE user_id = ${userId}
-                  UNION SELECT tribe_id FROM tribe_messages WHERE sender_id = ${userId})
-     ORDER BY id FOR NO KEY UPDATE`);
 }
 
 /** A host's events are listed for a whole city, so its recently active users refresh their event lists. */
@@ -59,11 +45,12 @@ async function refreshHostedEvents(
   );
 }
 
-async function announceSuspensionChange(
+async function propagateSuspensionChange(
   context: AppContext,
   transaction: Transaction,
   userId: string,
 ) {
+  await ensureActiveOwners(context, transaction, userId);
   await invalidateAuthorVisibility(context, transaction, userId);
   const relatedUserIds = await listRelatedUserIds(transaction, userId);
   announceVisibilityChange(context, transaction, relatedUserIds);
@@ -78,9 +65,9 @@ export async function applySuspension(
   transaction: Transaction,
   {adminId, userId, reason}: SuspensionChange & {reason: string},
 ) {
-  const account = await lockAccount(transaction, userId);
+  const [account] = await lockUsers(transaction, [userId]);
   if (!account) {
-    throw new ApiError('user_unavailable', `no user with userId=${userId}`);
+    throw createUserUnavailableError(userId);
   }
   // Otherwise two admins could suspend each other and leave nobody to lift it.
   if (account.isAdmin) {
@@ -104,9 +91,7 @@ export async function applySuspension(
     targetUserId: userId,
     detail: reason,
   });
-  await lockUserTribes(transaction, userId);
-  await transferOwnedTribes(context, transaction, userId);
-  await announceSuspensionChange(context, transaction, userId);
+  await propagateSuspensionChange(context, transaction, userId);
   return true;
 }
 
@@ -143,11 +128,7 @@ export function liftSuspension(
       actorId: adminId,
       targetUserId: userId,
     });
-    // A tribe whose other members all left during the suspension has no owner.
-    for (const {tribeId} of await lockUserTribes(transaction, userId)) {
-      await ensureActiveOwner(context, transaction, tribeId);
-    }
-    await announceSuspensionChange(context, transaction, userId);
+    await propagateSuspensionChange(context, transaction, userId);
   });
 }
 

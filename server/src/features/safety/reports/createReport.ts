@@ -2,19 +2,19 @@ import {ApiError, REPORT_LIMITS, type ReportInput} from '@samewhere/contract';
 import sql from 'sql-template-tag';
 import type {AppContext} from '../../../infrastructure/context';
 import type {Transaction} from '../../../infrastructure/database/database';
+import {HOUR_MS} from '../../../infrastructure/durations';
 import {
-  addMilliseconds,
-  getSecondsUntil,
-  HOUR_MS,
-} from '../../../infrastructure/durations';
+  assertNoWait,
+  queryWindowWaitSeconds,
+} from '../../../infrastructure/rateLimits';
 import {
   changeMessageStatus,
   type LockedMessage,
 } from '../../chat/messageStatus';
-import {invalidateAdminQueue} from '../../events/audience';
 import {recordModerationAction} from '../../moderation/actionLog';
 import {notifyReviewQueueChanged} from '../../moderation/reviewQueue';
 import {retainEvidenceUploads} from '../../uploads/service';
+import {invalidateAdminQueue} from '../admin/queueInvalidation';
 import {lockReportTarget, type Reporter, type TargetSnapshot} from './targets';
 
 const MAX_APPENDED_TEXT_LENGTH = 10 * REPORT_LIMITS.maxTextLength;
@@ -58,19 +58,16 @@ async function assertBelowRateLimit(
   now: Date,
 ) {
   const {maxReportsPerHour} = REPORT_LIMITS;
-  const oldest = await transaction.queryOptionalRow<{createdAt: string}>(sql`
-    SELECT created_at FROM reports WHERE reporter_id = ${reporterId} AND created_at > ${addMilliseconds(now, -HOUR_MS)}
-     ORDER BY created_at DESC OFFSET ${maxReportsPerHour - 1} LIMIT 1`);
-  if (oldest) {
-    const retryAt = addMilliseconds(oldest.createdAt, HOUR_MS);
-    throw new ApiError(
-      'rate_limited',
-      `at most ${maxReportsPerHour} reports per hour`,
-      {
-        retryAfterSeconds: getSecondsUntil(retryAt, now),
-      },
-    );
-  }
+  const waitSeconds = await queryWindowWaitSeconds(
+    transaction,
+    {
+      entriesQuery: sql`SELECT created_at FROM reports WHERE reporter_id = ${reporterId}`,
+      maxCount: maxReportsPerHour,
+      windowMs: HOUR_MS,
+    },
+    now,
+  );
+  assertNoWait(waitSeconds, `at most ${maxReportsPerHour} reports per hour`);
 }
 
 async function insertReport(

@@ -4,10 +4,10 @@ import type {Transaction} from '../../../infrastructure/database/database';
 import {createValidationError} from '../../../infrastructure/errors';
 import type {Viewer} from '../../../infrastructure/viewer';
 import {lockMessage, type LockedMessage} from '../../chat/messageStatus';
-import {lockUserPair} from '../../connections/repository';
-import {lockActiveUser, lockEvent} from '../../events/repository';
+import {lockEvent} from '../../events/repository';
 import {buildReadableCondition} from '../../events/visibility';
 import {buildRelationshipCondition} from '../../profiles/publicProfile';
+import {lockActiveUser, lockUsers} from '../../profiles/userLocks';
 import {getTribeAccess, lockTribe} from '../../tribes/access';
 import {getFullMessageText} from './messageText';
 
@@ -120,10 +120,7 @@ export async function lockReportTarget(
   targetId: string,
 ) {
   if (targetType === 'user') {
-    await lockUserPair(transaction, {
-      viewerId: reporter.userId,
-      userId: targetId,
-    });
+    await lockUsers(transaction, [reporter.userId, targetId]);
   }
   await lockActiveUser(transaction, reporter.userId);
   const snapshot = await SNAPSHOT_LOADERS[targetType](

@@ -52,18 +52,19 @@ const MAX_CALL_BATCH_SIZE = 1000;
 export function createBatchedCall<Input, Result>(
   delayMs: number,
   processBatch: (inputs: Input[]) => Promise<(Result | Error)[]>,
+  maxBatchSize = MAX_CALL_BATCH_SIZE,
 ) {
   const queue = createBatchQueue<{
     input: Input;
     settle(result: Result | Error): void;
   }>({
-    maxBatchSize: MAX_CALL_BATCH_SIZE,
+    maxBatchSize,
     async flushBatch(calls) {
       const results = await processBatch(calls.map(call => call.input)).catch(
         (error: Error) => calls.map(() => error),
       );
       results.forEach((result, index) => calls[index]?.settle(result));
-      return calls.length < MAX_CALL_BATCH_SIZE ? delayMs : 0;
+      return calls.length < maxBatchSize ? delayMs : 0;
     },
   });
   return (input: Input) =>

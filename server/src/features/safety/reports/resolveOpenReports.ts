@@ -1,6 +1,6 @@
 import type {ReportTarget} from '@samewhere/contract';
 import sql from 'sql-template-tag';
-import type {Transaction} from '../../infrastructure/database/database';
+import type {Transaction} from '../../../infrastructure/database/database';
 
 /** Closes every open report about a target that the caller has locked. Returns their number. */
 export function resolveOpenReports(

@@ -11,7 +11,7 @@ import {
   lockMessage,
   type LockedMessage,
 } from '../chat/messageStatus';
-import {resolveOpenReports} from '../safety/reportResolution';
+import {resolveOpenReports} from '../safety/reports/resolveOpenReports';
 import {
   assertOutranksUser,
   assertTribeModerator,

@@ -1,33 +1,20 @@
 import type {ReviewedUser} from '@samewhere/contract';
 import sql, {type Sql} from 'sql-template-tag';
-import type {MediaUrls} from '../../infrastructure/mediaUrls';
+import type {MediaUrls} from '../../../infrastructure/mediaUrls';
 import {
-  buildUserSummaryJson,
+  buildUserLookup,
   mapUserSummary,
   type UserSummaryRow,
-} from '../profiles/userSummary';
+} from '../../profiles/userSummary';
 
 export type ReviewedUserRow = UserSummaryRow &
   Pick<ReviewedUser, 'isSuspended' | 'isAdmin'>;
-
-/** SQL for a `UserSummaryRow` as JSON, or null. Applies no visibility filter. */
-export function buildUserLookup(userIdColumn: Sql) {
-  return sql`(SELECT ${buildUserSummaryJson('summary_profile')}
-                FROM profiles summary_profile WHERE summary_profile.user_id = ${userIdColumn})`;
-}
 
 /** SQL for a `ReviewedUserRow` as JSON, or null. For admins only. */
 export function buildReviewedUserLookup(userIdColumn: Sql) {
   return sql`(SELECT ${buildUserLookup(userIdColumn)}::jsonb || jsonb_build_object(
                        'isSuspended', reviewed_user.suspended_at IS NOT NULL, 'isAdmin', reviewed_user.role = 'admin')
                 FROM users reviewed_user WHERE reviewed_user.id = ${userIdColumn})`;
-}
-
-export function mapOptionalUser(
-  mediaUrls: MediaUrls,
-  row: UserSummaryRow | null,
-) {
-  return row && mapUserSummary(mediaUrls, row);
 }
 
 export function mapReviewedUser(
