@@ -87,6 +87,8 @@ export async function buildApp({
       const address = await fastify.listen({
         host: config.host,
         port: config.port,
+        // The default of 511 resets connections when thousands of phones reconnect at once.
+        backlog: 8192,
       });
       jobRunner.startPolling();
       return address;
