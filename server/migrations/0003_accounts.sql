@@ -44,9 +44,15 @@ CREATE TABLE sessions (
 );
 CREATE INDEX sessions_by_user ON sessions (user_id);
 
+CREATE EXTENSION IF NOT EXISTS unaccent;
+-- Removes case and accents for searching. The dictionary is bound at creation, so the result does not depend on search_path.
+CREATE FUNCTION fold_name(name text) RETURNS text LANGUAGE sql IMMUTABLE PARALLEL SAFE
+  RETURN lower(unaccent('unaccent', normalize(name, NFKC)));
+
 CREATE TABLE profiles (
   user_id uuid PRIMARY KEY REFERENCES users ON DELETE CASCADE,
   display_name text NOT NULL CHECK (char_length(display_name) BETWEEN 1 AND 40),
+  search_name text NOT NULL GENERATED ALWAYS AS (fold_name(display_name)) STORED,
   birth_date date NOT NULL,
   city_id text NOT NULL REFERENCES cities,
   bio text NOT NULL DEFAULT '' CHECK (char_length(bio) <= 500),

@@ -69,8 +69,3 @@ CREATE TABLE attendances (
 );
 CREATE INDEX attendances_by_user ON attendances (user_id, event_id) INCLUDE (intent);
 CREATE INDEX attendances_by_join_time ON attendances (event_id, joined_at, user_id) INCLUDE (intent);
-
-CREATE EXTENSION IF NOT EXISTS unaccent;
--- Removes case and accents, for searching people by name.
-CREATE FUNCTION fold_name(name text) RETURNS text LANGUAGE sql STABLE PARALLEL SAFE
-  RETURN lower(unaccent(normalize(name, NFKC)));

@@ -3,6 +3,7 @@ CREATE TABLE tribes (
   kind text NOT NULL CHECK (kind IN ('event', 'group', 'custom')),
   name text NOT NULL,
   description text NOT NULL DEFAULT '',
+  search_text text GENERATED ALWAYS AS (CASE kind WHEN 'custom' THEN fold_name(name || ' ' || description) END) STORED,
   event_id uuid REFERENCES events,
   city_id text NOT NULL REFERENCES cities,
   cover_id uuid REFERENCES uploads ON DELETE SET NULL,
@@ -26,7 +27,8 @@ CREATE TABLE tribes (
 );
 CREATE UNIQUE INDEX tribes_one_per_event ON tribes (event_id) WHERE kind = 'event';
 CREATE INDEX tribes_by_event ON tribes (event_id, kind);
-CREATE INDEX tribes_discoverable ON tribes (city_id) WHERE kind = 'custom' AND visibility = 'open' AND closed_at IS NULL;
+CREATE INDEX tribes_discoverable ON tribes (city_id, member_count, id)
+  WHERE kind = 'custom' AND visibility = 'open' AND closed_at IS NULL;
 CREATE INDEX tribes_by_cover ON tribes (cover_id) WHERE cover_id IS NOT NULL;
 
 CREATE TABLE tribe_members (

@@ -31,6 +31,7 @@ CREATE INDEX tribe_messages_by_revision ON tribe_messages (tribe_id, revision);
 CREATE INDEX tribe_messages_by_sender ON tribe_messages (sender_id, tribe_id, sent_at);
 CREATE INDEX tribe_messages_by_image ON tribe_messages (image_id) WHERE image_id IS NOT NULL;
 CREATE INDEX tribe_messages_held ON tribe_messages (tribe_id, created_at) WHERE status = 'held';
+CREATE INDEX tribe_messages_held_by_time ON tribe_messages (created_at, id) WHERE status = 'held';
 
 -- One member's reactions to a message and vote in its poll.
 CREATE TABLE tribe_message_responses (

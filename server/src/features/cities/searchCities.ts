@@ -67,9 +67,12 @@ export async function searchCities(
     return {items: [], nextCursor: null};
   }
   const now = getCurrentTime();
+  const eventCount = query
+    ? sql`(SELECT count(*) FROM (${selectUpcomingEvents(now)}) upcoming WHERE upcoming.city_id = cities.id)`
+    : sql`score`;
   const rows = await database.queryRows<CitySearchResult & {score: number}>(sql`
     SELECT id, name, region, country, timezone, score,
-           (SELECT count(*) FROM (${selectUpcomingEvents(now)}) upcoming WHERE upcoming.city_id = cities.id) AS upcoming_event_count
+           ${eventCount} AS upcoming_event_count
       FROM (SELECT * FROM (${query ? selectMatchingCities(words) : selectActiveCities(now)}) matches
              ${sortKey ? sql`WHERE (score, city_id) < (${sortKey[0]}, ${sortKey[1]})` : empty}
              ORDER BY score DESC, city_id DESC LIMIT ${limit + 1}) page

@@ -245,6 +245,9 @@ describe("who's going", async () => {
     ['мар', ['Мария']],
     ['%', ['100% Zoe\u0308']],
     ['_', []],
+    ['＿', []],
+    ['\\', []],
+    ['sa ines', ['Inês Sá']],
   ])(
     'searches for "%s" without case, accents or wildcards',
     async (search, expectedNames) => {

@@ -13,6 +13,7 @@ import {
   cursorInstantSchema,
   decodeCursor,
 } from '../../infrastructure/database/pagination';
+import {buildTextSearchCondition} from '../../infrastructure/database/textSearch';
 import {
   buildAgeExpression,
   buildUserSummaryJson,
@@ -72,9 +73,10 @@ export async function listAttendees(
 ) {
   const sortKey = decodeCursor(cursor, sortKeySchema);
   const viewerIntent = await authorizeAttendeeList(context, viewer, eventId);
-  const searchCondition = sql`AND strpos(
-    (SELECT fold_name(display_name) FROM profiles WHERE user_id = attendance.user_id),
-    (SELECT fold_name(${search.replace(/\s+/g, ' ')}))) > 0`;
+  const searchCondition = buildTextSearchCondition(
+    sql`(SELECT search_name FROM profiles WHERE user_id = attendance.user_id)`,
+    search,
+  );
 
   /** Reads one of the list's two partitions in index order, so that no page sorts all attendees. */
   function queryPartition(hasOtherIntent: boolean, rowLimit: number) {
@@ -85,7 +87,7 @@ export async function listAttendees(
                WHERE event_id = ${eventId} AND intent ${hasOtherIntent ? sql`<>` : sql`=`} ${viewerIntent}
                  AND ${buildVisibilityCondition(viewer.userId, sql`attendance.user_id`)}
                  ${intent ? sql`AND intent = ${intent}` : empty}
-                 ${search ? searchCondition : empty}
+                 AND ${searchCondition}
                  ${sortKey?.[0] === hasOtherIntent ? sql`AND (joined_at, user_id) > (${sortKey[1]}, ${sortKey[2]})` : empty}
                ORDER BY joined_at, user_id LIMIT ${rowLimit}) page
         JOIN profiles profile USING (user_id)

@@ -73,12 +73,15 @@ export function listSharedEventRows(
     now,
   }: {viewerId: string; userIds: string[]; endsAfter: Date; now: Date},
 ) {
+  // Without MATERIALIZED, the generic plan reads every attendee of each of the viewer's events.
   return queryable.queryRows<SharedEventRow>(sql`
-    SELECT other.user_id, own.intent AS viewer_intent, other.intent, other.note,
+    WITH other AS MATERIALIZED (SELECT user_id, event_id, intent FROM attendances WHERE user_id = ANY(${userIds}::uuid[]))
+    SELECT other.user_id, own.intent AS viewer_intent, other.intent,
+           (SELECT note FROM attendances WHERE event_id = other.event_id AND user_id = other.user_id),
            ${buildEventSummaryJson('event', now)} AS event
       FROM attendances own
       JOIN events event ON event.id = own.event_id AND event.status = 'approved' AND event.end_at > ${endsAfter}
-      JOIN attendances other ON other.event_id = own.event_id AND other.user_id = ANY(${userIds}::uuid[])
+      JOIN other ON other.event_id = own.event_id
      WHERE own.user_id = ${viewerId}
      ORDER BY event.end_at > ${now} DESC, own.intent = other.intent DESC, event.start_at, event.id`);
 }

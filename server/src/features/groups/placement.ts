@@ -3,7 +3,7 @@ import type {AppContext} from '../../infrastructure/context';
 import type {Transaction} from '../../infrastructure/database/database';
 import {createNotifications} from '../notifications/createNotifications';
 import {
-  addTribeMember,
+  addTribeMembers,
   createTribe,
   formatGroupName,
 } from '../tribes/membership';
@@ -49,9 +49,7 @@ async function applyGroupPlan(
       ownerId,
     }));
   // One at a time, because the order of joining decides who inherits the group.
-  for (const userId of addedUserIds) {
-    await addTribeMember(context, transaction, {tribeId, userId});
-  }
+  await addTribeMembers(context, transaction, {tribeId, userIds: addedUserIds});
   await insertPlacements(transaction, tribeId, addedUserIds);
   await deleteGroupRequests(transaction, event.id, addedUserIds);
   await createNotifications(context, transaction, {

@@ -12,10 +12,10 @@ import {
   cursorInstantSchema,
   decodeCursor,
 } from '../../infrastructure/database/pagination';
+import {buildTextSearchCondition} from '../../infrastructure/database/textSearch';
 import {mapUserSummary, type UserSummaryRow} from '../profiles/userSummary';
 import {buildVisibilityCondition} from '../safety/visibility';
 import {assertTribeReader, canModerateTribe, type MemberKey} from './access';
-import {buildTextSearchCondition} from './textSearch';
 
 interface MemberRow
   extends UserSummaryRow, Pick<TribeMember, 'role' | 'joinedAt' | 'timeout'> {
@@ -44,7 +44,7 @@ export async function listTribeMembers(
       FROM tribe_members member JOIN profiles profile USING (user_id)
      WHERE member.tribe_id = ${tribeId}
        AND ${buildVisibilityCondition(viewerId, sql`member.user_id`)}
-       AND ${buildTextSearchCondition(sql`profile.display_name`, query)}
+       AND ${buildTextSearchCondition(sql`profile.search_name`, query)}
        AND ${sortKey ? sql`(${sortColumns}) > (${sortKey[0]}, ${sortKey[1]}, ${sortKey[2]})` : sql`TRUE`}
      ORDER BY ${sortColumns}
      LIMIT ${limit + 1}`);

@@ -11,10 +11,10 @@ import {
   buildPage,
   decodeCursor,
 } from '../../infrastructure/database/pagination';
+import {buildTextSearchCondition} from '../../infrastructure/database/textSearch';
 import type {OnboardedViewer} from '../../infrastructure/viewer';
 import {buildVisibilityCondition} from '../safety/visibility';
 import {buildBanCondition} from './restrictionConditions';
-import {buildTextSearchCondition} from './textSearch';
 import {
   buildTribePreviewColumns,
   mapTribePreview,
@@ -60,7 +60,7 @@ export function listDiscoverableTribes(
     page,
     sql`tribe.city_id = ${cityId}
       AND NOT EXISTS (SELECT FROM tribe_members WHERE tribe_id = tribe.id AND user_id = ${userId})
-      AND ${buildTextSearchCondition(sql`tribe.name || ' ' || tribe.description`, query)}`,
+      AND ${buildTextSearchCondition(sql`tribe.search_text`, query)}`,
   );
 }
 

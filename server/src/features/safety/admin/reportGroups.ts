@@ -82,10 +82,13 @@ export async function listReportGroups(
     [sql`report.created_at`, sql`report.id`],
     'ASC',
   );
+  // OFFSET 0 keeps the index order, so that the scan stops after one page instead of summarizing every open report.
   const rows = await database.queryRows<ReportGroupRow>(sql`
     ${REPORT_GROUP_QUERY}
-    WHERE report.status = 'open' AND ${cursorCondition}
-      AND report.id = (SELECT id ${GROUPED_REPORTS} ORDER BY created_at, id LIMIT 1)
+    WHERE report.id = ANY(ARRAY(
+      SELECT id FROM (SELECT * FROM reports report WHERE status = 'open' AND ${cursorCondition} ORDER BY created_at, id OFFSET 0) report
+       WHERE report.id = (SELECT id ${GROUPED_REPORTS} ORDER BY created_at, id LIMIT 1)
+       ${orderAndLimit}))
     ${orderAndLimit}`);
   return buildPage(
     rows,

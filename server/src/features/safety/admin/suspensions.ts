@@ -30,19 +30,16 @@ interface SuspensionChange {
 
 /** A host's events are listed for a whole city, so its recently active users refresh their event lists. */
 async function refreshHostedEvents(
-  context: AppContext,
-  transaction: Transaction,
+  {database, realtime, getCurrentTime}: AppContext,
   hostId: string,
 ) {
-  const now = context.getCurrentTime();
-  const {userIds} = await transaction.queryRow<{userIds: string[]}>(sql`
+  const now = getCurrentTime();
+  const {userIds} = await database.queryRow<{userIds: string[]}>(sql`
     SELECT ARRAY(
       SELECT user_id FROM profiles WHERE last_active_at > ${addMilliseconds(now, -DAY_MS)}
          AND city_id IN (SELECT city_id FROM events WHERE host_id = ${hostId} AND status = 'approved' AND end_at > ${now})
     ) AS user_ids`);
-  transaction.runAfterCommit(() =>
-    context.realtime.invalidateResources(userIds, ['events', 'profiles']),
-  );
+  realtime.invalidateResources(userIds, ['events', 'profiles']);
 }
 
 async function propagateSuspensionChange(
@@ -54,7 +51,8 @@ async function propagateSuspensionChange(
   await invalidateAuthorVisibility(context, transaction, userId);
   const relatedUserIds = await listRelatedUserIds(transaction, userId);
   announceVisibilityChange(context, transaction, relatedUserIds);
-  await refreshHostedEvents(context, transaction, userId);
+  // It reads a whole city, which must not hold the locks of the user's tribes.
+  transaction.runAfterCommit(() => refreshHostedEvents(context, userId));
   await invalidateAdminQueue(context, transaction);
   refreshWaitingLists(context, transaction, [userId]);
 }
