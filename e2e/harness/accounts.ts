@@ -1,10 +1,7 @@
 import {expect, type Page} from '@playwright/test';
 import type {TestServer} from '@samewhere/server/test/testServer';
+import {getButton, selectTab} from './controls';
 import {pickDateTime, pickFiles} from './device';
-
-export function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', {name, exact: true});
-}
 
 /** Goes from Welcome to the code screen. */
 export async function submitEmail(page: Page, email: string) {
@@ -26,7 +23,7 @@ export async function signInOnScreen(
 }
 
 export async function signOutOnScreen(page: Page) {
-  await page.getByRole('tab', {name: 'You'}).click();
+  await selectTab(page, 'You');
   await getButton(page, 'Sign out').click();
   await page
     .getByRole('dialog')

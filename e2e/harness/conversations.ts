@@ -1,10 +1,6 @@
 import {expect, type Page} from '@playwright/test';
 import type {TestUser} from '@samewhere/server/test/fixtures';
-import {getButton} from './accounts';
-import {selectTab} from './explore';
-
-export const getComposer = (page: Page) =>
-  page.getByRole('textbox', {name: /^Message /});
+import {getButton, selectTab} from './controls';
 
 /** A bubble's name is "Ines: hello" or "You: hi". */
 export const getMessage = (page: Page, name: string | RegExp) =>
@@ -21,11 +17,6 @@ export async function waitForPublicKey({api}: TestUser) {
 export async function openConversation(page: Page, displayName: string) {
   await selectTab(page, 'Messages');
   await getButton(page, new RegExp(`^\\W?${displayName}\\W*,`)).click();
-}
-
-export async function sendPrivateMessage(page: Page, text: string) {
-  await getComposer(page).fill(text);
-  await getButton(page, 'Send').click();
 }
 
 export async function selectMenuAction(page: Page, title: string) {

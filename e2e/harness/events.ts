@@ -1,18 +1,9 @@
 import type {Page} from '@playwright/test';
+import {getButton, selectTab} from './controls';
 import {pickDateTime} from './device';
 
 export const buildEventLink = (event: {id: string}) =>
   `samewhere://events/${event.id}`;
-
-/** A string must equal the whole name. */
-export function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', {name, exact: true});
-}
-
-/** Leaves out the screens below the current one. */
-export function getVisibleText(page: Page, text: string | RegExp) {
-  return page.getByText(text).filter({visible: true});
-}
 
 /** The UTC date `dayCount` days from now, such as `2027-05-13`. */
 export function getFutureDate(dayCount: number) {
@@ -22,9 +13,9 @@ export function getFutureDate(dayCount: number) {
 }
 
 export async function openHostedEvents(page: Page) {
-  await page.getByRole('tab', {name: 'You'}).click();
+  await selectTab(page, 'You');
   await getButton(page, /^My events/).click();
-  await page.getByRole('tab', {name: 'Hosting'}).click();
+  await selectTab(page, 'Hosting');
 }
 
 export async function fillEventBasics(page: Page, title: string) {

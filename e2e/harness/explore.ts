@@ -9,10 +9,6 @@ export async function expectTopCard(page: Page, displayName: string) {
   await expect(getTopCard(page, displayName)).toBeVisible();
 }
 
-export async function selectTab(page: Page, name: string) {
-  await page.getByRole('tab', {name}).click();
-}
-
 /** Presses on the top card's photo and moves sideways, without releasing. */
 export async function dragTopCard(page: Page, distance: number) {
   const position = {x: 175, y: 100};

@@ -1,5 +1,6 @@
-import {expect, type Locator, type Page} from '@playwright/test';
+import type {Locator, Page} from '@playwright/test';
 import type {Fixtures} from '@samewhere/server/test/fixtures';
+import {selectTab, submitSheet} from './controls';
 
 /** Returns the shared admin after deciding whatever earlier tests of this worker left in the queues. */
 export async function getAdminWithEmptyQueues(fixtures: Fixtures) {
@@ -32,15 +33,8 @@ export async function openFromYouTab(
   page: Page,
   name: 'Admin review' | 'Blocked people',
 ) {
-  await page.getByRole('tab', {name: 'You'}).click();
+  await selectTab(page, 'You');
   await page.getByRole('button', {name}).click();
-}
-
-/** Presses a button of the open sheet and waits until the sheet has closed. */
-export async function submitSheet(page: Page, name: string | RegExp) {
-  const sheet = page.getByRole('dialog');
-  await sheet.getByRole('button', {name, exact: true}).click();
-  await expect(sheet).toHaveCount(0);
 }
 
 export async function openAdminRecord(
@@ -61,9 +55,4 @@ export function pressCardButton(card: Locator, name: string) {
 
 export function getBell(page: Page) {
   return page.getByRole('button', {name: /^Notifications/});
-}
-
-/** Matches `text` although the app wraps the names in it in invisible bidi isolates. */
-export function matchSentence(text: string) {
-  return new RegExp(text.split(/\b/).join('[\\u2068\\u2069]?'));
 }

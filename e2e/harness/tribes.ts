@@ -1,39 +1,17 @@
-import {expect, type Page} from '@playwright/test';
-import {getButton} from './accounts';
-
-/** A string must equal the whole name. */
-export async function pressButton(page: Page, name: string | RegExp) {
-  await getButton(page, name).click();
-}
-
-export async function waitForText(page: Page, text: string | RegExp) {
-  await expect(
-    page.getByText(text).filter({visible: true}).first(),
-  ).toBeVisible();
-}
-
-export async function closeSheet(page: Page) {
-  await pressButton(page, 'Close sheet');
-  await expect(page.getByRole('dialog')).toHaveCount(0);
-}
-
-export async function navigateBack(page: Page, screenCount = 1) {
-  for (let index = 0; index < screenCount; index++) {
-    await pressButton(page, 'Back');
-  }
-}
-
-export async function openTribesTab(page: Page) {
-  await page.getByRole('tab', {name: 'Tribes'}).click();
-}
+import type {Page} from '@playwright/test';
+import {pressAndHold, pressButton, selectTab} from './controls';
 
 export function getTribeRow(page: Page, tribeName: string) {
   return page.getByRole('button', {name: new RegExp(`^${tribeName}, `)});
 }
 
-export async function openTribeChat(page: Page, tribeName: string) {
-  await openTribesTab(page);
+export async function openTribeChat(
+  page: Page,
+  tribeName = 'Sunrise Ridge Hike',
+) {
+  await selectTab(page, 'Tribes');
   await getTribeRow(page, tribeName).click();
+  return page;
 }
 
 export async function openTribeDetails(page: Page, tribeName: string) {
@@ -44,4 +22,20 @@ export async function openTribeDetails(page: Page, tribeName: string) {
 export async function openTribeModeration(page: Page, tribeName: string) {
   await openTribeChat(page, tribeName);
   await pressButton(page, /^Moderation/);
+}
+
+/** Ignores the Tribes list, which stays mounted below the chat and can hold the same text. */
+export const getChatText = (page: Page, text: string | RegExp) =>
+  page.getByText(text, {exact: true}).filter({visible: true});
+
+/** Opens the menu of the message with `text` and presses the row named `actionName`. */
+export async function chooseMessageAction(
+  page: Page,
+  text: string,
+  actionName: string | RegExp,
+) {
+  const menu = page.getByRole('dialog', {name: 'Message options'});
+  await pressAndHold(getChatText(page, text));
+  await menu.getByRole('button', {name: actionName}).click();
+  await menu.waitFor({state: 'hidden'});
 }

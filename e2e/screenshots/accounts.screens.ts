@@ -2,17 +2,17 @@ import {PAGE_PATHS} from '@samewhere/contract';
 import {readDemoImage} from '@samewhere/dev/demo/demoImages';
 import {
   getIncorrectCode,
-  PROFILE_INPUT,
   requestSignInCode,
-} from '@samewhere/server/test/accounts';
+} from '@samewhere/server/test/accountFixtures';
+import {PROFILE_INPUT} from '@samewhere/server/test/fixtures';
 import {createVideoFile} from '@samewhere/server/test/mediaFiles';
 import {denyMediaAccess, expect, goOffline, goOnline, test} from '../harness';
 import {
-  getButton,
   pickFromLibrary,
   submitAboutStep,
   submitEmail,
 } from '../harness/accounts';
+import {getButton} from '../harness/controls';
 import {captureScreen} from './captureScreen';
 import {uploadDemoImage} from './demoContent';
 

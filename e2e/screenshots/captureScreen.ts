@@ -2,7 +2,7 @@ import {mkdir, writeFile} from 'node:fs/promises';
 import path from 'node:path';
 import {expect, type Page} from '@playwright/test';
 import {setFontScale} from '../harness';
-import {waitForText} from '../harness/tribes';
+import {waitForText} from '../harness/controls';
 import {listAxeViolations, listSmallTargets, listUnwrappedText} from './audits';
 import {listLayoutDefects} from './layoutAudit';
 

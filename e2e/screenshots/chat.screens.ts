@@ -5,14 +5,12 @@ import {
 } from '@samewhere/server/test/chatFixtures';
 import {readDemoImage} from '@samewhere/dev/demo/demoImages';
 import {expect, goOffline, pickFiles, test} from '../harness';
+import {getComposer, pressAndHold, sendComposerText} from '../harness/controls';
 import {
   chooseMessageAction,
   getChatText,
-  getComposer,
   openTribeChat,
-  pressAndHold,
-  sendChatText,
-} from '../harness/tribeChat';
+} from '../harness/tribes';
 import {captureScreen} from './captureScreen';
 import {createPortraitUser, uploadDemoImage} from './demoContent';
 
@@ -115,7 +113,7 @@ test('tribe chat as a member', async ({openApp, fixtures}) => {
   await page.getByRole('button', {name: /Pinned/}).click();
   await captureScreen(page, 'chat-start');
 
-  await sendChatText(page, 'Forecast: example.com/weather');
+  await sendComposerText(page, 'Forecast: example.com/weather');
   await maya.api.updatePostingRules({params, body: {slowModeSeconds: 30}});
   await chooseMessageAction(page, REPLY_TEXT, 'Reply');
   await getComposer(page).fill('Can I ride with @');
@@ -137,7 +135,7 @@ test('tribe chat as a member', async ({openApp, fixtures}) => {
   );
   await captureScreen(page, 'chat-photo-draft');
   await page.route('**/uploads', () => {});
-  await sendChatText(page, 'Last year');
+  await sendComposerText(page, 'Last year');
   await captureScreen(page, 'chat-uploading');
   await chooseMessageAction(page, 'Last year', 'Delete');
 
@@ -184,7 +182,7 @@ test('tribe chat states', async ({openApp, fixtures, pageErrors}) => {
     page.getByRole('button', {name: '30 new messages'}),
   ).toBeVisible();
   await goOffline(page);
-  await sendChatText(page, 'I have two spare seats');
+  await sendComposerText(page, 'I have two spare seats');
   await expect(page.getByText('Not sent')).toBeVisible();
   await captureScreen(page, 'chat-offline');
 });

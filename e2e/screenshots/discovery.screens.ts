@@ -1,11 +1,11 @@
 import {
   BOTH_MODES,
   sendConnect,
-} from '@samewhere/server/test/discoveryScenario';
+} from '@samewhere/server/test/discoveryFixtures';
 import {createVideoFile} from '@samewhere/server/test/mediaFiles';
 import {expect, goOffline, test} from '../harness';
-import {getButton} from '../harness/accounts';
-import {dragTopCard, expectTopCard, selectTab} from '../harness/explore';
+import {getButton, selectTab} from '../harness/controls';
+import {dragTopCard, expectTopCard} from '../harness/explore';
 import {
   captureScreen,
   captureStableImage,

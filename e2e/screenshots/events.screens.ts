@@ -1,19 +1,15 @@
 import type {EventInput} from '@samewhere/contract';
-import {
-  buildEventRequest,
-  createCityUsers,
-  editEvent,
-} from '@samewhere/server/test/eventHelpers';
+import {createCityUsers, editEvent} from '@samewhere/server/test/eventFixtures';
 import type {Fixtures} from '@samewhere/server/test/fixtures';
 import {readDemoImage} from '@samewhere/dev/demo/demoImages';
+import {buildEventRequest} from '@samewhere/server/test/requests';
 import {expect, goOffline, openLink, pickFiles, test} from '../harness';
+import {getButton, getVisibleText} from '../harness/controls';
 import {
   buildEventLink,
   fillEventBasics,
   fillEventLogistics,
-  getButton,
   getFutureDate,
-  getVisibleText,
   openHostedEvents,
 } from '../harness/events';
 import {captureScreen} from './captureScreen';

@@ -3,14 +3,19 @@ import {registerRandomKey} from '@samewhere/server/test/conversationFixtures';
 import {
   BOTH_MODES,
   sendConnect,
-} from '@samewhere/server/test/discoveryScenario';
+} from '@samewhere/server/test/discoveryFixtures';
 import {reportTarget} from '@samewhere/server/test/safetyFixtures';
 import {openLink, test} from '../harness';
-import {sendPrivateMessage} from '../harness/conversations';
-import {selectTab} from '../harness/explore';
+import {
+  closeSheet,
+  navigateBack,
+  pressAndHold,
+  pressButton,
+  selectTab,
+  sendComposerText,
+} from '../harness/controls';
 import {getAdminWithEmptyQueues, getBell} from '../harness/safety';
-import {getChatText, pressAndHold} from '../harness/tribeChat';
-import {closeSheet, navigateBack, pressButton} from '../harness/tribes';
+import {getChatText} from '../harness/tribes';
 import {captureWhenVisible} from './captureScreen';
 
 const NAMES = [
@@ -107,7 +112,7 @@ test('long and right-to-left text in connections', async ({
   await pressButton(page, /^Unread.*both connected/);
   await captureWhenVisible(page, 'Pick an opener', 'long-text-match');
   await pressButton(page, 'Send and open chat');
-  await sendPrivateMessage(page, ARABIC_TEXT);
+  await sendComposerText(page, ARABIC_TEXT);
   await captureWhenVisible(page, ARABIC_TEXT, 'long-text-conversation');
   await navigateBack(page, 2);
   await selectTab(page, 'Explore');

@@ -4,16 +4,14 @@ import {
   startConversation,
 } from '@samewhere/server/test/conversationFixtures';
 import {expect, goOffline, goOnline, test} from '../harness';
-import {getButton} from '../harness/accounts';
+import {getButton, selectTab, sendComposerText} from '../harness/controls';
 import {
   autoHideNotifications,
   getMessage,
   openConversation,
   selectMenuAction,
-  sendPrivateMessage,
   waitForPublicKey,
 } from '../harness/conversations';
-import {selectTab} from '../harness/explore';
 import {captureScreen} from './captureScreen';
 import {createPortraitUser, uploadDemoImage} from './demoContent';
 
@@ -128,16 +126,16 @@ test('Messages and Requests', async ({fixtures, openApp}) => {
     [inesPage, 'Fair warning, I stop for every view. Is a slow pace OK?'],
     [page, "Slow is perfect. I'll be at the gate in a yellow jacket."],
   ]) {
-    await sendPrivateMessage(senderPage, text);
+    await sendComposerText(senderPage, text);
     await expect(senderPage.getByText(/^Sending when/)).toBeHidden();
   }
   await goOffline(inesPage);
-  await sendPrivateMessage(page, 'Milk or no milk?');
+  await sendComposerText(page, 'Milk or no milk?');
   await captureScreen(page, 'conversation');
   await getButton(page, 'Back').click();
   await goOnline(inesPage);
   await expect(getMessage(inesPage, /Milk or no milk/)).toBeVisible();
-  await sendPrivateMessage(inesPage, "No milk. I'll bring the pastries.");
+  await sendComposerText(inesPage, "No milk. I'll bring the pastries.");
   await expect(getButton(page, /Ines.*1 unread/)).toBeVisible();
   await captureScreen(page, 'messages');
   await getButton(page, 'See all requests').click();
@@ -146,7 +144,7 @@ test('Messages and Requests', async ({fixtures, openApp}) => {
   await openConversation(page, 'Rafa');
   await captureScreen(page, 'conversation-empty');
   await goOffline(page);
-  await sendPrivateMessage(page, 'Water, a hat and good shoes.');
+  await sendComposerText(page, 'Water, a hat and good shoes.');
   await captureScreen(page, 'conversation-failed');
   await getMessage(page, /^You: Water/).click({delay: 600});
   await captureScreen(page, 'conversation-message-options');
@@ -177,7 +175,7 @@ test('keys and safety', async ({fixtures, openApp}) => {
   await captureScreen(page, 'conversation-safety-number');
   await getButton(page, 'Back').click();
   await goOffline(inesPage);
-  await sendPrivateMessage(page, 'Still on for Friday?');
+  await sendComposerText(page, 'Still on for Friday?');
   await openApp({user: ines});
   await expect(getButton(page, 'Send anyway')).toBeVisible();
   await captureScreen(page, 'conversation-key-change');

@@ -6,13 +6,13 @@ import {buildCityUpsert} from '@samewhere/server/features/cities/cityUpsert';
 import {DAY_MS} from '@samewhere/server/infrastructure/durations';
 import {TEST_CITIES} from '@samewhere/server/test/testDatabase';
 import {test} from '../harness';
-import {selectTab} from '../harness/explore';
 import {
   navigateBack,
-  openTribeChat,
   pressButton,
+  selectTab,
   waitForText,
-} from '../harness/tribes';
+} from '../harness/controls';
+import {openTribeChat} from '../harness/tribes';
 import {captureStableImage, saveImage} from './captureScreen';
 import {composePhoneFrames} from './phoneFrames';
 

@@ -1,14 +1,20 @@
 import type {Page} from '@playwright/test';
 import {connectChatMember} from '@samewhere/server/test/chatFixtures';
 import type {Fixtures} from '@samewhere/server/test/fixtures';
+import {buildUserRequest} from '@samewhere/server/test/requests';
 import {
-  buildUserRequest,
   reportMessage,
   reportTarget,
   resolveTarget,
   suspendUser,
 } from '@samewhere/server/test/safetyFixtures';
 import {expect, goOffline, test} from '../harness';
+import {
+  closeSheet,
+  navigateBack,
+  pressButton,
+  waitForText,
+} from '../harness/controls';
 import {
   getAdminWithEmptyQueues,
   getBell,
@@ -17,12 +23,6 @@ import {
   openFromYouTab,
   pressCardButton,
 } from '../harness/safety';
-import {
-  closeSheet,
-  navigateBack,
-  pressButton,
-  waitForText,
-} from '../harness/tribes';
 import {captureScreen, captureWhenVisible} from './captureScreen';
 import {createPortraitUser, uploadDemoImage} from './demoContent';
 

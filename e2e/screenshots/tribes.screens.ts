@@ -1,21 +1,19 @@
-import type {Page, Route} from '@playwright/test';
+import type {Route} from '@playwright/test';
 import {connectChatMember} from '@samewhere/server/test/chatFixtures';
 import type {Fixtures, TestUser} from '@samewhere/server/test/fixtures';
+import {reportMessage} from '@samewhere/server/test/safetyFixtures';
 import {
   createTestTribe,
-  reportTribeMessage,
   setTribeRole,
 } from '@samewhere/server/test/tribeFixtures';
 import {expect, goOffline, goOnline, openLink, test} from '../harness';
 import {
   closeSheet,
   navigateBack,
-  openTribeDetails,
-  openTribeModeration,
-  openTribesTab,
   pressButton,
-  waitForText,
-} from '../harness/tribes';
+  selectTab,
+} from '../harness/controls';
+import {openTribeDetails, openTribeModeration} from '../harness/tribes';
 import {captureScreen, captureWhenVisible} from './captureScreen';
 import {createPortraitUser, uploadDemoImage} from './demoContent';
 
@@ -103,7 +101,7 @@ test('tribes', async ({fixtures, openApp}) => {
   });
 
   const page = await openApp({user: maya});
-  await openTribesTab(page);
+  await selectTab(page, 'Tribes');
   await captureWhenVisible(page, 'Cold Water Club', 'tribes');
   await goOffline(page);
   await captureWhenVisible(page, "You're offline", 'tribes-offline');
@@ -159,7 +157,7 @@ test('tribes while loading, failing and empty', async ({
   const page = await openApp({
     user: await fixtures.createUser({cityId: await fixtures.createCity()}),
   });
-  await openTribesTab(page);
+  await selectTab(page, 'Tribes');
   await captureWhenVisible(page, 'No tribes yet', 'tribes-empty');
 
   const routes: Route[] = [];
@@ -184,7 +182,7 @@ test('host tools', async ({fixtures, openApp}) => {
     tribeId,
     'Cheap festival passes, today only. Ask me how.',
   );
-  await reportTribeMessage([kofi, ines], spam.id);
+  await reportMessage([kofi, ines], spam.id, {reason: 'spam'});
   await bruno.api.blockUser({params: {userId: maya.userId}});
   const flyer = await postMessage(
     bruno,
@@ -192,7 +190,7 @@ test('host tools', async ({fixtures, openApp}) => {
     'Skip the hike, come to my party',
     await uploadDemoImage(bruno, 'covers/disco'),
   );
-  await reportTribeMessage([kofi, ines, leila], flyer.id, 'inappropriate');
+  await reportMessage([kofi, ines, leila], flyer.id, {reason: 'inappropriate'});
   await postMessage(yuki, tribeId, 'Trail map is here: example.com/ridge');
   await setTribeRole(maya, tribeId, ines, 'moderator');
   await maya.api.updatePostingRules({

@@ -7,15 +7,20 @@ import {
 } from '@samewhere/server/test/safetyFixtures';
 import {expect, goOffline, goOnline, test} from '../harness';
 import {
+  matchSentence,
+  pressAndHold,
+  pressButton,
+  submitSheet,
+  waitForText,
+} from '../harness/controls';
+import {
   getAdminWithEmptyQueues,
   getReviewCard,
-  matchSentence,
   openAdminRecord,
   openFromYouTab,
   pressCardButton,
-  submitSheet,
 } from '../harness/safety';
-import {openTribeChat, pressButton, waitForText} from '../harness/tribes';
+import {openTribeChat} from '../harness/tribes';
 
 const EVENT_TITLE = 'Sunrise Ridge Hike';
 const MESSAGE_TEXT = 'Slow walkers ruin it for the rest of us';
@@ -43,7 +48,7 @@ test('acceptance check 11: three reports hide a message and list it for admins, 
 
   for (const page of [kofiPage, inesPage]) {
     await openTribeChat(page, EVENT_TITLE);
-    await getMessage(page).click({delay: 700});
+    await pressAndHold(getMessage(page));
     await pressButton(page, 'Report');
     await pressButton(page, /^Harassment/);
     await page

@@ -3,13 +3,16 @@ import {
   findReportGroup,
 } from '@samewhere/server/test/safetyFixtures';
 import {expect, goOffline, goOnline, test} from '../harness';
-import {matchSentence, openFromYouTab, submitSheet} from '../harness/safety';
 import {
   closeSheet,
-  openTribeChat,
+  matchSentence,
   pressButton,
+  selectTab,
+  submitSheet,
   waitForText,
-} from '../harness/tribes';
+} from '../harness/controls';
+import {openFromYouTab} from '../harness/safety';
+import {openTribeChat} from '../harness/tribes';
 
 test('a report keeps its draft offline, a block hides both people live, and Unblock shows them again', async ({
   openApp,
@@ -25,7 +28,7 @@ test('a report keeps its draft offline, a block hides both people live, and Unbl
   );
   await openTribeChat(ivoPage, 'Sunrise Ridge Hike');
   await waitForText(ivoPage, 'See you at the gate');
-  await miraPage.getByRole('tab', {name: 'Explore'}).click();
+  await selectTab(miraPage, 'Explore');
   await pressButton(miraPage, 'Profile');
 
   const descriptionField = miraPage.getByRole('textbox', {

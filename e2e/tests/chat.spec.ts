@@ -1,16 +1,18 @@
 import {createChatTribe} from '@samewhere/server/test/chatFixtures';
 import {expect, goOffline, goOnline, pickPhoto, test} from '../harness';
+import {
+  getButton,
+  getComposer,
+  pressAndHold,
+  selectTab,
+  sendComposerText,
+} from '../harness/controls';
 import {readStoredText} from '../harness/deviceStorage';
 import {
   chooseMessageAction,
   getChatText,
-  getComposer,
   openTribeChat,
-  pressAndHold,
-  sendChatText,
-} from '../harness/tribeChat';
-
-const getButton = (page, name) => page.getByRole('button', {name, exact: true});
+} from '../harness/tribes';
 
 test('acceptance check 12: two unread messages badge the Tribes tab live, and opening the tribe clears it', async ({
   openApp,
@@ -21,7 +23,7 @@ test('acceptance check 12: two unread messages badge the Tribes tab live, and op
   } = await createChatTribe(fixtures, ['Ines', 'Lena']);
   await ines.sendMessage('Gate 4 at 19:30');
   const page = await openApp({user: lena});
-  await page.getByRole('tab', {name: 'Tribes, 1 unread'}).click();
+  await selectTab(page, 'Tribes, 1 unread');
 
   await ines.sendMessage('Bring a torch');
   const mistake = await ines.sendMessage('Wrong chat');
@@ -68,7 +70,7 @@ test('two members see typing, mentions, links, replies, reactions, pins and dele
   );
 
   const text = 'I have two spare seats';
-  await sendChatText(tomasPage, text);
+  await sendComposerText(tomasPage, text);
   await chooseMessageAction(inesPage, text, 'Copy text');
   await expect
     .poll(() => inesPage.evaluate(() => navigator.clipboard.readText()))
@@ -89,7 +91,7 @@ test('two members see typing, mentions, links, replies, reactions, pins and dele
 
   await chooseMessageAction(inesPage, text, 'Pin message');
   await chooseMessageAction(inesPage, text, 'Reply');
-  await sendChatText(inesPage, 'One for me, please');
+  await sendComposerText(inesPage, 'One for me, please');
   await expect(getButton(tomasPage, /Pinned.*two spare seats/)).toBeVisible();
   await expect(
     getButton(tomasPage, /Reply to .*Tomas.*two spare seats/),
@@ -166,7 +168,7 @@ test('history, an unsent message and the draft survive an offline restart, and t
   await expect.poll(readStorage).toMatch(/senders\W+userId/);
 
   await goOffline(page);
-  await sendChatText(page, 'On my way');
+  await sendComposerText(page, 'On my way');
   await expect(page.getByText('Not sent')).toBeVisible();
   await getComposer(page).fill('Half a thought');
   await expect.poll(readStorage).toContain('Half a thought');
@@ -212,7 +214,7 @@ test('a member is told why a message is too long, refused, held or restricted, a
   await expect(getComposer(page)).toHaveValue('a'.repeat(2001));
 
   await Promise.all([1, 2, 3, 4, 5].map(() => ivo.sendMessage('Anyone?')));
-  await sendChatText(page, 'Anyone?');
+  await sendComposerText(page, 'Anyone?');
   await expect(
     page.getByText("You've just sent this several times."),
   ).toBeVisible();
@@ -221,7 +223,7 @@ test('a member is told why a message is too long, refused, held or restricted, a
   await expect.poll(ines.listHistory).toHaveLength(4);
   await expect(page.getByText('Not sent')).toBeHidden();
 
-  await sendChatText(page, 'Map: example.com/ridge');
+  await sendComposerText(page, 'Map: example.com/ridge');
   await expect(
     page.getByText('Links from new members are checked first.'),
   ).toBeVisible();

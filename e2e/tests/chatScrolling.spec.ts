@@ -3,7 +3,7 @@ import {
   postNumberedMessages,
 } from '@samewhere/server/test/chatFixtures';
 import {expect, test} from '../harness';
-import {getChatText, openTribeChat} from '../harness/tribeChat';
+import {getChatText, openTribeChat} from '../harness/tribes';
 
 test('a reply jumps to an unloaded source, and the unread and latest buttons lead back', async ({
   openApp,

@@ -1,7 +1,7 @@
-import {createEventScenario} from '@samewhere/server/test/discoveryScenario';
+import {createEventScenario} from '@samewhere/server/test/discoveryFixtures';
 import {expect, test} from '../harness';
-import {getButton} from '../harness/accounts';
-import {expectTopCard, selectTab} from '../harness/explore';
+import {getButton, selectTab} from '../harness/controls';
+import {expectTopCard} from '../harness/explore';
 
 /** Maya and Rafa each have the other's card on screen. */
 async function openExplorePair({openApp, fixtures}, activeMode) {

@@ -1,9 +1,6 @@
 import type {Page} from '@playwright/test';
-import {
-  buildEventRequest,
-  createCityUsers,
-  editEvent,
-} from '@samewhere/server/test/eventHelpers';
+import {createCityUsers, editEvent} from '@samewhere/server/test/eventFixtures';
+import {buildEventRequest} from '@samewhere/server/test/requests';
 import {
   expect,
   goOffline,
@@ -12,17 +9,16 @@ import {
   pickPhoto,
   test,
 } from '../harness';
+import {getButton, getVisibleText, selectTab} from '../harness/controls';
 import {
   buildEventLink,
   fillEventBasics,
   fillEventLogistics,
-  getButton,
-  getVisibleText,
   openHostedEvents,
 } from '../harness/events';
 
 async function openReviewCard(page: Page, title: string | RegExp) {
-  await page.getByRole('tab', {name: 'You'}).click();
+  await selectTab(page, 'You');
   await getButton(page, /^Admin review/).click();
   await page.getByRole('tab', {name: /^Events, \d/}).click();
   return page.getByRole('group', {name: title});

@@ -1,17 +1,22 @@
 import {readFile} from 'node:fs/promises';
 import type {Page} from '@playwright/test';
 import {
-  buildEventRequest,
   countAttendances,
   createCityUsers,
-} from '@samewhere/server/test/eventHelpers';
+} from '@samewhere/server/test/eventFixtures';
+import {buildEventRequest} from '@samewhere/server/test/requests';
+import {TEST_CITIES} from '@samewhere/server/test/testDatabase';
 import {expect, goOffline, goOnline, readSharedLink, test} from '../harness';
+import {selectCity} from '../harness/accounts';
 import {
-  buildEventLink,
   getButton,
-  getFutureDate,
   getVisibleText,
-} from '../harness/events';
+  pressButton,
+  selectTab,
+  waitForText,
+} from '../harness/controls';
+import {buildEventLink, getFutureDate} from '../harness/events';
+import {expectTopCard} from '../harness/explore';
 
 async function chooseIntent(page: Page, name: string) {
   await getButton(page, 'Join event').click();
@@ -32,6 +37,33 @@ test('acceptance check 2: an empty city shows the empty state and Create event',
   await getButton(page, 'Close').click();
   await getButton(page, 'Lisbon, change city').click();
   await expect(page.getByRole('textbox')).toBeVisible();
+});
+
+test('changing the city reloads Events and Explore', async ({
+  server,
+  fixtures,
+  openApp,
+}) => {
+  const {host, guest} = await createCityUsers(server);
+  const event = await fixtures.createApprovedEvent({host});
+  await fixtures.joinEvent([host, guest], event.id);
+  await fixtures.createApprovedEvent({
+    title: 'Dockside Walk',
+    cityId: TEST_CITIES.liverpool.id,
+  });
+  const page = await openApp({user: guest});
+  await selectTab(page, 'Explore');
+  await expectTopCard(page, host.displayName);
+
+  await selectTab(page, 'Events');
+  await pressButton(page, 'Lisbon, change city');
+  await selectCity(page, 'Liverpool');
+  await pressButton(page, 'Switch to Liverpool');
+
+  await expect(getButton(page, /Dockside Walk/)).toBeVisible();
+  await expect(getButton(page, /Rooftop Jazz/)).toBeHidden();
+  await selectTab(page, 'Explore');
+  await waitForText(page, 'Join an event to see people.');
 });
 
 test('filters by several categories and by date, and clears a filter that matches nothing', async ({
@@ -110,7 +142,7 @@ test("acceptance check 4: joining with an intent raises the count and adds the u
   await getButton(page, 'Back').click();
   await getButton(page, 'Back').click();
   await expect(getButton(page, /Rooftop Jazz.*2 going.*Going/)).toBeVisible();
-  await page.getByRole('tab', {name: 'Tribes'}).click();
+  await selectTab(page, 'Tribes');
   await expect(
     page.getByRole('heading', {name: 'Tribes', exact: true}),
   ).toBeVisible();

@@ -1,15 +1,10 @@
 import {
   createEventScenario,
   listExploreUserIds,
-} from '@samewhere/server/test/discoveryScenario';
+} from '@samewhere/server/test/discoveryFixtures';
 import {expect, goOffline, goOnline, test} from '../harness';
-import {getButton} from '../harness/accounts';
-import {
-  expectTopCard,
-  getTopCard,
-  selectTab,
-  swipeTopCard,
-} from '../harness/explore';
+import {getButton, selectTab} from '../harness/controls';
+import {expectTopCard, getTopCard, swipeTopCard} from '../harness/explore';
 
 const SOCIAL_ONLY = {social: true, romantic: false};
 

@@ -1,6 +1,6 @@
-import {createEventScenario} from '@samewhere/server/test/discoveryScenario';
+import {createEventScenario} from '@samewhere/server/test/discoveryFixtures';
 import {expect, test} from '../harness';
-import {getButton} from '../harness/accounts';
+import {getButton, getVisibleText} from '../harness/controls';
 
 test('a group forms live for the people waiting, and a member can leave and ask for another', async ({
   openApp,
@@ -17,8 +17,6 @@ test('a group forms live for the people waiting, and a member can leave and ask 
     await getButton(page, /^Finding your group/).click();
     return page;
   }
-  const getVisibleText = (page, text) =>
-    page.getByText(text).filter({visible: true});
 
   const maya = await openWaitingScreen('Maya');
   await expect(getVisibleText(maya, 'Waiting for 2 more people')).toBeVisible();

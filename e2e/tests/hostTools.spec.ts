@@ -1,25 +1,21 @@
-import type {Page} from '@playwright/test';
 import {createChatTribe} from '@samewhere/server/test/chatFixtures';
-import {reportTribeMessage} from '@samewhere/server/test/tribeFixtures';
+import {reportMessage} from '@samewhere/server/test/safetyFixtures';
 import {expect, test} from '../harness';
-import {getButton} from '../harness/accounts';
 import {
+  getButton,
+  getComposer,
   navigateBack,
+  pressButton,
+  sendComposerText,
+  waitForText,
+} from '../harness/controls';
+import {
   openTribeChat,
   openTribeDetails,
   openTribeModeration,
-  pressButton,
-  waitForText,
 } from '../harness/tribes';
 
 const TRIBE_NAME = 'Ridge Walkers';
-
-const getComposer = (page: Page) => page.getByLabel('Message the tribe');
-
-async function sendMessage(page: Page, text: string) {
-  await getComposer(page).fill(text);
-  await pressButton(page, 'Send');
-}
 
 test("shows a promotion, demotion, timeout and ban on the member's open chat", async ({
   fixtures,
@@ -109,7 +105,7 @@ test("applies blocked words, slow mode and moderators-only posting to the member
   await pressButton(hostPage, 'Done');
   await waitForText(hostPage, '1 word');
 
-  await sendMessage(memberPage, 'Is resale allowed?');
+  await sendComposerText(memberPage, 'Is resale allowed?');
   await waitForText(memberPage, 'Only you can see this');
   await expect(hostPage.getByRole('group', {name: 'Yuki'})).toContainText(
     'Blocked word',
@@ -145,7 +141,7 @@ test('keeps, removes, times out and bans from the queue when the author has bloc
     'Cheap passes',
     'More cheap passes',
   ]) {
-    await reportTribeMessage(reporters, (await author.sendMessage(text)).id);
+    await reportMessage(reporters, (await author.sendMessage(text)).id);
   }
   const [hostPage, authorPage] = await Promise.all(
     [host, author].map(user => openApp({user})),

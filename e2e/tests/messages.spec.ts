@@ -6,17 +6,20 @@ import {
   pickDateTime,
   test as baseTest,
 } from '../harness';
-import {getButton} from '../harness/accounts';
+import {
+  getButton,
+  getComposer,
+  selectTab,
+  sendComposerText,
+} from '../harness/controls';
 import {
   autoHideNotifications,
-  getComposer,
   getMessage,
   openConversation,
   selectMenuAction,
-  sendPrivateMessage,
   waitForPublicKey,
 } from '../harness/conversations';
-import {expectTopCard, getTopCard, selectTab} from '../harness/explore';
+import {expectTopCard, getTopCard} from '../harness/explore';
 
 const SENT_CAPTION = /^Sent \d/;
 const SENDING_CAPTION = "Sending when you're both online";
@@ -95,8 +98,8 @@ test('acceptance check 8: delivers "hi" and keeps neither text nor ciphertext on
   ).toBeVisible();
   expect((await ines.api.listConnections()).items).toEqual([]);
 
-  await sendPrivateMessage(mayaPage, 'hi');
-  await sendPrivateMessage(mayaPage, 'the zebra umbrella is mine');
+  await sendComposerText(mayaPage, 'hi');
+  await sendComposerText(mayaPage, 'the zebra umbrella is mine');
 
   await expect(mayaPage.getByText(SENT_CAPTION)).toBeVisible();
   await expect(
@@ -104,7 +107,7 @@ test('acceptance check 8: delivers "hi" and keeps neither text nor ciphertext on
   ).toBeVisible();
   await openConversation(inesPage, 'Maya');
   await expect(getMessage(inesPage, 'Maya: hi')).toBeVisible();
-  await sendPrivateMessage(inesPage, 'hello');
+  await sendComposerText(inesPage, 'hello');
   await expect(getMessage(mayaPage, 'Ines: hello')).toBeVisible();
   await expect(mayaPage.getByText('Online', {exact: true})).toBeVisible();
   await getButton(inesPage, 'Back').click();
@@ -136,7 +139,7 @@ test('acceptance check 9: shows sending until the recipient comes online, across
   await connectPair();
   await goOffline(inesPage);
   await openConversation(mayaPage, 'Ines');
-  await sendPrivateMessage(mayaPage, 'Milk or no milk?');
+  await sendComposerText(mayaPage, 'Milk or no milk?');
   await expect(mayaPage.getByText(SENDING_CAPTION)).toBeVisible();
   await mayaPage.reload();
   await openConversation(mayaPage, 'Ines');
@@ -149,7 +152,7 @@ test('acceptance check 9: shows sending until the recipient comes online, across
   await expect(getMessage(inesPage, 'Maya: Milk or no milk?')).toBeVisible();
 
   await goOffline(inesPage);
-  await sendPrivateMessage(inesPage, 'No milk');
+  await sendComposerText(inesPage, 'No milk');
   await expect(inesPage.getByText('Not sent', {exact: true})).toBeVisible();
   await goOnline(inesPage);
   await expect(inesPage.getByText('Online', {exact: true})).toBeVisible();
@@ -170,7 +173,7 @@ test('acceptance check 10: a block hides both people and stops messages, and a r
   await expectTopCard(inesPage, 'Maya');
   await openAttendees(mayaPage);
   await getButton(mayaPage, 'Message Ines').click();
-  await sendPrivateMessage(mayaPage, 'hi');
+  await sendComposerText(mayaPage, 'hi');
   await openConversation(inesPage, 'Maya');
   await expect(getMessage(inesPage, 'Maya: hi')).toBeVisible();
 
@@ -237,7 +240,7 @@ test('sends an edited opener as a request, and a decline stays silent', async ({
   await expect(inesPage.getByText('No messages yet')).toBeVisible();
 
   await openConversation(mayaPage, 'Ines');
-  await sendPrivateMessage(mayaPage, 'Still keen?');
+  await sendComposerText(mayaPage, 'Still keen?');
   await expect(mayaPage.getByText(SENDING_CAPTION)).toBeVisible();
   await expect(getButton(mayaPage, /Ines.*Request sent/)).toBeVisible();
 });
@@ -314,7 +317,7 @@ test('asks before resending to a reinstalled phone, whose safety number is new',
   await expect(getButton(mayaPage, 'Clear verification')).toBeVisible();
   await getButton(mayaPage, 'Back').click();
   await goOffline(inesPage);
-  await sendPrivateMessage(mayaPage, 'Still on for Friday?');
+  await sendComposerText(mayaPage, 'Still on for Friday?');
   await expect(mayaPage.getByText(SENDING_CAPTION)).toBeVisible();
 
   const reinstalledPage = await openApp({user: ines});
@@ -343,7 +346,7 @@ test('opens a long conversation at its end and loads earlier pages on scrolling'
   await connectPair();
   await openConversation(mayaPage, 'Ines');
   for (let number = 1; number <= 50; number++) {
-    await sendPrivateMessage(mayaPage, `Note ${number}`);
+    await sendComposerText(mayaPage, `Note ${number}`);
   }
   await expect(getMessage(mayaPage, 'You: Note 50')).toBeInViewport();
 

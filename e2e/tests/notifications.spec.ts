@@ -1,8 +1,13 @@
 import {randomUUID} from 'node:crypto';
 import {createEventChat} from '@samewhere/server/test/safetyFixtures';
 import {emitPush, expect, test} from '../harness';
-import {getBell, matchSentence} from '../harness/safety';
-import {openTribesTab, pressButton, waitForText} from '../harness/tribes';
+import {
+  matchSentence,
+  pressButton,
+  selectTab,
+  waitForText,
+} from '../harness/controls';
+import {getBell} from '../harness/safety';
 
 test('the bell counts live, and each row opens its subject and clears its badge', async ({
   openApp,
@@ -24,7 +29,7 @@ test('the bell counts live, and each row opens its subject and clears its badge'
     await pressButton(page, 'Back');
   }
   await expectUnreadCount(1);
-  await openTribesTab(page);
+  await selectTab(page, 'Tribes');
   await waitForText(page, 'Sunrise Ridge Hike');
 
   await ivo.sendMessage('Gate 4 at 19:30!');

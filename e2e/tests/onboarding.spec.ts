@@ -1,4 +1,5 @@
-import {generateEmail, signInByEmail} from '@samewhere/server/test/accounts';
+import {signInByEmail} from '@samewhere/server/test/accountFixtures';
+import {generateEmail} from '@samewhere/server/test/fixtures';
 import {
   createPhotoFile,
   createVideoFile,
@@ -12,12 +13,12 @@ import {
   test,
 } from '../harness';
 import {
-  getButton,
   openMediaStep,
   pickFromLibrary,
   signInOnScreen,
   submitAboutStep,
 } from '../harness/accounts';
+import {getButton} from '../harness/controls';
 
 const createPhoto = async () => ({
   name: 'photo.jpg',
@@ -97,19 +98,17 @@ test('signs up from Welcome to Events, through a failed upload and a restart', a
   ).toBeVisible();
   const {api} = await signInByEmail(server, email);
   const getProfile = async () => (await api.getAccount()).profile;
-  await expect
-    .poll(getProfile)
-    .toMatchObject({
-      publicKey: expect.any(String),
-      displayName: 'Noor',
-      birthDate: '2000-05-10',
-      bio: 'Happiest uphill.',
-      city: {name: 'Liverpool'},
-      photos: {length: 2},
-      video: {width: 96},
-      modes: {social: true, romantic: true},
-      activeMode: 'romantic',
-    });
+  await expect.poll(getProfile).toMatchObject({
+    publicKey: expect.any(String),
+    displayName: 'Noor',
+    birthDate: '2000-05-10',
+    bio: 'Happiest uphill.',
+    city: {name: 'Liverpool'},
+    photos: {length: 2},
+    video: {width: 96},
+    modes: {social: true, romantic: true},
+    activeMode: 'romantic',
+  });
 });
 
 test('explains a denied permission and a video over the limit', async ({

@@ -1,11 +1,11 @@
-import {createEventScenario} from '@samewhere/server/test/discoveryScenario';
+import {createEventScenario} from '@samewhere/server/test/discoveryFixtures';
 import {
   createPhotoFile,
   createVideoFile,
 } from '@samewhere/server/test/mediaFiles';
 import {expect, test} from '../harness';
-import {getButton} from '../harness/accounts';
-import {expectTopCard, selectTab, swipeTopCard} from '../harness/explore';
+import {getButton, selectTab} from '../harness/controls';
+import {expectTopCard, swipeTopCard} from '../harness/explore';
 
 async function addProfileMedia({api}) {
   const photos = await Promise.all(

@@ -2,14 +2,13 @@ import {createChatTribe} from '@samewhere/server/test/chatFixtures';
 import {createHeicFile} from '@samewhere/server/test/mediaFiles';
 import {expect, test} from '../harness';
 import {
-  getButton,
   openMediaStep,
   pickFromLibrary,
   signInOnScreen,
   signOutOnScreen,
 } from '../harness/accounts';
+import {getButton, selectTab} from '../harness/controls';
 import {getBell} from '../harness/safety';
-import {openTribesTab} from '../harness/tribes';
 
 /** Returns the characters of `text`, without spaces, in the order in which the element draws them. */
 function readVisualOrder(locator, text) {
@@ -58,7 +57,7 @@ for (const [senderName, text] of [
       );
     }
 
-    await openTribesTab(page);
+    await selectTab(page, 'Tribes');
     await expectLeftToRight(text);
     await getBell(page).click();
     await expectLeftToRight('mentioned you');
@@ -86,7 +85,7 @@ for (const [timezoneId, time] of [
     await expect(page.getByText(/Use a JPEG or PNG photo/)).toBeVisible();
     await getButton(page, 'Remove photo 1').click();
     await getButton(page, 'Show me events').click();
-    await page.getByRole('tab', {name: 'You'}).click();
+    await selectTab(page, 'You');
     await getButton(page, /Edit profile/).click();
 
     await expect(page.getByText('10 May 2000')).toBeVisible();
@@ -122,12 +121,12 @@ test("discards the previous account's tribes response when it arrives in the nex
     },
   );
   await signInOnScreen(page, server, mira.email);
-  await page.getByRole('tab', {name: 'Tribes, 1 unread'}).click();
+  await selectTab(page, 'Tribes, 1 unread');
   await expect.poll(() => delayedRoutes.length).toBeGreaterThan(0);
   await signOutOnScreen(page);
   isDelaying = false;
   await signInOnScreen(page, server, lena.email);
-  await openTribesTab(page);
+  await selectTab(page, 'Tribes');
   await expect(page.getByText('Book Club')).toBeVisible();
 
   await Promise.all(

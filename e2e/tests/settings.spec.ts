@@ -1,10 +1,9 @@
-import {
-  findTablesContaining,
-  PROFILE_INPUT,
-} from '@samewhere/server/test/accounts';
+import {findTablesContaining} from '@samewhere/server/test/accountFixtures';
+import {PROFILE_INPUT} from '@samewhere/server/test/fixtures';
 import {createPhotoFile} from '@samewhere/server/test/mediaFiles';
 import {expect, goOffline, goOnline, test} from '../harness';
-import {getButton, selectCity} from '../harness/accounts';
+import {selectCity} from '../harness/accounts';
+import {getButton, selectTab} from '../harness/controls';
 
 const getProfile = async user => (await user.api.getAccount()).profile;
 
@@ -23,7 +22,7 @@ test('saves an edited profile with reordered photos, and asks before discarding 
     body: {...PROFILE_INPUT, photoIds: [first, second, third]},
   });
   const page = await openApp({user});
-  await page.getByRole('tab', {name: 'You'}).click();
+  await selectTab(page, 'You');
   await getButton(page, 'Edit profile').click();
 
   await page.getByRole('textbox', {name: 'Name'}).fill('Mira Rose');
@@ -110,7 +109,7 @@ test('deletes the account in the app after a confirmation', async ({
 }) => {
   const user = await fixtures.createUser();
   const page = await openApp({user});
-  await page.getByRole('tab', {name: 'You'}).click();
+  await selectTab(page, 'You');
   await getButton(page, 'Delete account').click();
   await page
     .getByRole('switch', {name: 'Also erase my tribe messages'})

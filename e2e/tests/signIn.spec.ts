@@ -2,9 +2,10 @@ import {
   generatePublicKey,
   getIncorrectCode,
   signInByEmail,
-} from '@samewhere/server/test/accounts';
+} from '@samewhere/server/test/accountFixtures';
 import {expect, goOffline, goOnline, test} from '../harness';
-import {getButton, signInOnScreen, signOutOnScreen} from '../harness/accounts';
+import {signInOnScreen, signOutOnScreen} from '../harness/accounts';
+import {getButton, selectTab} from '../harness/controls';
 
 test('signs in after a mistyped address, an unreachable server, a wrong code and Resend', async ({
   fixtures,
@@ -94,7 +95,7 @@ test("shows the next account nothing from the previous one's cache, also after a
 
   await goOffline(page);
   await page.reload();
-  await page.getByRole('tab', {name: 'You'}).click();
+  await selectTab(page, 'You');
   await expect(page.getByText(lena.email)).toBeVisible();
   await expect(page.getByText(/Secret Supper|Mira/)).toHaveCount(0);
 });

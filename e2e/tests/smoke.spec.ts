@@ -1,3 +1,4 @@
+import {listUserSockets} from '@samewhere/server/features/conversations/userSockets';
 import {expect, goOffline, goOnline, test} from '../harness';
 
 test('keeps the session across a restart with no network, then reconnects', async ({
@@ -5,8 +6,10 @@ test('keeps the session across a restart with no network, then reconnects', asyn
   openApp,
   server,
 }) => {
-  const countSockets = () => server.context.realtime.io.engine.clientsCount;
-  const page = await openApp({user: await fixtures.createUser()});
+  const user = await fixtures.createUser();
+  const countSockets = async () =>
+    (await listUserSockets(server.context, [user.userId])).length;
+  const page = await openApp({user});
   const eventsTab = page.getByRole('tab', {name: 'Events'});
   await expect(eventsTab).toBeVisible();
   await expect.poll(countSockets).toBe(1);

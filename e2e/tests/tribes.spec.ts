@@ -13,15 +13,15 @@ import {
   readSharedLink,
   test,
 } from '../harness';
-import {getButton, openMediaStep, signInOnScreen} from '../harness/accounts';
+import {openMediaStep, signInOnScreen} from '../harness/accounts';
 import {
-  getTribeRow,
+  getButton,
   navigateBack,
-  openTribeDetails,
-  openTribesTab,
   pressButton,
+  selectTab,
   waitForText,
-} from '../harness/tribes';
+} from '../harness/controls';
+import {getTribeRow, openTribeDetails} from '../harness/tribes';
 
 test('creates a tribe that another user discovers, joins, and sees edited and closed', async ({
   fixtures,
@@ -35,7 +35,7 @@ test('creates a tribe that another user discovers, joins, and sees edited and cl
   const ownerPage = await openApp({user: owner});
   const nameField = ownerPage.getByRole('textbox', {name: 'Tribe name'});
 
-  await openTribesTab(ownerPage);
+  await selectTab(ownerPage, 'Tribes');
   await pressButton(ownerPage, 'Create tribe');
   await nameField.fill('Ca');
   await pressButton(ownerPage, 'Create tribe');
@@ -62,7 +62,7 @@ test('creates a tribe that another user discovers, joins, and sees edited and cl
   ).toMatchObject([{name: 'Café Crawl', cover: {id: expect.any(String)}}]);
 
   const memberPage = await openApp({user: member});
-  await openTribesTab(memberPage);
+  await selectTab(memberPage, 'Tribes');
   await waitForText(memberPage, 'No tribes yet');
   await pressButton(memberPage, 'See all open tribes');
   await expect(getButton(memberPage, 'Join Open Mic Crew')).toBeVisible();

@@ -1,7 +1,7 @@
 import {writeFile} from 'node:fs/promises';
 import path from 'node:path';
 import {expect, test} from 'vitest';
-import {signInByEmail} from '../test/accounts';
+import {signInByEmail} from '../test/accountFixtures';
 import {createTestDeployment} from '../test/processFixtures';
 
 const GEONAMES_LINE =

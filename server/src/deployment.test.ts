@@ -2,12 +2,13 @@ import {spawnSync} from 'node:child_process';
 import {cp} from 'node:fs/promises';
 import path from 'node:path';
 import {expect, test} from 'vitest';
-import {PROFILE_INPUT, signInByEmail} from '../test/accounts';
+import {signInByEmail} from '../test/accountFixtures';
 import {connectChatMember} from '../test/chatFixtures';
+import {PROFILE_INPUT} from '../test/fixtures';
 import {findFreePort} from '../test/freePort';
 import {createHttpApi} from '../test/httpApi';
 import {REDIS_URL} from '../test/instancePair';
-import {createPhotoFile, downloadFile} from '../test/mediaFiles';
+import {downloadFile, uploadPhoto} from '../test/mediaFiles';
 import {createTestDeployment, runProgram} from '../test/processFixtures';
 import {createEmptyDatabase, runStatement} from '../test/testDatabase';
 import {DAY_MS} from './infrastructure/durations';
@@ -18,7 +19,7 @@ const HAS_PG_DUMP = spawnSync('pg_dump', ['--version']).status === 0;
 
 async function signUpWithPhoto(server, profileFields) {
   const user = await signInByEmail(server);
-  const photo = await user.api.uploadFile(await createPhotoFile());
+  const photo = await uploadPhoto(user);
   await user.api.saveProfile({
     body: {...PROFILE_INPUT, ...profileFields, photoIds: [photo.id]},
   });

@@ -7,6 +7,8 @@ import type {
 } from '@samewhere/contract';
 import {FLOOD_LIMIT} from '../src/features/chat/sending/rateRules';
 import type {Fixtures, TestUser} from './fixtures';
+import {listAllItems} from './requests';
+import {createTestTribe} from './tribeFixtures';
 
 export type ChatMember = Awaited<ReturnType<typeof connectChatMember>>;
 type MessageFields = Partial<ClientEventInput<'tribe:message'>>;
@@ -42,16 +44,12 @@ export async function connectChatMember(
       socket.listPayloads('tribe:message').flatMap(({messages}) => messages),
     /** The whole history, oldest first. */
     async listHistory() {
-      const messages: TribeMessage[] = [];
-      let cursor: string | undefined;
-      do {
-        const page = await user.api.listTribeMessages({
+      const messages = await listAllItems(cursor =>
+        user.api.listTribeMessages({
           params: {tribeId},
           query: {cursor, limit: 100},
-        });
-        messages.push(...page.items);
-        cursor = page.nextCursor ?? undefined;
-      } while (cursor);
+        }),
+      );
       return messages.reverse();
     },
     async getListItem() {
@@ -70,9 +68,7 @@ export async function createChatTribe<
   name = 'Sunrise Ridge Hike',
 ) {
   const owner = await fixtures.createUser({displayName: ownerName});
-  const {id: tribeId} = await owner.api.createTribe({
-    body: {name, description: '', visibility: 'open'},
-  });
+  const {id: tribeId} = await createTestTribe(owner, {name});
   const members = await Promise.all([
     connectChatMember(owner, tribeId),
     ...memberNames.map(async displayName => {

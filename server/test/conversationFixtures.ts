@@ -1,11 +1,12 @@
 import {randomBytes, randomUUID} from 'node:crypto';
 import type {Conversation} from '@samewhere/contract';
 import sql from 'sql-template-tag';
+import {generatePublicKey} from './accountFixtures';
 import type {Fixtures, TestUser} from './fixtures';
 import type {TestServer} from './testServer';
 
 export async function registerRandomKey(user: TestUser) {
-  const publicKey = randomBytes(32).toString('base64');
+  const publicKey = generatePublicKey();
   await user.api.registerPublicKey({body: {publicKey}});
   return publicKey;
 }

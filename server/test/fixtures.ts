@@ -11,6 +11,18 @@ import {connectTestSocket} from './testSocket';
 export type Fixtures = ReturnType<typeof createFixtures>;
 export type TestUser = Awaited<ReturnType<Fixtures['createUser']>>;
 
+export const PROFILE_INPUT: ProfileInput = {
+  displayName: 'Mira',
+  birthDate: '1995-05-10',
+  cityId: TEST_CITIES.lisbon.id,
+  bio: '',
+  photoIds: [],
+  modes: {social: true, romantic: false},
+  activeMode: 'social',
+};
+
+export const generateEmail = () => `${randomUUID()}@example.com`;
+
 interface AccountOptions {
   role?: 'user' | 'admin';
   email?: string;
@@ -27,7 +39,7 @@ export function createFixtures(
   /** Creates a signed-in account that has no profile. */
   async function createAccount({
     role = 'user',
-    email = `${randomUUID()}@example.com`,
+    email = generateEmail(),
   }: AccountOptions = {}) {
     const userId = randomUUID();
     const sessionId = randomUUID();
@@ -54,13 +66,8 @@ export function createFixtures(
     ...profileFields
   }: AccountOptions & Partial<ProfileInput> = {}) {
     const body: ProfileInput = {
+      ...PROFILE_INPUT,
       displayName: `User ${++userCount}`,
-      birthDate: '1995-05-10',
-      cityId: TEST_CITIES.lisbon.id,
-      bio: '',
-      photoIds: [],
-      modes: {social: true, romantic: false},
-      activeMode: 'social',
       ...profileFields,
     };
     const account = await createAccount({role, email});

@@ -13,6 +13,7 @@ import {
 } from 'mediabunny';
 import sharp from 'sharp';
 import {createH264Encoder} from './h264';
+import type {HttpApi} from './httpApi';
 
 /** The invented ISO 6709 location that `hasLocation` writes into a video. */
 export const VIDEO_LOCATION = '+12.3456-065.4321/';
@@ -54,6 +55,10 @@ export function createPhotoFile({
     .withExifMerge(hasLocation ? {IFD3: location} : {})
     .toFormat(format)
     .toBuffer();
+}
+
+export async function uploadPhoto({api}: {api: HttpApi}) {
+  return api.uploadFile(await createPhotoFile());
 }
 
 /** Returns the file type box that identifies HEIC, followed by padding. */

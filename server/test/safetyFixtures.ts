@@ -5,14 +5,10 @@ import type {
   ReportTargetType,
 } from '@samewhere/contract';
 import {connectChatMember, type ChatMember} from './chatFixtures';
-import type {Fixtures, TestUser} from './fixtures';
+import {PROFILE_INPUT, type Fixtures, type TestUser} from './fixtures';
+import {buildUserRequest} from './requests';
 
 type ApiUser = Pick<TestUser, 'api'>;
-
-/** The `params` of a request about `user`. */
-export const buildUserRequest = ({userId}: {userId: string}) => ({
-  params: {userId},
-});
 
 /** Creates an approved event in a new city, with one attendee per name in its chat. The first is the host. */
 export async function createEventChat<
@@ -41,16 +37,7 @@ export function saveProfileFields(
   fields: Partial<ProfileInput>,
 ) {
   return api.saveProfile({
-    body: {
-      displayName,
-      cityId,
-      birthDate: '1995-05-10',
-      bio: '',
-      photoIds: [],
-      modes: {social: true, romantic: false},
-      activeMode: 'social',
-      ...fields,
-    },
+    body: {...PROFILE_INPUT, displayName, cityId, ...fields},
   });
 }
 
@@ -66,9 +53,15 @@ export function reportTarget(
 }
 
 /** Sends the reports simultaneously. */
-export function reportMessage(reporters: ApiUser[], messageId: string) {
+export function reportMessage(
+  reporters: ApiUser[],
+  messageId: string,
+  fields?: Partial<ReportInput>,
+) {
   return Promise.all(
-    reporters.map(user => reportTarget(user, 'tribe_message', messageId)),
+    reporters.map(user =>
+      reportTarget(user, 'tribe_message', messageId, fields),
+    ),
   );
 }
 

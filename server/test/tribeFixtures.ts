@@ -1,4 +1,4 @@
-import type {ReportReason, TribeInput, TribeRole} from '@samewhere/contract';
+import type {TribeInput, TribeRole} from '@samewhere/contract';
 import sql from 'sql-template-tag';
 import type {Queryable} from '../src/infrastructure/database/database';
 import type {TestUser} from './fixtures';
@@ -46,19 +46,6 @@ export function setTribeRole(
     params: {tribeId, userId},
     body: {role},
   });
-}
-
-export async function reportTribeMessage(
-  reporters: TestUser[],
-  messageId: string,
-  reason: ReportReason = 'spam',
-  text = '',
-) {
-  for (const reporter of reporters) {
-    await reporter.api.createReport({
-      body: {targetType: 'tribe_message', targetId: messageId, reason, text},
-    });
-  }
 }
 
 export async function getModerationNotification(user: TestUser) {

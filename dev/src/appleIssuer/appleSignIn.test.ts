@@ -2,10 +2,11 @@ import {randomUUID} from 'node:crypto';
 import {
   createSessionClient,
   findTablesContaining,
-  generateEmail,
-  listOutcomes,
   signInByEmail,
-} from '@samewhere/server/test/accounts';
+} from '@samewhere/server/test/accountFixtures';
+import {generateEmail} from '@samewhere/server/test/fixtures';
+import {listOutcomes} from '@samewhere/server/test/requests';
+import {suspendUser} from '@samewhere/server/test/safetyFixtures';
 import {startSuiteServer} from '@samewhere/server/test/suiteServer';
 import {afterAll, expect, test} from 'vitest';
 import {startAppleIssuer} from './issuer';
@@ -132,9 +133,7 @@ test('keeps a suspension for both identities of a deleted account', async () => 
   const {api, email, userId} = await server.fixtures.createUser();
   const sub = randomUUID();
   await signIn({sub, email, email_verified: true});
-  await (
-    await server.fixtures.getAdmin()
-  ).api.suspendUser({params: {userId}, body: {reason: 'Spam'}});
+  await suspendUser(await server.fixtures.getAdmin(), {userId}, 'Spam');
 
   await api.deleteAccount();
 

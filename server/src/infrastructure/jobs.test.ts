@@ -1,8 +1,8 @@
 import sql from 'sql-template-tag';
 import {expect, test, vi} from 'vitest';
 import {z} from 'zod';
-import {signInByEmail} from '../../test/accounts';
-import {createPhotoFile, listStoredFiles} from '../../test/mediaFiles';
+import {signInByEmail} from '../../test/accountFixtures';
+import {listStoredFiles, uploadPhoto} from '../../test/mediaFiles';
 import {startSuiteServer} from '../../test/suiteServer';
 import {DAY_MS, HOUR_MS, MINUTE_MS} from './durations';
 import {createJobRunner, enqueueJob} from './jobs';
@@ -64,7 +64,7 @@ test('leaves a job to an instance that knows it, and retries it a minute after a
 
 test('purges expired codes, nonces, sessions and unattached uploads on its own timer', async () => {
   const user = await signInByEmail(server);
-  await user.api.uploadFile(await createPhotoFile());
+  await uploadPhoto(user);
   await database.execute(sql`INSERT INTO apple_nonces VALUES ('nonce', now())`);
   const countRecords = async () => ({
     ...(await database.queryRow(sql`

@@ -1,7 +1,8 @@
 import sql from 'sql-template-tag';
 import {afterEach, describe, expect, test} from 'vitest';
 import {connectRelayClient} from '../conversationFixtures';
-import {buildUserRequest, suspendUser} from '../safetyFixtures';
+import {buildUserRequest} from '../requests';
+import {suspendUser} from '../safetyFixtures';
 import {
   ACTIVE_USERS,
   allowOnly,

@@ -1,14 +1,11 @@
 import {randomUUID} from 'node:crypto';
 import {connectChatMember} from '../chatFixtures';
 import {registerRandomKey, startConversation} from '../conversationFixtures';
-import {BOTH_MODES, sendConnect} from '../discoveryScenario';
-import {editEvent, uploadCover} from '../eventHelpers';
-import {
-  buildUserRequest,
-  reportMessage,
-  saveProfileFields,
-  suspendUser,
-} from '../safetyFixtures';
+import {BOTH_MODES, sendConnect} from '../discoveryFixtures';
+import {editEvent} from '../eventFixtures';
+import {uploadPhoto} from '../mediaFiles';
+import {buildUserRequest} from '../requests';
+import {reportMessage, saveProfileFields, suspendUser} from '../safetyFixtures';
 import {createTestTribe, joinTestTribe} from '../tribeFixtures';
 import type {Scenario} from './scenario';
 
@@ -27,7 +24,7 @@ async function createPerson(
     initial: `"${displayName[0]}"`,
     bio: `bio-${randomUUID()}`,
     note: `note-${randomUUID()}`,
-    photoId: (await uploadCover(user)).id,
+    photoId: (await uploadPhoto(user)).id,
     publicKey: await registerRandomKey(user),
   };
   const {bio, note, photoId} = profileSecrets;
@@ -48,7 +45,7 @@ async function createPerson(
   // A moderator reads a reported message across a block, but not its author.
   const reportedMessage = await chat.sendMessage('Cheap tickets');
   await reportMessage([callers.member], reportedMessage.id);
-  const imageId = (await uploadCover(user)).id;
+  const imageId = (await uploadPhoto(user)).id;
   const message = await chat.sendMessage(`Written by ${displayName[0]}`, {
     imageId,
   });
@@ -71,7 +68,7 @@ async function createUnreviewedContent({
   const generateContent = async () => ({
     title: `title-${randomUUID()}`,
     description: `description-${randomUUID()}`,
-    coverId: (await uploadCover(host)).id,
+    coverId: (await uploadPhoto(host)).id,
   });
   const pendingContent = {
     ...(await generateContent()),
@@ -128,7 +125,7 @@ export async function createLeakScenario(scenario: Scenario) {
   const interest = await sendConnect(admirer, attendee, 'romantic');
 
   const author = await connectChatMember(subject, ids.tribeId);
-  const imageId = (await uploadCover(subject)).id;
+  const imageId = (await uploadPhoto(subject)).id;
   const removedMessage = await author.sendMessage('Regretted at once', {
     imageId,
   });

@@ -1,6 +1,6 @@
 import {serverEvents} from '@samewhere/contract';
 import {afterEach, beforeAll, describe, expect, test} from 'vitest';
-import {sendConnect} from '../discoveryScenario';
+import {sendConnect} from '../discoveryFixtures';
 import {createDatabaseSnapshot} from './databaseSnapshot';
 import {startGuardServer} from './guardServer';
 import {createLeakScenario} from './leakScenario';

@@ -2,8 +2,9 @@ import {randomUUID} from 'node:crypto';
 import {once} from 'node:events';
 import pLimit from 'p-limit';
 import {afterEach, expect, test, vi} from 'vitest';
-import {PROFILE_INPUT, signInByEmail} from '../accounts';
+import {signInByEmail} from '../accountFixtures';
 import {connectChatMember} from '../chatFixtures';
+import {PROFILE_INPUT} from '../fixtures';
 import {startSuiteServer} from '../suiteServer';
 import {createTestTribe} from '../tribeFixtures';
 

@@ -14,7 +14,7 @@ import {
   listExploreUserIds,
   sendConnect,
   sendSkip,
-} from '../discoveryScenario';
+} from '../discoveryFixtures';
 import {
   createPhotoFile,
   createVideoFile,
@@ -22,11 +22,8 @@ import {
   listStoredFiles,
   VIDEO_LOCATION,
 } from '../mediaFiles';
-import {
-  buildUserRequest,
-  createEventChat,
-  saveProfileFields,
-} from '../safetyFixtures';
+import {buildUserRequest} from '../requests';
+import {createEventChat, saveProfileFields} from '../safetyFixtures';
 import {startSuiteServer} from '../suiteServer';
 
 const server = await startSuiteServer();

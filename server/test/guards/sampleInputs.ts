@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
-import {generatePublicKey, PROFILE_INPUT} from '../accounts';
-import {buildEventInput} from '../eventHelpers';
+import {generatePublicKey} from '../accountFixtures';
+import {buildEventInput} from '../eventFixtures';
+import {PROFILE_INPUT} from '../fixtures';
 import {APPLE_CREDENTIAL} from './guardServer';
 import type {OperationInput} from './operations';
 import type {Caller, Scenario} from './scenario';

@@ -1,15 +1,12 @@
 import {createSession} from '../../src/features/auth/sessions';
-import {generateEmail, requestSignInCode} from '../accounts';
+import {requestSignInCode} from '../accountFixtures';
 import {connectChatMember} from '../chatFixtures';
 import {registerRandomKey, startConversation} from '../conversationFixtures';
-import {BOTH_MODES} from '../discoveryScenario';
-import {uploadCover} from '../eventHelpers';
-import {
-  buildUserRequest,
-  getReportRequest,
-  reportMessage,
-  suspendUser,
-} from '../safetyFixtures';
+import {BOTH_MODES} from '../discoveryFixtures';
+import {generateEmail} from '../fixtures';
+import {uploadPhoto} from '../mediaFiles';
+import {buildUserRequest} from '../requests';
+import {getReportRequest, reportMessage, suspendUser} from '../safetyFixtures';
 import {createTestTribe, setTribeRole} from '../tribeFixtures';
 import type {GuardServer} from './guardServer';
 
@@ -29,7 +26,7 @@ async function createCallers(server: GuardServer) {
       ...user,
       refreshToken,
       signInCode: await requestSignInCode(server, user.email),
-      photoId: (await uploadCover(user)).id,
+      photoId: (await uploadPhoto(user)).id,
     };
   }
   const email = generateEmail();

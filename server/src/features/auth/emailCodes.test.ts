@@ -2,13 +2,13 @@ import sql from 'sql-template-tag';
 import {expect, onTestFinished, test} from 'vitest';
 import {
   findTablesContaining,
-  generateEmail,
   getIncorrectCode,
-  listOutcomes,
   requestSignInCode,
   signInByEmail,
-} from '../../../test/accounts';
+} from '../../../test/accountFixtures';
+import {generateEmail} from '../../../test/fixtures';
 import {startMailInbox} from '../../../test/mailInbox';
+import {listOutcomes} from '../../../test/requests';
 import {startSuiteServer} from '../../../test/suiteServer';
 import {startTestServer} from '../../../test/testServer';
 import {DAY_MS, HOUR_MS, MINUTE_MS} from '../../infrastructure/durations';

@@ -3,9 +3,9 @@ import {
   createSessionClient,
   findTablesContaining,
   generatePublicKey,
-  listOutcomes,
   signInByEmail,
-} from '../../../test/accounts';
+} from '../../../test/accountFixtures';
+import {listOutcomes} from '../../../test/requests';
 import {startSuiteServer} from '../../../test/suiteServer';
 import {DAY_MS, MINUTE_MS} from '../../infrastructure/durations';
 

@@ -1,17 +1,17 @@
 import {expect, test} from 'vitest';
 import {createChatTribe, readChatAsText} from '../../../test/chatFixtures';
-import {createPhotoFile} from '../../../test/mediaFiles';
+import {uploadPhoto} from '../../../test/mediaFiles';
+import {fetchStatusCode} from '../../../test/requests';
+import {reportMessage} from '../../../test/safetyFixtures';
 import {startSuiteServer} from '../../../test/suiteServer';
 
 const {fixtures} = await startSuiteServer();
-const getStatusCode = async url => (await fetch(url)).status;
-
 async function createChatWithImage(text) {
   const {
     tribeId,
     members: [owner, author, ...readers],
   } = await createChatTribe(fixtures, ['Ines', 'Ivo', 'Lena', 'Noor', 'Tomas']);
-  const upload = await author.api.uploadFile(await createPhotoFile());
+  const upload = await uploadPhoto(author);
   const message = await author.sendMessage(text, {imageId: upload.id});
   const reference = {tribeId, messageId: message.id};
   const reviewMessage = decision =>
@@ -49,7 +49,7 @@ test('withholds a removed message from history, quotes, the preview, the pin and
   expect(await reader.api.getTribe({params: {tribeId}})).toMatchObject({
     pinnedMessageId: null,
   });
-  expect(await getStatusCode(message.image.url)).toBe(404);
+  expect(await fetchStatusCode(message.image.url)).toBe(404);
 });
 
 test("lets an author delete their message repeatedly, and refuses another member and another tribe's owner", async () => {
@@ -82,10 +82,10 @@ test('serves an image until its author has deleted the last message that uses it
   });
 
   await author.removeMessage(message);
-  expect(await getStatusCode(upload.url)).toBe(200);
+  expect(await fetchStatusCode(upload.url)).toBe(200);
 
   await author.removeMessage(secondMessage);
-  expect(await getStatusCode(upload.url)).toBe(404);
+  expect(await fetchStatusCode(upload.url)).toBe(404);
 });
 
 test('shows a held message only to its author, also after it is removed', async () => {
@@ -96,8 +96,8 @@ test('shows a held message only to its author, also after it is removed', async 
   expect(await author.listHistory()).toMatchObject([
     {status: 'held', holdReason: 'link'},
   ]);
-  expect(await getStatusCode(message.image.url)).toBe(200);
-  expect(await getStatusCode(upload.url)).toBe(404);
+  expect(await fetchStatusCode(message.image.url)).toBe(200);
+  expect(await fetchStatusCode(upload.url)).toBe(404);
   expect(await readChatAsText(reader, reference)).not.toContain('Secret');
   await expect(
     reader.sendMessage('Quote', {replyToId: message.id}),
@@ -132,7 +132,7 @@ test('publishes an approved message as new and unread, after those sent while it
   const history = await reader.listHistory();
   expect(history.map(({id}) => id)).toEqual([laterMessage.id, message.id]);
   expect(history[1]).not.toHaveProperty('holdReason');
-  expect(await getStatusCode(history[1].image.url)).toBe(200);
+  expect(await fetchStatusCode(history[1].image.url)).toBe(200);
   expect(await reader.getListItem()).toMatchObject({unreadCount: 1});
 });
 
@@ -140,17 +140,7 @@ test('withholds an auto-hidden message from everyone until it is restored in its
   const {author, readers, reader, message, reference, reviewMessage} =
     await createChatWithImage('Secret text');
 
-  await Promise.all(
-    readers.map(({api}) =>
-      api.createReport({
-        body: {
-          targetType: 'tribe_message',
-          targetId: message.id,
-          reason: 'spam',
-        },
-      }),
-    ),
-  );
+  await reportMessage(readers, message.id);
 
   expect(await author.socket.waitForEvent('tribe:remove')).toMatchObject({
     message: {status: 'hidden', text: ''},
@@ -158,12 +148,12 @@ test('withholds an auto-hidden message from everyone until it is restored in its
   expect(await readChatAsText(author, reference)).not.toMatch(
     /Secret text|media/,
   );
-  expect(await getStatusCode(message.image.url)).toBe(404);
+  expect(await fetchStatusCode(message.image.url)).toBe(404);
 
   await reviewMessage('keep');
 
   await expect
     .poll(() => reader.listLiveMessages().at(-1))
     .toMatchObject({text: 'Secret text', sequence: 1, revision: 3});
-  expect(await getStatusCode(message.image.url)).toBe(200);
+  expect(await fetchStatusCode(message.image.url)).toBe(200);
 });

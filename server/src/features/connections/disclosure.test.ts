@@ -5,7 +5,7 @@ import {
   createEventScenario,
   listExploreUserIds,
   sendConnect,
-} from '../../../test/discoveryScenario';
+} from '../../../test/discoveryFixtures';
 import {startSuiteServer} from '../../../test/suiteServer';
 
 const server = await startSuiteServer();

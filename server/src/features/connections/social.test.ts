@@ -5,8 +5,8 @@ import {
   createEventScenario,
   listExploreUserIds,
   sendConnect,
-  suspendUser,
-} from '../../../test/discoveryScenario';
+} from '../../../test/discoveryFixtures';
+import {suspendUser} from '../../../test/safetyFixtures';
 import {startSuiteServer} from '../../../test/suiteServer';
 import {DAY_MS} from '../../infrastructure/durations';
 
@@ -175,7 +175,7 @@ test('refuses Connect to oneself, a stranger, and anyone unavailable', async () 
     modes: {social: false, romantic: true},
     activeMode: 'romantic',
   });
-  await suspendUser(fixtures, suspended);
+  await suspendUser(await fixtures.getAdmin(), suspended);
   await maya.api.blockUser({params: {userId: amara.userId}});
 
   await expect(sendConnect(amara, amara)).rejects.toMatchObject({
@@ -221,7 +221,7 @@ test('hides the request of a suspended sender', async () => {
   const {amara, maya} = await createPair();
   const {id} = await sendConnect(amara, maya);
 
-  await suspendUser(fixtures, amara);
+  await suspendUser(await fixtures.getAdmin(), amara);
 
   expect(await listRequests(maya)).toMatchObject({items: [], totalCount: 0});
   await expect(answerRequest(maya, id, 'accepted')).rejects.toMatchObject({

@@ -5,8 +5,8 @@ import {
   listExploreUserIds,
   sendConnect,
   sendSkip,
-  suspendUser,
-} from '../../../test/discoveryScenario';
+} from '../../../test/discoveryFixtures';
+import {suspendUser} from '../../../test/safetyFixtures';
 import {startSuiteServer} from '../../../test/suiteServer';
 import {TEST_CITIES} from '../../../test/testDatabase';
 
@@ -113,7 +113,7 @@ test('omits blocked and suspended people from the cards and the counts', async (
   await sendSkip(viewer, blocker);
   await viewer.api.blockUser({params: {userId: blocked.userId}});
   await blocker.api.blockUser({params: {userId: viewer.userId}});
-  await suspendUser(fixtures, suspended);
+  await suspendUser(await fixtures.getAdmin(), suspended);
 
   expect(await listExploreUserIds(viewer)).toEqual([]);
   expect(

@@ -3,7 +3,8 @@ import {
   createEventScenario,
   listExploreUserIds,
   sendSkip,
-} from '../../../test/discoveryScenario';
+} from '../../../test/discoveryFixtures';
+import {listAllItems} from '../../../test/requests';
 import {startSuiteServer} from '../../../test/suiteServer';
 import {DAY_MS, HOUR_MS} from '../../infrastructure/durations';
 
@@ -27,17 +28,14 @@ async function createAttendees(inactiveDayCounts) {
 }
 
 async function readAllPages(viewer, runBetweenPages) {
-  const userIds = [];
-  let cursor;
-  do {
+  const cards = await listAllItems(async cursor => {
     const page = await viewer.api.listExploreCards({
       query: {mode: 'social', limit: 2, cursor},
     });
-    userIds.push(...page.items.map(card => card.userId));
-    cursor = page.nextCursor;
     await runBetweenPages(page.items);
-  } while (cursor);
-  return userIds;
+    return page;
+  });
+  return cards.map(card => card.userId);
 }
 
 test('breaks a tie by activity within 1, 3 and 14 days', async () => {

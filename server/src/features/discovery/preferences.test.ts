@@ -3,7 +3,7 @@ import {
   createEventScenario,
   listExploreUserIds,
   sendConnect,
-} from '../../../test/discoveryScenario';
+} from '../../../test/discoveryFixtures';
 import {startSuiteServer} from '../../../test/suiteServer';
 import {DAY_MS} from '../../infrastructure/durations';
 

@@ -7,6 +7,7 @@ import {
   populationArbitrary,
 } from '../../../test/explorePopulation';
 import {listExpectedCards} from '../../../test/exploreReference';
+import {listAllItems} from '../../../test/requests';
 import {startSuiteServer} from '../../../test/suiteServer';
 
 const server = await startSuiteServer();
@@ -16,15 +17,8 @@ const filterArbitrary = fc.record(
   {requiredKeys: []},
 );
 
-async function readAllCards(viewer, query) {
-  const {items, nextCursor} = await viewer.api.listExploreCards({query});
-  return nextCursor
-    ? [
-        ...items,
-        ...(await readAllCards(viewer, {...query, cursor: nextCursor})),
-      ]
-    : items;
-}
+const readAllCards = ({api}, query) =>
+  listAllItems(cursor => api.listExploreCards({query: {...query, cursor}}));
 
 test(
   'returns the people, order, reasons and events of the reference implementation',

@@ -1,12 +1,9 @@
 import type {AttendeeListQuery} from '@samewhere/contract';
 import {describe, expect, test} from 'vitest';
-import {
-  buildEventRequest,
-  countAttendances,
-  editEvent,
-  listOutcomes,
-} from '../../../test/eventHelpers';
+import {countAttendances, editEvent} from '../../../test/eventFixtures';
 import type {TestUser} from '../../../test/fixtures';
+import {buildEventRequest, listOutcomes} from '../../../test/requests';
+import {suspendUser} from '../../../test/safetyFixtures';
 import {startSuiteServer} from '../../../test/suiteServer';
 import {
   addMilliseconds,
@@ -275,9 +272,7 @@ describe("who's going", async () => {
     const blocked = await createAttendee('Ivo', 'friends', otherEvent.id);
     const {userId} = await createAttendee('Spammer', 'friends', otherEvent.id);
     await blocker.api.blockUser({params: {userId: blocked.userId}});
-    await (
-      await fixtures.getAdmin()
-    ).api.suspendUser({params: {userId}, body: {reason: 'Spam'}});
+    await suspendUser(await fixtures.getAdmin(), {userId}, 'Spam');
 
     for (const {api, displayName} of [blocker, blocked]) {
       expect(

@@ -1,9 +1,7 @@
 import {describe, expect, test} from 'vitest';
-import {
-  buildEventRequest,
-  createCityUsers,
-  listTitles,
-} from '../../../test/eventHelpers';
+import {createCityUsers, listTitles} from '../../../test/eventFixtures';
+import {buildEventRequest, listAllItems} from '../../../test/requests';
+import {suspendUser} from '../../../test/safetyFixtures';
 import {startSuiteServer} from '../../../test/suiteServer';
 import {TEST_CITIES} from '../../../test/testDatabase';
 
@@ -48,13 +46,9 @@ describe('the city list', () => {
       });
     }
 
-    const events = [];
-    let cursor: string | undefined;
-    do {
-      const page = await guest.api.listEvents({query: {cursor, limit: 2}});
-      events.push(...page.items);
-      cursor = page.nextCursor ?? undefined;
-    } while (cursor);
+    const events = await listAllItems(cursor =>
+      guest.api.listEvents({query: {cursor, limit: 2}}),
+    );
 
     expect(events.map(({startLocal}) => startLocal.slice(11, 13))).toEqual([
       '10',
@@ -189,12 +183,7 @@ describe('visibility', () => {
       const event = await fixtures.createApprovedEvent({host});
       await fixtures.joinEvent([host, attendee], event.id);
       if (cause === 'is suspended') {
-        await (
-          await fixtures.getAdmin()
-        ).api.suspendUser({
-          params: {userId: host.userId},
-          body: {reason: 'Spam'},
-        });
+        await suspendUser(await fixtures.getAdmin(), host, 'Spam');
       } else {
         for (const viewer of [guest, attendee]) {
           const [blocker, blocked] =

@@ -3,14 +3,17 @@ import {EVENT_LIMITS} from '@samewhere/contract';
 import {describe, expect, test} from 'vitest';
 import {
   buildEventInput,
-  buildEventRequest,
   createCityUsers,
   editEvent,
   listEventNotifications,
-  listOutcomes,
   listTitles,
-  uploadCover,
-} from '../../../test/eventHelpers';
+} from '../../../test/eventFixtures';
+import {uploadPhoto} from '../../../test/mediaFiles';
+import {
+  buildEventRequest,
+  fetchStatusCode,
+  listOutcomes,
+} from '../../../test/requests';
 import {startSuiteServer} from '../../../test/suiteServer';
 import {TEST_CITIES} from '../../../test/testDatabase';
 
@@ -89,7 +92,7 @@ describe('submitting', () => {
 
   test("refuses another user's upload as the cover", async () => {
     const {host, guest, event} = await createAttendedEvent();
-    const {id: coverId} = await uploadCover(guest);
+    const {id: coverId} = await uploadPhoto(guest);
 
     const outcomes = await listOutcomes([
       fixtures.createPendingEvent({host, coverId}),
@@ -244,7 +247,7 @@ describe('cancelling', () => {
 
   test('follows from deleting the account, which also frees its spots and deletes its unpublished events', async () => {
     const {host, guest, event, request} = await createAttendedEvent();
-    const cover = await uploadCover(host);
+    const cover = await uploadPhoto(host);
     const pendingEvent = await fixtures.createPendingEvent({
       host,
       coverId: cover.id,
@@ -268,6 +271,6 @@ describe('cancelling', () => {
     await expect(
       (await fixtures.getAdmin()).api.getEvent(buildEventRequest(pendingEvent)),
     ).rejects.toMatchObject({code: 'not_found'});
-    expect((await fetch(cover.url)).status).toBe(404);
+    expect(await fetchStatusCode(cover.url)).toBe(404);
   });
 });

@@ -1,9 +1,8 @@
 import {expect, test} from 'vitest';
-import {
-  buildEventRequest,
-  editEvent,
-  uploadCover,
-} from '../../../test/eventHelpers';
+import {editEvent} from '../../../test/eventFixtures';
+import {uploadPhoto} from '../../../test/mediaFiles';
+import {buildEventRequest} from '../../../test/requests';
+import {suspendUser} from '../../../test/safetyFixtures';
 import {startSuiteServer} from '../../../test/suiteServer';
 
 const server = await startSuiteServer();
@@ -32,7 +31,7 @@ test('the page has the details, a link preview and an app link, and names nobody
   const host = users[0]!;
   const event = await fixtures.createApprovedEvent({
     host,
-    coverId: (await uploadCover(host)).id,
+    coverId: (await uploadPhoto(host)).id,
     ...SUMMER_TIMES,
   });
   await fixtures.joinEvent(users, event.id, 'friends', 'Private note');
@@ -105,18 +104,17 @@ test('a pending, cancelled or malformed link gets the same 404 page as that of a
   const host = await fixtures.createUser();
   const pending = await fixtures.createPendingEvent({
     host,
-    coverId: (await uploadCover(host)).id,
+    coverId: (await uploadPhoto(host)).id,
   });
   const cancelled = await host.api.cancelEvent(
     buildEventRequest(await fixtures.createApprovedEvent({host})),
   );
   const suspended = await fixtures.createApprovedEvent();
-  await (
-    await fixtures.getAdmin()
-  ).api.suspendUser({
-    params: {userId: suspended.hostId!},
-    body: {reason: 'Spam'},
-  });
+  await suspendUser(
+    await fixtures.getAdmin(),
+    {userId: suspended.hostId!},
+    'Spam',
+  );
   const paths = [pending.id, cancelled.id, 'truncated'].flatMap(id => [
     id,
     `${id}/cover.jpg`,

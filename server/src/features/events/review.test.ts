@@ -1,13 +1,16 @@
 import sql from 'sql-template-tag';
 import {describe, expect, test} from 'vitest';
 import {
-  buildEventRequest,
   createCityUsers,
   editEvent,
   listEventNotifications,
+} from '../../../test/eventFixtures';
+import {uploadPhoto} from '../../../test/mediaFiles';
+import {
+  buildEventRequest,
+  fetchStatusCode,
   listOutcomes,
-  uploadCover,
-} from '../../../test/eventHelpers';
+} from '../../../test/requests';
 import {startSuiteServer} from '../../../test/suiteServer';
 import {DAY_MS, MINUTE_MS} from '../../infrastructure/durations';
 
@@ -24,10 +27,6 @@ function listLoggedActions({userId}: {userId: string}) {
   return server.database.queryRows(
     sql`SELECT action, actor_id, detail FROM moderation_actions WHERE target_user_id = ${userId}`,
   );
-}
-
-async function fetchStatusCode({url}: {url: string}) {
-  return (await fetch(url, {method: 'HEAD'})).status;
 }
 
 describe('a new event', () => {
@@ -203,8 +202,8 @@ describe('an edit to reviewed fields', () => {
   async function createEditedEvent() {
     const {host, guest} = await createCityUsers(server);
     const [oldCover, newCover] = await Promise.all([
-      uploadCover(host),
-      uploadCover(host),
+      uploadPhoto(host),
+      uploadPhoto(host),
     ]);
     const event = await fixtures.createApprovedEvent({
       host,
@@ -262,7 +261,7 @@ describe('an edit to reviewed fields', () => {
       'event_approved:edit',
     );
     expect(
-      await Promise.all([oldCover, newCover].map(fetchStatusCode)),
+      await Promise.all([oldCover.url, newCover.url].map(fetchStatusCode)),
     ).toEqual([404, 200]);
   });
 
@@ -301,7 +300,7 @@ describe('an edit to reviewed fields', () => {
       expect(result.edit).toBeNull();
       expect(await findQueueEntry(event)).toBeUndefined();
       expect(
-        await Promise.all([oldCover, newCover].map(fetchStatusCode)),
+        await Promise.all([oldCover.url, newCover.url].map(fetchStatusCode)),
       ).toEqual([200, 404]);
     },
   );

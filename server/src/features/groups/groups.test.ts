@@ -1,5 +1,5 @@
 import {expect, test} from 'vitest';
-import {suspendUser} from '../../../test/discoveryScenario';
+import {suspendUser} from '../../../test/safetyFixtures';
 import {startSuiteServer} from '../../../test/suiteServer';
 import {HOUR_MS} from '../../infrastructure/durations';
 
@@ -155,7 +155,7 @@ test('skips people who changed intent, left the event or were suspended while wa
   await joinForGroup(leaver);
   await leaver.api.leaveEvent({params});
   await joinForGroup(suspended);
-  await suspendUser(fixtures, suspended);
+  await suspendUser(await fixtures.getAdmin(), suspended);
 
   await joinForGroup(last);
 

@@ -1,5 +1,6 @@
 import {expect, test} from 'vitest';
 import {connectChatMember, createChatTribe} from '../../../test/chatFixtures';
+import {getOutcome} from '../../../test/requests';
 import {startSuiteServer} from '../../../test/suiteServer';
 import {
   createTestTribe,
@@ -29,24 +30,18 @@ async function createScenario() {
   };
 }
 
-const getOutcome = (request: Promise<unknown>) =>
-  request.then(
-    () => 'allowed',
-    error => error.code,
-  );
-
 test.each([
   ['stranger', 'member', 'forbidden'],
   ['member', 'otherMember', 'forbidden'],
-  ['moderator', 'member', 'allowed'],
+  ['moderator', 'member', 'ok'],
   ['moderator', 'moderator', 'forbidden'],
   ['moderator', 'otherModerator', 'forbidden'],
   ['moderator', 'owner', 'forbidden'],
-  ['owner', 'moderator', 'allowed'],
+  ['owner', 'moderator', 'ok'],
   ['owner', 'owner', 'forbidden'],
-  ['admin', 'owner', 'allowed'],
+  ['admin', 'owner', 'ok'],
 ])(
-  'removal, timeout and ban by %s against %s are %s',
+  'removal, timeout and ban by %s against %s answer %s',
   async (actorName, targetName, expected) => {
     const {tribeId, params, ...users} = await createScenario();
     const {api} = users[actorName];
@@ -75,7 +70,7 @@ test.each([
 
 test('gives and takes the host tools with the moderator role', async () => {
   const {tribeId, params, owner, member} = await createScenario();
-  const listOutcomes = () =>
+  const listToolOutcomes = () =>
     Promise.all(
       [
         member.api.listReviewQueue({params, query: {kind: 'held'}}),
@@ -87,13 +82,13 @@ test('gives and takes the host tools with the moderator role', async () => {
     );
 
   await setTribeRole(owner, tribeId, member, 'moderator');
-  expect(await listOutcomes()).toEqual(Array(5).fill('allowed'));
+  expect(await listToolOutcomes()).toEqual(Array(5).fill('ok'));
   expect(await getModerationNotification(member)).toMatchObject({
     variant: 'promoted',
   });
 
   await setTribeRole(owner, tribeId, member, 'member');
-  expect(await listOutcomes()).toEqual(Array(5).fill('forbidden'));
+  expect(await listToolOutcomes()).toEqual(Array(5).fill('forbidden'));
   expect(await getModerationNotification(member)).toMatchObject({
     variant: 'demoted',
   });
@@ -126,7 +121,7 @@ test('accepts one of two concurrent ownership transfers and makes the previous o
     ),
   );
 
-  expect(outcomes.sort()).toEqual(['allowed', 'forbidden']);
+  expect(outcomes.sort()).toEqual(['ok', 'forbidden']);
   expect(await owner.api.getTribe({params})).toMatchObject({role: 'moderator'});
 });
 

@@ -1,10 +1,10 @@
 import {expect, test} from 'vitest';
 import {connectChatMember, createChatTribe} from '../../../test/chatFixtures';
+import {reportMessage} from '../../../test/safetyFixtures';
 import {startSuiteServer} from '../../../test/suiteServer';
 import {
   createTestTribe,
   getModerationNotification,
-  reportTribeMessage,
 } from '../../../test/tribeFixtures';
 import {HOUR_MS, MINUTE_MS} from '../../infrastructure/durations';
 
@@ -149,10 +149,7 @@ test("removes only the banned member's last 24 hours of messages, and clears the
   const [author, bystander] = await Promise.all(
     [nico, yuki].map(user => connectChatMember(user, tribeId)),
   );
-  await reportTribeMessage(
-    [yuki],
-    (await author.sendMessage('Cheap passes')).id,
-  );
+  await reportMessage([yuki], (await author.sendMessage('Cheap passes')).id);
   await author.sendMessage('I will kill you');
   await bystander.sendMessage('Please stop');
   expect(await host.api.getTribe({params})).toMatchObject({reviewCount: 2});

@@ -1,10 +1,11 @@
 import {expect, test} from 'vitest';
 import {connectChatMember, createChatTribe} from '../../../test/chatFixtures';
-import {createPhotoFile} from '../../../test/mediaFiles';
+import {uploadPhoto} from '../../../test/mediaFiles';
+import {fetchStatusCode} from '../../../test/requests';
+import {reportMessage} from '../../../test/safetyFixtures';
 import {startSuiteServer} from '../../../test/suiteServer';
 import {
   getModerationNotification,
-  reportTribeMessage,
   setTribeRole,
 } from '../../../test/tribeFixtures';
 
@@ -53,13 +54,11 @@ test('shows a reported message with its count and main reason, and nothing about
   const {params, host, nico, reporters, listQueue} = await createScenario();
   const message = await nico.sendMessage('Cheap passes');
 
-  await reportTribeMessage(
-    reporters.slice(0, 1),
-    message.id,
-    'fake',
-    'Reporter A wrote this',
-  );
-  await reportTribeMessage(reporters.slice(1), message.id, 'spam');
+  await reportMessage(reporters.slice(0, 1), message.id, {
+    reason: 'fake',
+    text: 'Reporter A wrote this',
+  });
+  await reportMessage(reporters.slice(1), message.id, {reason: 'spam'});
 
   const items = await listQueue('reported');
   expect(items).toMatchObject([
@@ -86,13 +85,13 @@ test('shows a reported message with its count and main reason, and nothing about
 test('restores a kept message and never auto-hides it again', async () => {
   const {nico, reporters, listQueue, reviewMessage} = await createScenario();
   const message = await nico.sendMessage('An unpopular opinion');
-  await reportTribeMessage(reporters, message.id);
+  await reportMessage(reporters, message.id);
 
   await reviewMessage(message, 'keep');
 
   expect(await listQueue('reported')).toEqual([]);
   expect(await listAdminReportTargetIds()).not.toContain(message.id);
-  await reportTribeMessage(reporters, message.id);
+  await reportMessage(reporters, message.id);
   expect(await nico.listHistory()).toMatchObject([
     {text: 'An unpopular opinion', status: 'visible'},
   ]);
@@ -102,7 +101,7 @@ test('resolves the reports, notifies the author and logs once when a removal is 
   const {params, host, nico, reporters, listQueue, reviewMessage} =
     await createScenario();
   const message = await nico.sendMessage('Cheap passes');
-  await reportTribeMessage([reporters[0]], message.id);
+  await reportMessage([reporters[0]], message.id);
 
   await Promise.all([
     reviewMessage(message, 'remove'),
@@ -167,7 +166,7 @@ test.each([
 ])('refuses Remove after an earlier decision to %s', async (decision, text) => {
   const {tribeId, nico, reporters, reviewMessage} = await createScenario();
   const message = await nico.sendMessage(text);
-  await reportTribeMessage(decision === 'keep' ? reporters : [], message.id);
+  await reportMessage(decision === 'keep' ? reporters : [], message.id);
   await createReviewer(await fixtures.getAdmin(), tribeId).reviewMessage(
     message,
     decision,
@@ -208,15 +207,15 @@ test('pages a queue oldest first, with its total and the options of a poll', asy
 
 test('serves a hidden image through the review URL only, and keeps the chat URL closed after removal', async () => {
   const {nico, reporters, listQueue, reviewMessage} = await createScenario();
-  const upload = await nico.api.uploadFile(await createPhotoFile());
+  const upload = await uploadPhoto(nico);
   const message = await nico.sendMessage('', {imageId: upload.id});
-  await reportTribeMessage(reporters, message.id);
+  await reportMessage(reporters, message.id);
   const [{image}] = await listQueue('reported');
 
-  expect((await fetch(message.image.url)).status).toBe(404);
-  expect((await fetch(image.url)).status).toBe(200);
+  expect(await fetchStatusCode(message.image.url)).toBe(404);
+  expect(await fetchStatusCode(image.url)).toBe(200);
   await reviewMessage(message, 'remove');
-  expect((await fetch(message.image.url)).status).toBe(404);
+  expect(await fetchStatusCode(message.image.url)).toBe(404);
 });
 
 test('moderates an author across a block without revealing their name or id', async () => {
@@ -225,7 +224,7 @@ test('moderates an author across a block without revealing their name or id', as
   await nico.api.blockUser({params: {userId: host.userId}});
   const reported = await nico.sendMessage('Cheap passes');
   const held = await nico.sendMessage(LINK_TEXT);
-  await reportTribeMessage([reporters[0]], reported.id);
+  await reportMessage([reporters[0]], reported.id);
   const target = {messageId: reported.id};
   const items = [
     ...(await listQueue('reported')),
@@ -266,7 +265,7 @@ test('leaves a report about a moderator to admins, and out of the action log', a
   await setTribeRole(host, tribeId, nico, 'moderator');
   const message = await nico.sendMessage('A rude remark');
 
-  await reportTribeMessage(reporters, message.id);
+  await reportMessage(reporters, message.id);
 
   expect(await listQueue('reported')).toEqual([]);
   await expect(reviewMessage(message, 'keep')).rejects.toMatchObject({
@@ -294,7 +293,7 @@ test("leaves a small group's reported and held messages to admins", async () => 
 
   const reported = await author.sendMessage('A rude remark');
   const held = await author.sendMessage('I will kill you');
-  await reportTribeMessage([users[2]], reported.id);
+  await reportMessage([users[2]], reported.id);
 
   expect([group.role, held.status]).toEqual(['owner', 'held']);
   expect([

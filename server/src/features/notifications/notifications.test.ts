@@ -1,7 +1,8 @@
 import {randomUUID} from 'node:crypto';
 import sql from 'sql-template-tag';
 import {expect, test, vi} from 'vitest';
-import {buildUserRequest, createEventChat} from '../../../test/safetyFixtures';
+import {buildUserRequest, listAllItems} from '../../../test/requests';
+import {createEventChat} from '../../../test/safetyFixtures';
 import {startSuiteServer} from '../../../test/suiteServer';
 import {DAY_MS} from '../../infrastructure/durations';
 import {createNotifications, type NewNotification} from './createNotifications';
@@ -141,15 +142,15 @@ test('pages stored and derived entries together, newest first', async () => {
   await member.sendMessage('Hello');
   await notifyUsers([host.userId]);
 
-  const types = [];
-  let cursor: string | undefined;
-  do {
-    const page = await host.api.listNotifications({query: {limit: 1, cursor}});
-    types.push(...page.items.map(item => item.type));
-    cursor = page.nextCursor ?? undefined;
-  } while (cursor);
+  const entries = await listAllItems(cursor =>
+    host.api.listNotifications({query: {limit: 1, cursor}}),
+  );
 
-  expect(types).toEqual(['event_changed', 'tribe_message', 'event_approved']);
+  expect(entries.map(entry => entry.type)).toEqual([
+    'event_changed',
+    'tribe_message',
+    'event_approved',
+  ]);
   await expect(
     host.api.listNotifications({query: {cursor: 'stale'}}),
   ).rejects.toMatchObject({details: {field: 'cursor'}});

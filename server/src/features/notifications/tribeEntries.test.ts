@@ -1,7 +1,7 @@
 import sql from 'sql-template-tag';
 import {expect, test} from 'vitest';
 import {createChatTribe, type ChatMember} from '../../../test/chatFixtures';
-import {buildUserRequest} from '../../../test/safetyFixtures';
+import {buildUserRequest} from '../../../test/requests';
 import {startSuiteServer} from '../../../test/suiteServer';
 
 const {fixtures, database} = await startSuiteServer();

@@ -2,10 +2,11 @@ import {PAGE_PATHS} from '@samewhere/contract';
 import {expect, test} from 'vitest';
 import {
   findTablesContaining,
-  generateEmail,
   getIncorrectCode,
   requestSignInCode,
-} from '../../../test/accounts';
+} from '../../../test/accountFixtures';
+import {generateEmail} from '../../../test/fixtures';
+import {suspendUser} from '../../../test/safetyFixtures';
 import {startSuiteServer} from '../../../test/suiteServer';
 
 const server = await startSuiteServer();
@@ -39,9 +40,7 @@ test.each(Object.values(PAGE_PATHS))(
 
 test('deletes a suspended account through the web form after a wrong code', async () => {
   const {email, userId} = await server.fixtures.createUser();
-  await (
-    await server.fixtures.getAdmin()
-  ).api.suspendUser({params: {userId}, body: {reason: 'Spam'}});
+  await suspendUser(await server.fixtures.getAdmin(), {userId}, 'Spam');
   const code = await requestDeletionCode(email);
 
   expect(

@@ -4,20 +4,18 @@ import {
   createSessionClient,
   findTablesContaining,
   generatePublicKey,
-  listOutcomes,
-  PROFILE_INPUT,
   requestSignInCode,
   signInByEmail,
-} from '../../../test/accounts';
-import {createPhotoFile} from '../../../test/mediaFiles';
+} from '../../../test/accountFixtures';
+import {PROFILE_INPUT} from '../../../test/fixtures';
+import {uploadPhoto} from '../../../test/mediaFiles';
+import {fetchStatusCode, listOutcomes} from '../../../test/requests';
+import {suspendUser} from '../../../test/safetyFixtures';
 import {startSuiteServer} from '../../../test/suiteServer';
 
 const server = await startSuiteServer();
 const {fixtures, anonymousApi} = server;
 const admin = await fixtures.getAdmin();
-const suspendUser = ({userId}) =>
-  admin.api.suspendUser({params: {userId}, body: {reason: 'Harassment'}});
-
 async function signUp(email?) {
   const user = await signInByEmail(server, email);
   await user.api.saveProfile({body: PROFILE_INPUT});
@@ -44,8 +42,8 @@ async function postMessage(user, {tribeId}, text) {
 test('leaves no row, file or socket of the account', async () => {
   const {host: user, member, params} = await createTribeMembers();
   const [photo, unusedPhoto] = [
-    await user.api.uploadFile(await createPhotoFile()),
-    await user.api.uploadFile(await createPhotoFile()),
+    await uploadPhoto(user),
+    await uploadPhoto(user),
   ];
   const publicKey = generatePublicKey();
   await user.api.saveProfile({
@@ -64,7 +62,7 @@ test('leaves no row, file or socket of the account', async () => {
   const peerSocket = await member.connectSocket();
 
   await user.api.deleteAccount();
-  expect((await fetch(photo.url)).status).toBe(404);
+  expect(await fetchStatusCode(photo.url)).toBe(404);
   await server.app.jobRunner.runDueJobs();
 
   for (const value of [
@@ -173,7 +171,7 @@ test('keeps counters correct when the account joins events while it is deleted t
 
 test('lets a suspended user refresh and delete, and keeps the suspension until an admin lifts it', async () => {
   const user = await signUp();
-  await suspendUser(user);
+  await suspendUser(admin, user, 'Harassment');
   const session = await anonymousApi.refreshSession({
     body: {refreshToken: user.refreshToken},
   });
@@ -196,7 +194,7 @@ test('lets a suspended user refresh and delete, and keeps the suspension until a
 test("does not show a suspended user's messages again when they delete their account", async () => {
   const {host, member, params} = await createTribeMembers();
   await postMessage(member, params, 'Cheap passes');
-  await suspendUser(member);
+  await suspendUser(admin, member, 'Harassment');
 
   await member.api.deleteAccount();
 
@@ -207,7 +205,7 @@ test("does not show a suspended user's messages again when they delete their acc
 
 test('keeps the suspension when a sign-in races the deletion', async () => {
   const user = await fixtures.createUser();
-  await suspendUser(user);
+  await suspendUser(admin, user, 'Harassment');
   const code = await requestSignInCode(server, user.email);
 
   expect(

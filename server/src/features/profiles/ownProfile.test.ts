@@ -1,10 +1,8 @@
 import {expect, test} from 'vitest';
-import {
-  generatePublicKey,
-  listOutcomes,
-  PROFILE_INPUT,
-} from '../../../test/accounts';
-import {createPhotoFile, createVideoFile} from '../../../test/mediaFiles';
+import {generatePublicKey} from '../../../test/accountFixtures';
+import {PROFILE_INPUT} from '../../../test/fixtures';
+import {createVideoFile, uploadPhoto} from '../../../test/mediaFiles';
+import {listOutcomes} from '../../../test/requests';
 import {startSuiteServer} from '../../../test/suiteServer';
 import {TEST_CITIES} from '../../../test/testDatabase';
 
@@ -12,8 +10,6 @@ const server = await startSuiteServer();
 const {fixtures} = server;
 const saveProfile = (user, fields = {}) =>
   user.api.saveProfile({body: {...PROFILE_INPUT, ...fields}});
-const uploadPhoto = async user => user.api.uploadFile(await createPhotoFile());
-
 test('stores a trimmed profile and returns it with the account', async () => {
   server.clock.setTime('2030-05-09T23:45:00Z');
   const user = await fixtures.createAccount();

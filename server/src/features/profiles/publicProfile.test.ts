@@ -1,6 +1,6 @@
 import {expect, test} from 'vitest';
-import {listOutcomes} from '../../../test/accounts';
-import {sendConnect} from '../../../test/discoveryScenario';
+import {sendConnect} from '../../../test/discoveryFixtures';
+import {listOutcomes} from '../../../test/requests';
 import {startSuiteServer} from '../../../test/suiteServer';
 
 const {fixtures} = await startSuiteServer();

@@ -1,8 +1,8 @@
 import {randomUUID} from 'node:crypto';
 import sql from 'sql-template-tag';
 import {expect, test} from 'vitest';
+import {buildUserRequest} from '../../../test/requests';
 import {
-  buildUserRequest,
   createEventChat,
   readPeopleListsAsText,
   suspendUser,

@@ -1,5 +1,5 @@
 import {expect, test} from 'vitest';
-import {createPhotoFile} from '../../../test/mediaFiles';
+import {uploadPhoto} from '../../../test/mediaFiles';
 import {startSuiteServer} from '../../../test/suiteServer';
 import {createTestTribe} from '../../../test/tribeFixtures';
 
@@ -94,7 +94,7 @@ test("gives an event's tribe no invite link", async () => {
 
 test('serves a web page that opens the app, keeps markup as text and names no member', async () => {
   const owner = await fixtures.createUser({displayName: 'Distinctive Owner'});
-  const upload = await owner.api.uploadFile(await createPhotoFile());
+  const upload = await uploadPhoto(owner);
   const {inviteUrl, inviteCode} = await createTestTribe(owner, {
     name: '<script>alert(1)</script>',
     description: '"><iframe src=x>',

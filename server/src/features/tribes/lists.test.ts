@@ -1,5 +1,6 @@
 import {expect, test} from 'vitest';
 import {createChatTribe} from '../../../test/chatFixtures';
+import {listAllItems} from '../../../test/requests';
 import {startSuiteServer} from '../../../test/suiteServer';
 import {
   createTestTribe,
@@ -96,16 +97,10 @@ test('pages through 5,000 members once each and finds names as people type them'
   const searchNames = async (query: string) =>
     listNames(await owner.api.listTribeMembers({params, query: {query}}));
 
-  const names = [];
-  let cursor;
-  do {
-    const page = await owner.api.listTribeMembers({
-      params,
-      query: {cursor, limit: 100},
-    });
-    names.push(...listNames(page));
-    cursor = page.nextCursor;
-  } while (cursor);
+  const items = await listAllItems(cursor =>
+    owner.api.listTribeMembers({params, query: {cursor, limit: 100}}),
+  );
+  const names = listNames({items});
 
   expect([names.length, new Set(names).size]).toEqual([5000, 5000]);
   expect(await searchNames('zieba LUC')).toEqual(['Łucja Zięba']);

@@ -1,5 +1,5 @@
 import {expect, test} from 'vitest';
-import type {TestUser} from '../../../test/fixtures';
+import {suspendUser} from '../../../test/safetyFixtures';
 import {startSuiteServer} from '../../../test/suiteServer';
 import {
   createTestTribe,
@@ -8,11 +8,7 @@ import {
 } from '../../../test/tribeFixtures';
 
 const {fixtures} = await startSuiteServer();
-
-async function suspendUser({userId}: TestUser) {
-  const admin = await fixtures.getAdmin();
-  await admin.api.suspendUser({params: {userId}, body: {reason: 'Spam'}});
-}
+const admin = await fixtures.getAdmin();
 
 test('keeps the member count equal to the rows under concurrent and repeated joins and leaves', async () => {
   const [owner, ...users] = await fixtures.createUsers(9);
@@ -61,12 +57,12 @@ test("lets only an attendee rejoin an event's tribe", async () => {
 
 test.each([
   ['leaves', (owner, tribeId) => owner.api.leaveTribe({params: {tribeId}})],
-  ['is suspended', owner => suspendUser(owner)],
+  ['is suspended', owner => suspendUser(admin, owner)],
   ['is deleted', owner => owner.api.deleteAccount()],
   [
     'is banned by an admin',
-    async ({userId}, tribeId) =>
-      (await fixtures.getAdmin()).api.removeTribeMember({
+    ({userId}, tribeId) =>
+      admin.api.removeTribeMember({
         params: {tribeId, userId},
       }),
   ],
@@ -96,7 +92,7 @@ test.each([
 test('passes the tribe to the longest-standing member who is not suspended when it has no moderator', async () => {
   const [owner, ...members] = await fixtures.createUsers(4);
   const {params} = await createTestTribe(owner, {members});
-  await suspendUser(members[0]);
+  await suspendUser(admin, members[0]);
 
   await owner.api.leaveTribe({params});
 

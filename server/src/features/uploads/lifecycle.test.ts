@@ -2,10 +2,11 @@ import {randomUUID} from 'node:crypto';
 import {mkdir, writeFile} from 'node:fs/promises';
 import {expect, test} from 'vitest';
 import {
-  createPhotoFile,
   createVideoFile,
   listStoredFiles,
+  uploadPhoto,
 } from '../../../test/mediaFiles';
+import {fetchStatusCode} from '../../../test/requests';
 import {startSuiteServer} from '../../../test/suiteServer';
 import {DAY_MS} from '../../infrastructure/durations';
 import {
@@ -21,8 +22,6 @@ const {runTransaction} = server.database;
 const owner = await server.fixtures.createAccount();
 const rule = {ownerId: owner.userId, kind: 'photo', field: 'photoIds'};
 
-const uploadPhoto = async (account = owner) =>
-  account.api.uploadFile(await createPhotoFile());
 const attachPhotos = (...uploadIds) =>
   runTransaction(transaction =>
     attachUploads(transaction, {...rule, uploadIds}),
@@ -33,10 +32,7 @@ const setRestricted = (id, isRestricted) =>
   runTransaction(transaction =>
     setUploadsRestricted(transaction, [id], isRestricted),
   );
-const fetchStatusCodes = (...urls) =>
-  Promise.all(
-    urls.map(async url => (await fetch(url, {method: 'HEAD'})).status),
-  );
+const fetchStatusCodes = (...urls) => Promise.all(urls.map(fetchStatusCode));
 const countFiles = async id =>
   (await listStoredFiles(config.mediaDirectory)).filter(path =>
     path.includes(id),
@@ -44,7 +40,7 @@ const countFiles = async id =>
 
 test('keeps a URL the same within its hour and refuses it once it has expired', async () => {
   server.clock.setTime('2040-01-01T09:31Z');
-  const {id, url} = await uploadPhoto();
+  const {id, url} = await uploadPhoto(owner);
 
   server.clock.setTime('2040-01-01T10:29Z');
   expect(mediaUrls.signImage(id).url).toBe(url);
@@ -59,7 +55,10 @@ test('keeps a URL the same within its hour and refuses it once it has expired', 
 });
 
 test('refuses a URL whose token is missing, altered or made for another upload', async () => {
-  const [{id, url}, other] = await Promise.all([uploadPhoto(), uploadPhoto()]);
+  const [{id, url}, other] = await Promise.all([
+    uploadPhoto(owner),
+    uploadPhoto(owner),
+  ]);
 
   expect(
     await fetchStatusCodes(
@@ -72,7 +71,7 @@ test('refuses a URL whose token is missing, altered or made for another upload',
 });
 
 test('serves a restricted upload only through a review URL, until it is restored', async () => {
-  const {id, url, thumbnailUrl} = await uploadPhoto();
+  const {id, url, thumbnailUrl} = await uploadPhoto(owner);
 
   await setRestricted(id, true);
   expect(
@@ -88,7 +87,7 @@ test('serves a restricted upload only through a review URL, until it is restored
 });
 
 test("refuses to attach an upload that is unknown, restricted, a video or someone else's", async () => {
-  const restricted = await uploadPhoto();
+  const restricted = await uploadPhoto(owner);
   await setRestricted(restricted.id, true);
   const video = await owner.api.uploadFile(await createVideoFile());
   const foreign = await uploadPhoto(await server.fixtures.createAccount());
@@ -102,7 +101,7 @@ test("refuses to attach an upload that is unknown, restricted, a video or someon
 });
 
 test('answers 404 as soon as the last use ends, and removes the files in a job', async () => {
-  const {id, url} = await uploadPhoto();
+  const {id, url} = await uploadPhoto(owner);
   await attachPhotos(id);
   await attachPhotos(id);
 
@@ -120,9 +119,9 @@ test('answers 404 as soon as the last use ends, and removes the files in a job',
 
 test('deletes only the dropped upload when a list is edited', async () => {
   const [kept, dropped, added] = await Promise.all([
-    uploadPhoto(),
-    uploadPhoto(),
-    uploadPhoto(),
+    uploadPhoto(owner),
+    uploadPhoto(owner),
+    uploadPhoto(owner),
   ]);
   await attachPhotos(kept.id, dropped.id);
 
@@ -141,8 +140,8 @@ test('deletes only the dropped upload when a list is edited', async () => {
 
 test('purges week-old unattached uploads and what a killed process left, and nothing else', async () => {
   const [attached, unattached] = await Promise.all([
-    uploadPhoto(),
-    uploadPhoto(),
+    uploadPhoto(owner),
+    uploadPhoto(owner),
   ]);
   await attachPhotos(attached.id);
   await mkdir(`${config.mediaDirectory}/staging/interrupted`);
@@ -151,7 +150,7 @@ test('purges week-old unattached uploads and what a killed process left, and not
     'partial',
   );
   server.clock.advanceTime(2 * DAY_MS);
-  const recent = await uploadPhoto();
+  const recent = await uploadPhoto(owner);
 
   server.clock.advanceTime(6 * DAY_MS);
   await server.app.jobRunner.runDueJobs();

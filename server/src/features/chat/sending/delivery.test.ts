@@ -5,7 +5,8 @@ import {
   connectChatMember,
   createChatTribe,
 } from '../../../../test/chatFixtures';
-import {createPhotoFile} from '../../../../test/mediaFiles';
+import {uploadPhoto} from '../../../../test/mediaFiles';
+import {fetchStatusCode} from '../../../../test/requests';
 import {startSuiteServer} from '../../../../test/suiteServer';
 import {lockTribe} from '../../tribes/access';
 import {removeTribeMember} from '../../tribes/membership';
@@ -104,7 +105,7 @@ test('refuses each invalid message by field without failing the rest of its batc
   } = await createChat();
   const otherChat = await createChat();
   const foreignMessage = await otherChat.members[0].sendMessage('Elsewhere');
-  const foreignUpload = await ines.api.uploadFile(await createPhotoFile());
+  const foreignUpload = await uploadPhoto(ines);
   const cases = [
     [{text: ' \u200B\n'}, 'validation_failed', 'text'],
     [{text: 'a'.repeat(2001)}, 'validation_failed', 'text'],
@@ -161,7 +162,7 @@ test('delivers an image without a caption, with its size and a working URL', asy
   const {
     members: [ines, tomas],
   } = await createChat();
-  const upload = await tomas.api.uploadFile(await createPhotoFile());
+  const upload = await uploadPhoto(tomas);
 
   const {
     messages: [{image}],
@@ -170,7 +171,7 @@ test('delivers an image without a caption, with its size and a working URL', asy
   );
 
   expect(image).toMatchObject({id: upload.id, width: 400, height: 300});
-  expect((await fetch(image.url)).status).toBe(200);
+  expect(await fetchStatusCode(image.url)).toBe(200);
   expect((await ines.getListItem()).lastMessage).toMatchObject({
     kind: 'image',
     senderName: 'Tomas',

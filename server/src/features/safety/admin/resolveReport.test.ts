@@ -1,9 +1,15 @@
 import {expect, test} from 'vitest';
-import {findTablesContaining, signInByEmail} from '../../../../test/accounts';
-import {listOutcomes} from '../../../../test/eventHelpers';
-import {createPhotoFile, createVideoFile} from '../../../../test/mediaFiles';
+import {
+  findTablesContaining,
+  signInByEmail,
+} from '../../../../test/accountFixtures';
+import {createVideoFile, uploadPhoto} from '../../../../test/mediaFiles';
 import {
   buildUserRequest,
+  fetchStatusCode,
+  listOutcomes,
+} from '../../../../test/requests';
+import {
   createEventChat,
   findReportGroup,
   getReportRequest,
@@ -108,7 +114,7 @@ test("closes a reported tribe, and keeps a dismissal out of the tribe's own log"
 test("clears a reported profile's bio, notes, photos and video, and keeps the account", async () => {
   const scenario = await createEventChat(fixtures, ['Host', 'Nico']);
   const [host, nico] = scenario.members;
-  const photo = await nico.api.uploadFile(await createPhotoFile());
+  const photo = await uploadPhoto(nico);
   const video = await nico.api.uploadFile(await createVideoFile());
   await saveProfileFields(nico, {
     bio: 'Passes for sale',
@@ -132,8 +138,8 @@ test("clears a reported profile's bio, notes, photos and video, and keeps the ac
     video: null,
   });
   expect(await readPeopleListsAsText(host, scenario)).not.toContain('Passes');
-  expect((await fetch(photo.url)).status).toBe(404);
-  expect((await fetch(video.url)).status).toBe(404);
+  expect(await fetchStatusCode(photo.url)).toBe(404);
+  expect(await fetchStatusCode(video.url)).toBe(404);
   expect(await getLatestNotification(nico)).toMatchObject({
     type: 'profile_cleared',
   });

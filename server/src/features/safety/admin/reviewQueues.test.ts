@@ -1,9 +1,8 @@
 import {randomUUID} from 'node:crypto';
 import {expect, test} from 'vitest';
 import {connectChatMember} from '../../../../test/chatFixtures';
-import {listOutcomes} from '../../../../test/eventHelpers';
+import {buildUserRequest, listOutcomes} from '../../../../test/requests';
 import {
-  buildUserRequest,
   createEventChat,
   findReportGroup,
   getReportRequest,

@@ -1,7 +1,6 @@
 import {expect, test} from 'vitest';
-import {listOutcomes} from '../../../../test/eventHelpers';
+import {buildUserRequest, listOutcomes} from '../../../../test/requests';
 import {
-  buildUserRequest,
   createEventChat,
   listActionsAbout,
   readPeopleListsAsText,

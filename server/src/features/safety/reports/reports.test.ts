@@ -2,10 +2,13 @@ import {randomUUID} from 'node:crypto';
 import {REPORT_LIMITS, reportTargetTypeSchema} from '@samewhere/contract';
 import sql from 'sql-template-tag';
 import {expect, test} from 'vitest';
-import {listOutcomes} from '../../../../test/eventHelpers';
-import {createPhotoFile} from '../../../../test/mediaFiles';
+import {uploadPhoto} from '../../../../test/mediaFiles';
 import {
   buildUserRequest,
+  fetchStatusCode,
+  listOutcomes,
+} from '../../../../test/requests';
+import {
   createEventChat,
   findReportGroup,
   reportTarget,
@@ -18,8 +21,6 @@ import {eraseExpiredEvidence} from './evidenceRetention';
 
 const {fixtures, clock, context, database} = await startSuiteServer();
 const admin = await fixtures.getAdmin();
-const getStatusCode = async (url = '') => (await fetch(url)).status;
-
 test.each(reportTargetTypeSchema.options)(
   'refuses a report of an unknown %s',
   async targetType => {
@@ -185,7 +186,7 @@ test("keeps a message's text and image for admins only after its author deletes 
   const {
     members: [host, author, lateReporter],
   } = await createEventChat(fixtures, ['Host', 'Gil', 'Late']);
-  const upload = await author.api.uploadFile(await createPhotoFile());
+  const upload = await uploadPhoto(author);
   const message = await author.sendMessage('Look at this', {
     imageId: upload.id,
   });
@@ -198,8 +199,8 @@ test("keeps a message's text and image for admins only after its author deletes 
     contentStatus: 'removed',
     content: {text: 'Look at this'},
   });
-  expect(await getStatusCode(group?.content.images[0]?.url)).toBe(200);
-  expect(await getStatusCode(message.image?.url)).toBe(404);
+  expect(await fetchStatusCode(group?.content.images[0]?.url)).toBe(200);
+  expect(await fetchStatusCode(message.image?.url)).toBe(404);
   await expect(
     reportTarget(lateReporter, 'tribe_message', message.id),
   ).rejects.toMatchObject({code: 'message_unavailable'});
@@ -209,10 +210,10 @@ test("keeps a deleted account's reported photo for admins until the retention pe
   const {
     members: [mira, nico],
   } = await createEventChat(fixtures, ['Mira', 'Nico']);
-  const photo = await nico.api.uploadFile(await createPhotoFile());
+  const photo = await uploadPhoto(nico);
   await saveProfileFields(nico, {bio: 'Selling passes', photoIds: [photo.id]});
   await reportTarget(mira, 'user', nico.userId, {text: 'Not his photo'});
-  expect(await getStatusCode(photo.url)).toBe(200);
+  expect(await fetchStatusCode(photo.url)).toBe(200);
 
   await nico.api.deleteAccount();
 
@@ -222,8 +223,8 @@ test("keeps a deleted account's reported photo for admins until the retention pe
     contentStatus: 'removed',
     content: {title: 'Nico', text: 'Selling passes'},
   });
-  expect(await getStatusCode(group?.content.images[0]?.url)).toBe(200);
-  expect(await getStatusCode(photo.url)).toBe(404);
+  expect(await fetchStatusCode(group?.content.images[0]?.url)).toBe(200);
+  expect(await fetchStatusCode(photo.url)).toBe(404);
 
   await resolveTarget(admin, nico.userId, {action: 'remove_content'});
   const countEvidenceRows = async () => {

@@ -1,38 +1,14 @@
-import {randomBytes, randomUUID} from 'node:crypto';
-import type {ApiError, ProfileInput, Session} from '@samewhere/contract';
+import {randomBytes} from 'node:crypto';
+import type {Session} from '@samewhere/contract';
 import sql, {raw} from 'sql-template-tag';
+import {generateEmail} from './fixtures';
 import {createHttpApi} from './httpApi';
-import {TEST_CITIES} from './testDatabase';
 import type {TestServer} from './testServer';
 import {connectTestSocket} from './testSocket';
 
-export const PROFILE_INPUT: ProfileInput = {
-  displayName: 'Mira',
-  birthDate: '1995-05-10',
-  cityId: TEST_CITIES.lisbon.id,
-  bio: '',
-  photoIds: [],
-  modes: {social: true, romantic: false},
-  activeMode: 'social',
-};
-
-export const generateEmail = () => `${randomUUID()}@example.com`;
 export const generatePublicKey = () => randomBytes(32).toString('base64');
 export const getIncorrectCode = (code: string) =>
   code === '482917' ? '482918' : '482917';
-
-/** Resolves to `ok` or the error code of each request, sorted. */
-export async function listOutcomes(requests: Promise<unknown>[]) {
-  const outcomes = await Promise.all(
-    requests.map(request =>
-      request.then(
-        () => 'ok',
-        (error: ApiError) => error.code,
-      ),
-    ),
-  );
-  return outcomes.sort();
-}
 
 export function createSessionClient(server: TestServer, session: Session) {
   return {

@@ -62,8 +62,3 @@ export function answerRequest(
     body: {status},
   });
 }
-
-export async function suspendUser(fixtures: Fixtures, {userId}: TestUser) {
-  const admin = await fixtures.getAdmin();
-  await admin.api.suspendUser({params: {userId}, body: {reason: 'Spam'}});
-}

@@ -1,13 +1,8 @@
 import type {EventInput, EventListItem, Page} from '@samewhere/contract';
 import sql from 'sql-template-tag';
 import type {TestUser} from './fixtures';
-import {createPhotoFile} from './mediaFiles';
+import {buildEventRequest} from './requests';
 import type {TestServer} from './testServer';
-
-/** The `params` of a request about `event`. */
-export const buildEventRequest = (event: {id: string}) => ({
-  params: {eventId: event.id},
-});
 
 /** The input that would submit `event` unchanged, with `changes` applied. */
 export function buildEventInput(
@@ -49,10 +44,6 @@ export function editEvent(
   });
 }
 
-export async function uploadCover(user: TestUser) {
-  return user.api.uploadFile(await createPhotoFile());
-}
-
 export async function listTitles(page: Promise<Page<{title: string}>>) {
   return (await page).items.map(({title}) => title);
 }
@@ -66,16 +57,6 @@ export async function listEventNotifications(
   return items
     .filter(({refId}) => refId === event.id)
     .map(({type, variant}) => (variant ? `${type}:${variant}` : type));
-}
-
-/** Returns `ok` or the error code of each request, sorted. */
-export async function listOutcomes(requests: Promise<unknown>[]) {
-  const results = await Promise.allSettled(requests);
-  return results
-    .map(result =>
-      result.status === 'fulfilled' ? 'ok' : String(result.reason.code),
-    )
-    .sort();
 }
 
 /** Creates a host and a guest in a city that no other test uses. */
