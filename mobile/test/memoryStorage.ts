@@ -8,6 +8,5 @@ export function createMemoryStorage(): SecureStorage & KeyValueStorage {
     removeItem: async key => void items.delete(key),
     removeItems: async keys => keys.forEach(key => items.delete(key)),
     getAllKeys: async () => [...items.keys()],
-    clear: async () => items.clear(),
   };
 }

@@ -4,13 +4,10 @@ import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
 import {format} from 'date-fns/format';
 import {parseISO} from 'date-fns/parseISO';
 import {isolateBidi} from './bidi';
-import {
-  formatDayAndMonth,
-  formatWeekdayAndDate,
-  MAX_WEEKDAY_DISTANCE,
-} from './calendarDays';
+import {formatDayAndMonth, formatWeekdayAndDate, MAX_WEEKDAY_DISTANCE} from './calendarDays';
 import {appendDetail} from './metadata';
 import type {Instant} from './timestamps';
+
 
 export type EventTimes = Pick<
   EventSummary,
@@ -25,6 +22,11 @@ export function getCityLocalTime(
   now: Instant = Date.now(),
 ) {
   return addMinutes(now, utcOffsetMinutes).toISOString().slice(0, 16);
+}
+
+/** Adds to a wall-clock time in UTC, where the phone's own clock changes cannot affect it. */
+export function shiftLocalTime(localTime: string, minuteCount: number) {
+return addMinutes(`${localTime}Z`, minuteCount).toISOString().slice(0, 16);
 }
 
 // Only the date is parsed, at noon: the city's time of day may not exist in the phone's zone (a daylight-saving gap).
@@ -59,7 +61,7 @@ export function getEventPhase(event: EventTimes, now?: Instant) {
 }
 
 /** True from 24 wall-clock hours up; an event that only runs past midnight is not multi-day. */
-export function isMultiDayEvent({startLocal, endLocal}: EventRange) {
+function isMultiDayEvent({startLocal, endLocal}: EventRange) {
   const dayCount = differenceInCalendarDays(
     parseLocalDay(endLocal),
     parseLocalDay(startLocal),

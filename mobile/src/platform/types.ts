@@ -1,6 +1,7 @@
 import type {AppNotification} from '@samewhere/contract';
 import type {ComponentType} from 'react';
 
+
 export type Unsubscribe = () => void;
 
 /** Small secrets that never leave the device. An unreadable item is `null`. */
@@ -8,7 +9,6 @@ export interface SecureStorage {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
   removeItem(key: string): Promise<void>;
-  clear(): Promise<void>;
 }
 
 /** Unencrypted storage. Android cannot read a value larger than about 2 MB. */

@@ -6,7 +6,7 @@ export {createPagedQueryOptions, usePageItems} from './query/pagedQuery';
 export {invalidateResources} from './query/queryClient';
 export type {RealtimeClient} from './realtimeClient';
 export {
-  useIsAppInForeground,
+  useIsOnScreen,
   useIsOffline,
   useServerEvent,
 } from './realtimeHooks';
@@ -21,3 +21,4 @@ export {useDebouncedValue} from './useDebouncedValue';
 export {useCurrentTime} from './useCurrentTime';
 export {isRetryableError} from './api/isRetryableError';
 export {ACCOUNT_KEY, useAccountQuery, useOwnProfile} from './accountQuery';
+export {useRequiredContext} from './useRequiredContext';

@@ -1,10 +1,6 @@
-import type MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import {
-  CATEGORY_IDS,
-  type CategoryId,
-  type Intent,
-  type Mode,
-} from '@samewhere/contract';
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import {CATEGORY_IDS, type CategoryId, type Intent, type Mode} from '@samewhere/contract';
+
 
 export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
 
@@ -67,13 +63,10 @@ export const CATEGORY_DESCRIPTORS: Record<CategoryId, Descriptor> = {
   other: {label: 'Other', icon: 'shape'},
 };
 
-const USER_TONES = CATEGORY_IDS.filter(categoryId => categoryId !== 'other');
+const ID_TONES = CATEGORY_IDS.filter(categoryId => categoryId !== 'other');
 
-/** Returns a stable tone for a sender's name in a group chat. */
-export function getUserTone(userId: string): CategoryId {
-  const checksum = Array.from(userId).reduce(
-    (sum, character) => sum + character.charCodeAt(0),
-    0,
-  );
-  return USER_TONES[checksum % USER_TONES.length] ?? 'other';
+/** Returns the same tone for a UUID every time, to tell authors and tribes apart. */
+export function getStableTone(id: string | null): CategoryId | 'neutral' {
+const hash = parseInt(id?.slice(0, 6) ?? '', 16);
+return ID_TONES[hash % ID_TONES.length] ?? 'neutral';
 }

@@ -2,7 +2,7 @@ import type {
   KeyValueStorage,
   SecureStorage,
 } from '@samewhere/mobile/src/platform/types';
-import {clear, createStore, del, delMany, get, keys, set} from 'idb-keyval';
+import { createStore, del, delMany, get, keys, set} from 'idb-keyval';
 
 // sessionStorage is separate for each tab and survives a reload, but is too
 // small for the data itself.
@@ -22,7 +22,6 @@ function createStorage(name: string): SecureStorage & KeyValueStorage {
     removeItem: key => del(key, store),
     removeItems: itemKeys => delMany([...itemKeys], store),
     getAllKeys: () => keys<string>(store),
-    clear: () => clear(store),
   };
 }
 

@@ -38,6 +38,5 @@ export function createFileStorage(
     removeItem: key => commitChange(() => items.delete(key)),
     removeItems: keys =>
       commitChange(() => keys.forEach(key => items.delete(key))),
-    clear: () => commitChange(() => items.clear()),
   };
 }

@@ -1,25 +1,14 @@
 import type {Suspension} from '@samewhere/contract';
 import {StyleSheet} from 'react-native';
-import {
-  formatRelativeTime,
-  isolateBidi,
-  stripBidiControls,
-} from '../../formatting';
+import {DELETED_USER_NAME, formatRelativeTime, isolateBidi, stripBidiControls} from '../../formatting';
 import type {StackScreenProps} from '../../navigation/types';
 import {MutationSheet, OfflineBanner, PagedList} from '../../queryViews';
 import {usePageItems} from '../../services';
 import {spacing} from '../../theme';
-import {
-  CardSkeleton,
-  EmptyState,
-  NavigationBar,
-  ReviewCard,
-  Screen,
-  useSheetTarget,
-} from '../../ui';
+import {CardSkeleton, EmptyState, NavigationBar, ReviewCard, Screen, useSheetTarget} from '../../ui';
 import {useSuspensionsQuery} from './queries';
-import {DELETED_USER_NAME} from './reportWording';
 import {useAdminDecision} from './useAdminDecision';
+
 
 function describeLift({user}: Suspension) {
   return user

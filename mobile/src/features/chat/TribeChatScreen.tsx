@@ -1,8 +1,7 @@
-import {useIsFocused} from '@react-navigation/native';
 import {useEffect} from 'react';
 import type {StackScreenProps} from '../../navigation/types';
 import {QueryErrorState, useLastDefinedValue} from '../../queryViews';
-import {isRetryableError, useIsAppInForeground} from '../../services';
+import {isRetryableError, useIsOnScreen} from '../../services';
 import {Screen} from '../../ui';
 import {useTribeQuery} from '../tribes/queries';
 import {ChatSkeleton} from './components/ChatSkeleton';
@@ -11,12 +10,12 @@ import {NoAccessState} from './components/NoAccessState';
 import {TribeChatHeader} from './components/TribeChatHeader';
 import {ChatSessionContext, useChatClient} from './contexts';
 
+
 function TribeChat({tribeId}: {tribeId: string}) {
   const session = useChatClient().getSession(tribeId);
   const {data, error, refetch} = useTribeQuery(tribeId);
   const tribe = useLastDefinedValue(data);
-  const isFocused = useIsFocused();
-  const isOnScreen = useIsAppInForeground() && isFocused;
+  const isOnScreen = useIsOnScreen();
   const hasAccess = tribe?.role !== null && isRetryableError(error);
 
   useEffect(() => session.open(), [session]);

@@ -1,14 +1,12 @@
-import {
-  applyResponse,
-  type MessageResponse,
-  type TribeMessage,
-} from '@samewhere/contract';
+import {applyResponse, type MessageResponse, type TribeMessage} from '@samewhere/contract';
 import {useEffect} from 'react';
 import {useStore} from 'zustand';
 import {useShallow} from 'zustand/react/shallow';
+import {DELETED_USER_NAME} from '../../formatting';
 import {useRunWithRetry} from '../../queryViews';
 import {useChatClient, useChatSession} from './contexts';
 import type {ChatState} from './sync/chatStore';
+
 
 export function useChatState<Value>(selectValue: (state: ChatState) => Value) {
   return useStore(useChatSession().store, selectValue);
@@ -32,7 +30,7 @@ export function useSender(userId: string | null) {
     userId ? sendersById[userId] : null,
   );
   useEffect(() => requestSender(userId), [requestSender, userId, sender]);
-  const fallbackName = userId ? 'Member' : 'Deleted user';
+  const fallbackName = userId ? 'Member' : DELETED_USER_NAME;
   return {
     sender: sender ?? null,
     name: sender === null ? fallbackName : (sender?.displayName ?? ''),

@@ -1,7 +1,9 @@
 import type {TribeMessage} from '@samewhere/contract';
-import {createContext, use, type Context} from 'react';
+import {createContext} from 'react';
+import {useRequiredContext} from '../../services';
 import type {ChatClient} from './sync/chatClient';
 import type {ChatSession} from './sync/chatSession';
+
 
 /** What a message row can ask of the screen. The object never changes, so it renders no row again. */
 export interface MessageActions {
@@ -15,16 +17,6 @@ export const ChatClientContext = createContext<ChatClient | null>(null);
 export const ChatSessionContext = createContext<ChatSession | null>(null);
 export const MessageActionsContext = createContext<MessageActions | null>(null);
 
-function useRequiredContext<Value>(
-  context: Context<Value | null>,
-  name: string,
-) {
-  const value = use(context);
-  if (!value) {
-    throw new Error(`${name} has no provider above this component`);
-  }
-  return value;
-}
 
 export const useChatClient = () =>
   useRequiredContext(ChatClientContext, 'ChatClientContext');

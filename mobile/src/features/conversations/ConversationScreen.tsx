@@ -1,19 +1,16 @@
-import {useIsFocused} from '@react-navigation/native';
 import {hasErrorCode} from '@samewhere/contract';
 import {useEffect, useState} from 'react';
 import type {StackScreenProps} from '../../navigation/types';
 import {getDisplayableData, QueryView} from '../../queryViews';
-import {useIsAppInForeground} from '../../services';
+import {useIsOnScreen} from '../../services';
 import {Screen, Spinner} from '../../ui';
 import {useMessagingEngine} from './MessagingProvider';
 import {useConversationQuery} from './queries';
 import {ConversationHeader} from './thread/ConversationHeader';
-import {
-  ConversationSheets,
-  type ConversationSheetName,
-} from './thread/ConversationSheets';
+import {ConversationSheets, type ConversationSheetName} from './thread/ConversationSheets';
 import {ConversationThread} from './thread/ConversationThread';
 import {UnavailableConversation} from './thread/UnavailableConversation';
+
 
 function PeerConversation({userId}: {userId: string}) {
   const engine = useMessagingEngine();
@@ -23,9 +20,8 @@ function PeerConversation({userId}: {userId: string}) {
     useState<ConversationSheetName | null>(null);
   // Sheets keep the conversation that they were opened for, since a block or an unmatch removes it before they close.
   const [sheetConversation, setSheetConversation] = useState(conversation);
-  const isFocused = useIsFocused();
   const isOnScreen =
-    useIsAppInForeground() && isFocused && conversation !== undefined;
+    useIsOnScreen() && conversation !== undefined;
 
   useEffect(
     () => (isOnScreen ? engine.focusConversation(userId) : undefined),

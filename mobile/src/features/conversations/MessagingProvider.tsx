@@ -1,22 +1,14 @@
 import type {ConversationConnection} from '@samewhere/contract';
 import {focusManager} from '@tanstack/react-query';
-import {
-  createContext,
-  use,
-  useEffect,
-  useState,
-  type PropsWithChildren,
-} from 'react';
+import {createContext, useEffect, useState, type PropsWithChildren} from 'react';
 import {useStore} from 'zustand';
 import {usePlatform} from '../../platform';
-import {useAccountSession, usePageItems} from '../../services';
+import {useAccountSession, usePageItems, useRequiredContext} from '../../services';
 import {loadSodium} from './crypto/loadSodium';
-import {
-  createMessagingEngine,
-  type MessagingEngine,
-} from './engine/messagingEngine';
+import {createMessagingEngine, type MessagingEngine} from './engine/messagingEngine';
 import {selectPeerRecord, type MessagingState} from './engine/state';
 import {useConversationsQuery} from './queries';
+
 
 const EngineContext = createContext<MessagingEngine | null>(null);
 
@@ -57,11 +49,7 @@ export function MessagingProvider({children}: PropsWithChildren) {
 }
 
 export function useMessagingEngine() {
-  const engine = use(EngineContext);
-  if (!engine) {
-    throw new Error('useMessagingEngine requires a MessagingProvider');
-  }
-  return engine;
+  return useRequiredContext(EngineContext, 'EngineContext');
 }
 
 export function useMessagingState<Value>(

@@ -1,26 +1,20 @@
 import {EVENT_LIMITS} from '@samewhere/contract';
 import {useState} from 'react';
+import {truncateText} from '../../formatting';
 import type {StackScreenProps} from '../../navigation/types';
 import {OfflineBanner} from '../../queryViews';
 import {useDebouncedValue} from '../../services';
-import {
-  EmptyState,
-  IconButton,
-  NavigationBar,
-  Screen,
-  SearchField,
-} from '../../ui';
+import {EmptyState, IconButton, NavigationBar, Screen, SearchField} from '../../ui';
 import {AttendeeList} from './attendees/AttendeeList';
 import {IntentFilterChips} from './attendees/IntentFilterChips';
 import {getEventState} from './eventState';
 import {ListControls} from './list/ListControls';
 import {useAttendeesQuery, useEventQuery} from './queries';
 
+
 /** The limit is longer than any name, so cutting the text there changes no result. */
 function normalizeSearch(text: string) {
-  return Array.from(text.trim())
-    .slice(0, EVENT_LIMITS.maxSearchLength)
-    .join('');
+  return truncateText(text.trim(), EVENT_LIMITS.maxSearchLength);
 }
 
 export function AttendeesScreen({
@@ -41,7 +35,7 @@ export function AttendeesScreen({
   }
 
   return (
-    <Screen>
+    <Screen avoidsKeyboard>
       <NavigationBar
         title={
           event && getEventState(event) === 'ended' ? 'Who went' : "Who's going"

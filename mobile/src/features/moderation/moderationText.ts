@@ -1,10 +1,7 @@
 import type {HoldReason, ModeratedUser, ReviewItem} from '@samewhere/contract';
-import {
-  formatCount,
-  formatDuration,
-  formatRelativeTime,
-} from '../../formatting';
+import {DELETED_USER_NAME, formatCount, formatDuration, formatRelativeTime, HIDDEN_USER_NAME} from '../../formatting';
 import type {IconName, Tone} from '../../theme';
+
 
 export const HOLD_REASON_TAGS: Record<
   HoldReason,
@@ -36,7 +33,7 @@ export function getVisibleUser(user: ModeratedUser) {
 export function getModeratedUserName(user: ModeratedUser) {
   return user.status === 'visible'
     ? user.displayName
-    : {hidden: 'Hidden member', deleted: 'Deleted user'}[user.status];
+    : {hidden: HIDDEN_USER_NAME, deleted: DELETED_USER_NAME}[user.status];
 }
 
 /** "Timed out · 42 min left" */

@@ -1,9 +1,7 @@
 import type {AppNotification} from '@samewhere/contract';
-import type {StackParamList} from '../../navigation/types';
+import type {ScreenTarget} from '../../navigation/types';
 
-export type ScreenTarget = {
-  [Name in keyof StackParamList]: {name: Name; params?: StackParamList[Name]};
-}[keyof StackParamList];
+
 
 interface ScreenRoute {
   name: string;

@@ -1,5 +1,7 @@
 import type {Badges} from '@samewhere/contract';
 import type {QueryClient} from '@tanstack/react-query';
+import {BADGES_KEY} from './queries';
+
 
 interface TribeUnreadChange {
   tribeId: string;
@@ -33,7 +35,7 @@ export function applyTribeUnreadChange(
   }
   if (unreadCount === 0 || unreadCount > previousCount) {
     queryClient.setQueryData<Badges>(
-      ['badges'],
+      BADGES_KEY,
       badges => badges && setTribeEntry(badges, tribeId, unreadCount > 0),
     );
   }

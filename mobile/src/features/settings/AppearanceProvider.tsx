@@ -1,14 +1,9 @@
-import {
-  createContext,
-  use,
-  useEffect,
-  useMemo,
-  useState,
-  type PropsWithChildren,
-} from 'react';
+import {createContext, useEffect, useMemo, useState, type PropsWithChildren} from 'react';
 import {z} from 'zod';
 import {usePlatform} from '../../platform';
+import {useRequiredContext} from '../../services';
 import {ThemeProvider, type Appearance} from '../../theme';
+
 
 const APPEARANCE_KEY = 'appearance';
 
@@ -21,11 +16,7 @@ const AppearanceContext = createContext<{
 } | null>(null);
 
 export function useAppearance() {
-  const setting = use(AppearanceContext);
-  if (!setting) {
-    throw new Error('useAppearance requires an AppearanceProvider ancestor');
-  }
-  return setting;
+  return useRequiredContext(AppearanceContext, 'AppearanceContext');
 }
 
 /** Applies the phone's stored appearance. Renders nothing until it is read, so that the other theme never flashes. */

@@ -4,7 +4,7 @@ import {
   signInAsync,
 } from 'expo-apple-authentication';
 import type {AppleSignIn} from '../types';
-import {hasErrorCode} from './errorCode';
+import {hasNativeErrorCode} from './errorCode';
 
 export const appleSignIn: AppleSignIn = {
   isAvailable: isAvailableAsync,
@@ -23,7 +23,7 @@ export const appleSignIn: AppleSignIn = {
       const givenName = fullName?.givenName ?? null;
       return {identityToken, authorizationCode, givenName};
     } catch (error) {
-      if (hasErrorCode(error, 'ERR_REQUEST_CANCELED')) {
+      if (hasNativeErrorCode(error, 'ERR_REQUEST_CANCELED')) {
         return null;
       }
       throw error;

@@ -1,15 +1,8 @@
 import {File, Paths} from 'expo-file-system';
-import {
-  ACCESSIBLE,
-  ERROR_CODE,
-  STORAGE_TYPE,
-  getAllGenericPasswordServices,
-  getGenericPassword,
-  resetGenericPassword,
-  setGenericPassword,
-} from 'react-native-keychain';
+import {ACCESSIBLE, ERROR_CODE, getAllGenericPasswordServices, getGenericPassword, resetGenericPassword, setGenericPassword, STORAGE_TYPE} from 'react-native-keychain';
 import type {SecureStorage} from '../types';
-import {hasErrorCode} from './errorCode';
+import {hasNativeErrorCode} from './errorCode';
+
 
 const SERVICE_PREFIX = 'app.samewhere.';
 
@@ -21,8 +14,8 @@ async function readItem(key: string) {
     // These codes are permanent, as when Android has lost the Keystore key.
     // Other failures propagate, so that callers do not replace a valid item.
     if (
-      hasErrorCode(error, ERROR_CODE.INTERNAL_ERROR) ||
-      hasErrorCode(error, ERROR_CODE.AUTH_INVALIDATED)
+      hasNativeErrorCode(error, ERROR_CODE.INTERNAL_ERROR) ||
+      hasNativeErrorCode(error, ERROR_CODE.AUTH_INVALIDATED)
     ) {
       return null;
     }
@@ -68,6 +61,5 @@ export function createSecureStorage(): SecureStorage {
       await initialization;
       await resetGenericPassword({service: SERVICE_PREFIX + key});
     },
-    clear: () => initialization.then(removeAllItems),
   };
 }

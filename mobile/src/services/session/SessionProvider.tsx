@@ -1,17 +1,13 @@
 import {QueryClientProvider} from '@tanstack/react-query';
 import {Image} from 'expo-image';
-import {
-  createContext,
-  use,
-  useEffect,
-  useState,
-  type PropsWithChildren,
-} from 'react';
+import {createContext, use, useEffect, useState, type PropsWithChildren} from 'react';
 import {useStore} from 'zustand';
 import {usePlatform} from '../../platform';
 import {createQueryClient} from '../query/queryClient';
+import {useRequiredContext} from '../useRequiredContext';
 import type {AccountSession} from './accountSession';
 import {createSessionManager, type SessionManager} from './sessionManager';
+
 
 const SessionManagerContext = createContext<SessionManager | null>(null);
 
@@ -54,11 +50,7 @@ export function SessionProvider({children}: PropsWithChildren) {
 }
 
 export function useSessionManager() {
-  const sessionManager = use(SessionManagerContext);
-  if (!sessionManager) {
-    throw new Error('useSessionManager requires a SessionProvider ancestor');
-  }
-  return sessionManager;
+  return useRequiredContext(SessionManagerContext, 'SessionManagerContext');
 }
 
 export function useSessionState() {
@@ -66,11 +58,7 @@ export function useSessionState() {
 }
 
 export function useAccountSession() {
-  const account = use(AccountSessionContext);
-  if (!account) {
-    throw new Error('useAccountSession requires a signed-in account');
-  }
-  return account;
+  return useRequiredContext(AccountSessionContext, 'AccountSessionContext');
 }
 
 /** The account's client, or the public one on signed-out screens. */

@@ -1,12 +1,8 @@
 import type {ReactNode} from 'react';
-import {
-  Pressable,
-  type PressableProps,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import {Pressable, type PressableProps, type StyleProp, type ViewStyle} from 'react-native';
 import {createStyleHook} from '../../theme';
 import {Text} from '../primitives/Text';
+
 
 export const MAX_BUBBLE_WIDTH = 280;
 const SENDER_CORNER_RADIUS = 6;
@@ -35,13 +31,6 @@ interface MessageBubbleProps extends Omit<
   children?: ReactNode;
 }
 
-/** Returns the text colour for custom content in a MessageBubble. */
-export function getBubbleTextColor(
-  isOwn: boolean,
-  status: MessageStatus = 'sent',
-) {
-  return isOwn && status === 'sent' ? 'textOnFill' : 'textPrimary';
-}
 
 /** The shell of a chat message, aligned to its sender's side. The list sets the gap: 2 in a group, 8 between groups. */
 export function MessageBubble({
@@ -78,7 +67,7 @@ export function MessageBubble({
       ]}>
       {children}
       {text ? (
-        <Text color={getBubbleTextColor(isOwn, status)} align="auto">
+        <Text color={isOwn && status === 'sent' ? 'textOnFill' : 'textPrimary'} align="auto">
           {text}
         </Text>
       ) : null}

@@ -1,3 +1,4 @@
+import {SIGN_IN_CODE_LENGTH} from '@samewhere/contract';
 import {StyleSheet, View} from 'react-native';
 import {radii} from '../../theme';
 import {Row} from '../primitives/Row';
@@ -5,8 +6,9 @@ import {Text} from '../primitives/Text';
 import {BaseInput, type BaseInputProps} from './BaseInput';
 import {FormField} from './FormField';
 import {InputFrame} from './InputFrame';
-import {applyCodeEdit, CODE_LENGTH} from './normalizeCode';
+import {applyCodeEdit} from './normalizeCode';
 import {useFocusState} from './useFocusState';
+
 
 interface CodeInputProps extends Omit<BaseInputProps, 'style' | 'maxLength'> {
   label: string;
@@ -27,7 +29,7 @@ export function CodeInput({
   ...inputProps
 }: CodeInputProps) {
   const {isFocused, focusHandlers} = useFocusState(inputProps);
-  const activeIndex = Math.min(value.length, CODE_LENGTH - 1);
+  const activeIndex = Math.min(value.length, SIGN_IN_CODE_LENGTH - 1);
 
   function handleChangeText(text: string) {
     const code = applyCodeEdit(value, text);
@@ -35,7 +37,7 @@ export function CodeInput({
       return;
     }
     onChangeText(code);
-    if (code.length === CODE_LENGTH) {
+    if (code.length === SIGN_IN_CODE_LENGTH) {
       onComplete?.(code);
     }
   }
@@ -44,7 +46,7 @@ export function CodeInput({
     <FormField label={label} isLabelHidden error={error}>
       <View>
         <Row aria-hidden gap={8}>
-          {Array.from({length: CODE_LENGTH}, (_, index) => (
+          {Array.from({length: SIGN_IN_CODE_LENGTH}, (_, index) => (
             <InputFrame
               key={index}
               isFocused={isFocused && index === activeIndex}

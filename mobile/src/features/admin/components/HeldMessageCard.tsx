@@ -1,15 +1,11 @@
 import type {EscalatedMessage} from '@samewhere/contract';
-import {
-  formatRelativeTime,
-  isolateBidi,
-  stripBidiControls,
-} from '../../../formatting';
+import {DELETED_USER_NAME, formatRelativeTime, isolateBidi, stripBidiControls} from '../../../formatting';
 import {useAppNavigation} from '../../../navigation/types';
 import {ReviewCard, type ButtonProps} from '../../../ui';
 import {HOLD_REASON_TAGS} from '../../moderation/moderationText';
-import {DELETED_USER_NAME} from '../reportWording';
 import {EvidenceImages} from './EvidenceImages';
 import {OriginLine} from './OriginLine';
+
 
 export function HeldMessageCard({
   message,

@@ -4,8 +4,9 @@ import {ChatComposer, type ComposerHandle} from '../composer/ChatComposer';
 import {MessageActionsContext, type MessageActions} from '../contexts';
 import {MessageList, type MessageListHandle} from '../list/MessageList';
 import {MessageSheets, type MessageSheetsHandle} from '../sheets/MessageSheets';
-import {ConnectionBanner} from './ConnectionBanner';
 import {PinnedMessageBar} from './PinnedMessageBar';
+import {SyncStatusBanner} from './SyncStatusBanner';
+
 
 interface ConversationProps {
   tribe: Tribe;
@@ -32,7 +33,7 @@ export function Conversation({tribe, isOnScreen}: ConversationProps) {
   return (
     <MessageActionsContext value={actions}>
       <PinnedMessageBar />
-      <ConnectionBanner />
+      <SyncStatusBanner />
       <MessageList ref={listRef} tribe={tribe} isOnScreen={isOnScreen} />
       <ChatComposer
         ref={composerRef}

@@ -1,11 +1,12 @@
 import {View} from 'react-native';
 import {isolateBidi} from '../../../formatting';
-import {createStyleHook, useTheme} from '../../../theme';
+import {createStyleHook, getStableTone, useTheme} from '../../../theme';
 import {OptionalPressable, Text} from '../../../ui';
 import {useReferencedMessage, useSender} from '../chatHooks';
 import {useMessageActions} from '../contexts';
 import {getInsetFill} from './bubbleColors';
-import {getSenderTone, summarizeMessage} from './messageLabels';
+import {summarizeMessage} from './messageLabels';
+
 
 const TOUCH_PADDING = 9;
 
@@ -22,7 +23,7 @@ export function ReplyQuote({messageId, onLongPress}: ReplyQuoteProps) {
   const message = useReferencedMessage(messageId);
   const senderId = message?.senderId ?? null;
   const name = isolateBidi(useSender(senderId).name);
-  const tone = getSenderTone(senderId);
+  const tone = getStableTone(senderId);
   return (
     <OptionalPressable
       aria-label={

@@ -1,9 +1,10 @@
 import type {TribeMessage} from '@samewhere/contract';
 import {StyleSheet} from 'react-native';
 import {formatTime} from '../../../formatting';
+import {getStableTone} from '../../../theme';
 import {PersonName, Row, Text} from '../../../ui';
 import {useSender} from '../chatHooks';
-import {getSenderTone} from './messageLabels';
+
 
 const ROLE_PREFIXES = {owner: 'Host · ', moderator: 'Moderator · ', member: ''};
 
@@ -20,7 +21,7 @@ export function SenderLine({
         name={name}
         variant="caption"
         weight="700"
-        color={getSenderTone(senderId)}
+        color={getStableTone(senderId)}
         numberOfLines={1}
         style={styles.name}
       />

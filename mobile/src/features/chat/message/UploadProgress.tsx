@@ -1,7 +1,8 @@
 import {useStore} from 'zustand';
 import {createStyleHook} from '../../../theme';
-import {ProgressBar, Stack, Text} from '../../../ui';
+import {ProgressBar, Stack, Text, toPercent} from '../../../ui';
 import {useChatClient} from '../contexts';
+
 
 /** Covers an unsent photo. */
 export function UploadProgress({messageId}: {messageId: string}) {
@@ -13,7 +14,7 @@ export function UploadProgress({messageId}: {messageId: string}) {
   return (
     <Stack gap={8} justify="center" style={styles.overlay}>
       <Text variant="label" color="textOnFill" align="center">
-        {Math.round(progress * 100)}%
+        {toPercent(progress)}%
       </Text>
       <ProgressBar label="Uploading photo" progress={progress} />
     </Stack>

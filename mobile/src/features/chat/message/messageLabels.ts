@@ -1,20 +1,8 @@
-import {
-  CATEGORY_IDS,
-  type ErrorBody,
-  type HoldReason,
-  type TribeMessage,
-} from '@samewhere/contract';
+import type {ErrorBody, HoldReason, TribeMessage} from '@samewhere/contract';
 import {isolateBidi} from '../../../formatting';
 import {getErrorCodeMessage} from '../../../services';
-import type {Tone} from '../../../theme';
 
-const SENDER_TONES = CATEGORY_IDS.filter(categoryId => categoryId !== 'other');
 
-/** A stable colour for an author's name. */
-export function getSenderTone(userId: string | null): Tone {
-  const hash = parseInt(userId?.slice(0, 6) ?? '', 16);
-  return SENDER_TONES[hash % SENDER_TONES.length] ?? 'neutral';
-}
 
 /** One line for a quote or the pin bar. */
 export function summarizeMessage({text, pollOptions}: TribeMessage) {

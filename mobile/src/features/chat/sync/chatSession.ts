@@ -1,5 +1,6 @@
 import type {TribeMessage} from '@samewhere/contract';
 import type {Unsubscribe} from '../../../platform/types';
+import {createSerialQueue} from '../../../services/serialQueue';
 import {createChatStore, type PendingResponse} from './chatStore';
 import {createDelayedTask} from './delayedTask';
 import type {ChatDependencies} from './dependencies';
@@ -7,6 +8,7 @@ import {MAX_CACHED_MESSAGE_COUNT, type HistoryCache} from './historyCache';
 import {createHistoryLoader} from './historyLoader';
 import {createSenderLoader} from './senderLoader';
 import {createSynchronizer} from './synchronizer';
+
 
 const SAVE_DELAY_MS = 1000;
 const MAX_RETAINED_MESSAGE_COUNT = 20_000;
@@ -21,11 +23,11 @@ export function createChatSession(
 ) {
   const {realtime, clock} = dependencies;
   const store = createChatStore();
-  const saveTask = createDelayedTask(clock, saveToCache);
+  const enqueueResponse = createSerialQueue();
+const saveTask = createDelayedTask(clock, saveToCache);
   let synchronizer: ReturnType<typeof createSynchronizer> | null = null;
   let senderLoader: ReturnType<typeof createSenderLoader> | null = null;
   let cacheRestoration: Promise<void> | null = null;
-  let lastResponse: Promise<unknown> = Promise.resolve();
   let openCount = 0;
 
   store.subscribe(({timeline}) => timeline && saveTask.schedule(SAVE_DELAY_MS));
@@ -118,12 +120,11 @@ export function createChatSession(
     store.setState(({pendingResponses}) => ({
       pendingResponses: [...pendingResponses, response],
     }));
-    const result = lastResponse.then(() =>
+    const result = enqueueResponse(() =>
       'emoji' in response
         ? realtime.sendEvent('tribe:react', {tribeId, ...response})
         : realtime.sendEvent('tribe:vote', {tribeId, ...response}),
     );
-    lastResponse = Promise.allSettled([result]);
     try {
       const {message} = await result;
       synchronizer?.receiveMessage(message);

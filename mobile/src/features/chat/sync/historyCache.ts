@@ -1,12 +1,9 @@
-import {
-  chatSenderSchema,
-  chatSyncStateSchema,
-  revisionSchema,
-  tribeMessageSchema,
-} from '@samewhere/contract';
+import {chatSenderSchema, chatSyncStateSchema, revisionSchema, tribeMessageSchema} from '@samewhere/contract';
 import {z} from 'zod';
+import {createSerialQueue} from '../../../services/serialQueue';
 import {readJsonItem} from '../../../services/storage';
 import type {ChatDependencies} from './dependencies';
+
 
 export const MAX_CACHED_MESSAGE_COUNT = 100;
 export const MAX_CACHED_TRIBE_COUNT = 20;
@@ -28,16 +25,8 @@ export function createHistoryCache({
   cacheStorage,
   reportError,
 }: Pick<ChatDependencies, 'cacheStorage' | 'reportError'>) {
-  let lastOperation: Promise<unknown> = Promise.resolve();
-
-  function enqueueOperation<Result>(operation: () => Promise<Result>) {
-    const result = lastOperation.then(operation).catch((error: Error) => {
-      reportError(error);
-      return null;
-    });
-    lastOperation = result;
-    return result;
-  }
+  const runInOrder = createSerialQueue();
+const enqueueOperation = <Result>(operation: () => Promise<Result>) => runInOrder(operation).catch((error: Error) => {reportError(error); return null;});
 
   const readChat = (tribeId: string) =>
     readJsonItem(cacheStorage, getChatKey(tribeId), cachedChatSchema);

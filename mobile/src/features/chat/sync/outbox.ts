@@ -1,21 +1,15 @@
-import {
-  ApiError,
-  deriveMessageId,
-  type TribeMessage,
-} from '@samewhere/contract';
+import {ApiError, deriveMessageId, type TribeMessage} from '@samewhere/contract';
 import {v4 as generateUuid} from 'uuid';
 import {z} from 'zod';
 import {createStore} from 'zustand/vanilla';
 import type {Unsubscribe} from '../../../platform/types';
 import {getBackoffDelayMs} from '../../../services/backoff';
+import {createSendLoops} from '../../../services/sendLoops';
 import {readJsonItem} from '../../../services/storage';
 import {createDelayedTask} from './delayedTask';
 import type {ChatDependencies} from './dependencies';
-import {
-  outboxEntrySchema,
-  type MessageContent,
-  type OutboxEntry,
-} from './outboxEntry';
+import {outboxEntrySchema, type MessageContent, type OutboxEntry} from './outboxEntry';
+
 
 const STORAGE_KEY = 'tribe-outbox';
 /** An older message may no longer make sense, so it waits for Retry. */
@@ -48,7 +42,7 @@ export function createOutbox(
     entries: [],
     uploadProgress: {},
   }));
-  const drainingTribeIds = new Set<string>();
+  const drainQueue = createSendLoops(advanceQueue);
   const uploadControllers = new Map<string, AbortController>();
   const retryTask = createDelayedTask(clock, resumeSending);
   let lastWrite = restoreEntries().catch(reportError);
@@ -172,22 +166,14 @@ export function createOutbox(
     }
   }
 
-  async function drainTribe(tribeId: string) {
-    drainingTribeIds.add(tribeId);
-    for (;;) {
-      await lastWrite;
-      const entry = store
-        .getState()
-        .entries.find(
-          item => item.tribeId === tribeId && item.status === 'sending',
-        );
-      if (!entry || !isStarted) {
-        drainingTribeIds.delete(tribeId);
-        return;
-      }
-      await advanceEntry(entry).catch(error => handleFailure(entry, error));
-    }
-  }
+  /** Advances the tribe's oldest queued entry. Returns whether there was one. */
+async function advanceQueue(tribeId: string) {
+await lastWrite;
+const entry = store.getState().entries.find(item => item.tribeId === tribeId && item.status === 'sending');
+if (!entry || !isStarted) {return false;}
+await advanceEntry(entry).catch(error => handleFailure(entry, error));
+return true;
+}
 
   /** Queues again the recent messages that a fault stopped, then sends everything that is queued. */
   function resumeSending() {
@@ -200,9 +186,7 @@ export function createOutbox(
       {status: 'sending'},
     );
     for (const {tribeId} of store.getState().entries) {
-      if (!drainingTribeIds.has(tribeId)) {
-        void drainTribe(tribeId);
-      }
+      void drainQueue(tribeId);
     }
   }
 

@@ -3,8 +3,9 @@ import type {InfiniteData, QueryClient} from '@tanstack/react-query';
 import {invalidateResources} from '../../../services';
 import {BADGES_KEY} from '../../notifications/queries';
 import {applyTribeUnreadChange} from '../../notifications/tribeEntries';
-import {TRIBE_LIST_KEY} from '../../tribes/queries';
+import {TRIBE_LIST_KEY, updateTribeListItem} from '../../tribes/queries';
 import type {LiveTribeItem} from './applyDigest';
+
 
 type TribeList = InfiniteData<Page<LiveTribeItem>>;
 
@@ -23,7 +24,7 @@ function updateTribesBadge(queryClient: QueryClient, {pages}: TribeList) {
   );
 }
 
-export function listTribeItems(queryClient: QueryClient) {
+function listTribeItems(queryClient: QueryClient) {
   return (
     queryClient
       .getQueryData<TribeList>(TRIBE_LIST_KEY)
@@ -41,17 +42,7 @@ export function replaceTribeItem(
   item: LiveTribeItem,
   nextItem: LiveTribeItem,
 ) {
-  const nextList = queryClient.setQueryData<TribeList>(
-    TRIBE_LIST_KEY,
-    list =>
-      list && {
-        ...list,
-        pages: list.pages.map(page => ({
-          ...page,
-          items: page.items.map(row => (row.id === item.id ? nextItem : row)),
-        })),
-      },
-  );
+  const nextList = updateTribeListItem(queryClient, item.id, () => nextItem);
   if (nextList && nextItem.unreadCount !== item.unreadCount && !item.muted) {
     updateTribesBadge(queryClient, nextList);
     applyTribeUnreadChange(queryClient, {

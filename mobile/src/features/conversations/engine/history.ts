@@ -1,6 +1,8 @@
+import {createSerialQueue} from '../../../services/serialQueue';
 import type {HistoryRows, MessageKey} from './historyRows';
 import {EMPTY_PEER_RECORD, type HistoryEntry, type PeerRecord} from './records';
 import {selectPeerRecord, type MessagingStore, type Timeline} from './state';
+
 
 export const HISTORY_PAGE_SIZE = 40;
 
@@ -11,7 +13,7 @@ export type PeerChange = Partial<PeerRecord> & {newEntry?: HistoryEntry};
 
 /** The only writer of local conversations. Operations run one at a time, and reach `store` after they are durable. */
 export function createHistory(rows: HistoryRows, store: MessagingStore) {
-  let lastOperation: Promise<unknown> = Promise.resolve();
+  const enqueueOperation = createSerialQueue();
 
   const getPeer = (peerId: string) =>
     selectPeerRecord(store.getState(), peerId);
@@ -23,11 +25,7 @@ export function createHistory(rows: HistoryRows, store: MessagingStore) {
   function serializeCalls<Args extends unknown[]>(
     operation: (...args: Args) => Promise<void>,
   ) {
-    return (...args: Args) => {
-      const result = lastOperation.then(() => operation(...args));
-      lastOperation = result.catch(() => {});
-      return result;
-    };
+    return (...args: Args) => enqueueOperation(() => operation(...args));
   }
 
   async function commitPeer(

@@ -1,6 +1,7 @@
 import {ApiError, type ConversationPreview} from '@samewhere/contract';
 import type {Unsubscribe} from '../../../platform/types';
 import {NetworkError} from '../../../services/api/NetworkError';
+import {createSendLoops} from '../../../services/sendLoops';
 import type {MessagingContext, MessagingDependencies} from './context';
 import {receiveMessage} from './inbox';
 import {createContextLoader} from './loadContext';
@@ -8,8 +9,8 @@ import {enqueueMessage, requeueMessage, sendNextMessage} from './outbox';
 import {getSafetyNumber, refreshPeerKey, setKeyTrust} from './peerKeys';
 import {watchPresence} from './presence';
 import {markConversationRead, reconcileConversation} from './reconciliation';
-import {createSendLoops} from './sendLoops';
 import {createMessagingStore} from './state';
+
 
 const MIN_RETRY_INTERVAL_MS = 25_000;
 const RETRY_JITTER_MS = 10_000;

@@ -1,12 +1,9 @@
 import type {SharedEvent} from '@samewhere/contract';
-import {addMinutes} from 'date-fns/addMinutes';
-import {getCityLocalTime} from '../../../formatting';
+import {getCityLocalTime, shiftLocalTime} from '../../../formatting';
+
 
 const DEFAULT_LEAD_MINUTES = 15;
 
-function shiftLocalTime(localTime: string, minuteCount: number) {
-  return addMinutes(`${localTime}Z`, minuteCount).toISOString().slice(0, 16);
-}
 
 /** The wall-clock time in the shared event's city, or on this phone when there is no such event. */
 export function getCurrentLocalTime(

@@ -1,27 +1,11 @@
 import type {PendingEvent} from '@samewhere/contract';
 import {differenceInSeconds} from 'date-fns/differenceInSeconds';
 import {useState} from 'react';
-import {
-  formatCount,
-  formatDuration,
-  formatEventTimeRange,
-  formatLocalDate,
-  isolateBidi,
-} from '../../../formatting';
+import {formatCount, formatDuration, formatEventTimeRange, formatLocalDate, HIDDEN_USER_NAME, isolateBidi} from '../../../formatting';
 import {useCurrentTime} from '../../../services';
 import {CATEGORY_DESCRIPTORS} from '../../../theme';
-import {
-  Banner,
-  CategoryTag,
-  EventThumbnail,
-  IconLabel,
-  ImageViewer,
-  OptionalPressable,
-  Row,
-  Stack,
-  Tag,
-  Text,
-} from '../../../ui';
+import {Banner, CategoryTag, EventThumbnail, IconLabel, ImageViewer, OptionalPressable, Row, Stack, Tag, Text} from '../../../ui';
+
 
 function listEditedFields({edit, ...event}: PendingEvent) {
   return [
@@ -44,7 +28,7 @@ export function PendingEventContent({event}: {event: PendingEvent}) {
   );
   const hostName = event.host
     ? isolateBidi(event.host.displayName)
-    : 'Hidden member';
+    : HIDDEN_USER_NAME;
   return (
     <>
       <Row wrap gap={8} justify="space-between">

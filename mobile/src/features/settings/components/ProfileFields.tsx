@@ -1,16 +1,16 @@
 import {PROFILE_LIMITS} from '@samewhere/contract';
-import {format} from 'date-fns/format';
-import {parseISO} from 'date-fns/parseISO';
+import {formatLocalDate} from '../../../formatting';
 import {TextField, type TextFieldProps} from '../../../ui';
+
 
 type ProfileFieldProps = Pick<
   TextFieldProps,
   'value' | 'onChangeText' | 'error'
 >;
 
-/** "10 May 2000". `parseISO` reads the date in the phone's zone, so the day cannot shift. */
+/** "10 May 2000" */
 export const formatBirthDate = (birthDate: string) =>
-  format(parseISO(birthDate), 'd MMMM yyyy');
+  formatLocalDate(birthDate, 'd MMMM yyyy');
 
 export function NameField(props: ProfileFieldProps) {
   return (

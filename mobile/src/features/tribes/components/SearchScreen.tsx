@@ -1,9 +1,11 @@
 import {TRIBE_LIMITS} from '@samewhere/contract';
 import type {ComponentProps, ReactNode} from 'react';
+import {truncateText} from '../../../formatting';
 import {useAppNavigation} from '../../../navigation/types';
 import {OfflineBanner} from '../../../queryViews';
 import {NavigationBar, Screen, SearchField} from '../../../ui';
 import {listStyles} from './listStyles';
+
 
 interface SearchScreenProps extends Pick<
   ComponentProps<typeof OfflineBanner>,
@@ -40,7 +42,7 @@ export function SearchScreen({
         value={search}
         onChangeText={text =>
           onChangeSearch(
-            Array.from(text).slice(0, TRIBE_LIMITS.maxSearchLength).join(''),
+            truncateText(text, TRIBE_LIMITS.maxSearchLength),
           )
         }
         style={[listStyles.fixedHeader, listStyles.belowNavigationBar]}

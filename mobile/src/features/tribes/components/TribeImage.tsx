@@ -1,7 +1,8 @@
-import {CATEGORY_IDS, type TribePreview} from '@samewhere/contract';
+import type {TribePreview} from '@samewhere/contract';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
-import {CATEGORY_DESCRIPTORS, radii, useTheme, type Tone} from '../../../theme';
+import {CATEGORY_DESCRIPTORS, getStableTone, radii, useTheme} from '../../../theme';
 import {Avatar, Icon, RemoteImage, Row} from '../../../ui';
+
 
 type TribeImageSource = Pick<
   TribePreview,
@@ -15,19 +16,8 @@ interface TribeCoverProps {
   style?: StyleProp<ViewStyle>;
 }
 
-const FALLBACK_TONES = CATEGORY_IDS.filter(
-  categoryId => categoryId !== 'other',
-);
 const GRID_CELL_RATIO = 0.42;
 
-/** A stable colour, so that tribes without a cover can be told apart. */
-function getFallbackTone({id, event}: TribeImageSource): Tone {
-  return (
-    event?.categoryId ??
-    FALLBACK_TONES[parseInt(id.slice(0, 4), 16) % FALLBACK_TONES.length] ??
-    'accent'
-  );
-}
 
 /** The tribe's cover, else its event's cover, else an icon. */
 export function TribeCover({
@@ -39,7 +29,7 @@ export function TribeCover({
   const {tones} = useTheme();
   const {event} = tribe;
   const image = tribe.cover ?? event?.cover;
-  const tone = getFallbackTone(tribe);
+  const tone = event?.categoryId ?? getStableTone(tribe.id);
   return (
     <View
       style={[

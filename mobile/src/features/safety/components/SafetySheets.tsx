@@ -1,6 +1,7 @@
 import type {UserSummary} from '@samewhere/contract';
-import {BlockSheet} from '../../safety/components/BlockSheet';
-import {ReportSheet} from '../../safety/components/ReportSheet';
+import {BlockSheet} from './BlockSheet';
+import {ReportSheet} from './ReportSheet';
+
 
 export type SafetySheetName = 'block' | 'report';
 

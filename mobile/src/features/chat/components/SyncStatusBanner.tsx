@@ -5,8 +5,9 @@ import {Banner} from '../../../ui';
 import {useChatState} from '../chatHooks';
 import {useChatSession} from '../contexts';
 
+
 /** Says that the displayed messages may be out of date. */
-export function ConnectionBanner() {
+export function SyncStatusBanner() {
   const {realtime} = useAccountSession();
   const session = useChatSession();
   const hasMessages = useChatState(({timeline}) => timeline !== null);

@@ -1,9 +1,6 @@
-import type {
-  ReportGroup,
-  ReportTargetType,
-  ReviewedUser,
-} from '@samewhere/contract';
-import {formatCount, stripBidiControls} from '../../formatting';
+import type {ReportGroup, ReportTargetType, ReviewedUser} from '@samewhere/contract';
+import {DELETED_USER_NAME, formatCount, stripBidiControls} from '../../formatting';
+
 
 interface TargetWording {
   noun: string;
@@ -64,7 +61,6 @@ export const TARGET_WORDING: Record<ReportTargetType, TargetWording> = {
   },
 };
 
-export const DELETED_USER_NAME = 'Deleted user';
 
 export function canSuspendUser(
   user: ReviewedUser | null,
