@@ -1,3 +1,4 @@
+import {EventEmitter, once} from 'node:events';
 import type {MessageStatus, SenderLabel} from '@samewhere/contract';
 import {createBatchQueue} from '../../../infrastructure/batchQueue';
 import type {AppContext} from '../../../infrastructure/context';
@@ -27,20 +28,29 @@ const DIGEST_PACING: Pacing = {
   costFactor: 50,
 };
 
+interface FanOutSteps {
+  /** Runs before blocks are read, so that its wait cannot make them stale. */
+  beforeFlush?(): Promise<unknown>;
+  prepareEmitter(
+    audiences: TribeAudience[],
+  ): Promise<(audience: TribeAudience) => void>;
+  afterFlush?(): void;
+}
+
 function createFanOutQueue(
   {database, logger}: AppContext,
   {minDelayMs, maxDelayMs, costFactor}: Pacing,
-  prepareEmitter: (
-    audiences: TribeAudience[],
-  ) => Promise<(audience: TribeAudience) => void>,
+  steps: FanOutSteps,
 ) {
   return createBatchQueue<MessageChange>({
     async flushBatch(changes) {
       try {
+        await steps.beforeFlush?.();
         const audiences = await loadAudiences(database, changes);
-        const emitToAudience = await prepareEmitter(audiences);
+        const emitToAudience = await steps.prepareEmitter(audiences);
         const startTimeMs = performance.now();
         audiences.forEach(emitToAudience);
+        steps.afterFlush?.();
         const delayMs =
           (performance.now() - startTimeMs) * costFactor +
           changes.length * DELAY_PER_CHANGE_MS;
@@ -56,15 +66,18 @@ function createFanOutQueue(
 
 function createBroadcaster(context: AppContext) {
   const {io} = context.realtime;
-  const liveQueue = createFanOutQueue(
-    context,
-    LIVE_PACING,
-    async () => audience => emitLiveEvents(io, audience),
-  );
-  const digestQueue = createFanOutQueue(
-    context,
-    DIGEST_PACING,
-    async audiences => {
+  const liveFlushes = new EventEmitter();
+  const liveQueue = createFanOutQueue(context, LIVE_PACING, {
+    prepareEmitter: async () => audience => emitLiveEvents(io, audience),
+    afterFlush: () => liveFlushes.emit('flush'),
+  });
+  const digestQueue = createFanOutQueue(context, DIGEST_PACING, {
+    // Digests use the pause that follows a live batch instead of delaying one. A timeout means that none is pending.
+    beforeFlush: () =>
+      once(liveFlushes, 'flush', {
+        signal: AbortSignal.timeout(LIVE_PACING.maxDelayMs),
+      }).catch(() => {}),
+    async prepareEmitter(audiences) {
       const previewsByTribeId = await loadPreviews(context.database, audiences);
       return audience => {
         const previews = previewsByTribeId.get(audience.tribeId);
@@ -73,7 +86,7 @@ function createBroadcaster(context: AppContext) {
         }
       };
     },
-  );
+  });
 
   return {
     /** Queues a committed revision for the tribe's members. Returns the message as they will receive it. */
