@@ -1,5 +1,5 @@
 // A child process that serves sample data until its parent disconnects.
-import {randomUUID} from 'node:crypto';
+import {randomBytes, randomUUID} from 'node:crypto';
 import {
   createPhotoFile,
   createVideoFile,
@@ -27,26 +27,62 @@ async function reportUser(reporter, admin, {userId}) {
   return items.find(report => report.targetId === userId).id;
 }
 
-async function createSample(fixtures) {
-  const admin = await fixtures.getAdmin();
-  const [peer, offender] = await fixtures.createUsers(2);
-  await addProfileMedia(peer);
-  const {id: eventId, tribeId} = await fixtures.createApprovedEvent({
-    host: admin,
-  });
-  await fixtures.joinEvent([admin, peer, offender], eventId, 'group', 'Hello');
-  const socket = await peer.connectSocket();
-  await socket.sendEvent('tribe:message', {
+/** Fills the chat, the review queue and the action log of a tribe that `host` owns. */
+async function addTribeActivity(tribeId, {host, author, reporter}) {
+  const socket = await author.connectSocket();
+  const {message} = await socket.sendEvent('tribe:message', {
     tribeId,
     clientMessageId: randomUUID(),
     text: 'See you there',
   });
+  await reporter.api.createReport({
+    body: {targetType: 'tribe_message', targetId: message.id, reason: 'spam'},
+  });
+  await host.api.updatePostingRules({
+    params: {tribeId},
+    body: {blockedWords: ['resale']},
+  });
+}
+
+async function createSample(fixtures) {
+  const admin = await fixtures.getAdmin();
+  const [peer, requester, stranger, blockedUser, offender] = await Promise.all(
+    ['Maya', 'Rui', 'Sofia', 'Bruno', 'Otto'].map(displayName =>
+      fixtures.createUser({displayName}),
+    ),
+  );
+  await addProfileMedia(peer);
+  await peer.api.registerPublicKey({
+    body: {publicKey: randomBytes(32).toString('base64')},
+  });
+  const {id: eventId, tribeId} = await fixtures.createApprovedEvent({
+    host: admin,
+  });
+  await fixtures.joinEvent(
+    [admin, peer, requester, stranger, offender],
+    eventId,
+    'group',
+    'Hello',
+  );
+  await addTribeActivity(tribeId, {
+    host: admin,
+    author: peer,
+    reporter: stranger,
+  });
   const {inviteCode} = await peer.api.createTribe({
-    body: {name: 'Sunday runners', description: '', visibility: 'invite'},
+    body: {name: 'Sunday runners', description: '', visibility: 'open'},
   });
   const connection = await admin.api.createConnection({
     body: {userId: peer.userId, mode: 'social'},
   });
+  await peer.api.answerConnection({
+    params: {connectionId: connection.id},
+    body: {status: 'accepted'},
+  });
+  await requester.api.createConnection({
+    body: {userId: admin.userId, mode: 'social'},
+  });
+  await admin.api.blockUser({params: {userId: blockedUser.userId}});
   await admin.api.resolveReport({
     params: {reportId: await reportUser(peer, admin, offender)},
     body: {action: 'suspend_user'},
@@ -63,7 +99,7 @@ async function createSample(fixtures) {
       eventId,
       tribeId,
       inviteCode,
-      connection,
+      connectionId: connection.id,
       userId: peer.userId,
       reportId: await reportUser(admin, admin, peer),
       kind: 'reported',

@@ -7,6 +7,7 @@ import {
   render,
   screen,
   waitFor,
+  within,
 } from '@testing-library/react-native';
 import axios from 'axios';
 import nodeAxios from 'axios/dist/node/axios.cjs';
@@ -23,6 +24,51 @@ import {
 
 const WAIT_OPTIONS = {timeout: 30_000};
 const TAB_NAMES = ['Events', 'Explore', 'Tribes', 'Messages', 'You'];
+
+/** Text that a screen shows only with its content, not while it is loading, empty or failed. */
+const EXPECTED_TEXT_BY_SCREEN = {
+  Welcome: 'Continue with e-mail',
+  EmailEntry: 'Send me a code',
+  CodeEntry: 'Check your e-mail',
+  Onboarding: 'Birth date',
+  Suspended: 'Your account is suspended',
+  DeleteAccount: 'Delete my account',
+  Tabs: 'Rooftop Jazz',
+  Events: 'Rooftop Jazz',
+  Explore: 'Shown first',
+  Tribes: 'See you there',
+  Messages: 'Maya',
+  You: 'Admin review',
+  EventDetail: 'Why people are going',
+  EventForm: 'Edit event',
+  Attendees: 'Maya',
+  MyEvents: 'Rooftop Jazz',
+  Profile: 'Maya',
+  Match: 'Maya',
+  RomanticPreferences: 'Your gender',
+  SmallGroup: 'Maya',
+  TribeChat: 'See you there',
+  TribeMembers: 'Maya',
+  TribeDetail: 'Maya',
+  TribeForm: 'Edit tribe',
+  TribeInvite: 'Sunday runners',
+  DiscoverTribes: 'Sunday runners',
+  TribeModeration: 'See you there',
+  TribeReviewQueue: 'See you there',
+  TribeActionLog: 'blocked words',
+  Conversation: 'Rooftop Jazz',
+  Requests: 'Rui',
+  SafetyNumber: 'Mark as verified',
+  Notifications: 'Rui',
+  EditProfile: 'Save profile',
+  ChangeCity: 'coming up',
+  BlockedPeople: 'Bruno',
+  Credits: 'GeoNames',
+  AdminReview: 'Maya',
+  AdminReport: 'Maya',
+  AdminSuspensions: 'Otto',
+  AdminActionLog: 'Otto',
+};
 
 // React Native's XMLHttpRequest needs a native module.
 axios.defaults.adapter = nodeAxios.getAdapter('http');
@@ -77,12 +123,22 @@ function listTextOutsideTextElements(nodes) {
   });
 }
 
-/** Waits until `component` is mounted and its queries have settled. */
-async function waitForScreen(component) {
+/** Waits until `component` shows the content of screen `name` and its queries have settled. */
+async function waitForScreen(name, component) {
+  expect(EXPECTED_TEXT_BY_SCREEN).toHaveProperty(name);
   const instance = await waitFor(
     () => screen.UNSAFE_getByType(component),
     WAIT_OPTIONS,
   );
+  await waitFor(() => {
+    const matches = within(instance).queryAllByText(
+      EXPECTED_TEXT_BY_SCREEN[name],
+      {exact: false},
+    );
+    if (matches.length === 0) {
+      throw new Error(`screen ${name} does not show its expected text`);
+    }
+  }, WAIT_OPTIONS);
   await waitFor(
     () => expect(getQueryClient()?.isFetching() ?? 0).toBe(0),
     WAIT_OPTIONS,
@@ -99,7 +155,7 @@ async function startApp(sessionName, screens) {
     ? saveSession(platform.secureStorage, session)
     : deleteSession(platform.secureStorage));
   render(<App platform={platform} />);
-  return (await waitForScreen(Object.values(screens)[0])).props.navigation;
+  return (await waitForScreen(...Object.entries(screens)[0])).props.navigation;
 }
 
 test.each([
@@ -108,24 +164,24 @@ test.each([
   ['suspended', suspendedScreens],
   ['admin', mainScreens],
 ])(
-  'renders every stack screen without an error for session %s',
+  'renders every stack screen with content for session %s',
   async (sessionName, screens) => {
     const navigation = await startApp(sessionName, screens);
 
     for (const [name, component] of Object.entries(screens).slice(1)) {
       act(() => navigation.push(name, sample.routeParams));
-      await waitForScreen(component);
+      await waitForScreen(name, component);
       act(() => navigation.popToTop());
     }
   },
 );
 
-test('renders every tab without an error', async () => {
+test('renders every tab with content', async () => {
   const navigation = await startApp('admin', mainScreens);
 
   for (const name of TAB_NAMES) {
     act(() => navigation.navigate('Tabs', {screen: name}));
-    await waitForScreen(mainScreens.Tabs);
+    await waitForScreen(name, mainScreens.Tabs);
     expect(
       screen.getByRole('tab', {name: new RegExp(`^${name}`), selected: true}),
     ).toBeOnTheScreen();
@@ -159,4 +215,40 @@ test('goes back one step of the event form, then asks about the draft, on the ha
   expect(
     await screen.findByText('Keep your draft?', {}, WAIT_OPTIONS),
   ).toBeOnTheScreen();
+});
+
+test('completes a mention when a deletion and its selection event arrive in one batch', async () => {
+  const navigation = await startApp('admin', mainScreens);
+  act(() => navigation.push('TribeChat', sample.routeParams));
+  await waitForScreen('TribeChat', mainScreens.TribeChat);
+  const getInput = () => screen.getByLabelText('Message the tribe');
+  fireEvent.changeText(getInput(), '@May');
+
+  const {onChangeText, onSelectionChange} = getInput().props;
+  act(() => {
+    onChangeText('@Ma');
+    onSelectionChange({nativeEvent: {selection: {start: 3, end: 3}}});
+  });
+  fireEvent.press(
+    await screen.findByLabelText('Mention Maya', {}, WAIT_OPTIONS),
+  );
+
+  expect(getInput().props.value).toBe('@Maya ');
+});
+
+test('offers a restart when the keychain fails at launch', async () => {
+  const platform = createNativePlatform(sample.serverUrl);
+  await deleteSession(platform.secureStorage);
+  jest
+    .spyOn(platform.secureStorage, 'getItem')
+    .mockRejectedValueOnce(new Error('the keychain is unavailable'));
+  render(<App platform={platform} />);
+
+  fireEvent.press(
+    await screen.findByLabelText('Restart Samewhere', {}, WAIT_OPTIONS),
+  );
+  // React has logged the error that the boundary caught.
+  consoleError.mockClear();
+
+  await waitForScreen('Welcome', signedOutScreens.Welcome);
 });

@@ -4,10 +4,13 @@ import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
 import {format} from 'date-fns/format';
 import {parseISO} from 'date-fns/parseISO';
 import {isolateBidi} from './bidi';
-import {formatDayAndMonth, formatWeekdayAndDate, MAX_WEEKDAY_DISTANCE} from './calendarDays';
+import {
+  formatDayAndMonth,
+  formatWeekdayAndDate,
+  MAX_WEEKDAY_DISTANCE,
+} from './calendarDays';
 import {appendDetail} from './metadata';
 import type {Instant} from './timestamps';
-
 
 export type EventTimes = Pick<
   EventSummary,
@@ -26,7 +29,7 @@ export function getCityLocalTime(
 
 /** Adds to a wall-clock time in UTC, where the phone's own clock changes cannot affect it. */
 export function shiftLocalTime(localTime: string, minuteCount: number) {
-return addMinutes(`${localTime}Z`, minuteCount).toISOString().slice(0, 16);
+  return addMinutes(`${localTime}Z`, minuteCount).toISOString().slice(0, 16);
 }
 
 // Only the date is parsed, at noon: the city's time of day may not exist in the phone's zone (a daylight-saving gap).

@@ -1,4 +1,3 @@
-
 export const DELETED_USER_NAME = 'Deleted user';
 export const HIDDEN_USER_NAME = 'Hidden member';
 

@@ -1,9 +1,15 @@
 import type {BottomTabScreenProps} from '@react-navigation/bottom-tabs';
-import {useNavigation, type CompositeScreenProps, type NavigatorScreenParams} from '@react-navigation/native';
-import type {NativeStackNavigationProp, NativeStackScreenProps} from '@react-navigation/native-stack';
+import {
+  useNavigation,
+  type CompositeScreenProps,
+  type NavigatorScreenParams,
+} from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
 import type {Intent} from '@samewhere/contract';
 import type {ComponentType} from 'react';
-
 
 export type TabParamList = {
   Events: undefined;
@@ -72,7 +78,8 @@ export type TabScreenProps<Name extends keyof TabParamList> =
 
 /** A stack screen with its parameters. */
 export type ScreenTarget = {
-[Name in keyof StackParamList]: {name: Name; params?: StackParamList[Name]};}[keyof StackParamList];
+  [Name in keyof StackParamList]: {name: Name; params?: StackParamList[Name]};
+}[keyof StackParamList];
 
 /** The stack screens that a feature contributes. */
 export type ScreenTable = {

@@ -1,7 +1,6 @@
 import type {AppNotification} from '@samewhere/contract';
 import type {ComponentType} from 'react';
 
-
 export type Unsubscribe = () => void;
 
 /** Small secrets that never leave the device. An unreadable item is `null`. */

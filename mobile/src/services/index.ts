@@ -5,11 +5,7 @@ export {resetCachedUsers} from './query/cacheSync';
 export {createPagedQueryOptions, usePageItems} from './query/pagedQuery';
 export {invalidateResources} from './query/queryClient';
 export type {RealtimeClient} from './realtimeClient';
-export {
-  useIsOnScreen,
-  useIsOffline,
-  useServerEvent,
-} from './realtimeHooks';
+export {useIsOnScreen, useIsOffline, useServerEvent} from './realtimeHooks';
 export {
   useAccountSession,
   useApiClient,

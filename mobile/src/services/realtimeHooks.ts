@@ -1,10 +1,13 @@
 import {useIsFocused} from '@react-navigation/native';
-import type {ServerEventListeners, ServerEventName, ServerEventPayload} from '@samewhere/contract';
+import type {
+  ServerEventListeners,
+  ServerEventName,
+  ServerEventPayload,
+} from '@samewhere/contract';
 import {focusManager, onlineManager} from '@tanstack/react-query';
 import {useEffect, useEffectEvent, useSyncExternalStore} from 'react';
 import {useStore} from 'zustand';
 import {useAccountSession} from './session/SessionProvider';
-
 
 /** Calls the latest `listener` for each `name` event while the component is mounted. */
 export function useServerEvent<Name extends ServerEventName>(
@@ -37,6 +40,8 @@ export function useIsOffline() {
 
 /** True while the calling screen is the top one and the app is in the foreground. */
 export function useIsOnScreen() {
-const isInForeground = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
-return useIsFocused() && isInForeground;
+  const isInForeground = useSyncExternalStore(focusManager.subscribe, () =>
+    focusManager.isFocused(),
+  );
+  return useIsFocused() && isInForeground;
 }

@@ -1,4 +1,3 @@
-
 /**
  * Returns a function that drains one chat's queue. At most one loop runs for each chat, which keeps
  * the order; a call during an attempt causes one more attempt, so that no retry signal is lost.

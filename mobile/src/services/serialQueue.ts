@@ -1,4 +1,3 @@
-
 /** Returns a function that runs operations one at a time, in call order. A failure reaches only its own caller. */
 export function createSerialQueue() {
   let lastOperation: Promise<unknown> = Promise.resolve();

@@ -1,6 +1,10 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import {CATEGORY_IDS, type CategoryId, type Intent, type Mode} from '@samewhere/contract';
-
+import {
+  CATEGORY_IDS,
+  type CategoryId,
+  type Intent,
+  type Mode,
+} from '@samewhere/contract';
 
 export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
 
@@ -67,6 +71,6 @@ const ID_TONES = CATEGORY_IDS.filter(categoryId => categoryId !== 'other');
 
 /** Returns the same tone for a UUID every time, to tell authors and tribes apart. */
 export function getStableTone(id: string | null): CategoryId | 'neutral' {
-const hash = parseInt(id?.slice(0, 6) ?? '', 16);
-return ID_TONES[hash % ID_TONES.length] ?? 'neutral';
+  const hash = parseInt(id?.slice(0, 6) ?? '', 16);
+  return ID_TONES[hash % ID_TONES.length] ?? 'neutral';
 }

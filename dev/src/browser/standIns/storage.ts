@@ -2,7 +2,7 @@ import type {
   KeyValueStorage,
   SecureStorage,
 } from '@samewhere/mobile/src/platform/types';
-import { createStore, del, delMany, get, keys, set} from 'idb-keyval';
+import {createStore, del, delMany, get, keys, set} from 'idb-keyval';
 
 // sessionStorage is separate for each tab and survives a reload, but is too
 // small for the data itself.

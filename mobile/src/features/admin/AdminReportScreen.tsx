@@ -2,17 +2,29 @@ import {StackActions} from '@react-navigation/native';
 import type {ReportDetail} from '@samewhere/contract';
 import {ScrollView, StyleSheet} from 'react-native';
 import {formatCount} from '../../formatting';
-import {useAppNavigation, type ScreenTarget, type StackScreenProps} from '../../navigation/types';
+import {
+  useAppNavigation,
+  type ScreenTarget,
+  type StackScreenProps,
+} from '../../navigation/types';
 import {getDisplayableData, OfflineBanner, QueryView} from '../../queryViews';
 import {spacing} from '../../theme';
-import {Banner, BottomBar, Button, ButtonRow, CardSkeleton, NavigationBar, Screen, SectionHeader} from '../../ui';
+import {
+  Banner,
+  BottomBar,
+  Button,
+  ButtonRow,
+  CardSkeleton,
+  NavigationBar,
+  Screen,
+  SectionHeader,
+} from '../../ui';
 import {ReportedContentCard} from './components/ReportedContentCard';
 import {ReporterList} from './components/ReporterList';
 import {UserRecordCard} from './components/UserRecordCard';
 import {useReportQuery} from './queries';
 import {TARGET_WORDING} from './reportText';
 import {useReportActions} from './useReportActions';
-
 
 const NOTICE_BY_CONTENT_STATUS = {
   visible: null,

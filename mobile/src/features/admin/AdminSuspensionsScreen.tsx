@@ -1,14 +1,25 @@
 import type {Suspension} from '@samewhere/contract';
 import {StyleSheet} from 'react-native';
-import {DELETED_USER_NAME, formatRelativeTime, isolateBidi, stripBidiControls} from '../../formatting';
+import {
+  DELETED_USER_NAME,
+  formatRelativeTime,
+  isolateBidi,
+  stripBidiControls,
+} from '../../formatting';
 import type {StackScreenProps} from '../../navigation/types';
 import {MutationSheet, OfflineBanner, PagedList} from '../../queryViews';
 import {usePageItems} from '../../services';
 import {spacing} from '../../theme';
-import {CardSkeleton, EmptyState, NavigationBar, ReviewCard, Screen, useSheetTarget} from '../../ui';
+import {
+  CardSkeleton,
+  EmptyState,
+  NavigationBar,
+  ReviewCard,
+  Screen,
+  useSheetTarget,
+} from '../../ui';
 import {useSuspensionsQuery} from './queries';
 import {useAdminDecision} from './useAdminDecision';
-
 
 function describeLift({user}: Suspension) {
   return user

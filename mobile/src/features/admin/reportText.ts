@@ -1,6 +1,13 @@
-import type {ReportGroup, ReportTargetType, ReviewedUser} from '@samewhere/contract';
-import {DELETED_USER_NAME, formatCount, stripBidiControls} from '../../formatting';
-
+import type {
+  ReportGroup,
+  ReportTargetType,
+  ReviewedUser,
+} from '@samewhere/contract';
+import {
+  DELETED_USER_NAME,
+  formatCount,
+  stripBidiControls,
+} from '../../formatting';
 
 interface TargetWording {
   noun: string;
@@ -60,7 +67,6 @@ export const TARGET_WORDING: Record<ReportTargetType, TargetWording> = {
     },
   },
 };
-
 
 export function canSuspendUser(
   user: ReviewedUser | null,

@@ -1,9 +1,13 @@
-import {DEFAULT_SUSPENSION_REASONS, type EscalatedMessage, type HeldMessageResolution, type ReviewedUser} from '@samewhere/contract';
+import {
+  DEFAULT_SUSPENSION_REASONS,
+  type EscalatedMessage,
+  type HeldMessageResolution,
+  type ReviewedUser,
+} from '@samewhere/contract';
 import {useSheetTarget, type ButtonProps} from '../../ui';
 import {SuspendSheet} from './components/SuspendSheet';
 import {canSuspendUser} from './reportText';
 import {useAdminDecision, type AdminDecision} from './useAdminDecision';
-
 
 interface SuspensionTarget {
   message: EscalatedMessage;

@@ -1,11 +1,14 @@
-import {DEFAULT_SUSPENSION_REASONS, type ReportGroup, type ReportResolution} from '@samewhere/contract';
+import {
+  DEFAULT_SUSPENSION_REASONS,
+  type ReportGroup,
+  type ReportResolution,
+} from '@samewhere/contract';
 import {DELETED_USER_NAME} from '../../formatting';
 import {MutationSheet} from '../../queryViews';
 import {useSheetTarget, type ButtonProps} from '../../ui';
 import {SuspendSheet} from './components/SuspendSheet';
 import {TARGET_WORDING} from './reportText';
 import {useAdminDecision, type AdminDecision} from './useAdminDecision';
-
 
 function createDecision(
   report: ReportGroup,

@@ -10,7 +10,6 @@ import {NoAccessState} from './components/NoAccessState';
 import {TribeChatHeader} from './components/TribeChatHeader';
 import {ChatSessionContext, useChatClient} from './contexts';
 
-
 function TribeChat({tribeId}: {tribeId: string}) {
   const session = useChatClient().getSession(tribeId);
   const {data, error, refetch} = useTribeQuery(tribeId);

@@ -1,4 +1,8 @@
-import {applyResponse, type MessageResponse, type TribeMessage} from '@samewhere/contract';
+import {
+  applyResponse,
+  type MessageResponse,
+  type TribeMessage,
+} from '@samewhere/contract';
 import {useEffect} from 'react';
 import {useStore} from 'zustand';
 import {useShallow} from 'zustand/react/shallow';
@@ -6,7 +10,6 @@ import {DELETED_USER_NAME} from '../../formatting';
 import {useRunWithRetry} from '../../queryViews';
 import {useChatClient, useChatSession} from './contexts';
 import type {ChatState} from './sync/chatStore';
-
 
 export function useChatState<Value>(selectValue: (state: ChatState) => Value) {
   return useStore(useChatSession().store, selectValue);

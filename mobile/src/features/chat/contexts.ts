@@ -4,7 +4,6 @@ import {useRequiredContext} from '../../services';
 import type {ChatClient} from './sync/chatClient';
 import type {ChatSession} from './sync/chatSession';
 
-
 /** What a message row can ask of the screen. The object never changes, so it renders no row again. */
 export interface MessageActions {
   openMenu(messageId: string): void;
@@ -16,7 +15,6 @@ export interface MessageActions {
 export const ChatClientContext = createContext<ChatClient | null>(null);
 export const ChatSessionContext = createContext<ChatSession | null>(null);
 export const MessageActionsContext = createContext<MessageActions | null>(null);
-
 
 export const useChatClient = () =>
   useRequiredContext(ChatClientContext, 'ChatClientContext');

@@ -7,10 +7,12 @@ import {Screen, Spinner} from '../../ui';
 import {useMessagingEngine} from './MessagingProvider';
 import {useConversationQuery} from './queries';
 import {ConversationHeader} from './thread/ConversationHeader';
-import {ConversationSheets, type ConversationSheetName} from './thread/ConversationSheets';
+import {
+  ConversationSheets,
+  type ConversationSheetName,
+} from './thread/ConversationSheets';
 import {ConversationThread} from './thread/ConversationThread';
 import {UnavailableConversation} from './thread/UnavailableConversation';
-
 
 function PeerConversation({userId}: {userId: string}) {
   const engine = useMessagingEngine();
@@ -20,8 +22,7 @@ function PeerConversation({userId}: {userId: string}) {
     useState<ConversationSheetName | null>(null);
   // Sheets keep the conversation that they were opened for, since a block or an unmatch removes it before they close.
   const [sheetConversation, setSheetConversation] = useState(conversation);
-  const isOnScreen =
-    useIsOnScreen() && conversation !== undefined;
+  const isOnScreen = useIsOnScreen() && conversation !== undefined;
 
   useEffect(
     () => (isOnScreen ? engine.focusConversation(userId) : undefined),

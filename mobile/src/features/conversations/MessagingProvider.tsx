@@ -1,14 +1,25 @@
 import type {ConversationConnection} from '@samewhere/contract';
 import {focusManager} from '@tanstack/react-query';
-import {createContext, useEffect, useState, type PropsWithChildren} from 'react';
+import {
+  createContext,
+  useEffect,
+  useState,
+  type PropsWithChildren,
+} from 'react';
 import {useStore} from 'zustand';
 import {usePlatform} from '../../platform';
-import {useAccountSession, usePageItems, useRequiredContext} from '../../services';
+import {
+  useAccountSession,
+  usePageItems,
+  useRequiredContext,
+} from '../../services';
 import {loadSodium} from './crypto/loadSodium';
-import {createMessagingEngine, type MessagingEngine} from './engine/messagingEngine';
+import {
+  createMessagingEngine,
+  type MessagingEngine,
+} from './engine/messagingEngine';
 import {selectPeerRecord, type MessagingState} from './engine/state';
 import {useConversationsQuery} from './queries';
-
 
 const EngineContext = createContext<MessagingEngine | null>(null);
 

@@ -5,15 +5,24 @@ import {isolateBidi} from '../../formatting';
 import type {StackScreenProps} from '../../navigation/types';
 import {getDisplayableData, OfflineBanner, QueryView} from '../../queryViews';
 import {useOwnProfile} from '../../services';
-import {BottomBar, Button, ButtonRow, NavigationBar, Screen, Text} from '../../ui';
+import {
+  BottomBar,
+  Button,
+  ButtonRow,
+  NavigationBar,
+  Screen,
+  Text,
+} from '../../ui';
 import {usePersonConnectionsQuery} from '../connections/queries';
-import {SafetySheets, type SafetySheetName} from '../safety/components/SafetySheets';
+import {
+  SafetySheets,
+  type SafetySheetName,
+} from '../safety/components/SafetySheets';
 import {isLongName} from './cardText';
 import {ConnectionBanner} from './profile/ConnectionBanner';
 import {ProfileContent} from './profile/ProfileContent';
 import {ProfileSkeleton} from './profile/ProfileSkeleton';
 import {useProfileQuery} from './queries';
-
 
 export function ProfileScreen({
   navigation,

@@ -4,13 +4,18 @@ import {truncateText} from '../../formatting';
 import type {StackScreenProps} from '../../navigation/types';
 import {OfflineBanner} from '../../queryViews';
 import {useDebouncedValue} from '../../services';
-import {EmptyState, IconButton, NavigationBar, Screen, SearchField} from '../../ui';
+import {
+  EmptyState,
+  IconButton,
+  NavigationBar,
+  Screen,
+  SearchField,
+} from '../../ui';
 import {AttendeeList} from './attendees/AttendeeList';
 import {IntentFilterChips} from './attendees/IntentFilterChips';
 import {getEventState} from './eventState';
 import {ListControls} from './list/ListControls';
 import {useAttendeesQuery, useEventQuery} from './queries';
-
 
 /** The limit is longer than any name, so cutting the text there changes no result. */
 function normalizeSearch(text: string) {

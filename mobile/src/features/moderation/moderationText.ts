@@ -1,7 +1,12 @@
 import type {HoldReason, ModeratedUser, ReviewItem} from '@samewhere/contract';
-import {DELETED_USER_NAME, formatCount, formatDuration, formatRelativeTime, HIDDEN_USER_NAME} from '../../formatting';
+import {
+  DELETED_USER_NAME,
+  formatCount,
+  formatDuration,
+  formatRelativeTime,
+  HIDDEN_USER_NAME,
+} from '../../formatting';
 import type {IconName, Tone} from '../../theme';
-
 
 export const HOLD_REASON_TAGS: Record<
   HoldReason,

@@ -1,8 +1,6 @@
 import type {AppNotification} from '@samewhere/contract';
 import type {ScreenTarget} from '../../navigation/types';
 
-
-
 interface ScreenRoute {
   name: string;
   params?: object;

@@ -1,7 +1,6 @@
 import {useInfiniteQuery, useMutation, useQuery} from '@tanstack/react-query';
 import {createPagedQueryOptions, useApiClient} from '../../services';
-
-export const BADGES_KEY = ['badges'] as const;
+import {BADGES_KEY} from './badgeCache';
 
 export function useBadgesQuery() {
   const apiClient = useApiClient();

@@ -1,9 +1,14 @@
-import {createContext, useEffect, useMemo, useState, type PropsWithChildren} from 'react';
+import {
+  createContext,
+  useEffect,
+  useMemo,
+  useState,
+  type PropsWithChildren,
+} from 'react';
 import {z} from 'zod';
 import {usePlatform} from '../../platform';
 import {useRequiredContext} from '../../services';
 import {ThemeProvider, type Appearance} from '../../theme';
-
 
 const APPEARANCE_KEY = 'appearance';
 

@@ -1,9 +1,27 @@
-import {MAX_PAGE_SIZE, type Page, type Resource, type Tribe, type TribeInput, type TribeListItem} from '@samewhere/contract';
-import {keepPreviousData, useInfiniteQuery, useMutation, useQuery, useQueryClient, type InfiniteData, type QueryClient} from '@tanstack/react-query';
+import {
+  MAX_PAGE_SIZE,
+  type Page,
+  type Resource,
+  type Tribe,
+  type TribeInput,
+  type TribeListItem,
+} from '@samewhere/contract';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type InfiniteData,
+  type QueryClient,
+} from '@tanstack/react-query';
 import {useState} from 'react';
 import {v4 as generateUuid} from 'uuid';
-import {createPagedQueryOptions, useApiClient, useOwnProfile} from '../../services';
-
+import {
+  createPagedQueryOptions,
+  useApiClient,
+  useOwnProfile,
+} from '../../services';
 
 export const TRIBE_LIST_KEY = ['tribes', 'list'] as const;
 export const getTribeKey = (tribeId: string) =>
@@ -18,8 +36,24 @@ const MEMBERSHIP_RESOURCES: Resource[] = [
 ];
 
 /** Replaces one row of the viewer's cached list, and returns the new list. */
-export function updateTribeListItem(queryClient: QueryClient, tribeId: string, getNextItem: (item: TribeListItem) => TribeListItem) {
-return queryClient.setQueryData<InfiniteData<Page<TribeListItem>>>(TRIBE_LIST_KEY, list => list && {...list, pages: list.pages.map(page => ({...page, items: page.items.map(item => item.id === tribeId ? getNextItem(item) : item)}))});
+export function updateTribeListItem(
+  queryClient: QueryClient,
+  tribeId: string,
+  getNextItem: (item: TribeListItem) => TribeListItem,
+) {
+  return queryClient.setQueryData<InfiniteData<Page<TribeListItem>>>(
+    TRIBE_LIST_KEY,
+    list =>
+      list && {
+        ...list,
+        pages: list.pages.map(page => ({
+          ...page,
+          items: page.items.map(item =>
+            item.id === tribeId ? getNextItem(item) : item,
+          ),
+        })),
+      },
+  );
 }
 
 /** Applies `changes` to the cached tribe and to its row in the viewer's list. */

@@ -1,8 +1,17 @@
-import type {TribeListItem, TribePreview, TribeVisibility} from '@samewhere/contract';
-import {DELETED_USER_NAME, formatCount, formatEventStart, getEventPhase, isolateBidi} from '../../formatting';
+import type {
+  TribeListItem,
+  TribePreview,
+  TribeVisibility,
+} from '@samewhere/contract';
+import {
+  DELETED_USER_NAME,
+  formatCount,
+  formatEventStart,
+  getEventPhase,
+  isolateBidi,
+} from '../../formatting';
 import type {IconName} from '../../theme';
 import type {ConversationContext} from '../../ui';
-
 
 export const VISIBILITY_DESCRIPTORS: Record<
   TribeVisibility,
@@ -71,7 +80,9 @@ export function formatLastMessage(
   }
   const {senderId, senderName, kind, text} = lastMessage;
   const sender =
-    senderId === viewerId ? 'You' : isolateBidi(senderName ?? DELETED_USER_NAME);
+    senderId === viewerId
+      ? 'You'
+      : isolateBidi(senderName ?? DELETED_USER_NAME);
   const kindLabel = {text: '', image: 'Photo', poll: 'Poll'}[kind];
   return `${sender}: ${[kindLabel, text && isolateBidi(text)].filter(Boolean).join(' · ')}`;
 }

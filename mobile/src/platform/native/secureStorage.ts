@@ -1,8 +1,15 @@
 import {File, Paths} from 'expo-file-system';
-import {ACCESSIBLE, ERROR_CODE, getAllGenericPasswordServices, getGenericPassword, resetGenericPassword, setGenericPassword, STORAGE_TYPE} from 'react-native-keychain';
+import {
+  ACCESSIBLE,
+  ERROR_CODE,
+  getAllGenericPasswordServices,
+  getGenericPassword,
+  resetGenericPassword,
+  setGenericPassword,
+  STORAGE_TYPE,
+} from 'react-native-keychain';
 import type {SecureStorage} from '../types';
 import {hasNativeErrorCode} from './errorCode';
-
 
 const SERVICE_PREFIX = 'app.samewhere.';
 

@@ -1,7 +1,12 @@
-import {ApiError, EVENT_LIMITS, UPLOAD_LIMITS, type ErrorCode, type ErrorDetails} from '@samewhere/contract';
+import {
+  ApiError,
+  EVENT_LIMITS,
+  UPLOAD_LIMITS,
+  type ErrorCode,
+  type ErrorDetails,
+} from '@samewhere/contract';
 import {formatDistanceStrict} from 'date-fns/formatDistanceStrict';
 import {NetworkError} from './NetworkError';
-
 
 const GENERIC_MESSAGE = 'Something went wrong on our side. Please try again.';
 
@@ -10,8 +15,7 @@ const formatWait = (seconds = 60) =>
   formatDistanceStrict(seconds * 1000, 0, {roundingMethod: 'ceil'});
 
 const MESSAGE_BY_LIMIT_RULE: Partial<Record<string, string>> = {
-  pending_events:
-    `You have ${EVENT_LIMITS.maxPendingEventsPerHost} events waiting for review. Submit this one once some are reviewed.`,
+  pending_events: `You have ${EVENT_LIMITS.maxPendingEventsPerHost} events waiting for review. Submit this one once some are reviewed.`,
 };
 
 const MESSAGE_BY_ERROR_CODE: Record<

@@ -1,13 +1,18 @@
 import {QueryClientProvider} from '@tanstack/react-query';
 import {Image} from 'expo-image';
-import {createContext, use, useEffect, useState, type PropsWithChildren} from 'react';
+import {
+  createContext,
+  use,
+  useEffect,
+  useState,
+  type PropsWithChildren,
+} from 'react';
 import {useStore} from 'zustand';
 import {usePlatform} from '../../platform';
 import {createQueryClient} from '../query/queryClient';
 import {useRequiredContext} from '../useRequiredContext';
 import type {AccountSession} from './accountSession';
 import {createSessionManager, type SessionManager} from './sessionManager';
-
 
 const SessionManagerContext = createContext<SessionManager | null>(null);
 

@@ -1,8 +1,12 @@
 import type {ReactNode} from 'react';
-import {Pressable, type PressableProps, type StyleProp, type ViewStyle} from 'react-native';
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import {createStyleHook} from '../../theme';
 import {Text} from '../primitives/Text';
-
 
 export const MAX_BUBBLE_WIDTH = 280;
 const SENDER_CORNER_RADIUS = 6;
@@ -30,7 +34,6 @@ interface MessageBubbleProps extends Omit<
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
-
 
 /** The shell of a chat message, aligned to its sender's side. The list sets the gap: 2 in a group, 8 between groups. */
 export function MessageBubble({
@@ -67,7 +70,9 @@ export function MessageBubble({
       ]}>
       {children}
       {text ? (
-        <Text color={isOwn && status === 'sent' ? 'textOnFill' : 'textPrimary'} align="auto">
+        <Text
+          color={isOwn && status === 'sent' ? 'textOnFill' : 'textPrimary'}
+          align="auto">
           {text}
         </Text>
       ) : null}

@@ -9,7 +9,6 @@ import {InputFrame} from './InputFrame';
 import {applyCodeEdit} from './normalizeCode';
 import {useFocusState} from './useFocusState';
 
-
 interface CodeInputProps extends Omit<BaseInputProps, 'style' | 'maxLength'> {
   label: string;
   value: string;

@@ -1,10 +1,11 @@
 import {SIGN_IN_CODE_LENGTH} from '@samewhere/contract';
 
-
-
 /** Removes whitespace and other non-digits before applying the length limit, so a pasted code keeps every digit. */
 function normalizeCode(text: string) {
-  return text.normalize('NFKC').replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH);
+  return text
+    .normalize('NFKC')
+    .replace(/\D/g, '')
+    .slice(0, SIGN_IN_CODE_LENGTH);
 }
 
 /** Returns the code after an edit from `previousCode` to `text`. A whole code pasted after existing digits replaces them. */

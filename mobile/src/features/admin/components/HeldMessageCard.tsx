@@ -1,11 +1,15 @@
 import type {EscalatedMessage} from '@samewhere/contract';
-import {DELETED_USER_NAME, formatRelativeTime, isolateBidi, stripBidiControls} from '../../../formatting';
+import {
+  DELETED_USER_NAME,
+  formatRelativeTime,
+  isolateBidi,
+  stripBidiControls,
+} from '../../../formatting';
 import {useAppNavigation} from '../../../navigation/types';
 import {ReviewCard, type ButtonProps} from '../../../ui';
 import {HOLD_REASON_TAGS} from '../../moderation/moderationText';
 import {EvidenceImages} from './EvidenceImages';
 import {OriginLine} from './OriginLine';
-
 
 export function HeldMessageCard({
   message,

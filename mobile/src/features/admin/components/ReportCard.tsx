@@ -1,12 +1,15 @@
 import type {ReportGroup} from '@samewhere/contract';
-import {appendDetail, formatRelativeTime, isolateBidi} from '../../../formatting';
+import {
+  appendDetail,
+  formatRelativeTime,
+  isolateBidi,
+} from '../../../formatting';
 import {useAppNavigation} from '../../../navigation/types';
 import {ReviewCard, type ButtonProps} from '../../../ui';
 import {REPORT_REASONS} from '../../safety/reportReasons';
 import {getReportTitle, summarizeReport, TARGET_WORDING} from '../reportText';
 import {EvidenceImages} from './EvidenceImages';
 import {OriginLine} from './OriginLine';
-
 
 /** When the first report was made, and the tribe or the responsible person that the title does not name. */
 function describeOrigin({

@@ -1,10 +1,18 @@
-import type {ContextMessage, ReportDetail, ReportedContent, UserSummary} from '@samewhere/contract';
+import type {
+  ContextMessage,
+  ReportDetail,
+  ReportedContent,
+  UserSummary,
+} from '@samewhere/contract';
 import type {ReactNode} from 'react';
-import {DELETED_USER_NAME, formatListTimestamp, stripBidiControls} from '../../../formatting';
+import {
+  DELETED_USER_NAME,
+  formatListTimestamp,
+  stripBidiControls,
+} from '../../../formatting';
 import {createStyleHook} from '../../../theme';
 import {Avatar, Card, IconLabel, Row, Stack, Text} from '../../../ui';
 import {EvidenceImages} from './EvidenceImages';
-
 
 interface MessageLineProps {
   author: UserSummary | null;

@@ -7,7 +7,6 @@ import {MessageSheets, type MessageSheetsHandle} from '../sheets/MessageSheets';
 import {PinnedMessageBar} from './PinnedMessageBar';
 import {SyncStatusBanner} from './SyncStatusBanner';
 
-
 interface ConversationProps {
   tribe: Tribe;
   isOnScreen: boolean;

@@ -5,7 +5,6 @@ import {Banner} from '../../../ui';
 import {useChatState} from '../chatHooks';
 import {useChatSession} from '../contexts';
 
-
 /** Says that the displayed messages may be out of date. */
 export function SyncStatusBanner() {
   const {realtime} = useAccountSession();

@@ -7,7 +7,6 @@ import {useMessageActions} from '../contexts';
 import {getInsetFill} from './bubbleColors';
 import {summarizeMessage} from './messageLabels';
 
-
 const TOUCH_PADDING = 9;
 
 interface ReplyQuoteProps {

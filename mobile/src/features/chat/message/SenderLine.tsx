@@ -5,7 +5,6 @@ import {getStableTone} from '../../../theme';
 import {PersonName, Row, Text} from '../../../ui';
 import {useSender} from '../chatHooks';
 
-
 const ROLE_PREFIXES = {owner: 'Host · ', moderator: 'Moderator · ', member: ''};
 
 /** The author's name and role, and the time. */

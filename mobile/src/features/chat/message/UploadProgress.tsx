@@ -3,7 +3,6 @@ import {createStyleHook} from '../../../theme';
 import {ProgressBar, Stack, Text, toPercent} from '../../../ui';
 import {useChatClient} from '../contexts';
 
-
 /** Covers an unsent photo. */
 export function UploadProgress({messageId}: {messageId: string}) {
   const styles = useStyles();

@@ -2,8 +2,6 @@ import type {ErrorBody, HoldReason, TribeMessage} from '@samewhere/contract';
 import {isolateBidi} from '../../../formatting';
 import {getErrorCodeMessage} from '../../../services';
 
-
-
 /** One line for a quote or the pin bar. */
 export function summarizeMessage({text, pollOptions}: TribeMessage) {
   return text ? `${pollOptions ? 'Poll: ' : ''}${isolateBidi(text)}` : 'Photo';

@@ -9,7 +9,6 @@ import {createHistoryLoader} from './historyLoader';
 import {createSenderLoader} from './senderLoader';
 import {createSynchronizer} from './synchronizer';
 
-
 const SAVE_DELAY_MS = 1000;
 const MAX_RETAINED_MESSAGE_COUNT = 20_000;
 
@@ -24,7 +23,7 @@ export function createChatSession(
   const {realtime, clock} = dependencies;
   const store = createChatStore();
   const enqueueResponse = createSerialQueue();
-const saveTask = createDelayedTask(clock, saveToCache);
+  const saveTask = createDelayedTask(clock, saveToCache);
   let synchronizer: ReturnType<typeof createSynchronizer> | null = null;
   let senderLoader: ReturnType<typeof createSenderLoader> | null = null;
   let cacheRestoration: Promise<void> | null = null;

@@ -1,9 +1,13 @@
-import {chatSenderSchema, chatSyncStateSchema, revisionSchema, tribeMessageSchema} from '@samewhere/contract';
+import {
+  chatSenderSchema,
+  chatSyncStateSchema,
+  revisionSchema,
+  tribeMessageSchema,
+} from '@samewhere/contract';
 import {z} from 'zod';
 import {createSerialQueue} from '../../../services/serialQueue';
 import {readJsonItem} from '../../../services/storage';
 import type {ChatDependencies} from './dependencies';
-
 
 export const MAX_CACHED_MESSAGE_COUNT = 100;
 export const MAX_CACHED_TRIBE_COUNT = 20;
@@ -26,7 +30,11 @@ export function createHistoryCache({
   reportError,
 }: Pick<ChatDependencies, 'cacheStorage' | 'reportError'>) {
   const runInOrder = createSerialQueue();
-const enqueueOperation = <Result>(operation: () => Promise<Result>) => runInOrder(operation).catch((error: Error) => {reportError(error); return null;});
+  const enqueueOperation = <Result>(operation: () => Promise<Result>) =>
+    runInOrder(operation).catch((error: Error) => {
+      reportError(error);
+      return null;
+    });
 
   const readChat = (tribeId: string) =>
     readJsonItem(cacheStorage, getChatKey(tribeId), cachedChatSchema);

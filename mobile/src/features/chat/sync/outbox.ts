@@ -1,4 +1,8 @@
-import {ApiError, deriveMessageId, type TribeMessage} from '@samewhere/contract';
+import {
+  ApiError,
+  deriveMessageId,
+  type TribeMessage,
+} from '@samewhere/contract';
 import {v4 as generateUuid} from 'uuid';
 import {z} from 'zod';
 import {createStore} from 'zustand/vanilla';
@@ -8,8 +12,11 @@ import {createSendLoops} from '../../../services/sendLoops';
 import {readJsonItem} from '../../../services/storage';
 import {createDelayedTask} from './delayedTask';
 import type {ChatDependencies} from './dependencies';
-import {outboxEntrySchema, type MessageContent, type OutboxEntry} from './outboxEntry';
-
+import {
+  outboxEntrySchema,
+  type MessageContent,
+  type OutboxEntry,
+} from './outboxEntry';
 
 const STORAGE_KEY = 'tribe-outbox';
 /** An older message may no longer make sense, so it waits for Retry. */
@@ -167,13 +174,19 @@ export function createOutbox(
   }
 
   /** Advances the tribe's oldest queued entry. Returns whether there was one. */
-async function advanceQueue(tribeId: string) {
-await lastWrite;
-const entry = store.getState().entries.find(item => item.tribeId === tribeId && item.status === 'sending');
-if (!entry || !isStarted) {return false;}
-await advanceEntry(entry).catch(error => handleFailure(entry, error));
-return true;
-}
+  async function advanceQueue(tribeId: string) {
+    await lastWrite;
+    const entry = store
+      .getState()
+      .entries.find(
+        item => item.tribeId === tribeId && item.status === 'sending',
+      );
+    if (!entry || !isStarted) {
+      return false;
+    }
+    await advanceEntry(entry).catch(error => handleFailure(entry, error));
+    return true;
+  }
 
   /** Queues again the recent messages that a fault stopped, then sends everything that is queued. */
   function resumeSending() {

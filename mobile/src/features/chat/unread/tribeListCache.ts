@@ -1,11 +1,12 @@
 import type {Badges, Page} from '@samewhere/contract';
 import type {InfiniteData, QueryClient} from '@tanstack/react-query';
 import {invalidateResources} from '../../../services';
-import {BADGES_KEY} from '../../notifications/queries';
-import {applyTribeUnreadChange} from '../../notifications/tribeEntries';
+import {
+  applyTribeUnreadChange,
+  BADGES_KEY,
+} from '../../notifications/badgeCache';
 import {TRIBE_LIST_KEY, updateTribeListItem} from '../../tribes/queries';
 import type {LiveTribeItem} from './applyDigest';
-
 
 type TribeList = InfiniteData<Page<LiveTribeItem>>;
 

@@ -2,7 +2,7 @@ import type {TribeDigest} from '@samewhere/contract';
 import {useIsFetching, useQueryClient} from '@tanstack/react-query';
 import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {invalidateResources, useServerEvent} from '../../../services';
-import {BADGES_KEY} from '../../notifications/queries';
+import {BADGES_KEY} from '../../notifications/badgeCache';
 import {TRIBE_LIST_KEY, useTribeListQuery} from '../../tribes/queries';
 import {createDelayedTask} from '../sync/delayedTask';
 import {systemClock} from '../sync/dependencies';

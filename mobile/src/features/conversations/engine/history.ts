@@ -3,7 +3,6 @@ import type {HistoryRows, MessageKey} from './historyRows';
 import {EMPTY_PEER_RECORD, type HistoryEntry, type PeerRecord} from './records';
 import {selectPeerRecord, type MessagingStore, type Timeline} from './state';
 
-
 export const HISTORY_PAGE_SIZE = 40;
 
 export type History = ReturnType<typeof createHistory>;

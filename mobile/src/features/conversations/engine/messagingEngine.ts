@@ -11,7 +11,6 @@ import {watchPresence} from './presence';
 import {markConversationRead, reconcileConversation} from './reconciliation';
 import {createMessagingStore} from './state';
 
-
 const MIN_RETRY_INTERVAL_MS = 25_000;
 const RETRY_JITTER_MS = 10_000;
 

@@ -1,9 +1,7 @@
 import type {SharedEvent} from '@samewhere/contract';
 import {getCityLocalTime, shiftLocalTime} from '../../../formatting';
 
-
 const DEFAULT_LEAD_MINUTES = 15;
-
 
 /** The wall-clock time in the shared event's city, or on this phone when there is no such event. */
 export function getCurrentLocalTime(

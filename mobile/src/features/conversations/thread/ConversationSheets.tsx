@@ -1,11 +1,16 @@
-import type {ConversationConnection, ConversationPreview} from '@samewhere/contract';
+import type {
+  ConversationConnection,
+  ConversationPreview,
+} from '@samewhere/contract';
 import {useAppNavigation} from '../../../navigation/types';
 import {ActionSheet, ConfirmSheet, type SheetAction} from '../../../ui';
-import {SafetySheets, type SafetySheetName} from '../../safety/components/SafetySheets';
+import {
+  SafetySheets,
+  type SafetySheetName,
+} from '../../safety/components/SafetySheets';
 import {usePeerRecord} from '../MessagingProvider';
 import {useLocalWrite} from '../useLocalWrite';
 import {EndConnectionSheet, getEndConnectionText} from './EndConnectionSheet';
-
 
 export type ConversationSheetName = SafetySheetName | 'menu' | 'end' | 'delete';
 

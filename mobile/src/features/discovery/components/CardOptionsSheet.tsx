@@ -2,8 +2,10 @@ import type {UserSummary} from '@samewhere/contract';
 import {useState} from 'react';
 import {useAppNavigation} from '../../../navigation/types';
 import {ActionSheet, type SheetProps} from '../../../ui';
-import {SafetySheets, type SafetySheetName} from '../../safety/components/SafetySheets';
-
+import {
+  SafetySheets,
+  type SafetySheetName,
+} from '../../safety/components/SafetySheets';
 
 export function CardOptionsSheet({
   person,

@@ -1,11 +1,28 @@
 import type {PendingEvent} from '@samewhere/contract';
 import {differenceInSeconds} from 'date-fns/differenceInSeconds';
 import {useState} from 'react';
-import {formatCount, formatDuration, formatEventTimeRange, formatLocalDate, HIDDEN_USER_NAME, isolateBidi} from '../../../formatting';
+import {
+  formatCount,
+  formatDuration,
+  formatEventTimeRange,
+  formatLocalDate,
+  HIDDEN_USER_NAME,
+  isolateBidi,
+} from '../../../formatting';
 import {useCurrentTime} from '../../../services';
 import {CATEGORY_DESCRIPTORS} from '../../../theme';
-import {Banner, CategoryTag, EventThumbnail, IconLabel, ImageViewer, OptionalPressable, Row, Stack, Tag, Text} from '../../../ui';
-
+import {
+  Banner,
+  CategoryTag,
+  EventThumbnail,
+  IconLabel,
+  ImageViewer,
+  OptionalPressable,
+  Row,
+  Stack,
+  Tag,
+  Text,
+} from '../../../ui';
 
 function listEditedFields({edit, ...event}: PendingEvent) {
   return [

@@ -1,12 +1,25 @@
-import {attendanceInputSchema, EVENT_LIMITS, INTENTS, type EventDetails, type Intent} from '@samewhere/contract';
+import {
+  attendanceInputSchema,
+  EVENT_LIMITS,
+  INTENTS,
+  type EventDetails,
+  type Intent,
+} from '@samewhere/contract';
 import {formatInteger} from '../../../formatting';
 import {useSchemaForm} from '../../../forms';
 import {MutationErrorBanner} from '../../../queryViews';
 import {INTENT_DESCRIPTORS} from '../../../theme';
-import {BottomSheet, Button, FieldError, OptionCard, RadioGroup, TextField, type SheetProps} from '../../../ui';
+import {
+  BottomSheet,
+  Button,
+  FieldError,
+  OptionCard,
+  RadioGroup,
+  TextField,
+  type SheetProps,
+} from '../../../ui';
 import {GROUP_SIZE_RANGE} from '../../groups/groupText';
 import {useJoinEventMutation} from '../mutations';
-
 
 /** What an option says when nobody, one other person, or several other people have chosen it. */
 const SUBTITLES_BY_INTENT: Record<

@@ -2,7 +2,6 @@ import {differenceInMinutes} from 'date-fns/differenceInMinutes';
 import {shiftLocalTime} from '../../../formatting';
 import type {EventFormValues} from './formValues';
 
-
 const DEFAULT_DURATION_MINUTES = 120;
 
 /** Returns the end that keeps the event's duration when its start moves to `nextStartLocal`. */
@@ -11,5 +10,8 @@ export function shiftEndTime(
   nextStartLocal: string,
 ) {
   const durationMinutes = differenceInMinutes(`${endLocal}Z`, `${startLocal}Z`);
-return shiftLocalTime(nextStartLocal, durationMinutes > 0 ? durationMinutes : DEFAULT_DURATION_MINUTES);
+  return shiftLocalTime(
+    nextStartLocal,
+    durationMinutes > 0 ? durationMinutes : DEFAULT_DURATION_MINUTES,
+  );
 }

@@ -2,7 +2,6 @@ import type {UserSummary} from '@samewhere/contract';
 import {BlockSheet} from './BlockSheet';
 import {ReportSheet} from './ReportSheet';
 
-
 export type SafetySheetName = 'block' | 'report';
 
 interface SafetySheetsProps {

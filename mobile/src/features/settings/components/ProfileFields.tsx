@@ -2,7 +2,6 @@ import {PROFILE_LIMITS} from '@samewhere/contract';
 import {formatLocalDate} from '../../../formatting';
 import {TextField, type TextFieldProps} from '../../../ui';
 
-
 type ProfileFieldProps = Pick<
   TextFieldProps,
   'value' | 'onChangeText' | 'error'

@@ -6,7 +6,6 @@ import {OfflineBanner} from '../../../queryViews';
 import {NavigationBar, Screen, SearchField} from '../../../ui';
 import {listStyles} from './listStyles';
 
-
 interface SearchScreenProps extends Pick<
   ComponentProps<typeof OfflineBanner>,
   'query'
@@ -41,9 +40,7 @@ export function SearchScreen({
         label={searchLabel}
         value={search}
         onChangeText={text =>
-          onChangeSearch(
-            truncateText(text, TRIBE_LIMITS.maxSearchLength),
-          )
+          onChangeSearch(truncateText(text, TRIBE_LIMITS.maxSearchLength))
         }
         style={[listStyles.fixedHeader, listStyles.belowNavigationBar]}
       />

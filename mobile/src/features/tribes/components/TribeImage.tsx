@@ -1,8 +1,12 @@
 import type {TribePreview} from '@samewhere/contract';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
-import {CATEGORY_DESCRIPTORS, getStableTone, radii, useTheme} from '../../../theme';
+import {
+  CATEGORY_DESCRIPTORS,
+  getStableTone,
+  radii,
+  useTheme,
+} from '../../../theme';
 import {Avatar, Icon, RemoteImage, Row} from '../../../ui';
-
 
 type TribeImageSource = Pick<
   TribePreview,
@@ -17,7 +21,6 @@ interface TribeCoverProps {
 }
 
 const GRID_CELL_RATIO = 0.42;
-
 
 /** The tribe's cover, else its event's cover, else an icon. */
 export function TribeCover({

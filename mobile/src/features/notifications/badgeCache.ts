@@ -1,7 +1,7 @@
 import type {Badges} from '@samewhere/contract';
 import type {QueryClient} from '@tanstack/react-query';
-import {BADGES_KEY} from './queries';
 
+export const BADGES_KEY = ['badges'] as const;
 
 interface TribeUnreadChange {
   tribeId: string;

@@ -1,7 +1,7 @@
 import type {Badges} from '@samewhere/contract';
 import {QueryClient} from '@tanstack/react-query';
 import {expect, test} from 'vitest';
-import {applyTribeUnreadChange} from './tribeEntries';
+import {applyTribeUnreadChange} from './badgeCache';
 
 /** Returns the bell's count after each step through `unreadCounts`. */
 function listBellCounts(
