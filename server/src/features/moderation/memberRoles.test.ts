@@ -121,7 +121,7 @@ test('accepts one of two concurrent ownership transfers and makes the previous o
     ),
   );
 
-  expect(outcomes.sort()).toEqual(['ok', 'forbidden']);
+  expect(outcomes.sort()).toEqual(['forbidden', 'ok']);
   expect(await owner.api.getTribe({params})).toMatchObject({role: 'moderator'});
 });
 
