@@ -48,12 +48,11 @@ export function useListScrolling(
         nativeEvent.contentSize.height - nativeEvent.layoutMeasurement.height;
       const last = lastScrollRef.current;
       lastScrollRef.current = {offset, maxOffset};
-      // Content that shrinks lowers the offset by as much; only the rest is the user's scrolling.
-      const upwardDistance =
-        last.offset - offset - Math.max(0, last.maxOffset - maxOffset);
+      // The list itself lowers the offset when it corrects estimated row heights, which also resizes the content.
+      const isResized = Math.abs(maxOffset - last.maxOffset) > 1;
       if (maxOffset - offset < END_TOLERANCE) {
         setIsFollowing(!session.store.getState().hasNewerMessages);
-      } else if (upwardDistance > 1) {
+      } else if (last.offset - offset > 1 && !isResized) {
         setIsFollowing(false);
       }
     },
