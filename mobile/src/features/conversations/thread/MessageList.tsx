@@ -1,6 +1,6 @@
 import type {ConversationPreview} from '@samewhere/contract';
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
-import {memo, useEffect, useRef} from 'react';
+import {memo, useCallback, useEffect, useRef} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import {spacing} from '../../../theme';
 import {Banner, Spinner} from '../../../ui';
@@ -22,7 +22,13 @@ interface MessageListProps extends MessageHandlers {
 }
 
 export const MessageList = memo(
-  ({conversation, onSelectOpener, ...handlers}: MessageListProps) => {
+  ({
+    conversation,
+    onSelectOpener,
+    onOpenOptions,
+    onAcceptPlan,
+    onCounterPlan,
+  }: MessageListProps) => {
     const {rows, error, hasPreviousPage, loadPreviousPage} = useTimeline(
       conversation.peer.userId,
     );
@@ -38,6 +44,19 @@ export const MessageList = memo(
         listRef.current?.scrollToEnd({animated: false});
       }
     }, [lastOwnMessageId]);
+
+    const renderRow = useCallback(
+      ({item}: {item: TimelineRow}) => (
+        <TimelineItem
+          {...item}
+          conversation={conversation}
+          onOpenOptions={onOpenOptions}
+          onAcceptPlan={onAcceptPlan}
+          onCounterPlan={onCounterPlan}
+        />
+      ),
+      [conversation, onOpenOptions, onAcceptPlan, onCounterPlan],
+    );
 
     const loadingState = error ? (
       <Banner
@@ -77,9 +96,7 @@ export const MessageList = memo(
         getItemType={({entry}) =>
           entry.kind === 'message' && entry.plan ? 'plan' : entry.kind
         }
-        renderItem={({item}) => (
-          <TimelineItem {...item} {...handlers} conversation={conversation} />
-        )}
+        renderItem={renderRow}
         ListHeaderComponent={header}
         {...anchorProps}
         maintainVisibleContentPosition={ANCHOR_TO_END}

@@ -1,5 +1,6 @@
 import {millisecondsInMinute} from 'date-fns/constants';
 import {isSameDay} from 'date-fns/isSameDay';
+import {shallow} from 'zustand/shallow';
 import {getProposalStatus} from '../engine/planState';
 import {
   getDeliveryState,
@@ -9,7 +10,9 @@ import {
 
 const MAX_GROUP_GAP_MS = 5 * millisecondsInMinute;
 
-export type TimelineRow = ReturnType<typeof buildTimelineRows>[number];
+export type TimelineRow = ReturnType<typeof createRows>[number];
+
+const rowsByEntry = new WeakMap<HistoryEntry, TimelineRow>();
 
 function areGrouped(first?: HistoryEntry, second?: HistoryEntry) {
   return (
@@ -22,7 +25,7 @@ function areGrouped(first?: HistoryEntry, second?: HistoryEntry) {
 }
 
 /** Adds what each entry needs from its neighbours and from the peer record. */
-export function buildTimelineRows(
+function createRows(
   entries: HistoryEntry[],
   record: Pick<PeerRecord, 'outbox' | 'plans'>,
 ) {
@@ -47,5 +50,17 @@ export function buildTimelineRows(
       startsGroup: !areGrouped(previous, entry),
       hasCaption: !sharesNextCaption,
     } as const;
+  });
+}
+
+/** An unchanged row is the same object as in the previous result, so the list skips it. */
+export function buildTimelineRows(...args: Parameters<typeof createRows>) {
+  return createRows(...args).map(row => {
+    const previousRow = rowsByEntry.get(row.entry);
+    if (previousRow && shallow(previousRow, row)) {
+      return previousRow;
+    }
+    rowsByEntry.set(row.entry, row);
+    return row;
   });
 }

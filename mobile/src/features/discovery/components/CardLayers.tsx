@@ -18,16 +18,20 @@ interface CardLayersProps {
   onOpenOptions(card: ExploreCard): void;
 }
 
-/** Mounts new lower cards in a later render, so that a swipe or a mode switch only waits for the top card. */
-function useMountedCardCount(topUserId: string | undefined) {
+/** Defers mounting new lower cards and enabling the top one's controls, so that a swipe or a mode switch waits for neither. */
+function useDeferredLayers(topUserId: string | undefined) {
   const deferredUserId = useDeferredValue<string | undefined | null>(
     topUserId,
     null,
   );
   if (deferredUserId === null) {
-    return 1;
+    return {mountedCardCount: 1, enabledUserId: topUserId};
   }
-  return MOUNTED_CARD_COUNT - (deferredUserId === topUserId ? 0 : 1);
+  return {
+    mountedCardCount:
+      MOUNTED_CARD_COUNT - (deferredUserId === topUserId ? 0 : 1),
+    enabledUserId: deferredUserId,
+  };
 }
 
 /** Draws the first cards on top of each other, below the one that is leaving. */
@@ -38,7 +42,7 @@ export function CardLayers({
   ...cardProps
 }: CardLayersProps) {
   const styles = useStyles();
-  const mountedCardCount = useMountedCardCount(cards[0]?.userId);
+  const {mountedCardCount, enabledUserId} = useDeferredLayers(cards[0]?.userId);
   const layers = cards
     .slice(0, mountedCardCount)
     .map((card): CardTransition => ({
@@ -65,7 +69,11 @@ export function CardLayers({
           label={`${card.displayName}, ${card.age}`}
           isTop={card === cards[0]}
           onSwipe={onSwipe}>
-          <PersonCard {...cardProps} card={card} disabled={card !== cards[0]} />
+          <PersonCard
+            {...cardProps}
+            card={card}
+            disabled={card.userId !== enabledUserId}
+          />
         </SwipeableCard>
       ))}
     </View>

@@ -1,5 +1,6 @@
 import type {ExploreCard} from '@samewhere/contract';
 import {useCallback, useState} from 'react';
+import useLatestCallback from 'use-latest-callback';
 import {useAnnouncement} from '../../../ui';
 import {ConnectSheet} from '../../conversations/components/ConnectSheet';
 import {useSendOpener} from '../../conversations/useSendOpener';
@@ -40,7 +41,7 @@ export function CardStack({stack, swipes, onClearFilter}: CardStackProps) {
     setSheet('options');
   }, []);
 
-  function swipeTopCard(exitDirection: SwipeDirection) {
+  const swipeTopCard = useLatestCallback((exitDirection: SwipeDirection) => {
     if (!topCard || sheet) {
       return;
     }
@@ -52,14 +53,14 @@ export function CardStack({stack, swipes, onClearFilter}: CardStackProps) {
       const action = exitDirection === 1 ? 'connect' : 'skip';
       startSwipe({action, card: topCard, scope});
     }
-  }
+  });
 
-  const undoSkip =
-    undoableCard &&
-    (() => {
+  const undoSkip = useLatestCallback(() => {
+    if (undoableCard) {
       setTransition({card: undoableCard, entryDirection: -1});
       startSwipe({action: 'undo', card: undoableCard, scope});
-    });
+    }
+  });
 
   return (
     <>
@@ -74,16 +75,15 @@ export function CardStack({stack, swipes, onClearFilter}: CardStackProps) {
           />
           <SwipeButtons
             mode={scope.mode}
-            onSkip={() => swipeTopCard(-1)}
-            onConnect={() => swipeTopCard(1)}
-            onUndo={undoSkip}
+            onSwipe={swipeTopCard}
+            onUndo={undoableCard && undoSkip}
           />
         </>
       ) : (
         <EmptyStack
           stack={stack}
           clearSkipsMutation={swipes.clearSkipsMutation}
-          onUndo={undoSkip}
+          onUndo={undoableCard && undoSkip}
           onClearFilter={onClearFilter}
         />
       )}

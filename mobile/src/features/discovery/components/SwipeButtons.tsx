@@ -1,21 +1,17 @@
 import type {Mode} from '@samewhere/contract';
+import {memo} from 'react';
 import {StyleSheet} from 'react-native';
 import {Button, Icon, PressableScale, Row, Text} from '../../../ui';
+import type {SwipeDirection} from './SwipeableCard';
 
 interface SwipeButtonsProps {
   mode: Mode;
-  onSkip(): void;
-  onConnect(): void;
+  onSwipe(direction: SwipeDirection): void;
   /** Absent when there is nothing to undo. */
   onUndo?: () => void;
 }
 
-export function SwipeButtons({
-  mode,
-  onSkip,
-  onConnect,
-  onUndo,
-}: SwipeButtonsProps) {
+function SwipeButtonsView({mode, onSwipe, onUndo}: SwipeButtonsProps) {
   const undoColor = onUndo ? 'textPrimary' : 'textTertiary';
   return (
     <Row gap={8} wrap>
@@ -24,7 +20,7 @@ export function SwipeButtons({
         icon="close"
         variant="secondary"
         style={styles.skip}
-        onPress={onSkip}
+        onPress={() => onSwipe(-1)}
       />
       <PressableScale
         aria-label="Undo"
@@ -40,11 +36,13 @@ export function SwipeButtons({
         label="Connect"
         icon={mode === 'romantic' ? 'heart' : 'account-plus'}
         style={styles.connect}
-        onPress={onConnect}
+        onPress={() => onSwipe(1)}
       />
     </Row>
   );
 }
+
+export const SwipeButtons = memo(SwipeButtonsView);
 
 const styles = StyleSheet.create({
   skip: {flexGrow: 1, paddingHorizontal: 12},

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import Animated, {
   clamp,
   useAnimatedStyle,
@@ -13,7 +14,7 @@ interface SwipeStampProps {
 }
 
 /** Names the action that releasing the card will take. */
-export function SwipeStamp({offset, commitOffset}: SwipeStampProps) {
+function SwipeStampView({offset, commitOffset}: SwipeStampProps) {
   const styles = useStyles();
   const isConnect = commitOffset > 0;
   const fadeStyle = useAnimatedStyle(
@@ -35,6 +36,8 @@ export function SwipeStamp({offset, commitOffset}: SwipeStampProps) {
     </Animated.View>
   );
 }
+
+export const SwipeStamp = memo(SwipeStampView);
 
 const useStyles = createStyleHook(({colors, radii}) => ({
   stamp: {

@@ -1,4 +1,4 @@
-import {useEffect, type ReactNode} from 'react';
+import {useDeferredValue, useEffect, type ReactNode} from 'react';
 import {StyleSheet, useWindowDimensions} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import Animated, {
@@ -48,6 +48,8 @@ export function SwipeableCard({
   const isMotionReduced = useReducedMotion();
   const offset = useSharedValue((entryDirection ?? 0) * EXIT_OFFSET);
   const opacity = useSharedValue(entryDirection && isMotionReduced ? 0 : 1);
+  // The stamps are invisible until a drag, so the card's first frame does not wait for them.
+  const hasStamps = useDeferredValue(true, false);
 
   useEffect(() => {
     const fadesOut = isMotionReduced && exitDirection !== undefined;
@@ -96,8 +98,12 @@ export function SwipeableCard({
         aria-hidden={!isTop}
         style={[StyleSheet.absoluteFill, !isTop && styles.inactive, cardStyle]}>
         {children}
-        <SwipeStamp offset={offset} commitOffset={-COMMIT_OFFSET} />
-        <SwipeStamp offset={offset} commitOffset={COMMIT_OFFSET} />
+        {hasStamps && (
+          <>
+            <SwipeStamp offset={offset} commitOffset={-COMMIT_OFFSET} />
+            <SwipeStamp offset={offset} commitOffset={COMMIT_OFFSET} />
+          </>
+        )}
       </Animated.View>
     </GestureDetector>
   );

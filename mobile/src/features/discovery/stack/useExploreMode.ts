@@ -16,13 +16,15 @@ export function useExploreMode() {
     !(optInMutation.isPending && optInMutation.variables.activeMode === mode);
 
   // A switch that could not be saved still applies, so that both cached stacks are readable offline.
-  const unsavedMode = switchMutation.isSuccess
-    ? undefined
-    : switchMutation.variables?.activeMode;
+  const [unsavedMode, setUnsavedMode] = useState<Mode | null>(null);
 
   function selectMode(activeMode: Mode) {
     if (profile.modes[activeMode]) {
-      switchMutation.mutate({activeMode});
+      setUnsavedMode(activeMode);
+      switchMutation.mutate(
+        {activeMode},
+        {onSuccess: () => setUnsavedMode(null)},
+      );
     } else {
       optInMutation.reset();
       setOptInMode(activeMode);
@@ -30,7 +32,7 @@ export function useExploreMode() {
   }
 
   function enableMode(activeMode: Mode) {
-    switchMutation.reset();
+    setUnsavedMode(null);
     optInMutation.mutate(
       {activeMode, modes: {[activeMode]: true}},
       {onSuccess: () => setOptInMode(null)},
