@@ -45,7 +45,11 @@ export const systemRoutes = {
 
 export const systemServerEvents = {
   /** Cached data of these resources is out of date. */
-  'cache:invalidate': z.object({resources: z.array(resourceSchema)}),
+  'cache:invalidate': z.object({
+    resources: z.array(resourceSchema),
+    /** About how many users receive this event, when they are enough that phones should spread their refetches. */
+    audienceSize: z.int().optional(),
+  }),
   /** Somebody became hidden or visible to this user, so cached content must be dropped. Never says who. */
   'visibility:change': z.object({}),
   /** Sent just before the server closes the socket of a revoked or suspended session. */

@@ -12,9 +12,14 @@ import {StackNavigator} from './StackNavigator';
 
 /** Leads to onboarding until the account has a profile, then to the tabs. */
 export function AccountRoot({pendingLink}: {pendingLink: PendingLink}) {
-  const {data: account, error, refetch} = useAccountQuery();
+  // Selecting one flag keeps a profile change, such as a mode switch, from rendering the navigator.
+  const {
+    data: hasProfile,
+    error,
+    refetch,
+  } = useAccountQuery(({profile}) => Boolean(profile));
 
-  if (!account) {
+  if (hasProfile === undefined) {
     return error ? (
       <Screen>
         <QueryErrorState error={error} onRetry={refetch} />
@@ -23,7 +28,7 @@ export function AccountRoot({pendingLink}: {pendingLink: PendingLink}) {
       <LaunchScreen />
     );
   }
-  if (!account.profile) {
+  if (!hasProfile) {
     return <StackNavigator screens={onboardingScreens} />;
   }
   return (

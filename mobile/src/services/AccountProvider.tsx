@@ -14,7 +14,7 @@ export function AccountProvider({
   children,
 }: PropsWithChildren<{account: AccountSession}>) {
   const {serverUrl} = usePlatform();
-  const [queryClient] = useState(createQueryClient);
+  const [queryClient] = useState(() => createQueryClient(account.realtime));
   const [persistOptions] = useState(() =>
     createPersistOptions(account.cacheStorage),
   );

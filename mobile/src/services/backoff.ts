@@ -9,6 +9,13 @@ export function getBackoffDelayMs(
   );
 }
 
+const REFETCH_SPREAD_PER_USER_MS = 2;
+
+/** A random delay that spreads the refetches of `userCount` phones over time: up to 10 seconds for 5,000. */
+export function getRefetchDelayMs(userCount = 0) {
+  return Math.random() * userCount * REFETCH_SPREAD_PER_USER_MS;
+}
+
 export function waitForDelay(delayMs: number) {
   return new Promise<void>(resolve => setTimeout(resolve, delayMs));
 }

@@ -3,7 +3,7 @@ export {getErrorCodeMessage, getErrorMessage} from './api/errorMessages';
 export {NetworkError} from './api/NetworkError';
 export {resetCachedUsers} from './query/cacheSync';
 export {createPagedQueryOptions, usePageItems} from './query/pagedQuery';
-export {invalidateResources} from './query/queryClient';
+export {invalidateResources, isRefetchPending} from './query/queryClient';
 export type {RealtimeClient} from './realtimeClient';
 export {useIsOnScreen, useIsOffline, useServerEvent} from './realtimeHooks';
 export {
@@ -16,5 +16,10 @@ export {readJsonItem} from './storage';
 export {useDebouncedValue} from './useDebouncedValue';
 export {useCurrentTime} from './useCurrentTime';
 export {isRetryableError} from './api/isRetryableError';
-export {ACCOUNT_KEY, useAccountQuery, useOwnProfile} from './accountQuery';
+export {
+  ACCOUNT_KEY,
+  useAccountQuery,
+  useOwnCity,
+  useOwnProfile,
+} from './accountQuery';
 export {useRequiredContext} from './useRequiredContext';

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useAppNavigation} from '../../navigation/types';
 import {OfflineBanner} from '../../queryViews';
-import {useOwnProfile} from '../../services';
+import {useOwnCity} from '../../services';
 import {EmptyState, IconButton, Screen, ScreenHeader} from '../../ui';
 import {NotificationBell} from '../notifications/components/NotificationBell';
 import {EventFilters} from './list/EventFilters';
@@ -19,7 +19,7 @@ const NO_FILTER: EventFilter = {categoryIds: [], dateRange: 'any'};
 
 export function EventsScreen() {
   const navigation = useAppNavigation();
-  const {city} = useOwnProfile();
+  const city = useOwnCity();
   const [filter, setFilter] = useState(NO_FILTER);
   const query = useEventListQuery(city.id, filter);
   useRefetchOnFocus(query);

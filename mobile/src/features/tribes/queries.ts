@@ -20,7 +20,7 @@ import {v4 as generateUuid} from 'uuid';
 import {
   createPagedQueryOptions,
   useApiClient,
-  useOwnProfile,
+  useOwnCity,
 } from '../../services';
 
 export const TRIBE_LIST_KEY = ['tribes', 'list'] as const;
@@ -107,7 +107,7 @@ export function useTribeMembersQuery(tribeId: string, search = '') {
 
 export function useDiscoverTribesQuery(search = '') {
   const apiClient = useApiClient();
-  const {cityId} = useOwnProfile();
+  const cityId = useOwnCity().id;
   const query = search.trim();
   return useInfiniteQuery({
     ...createPagedQueryOptions(

@@ -1,7 +1,9 @@
 import type {Resource} from '@samewhere/contract';
 import type {QueryClient} from '@tanstack/react-query';
 import type {Unsubscribe} from '../../platform/types';
+import {getRefetchDelayMs} from '../backoff';
 import type {RealtimeClient} from '../realtimeClient';
+import {discardUnobservedPages} from './pagedQuery';
 import {invalidateResources} from './queryClient';
 
 const RESOURCES_WITH_OTHER_USERS: Resource[] = [
@@ -32,16 +34,25 @@ export function syncQueryCache(
   realtime: RealtimeClient,
 ): Unsubscribe {
   const subscriptions = [
-    realtime.subscribeToEvent('cache:invalidate', ({resources}) =>
-      invalidateResources(queryClient, resources),
+    realtime.subscribeToEvent(
+      'cache:invalidate',
+      ({resources, audienceSize}) => {
+        setTimeout(
+          () => invalidateResources(queryClient, resources),
+          getRefetchDelayMs(audienceSize),
+        );
+      },
     ),
     realtime.subscribeToEvent('visibility:change', () =>
       resetCachedUsers(queryClient),
     ),
-    realtime.subscribeToConnect(
-      () =>
-        void queryClient.invalidateQueries(undefined, {cancelRefetch: false}),
-    ),
+    realtime.statusStore.subscribe(status => {
+      // HTTP can work while the socket does not.
+      if (status === 'connected' || status === 'unreachable') {
+        void queryClient.invalidateQueries(undefined, {cancelRefetch: false});
+      }
+    }),
+    discardUnobservedPages(queryClient),
   ];
   return () => subscriptions.forEach(unsubscribe => unsubscribe());
 }

@@ -1,5 +1,9 @@
 import type {Page, Resource} from '@samewhere/contract';
-import {infiniteQueryOptions, type InfiniteData} from '@tanstack/react-query';
+import {
+  infiniteQueryOptions,
+  type InfiniteData,
+  type QueryClient,
+} from '@tanstack/react-query';
 import {useMemo} from 'react';
 
 /** Options for `useInfiniteQuery` over any list route. Every input of the request belongs in `queryKey`. */
@@ -21,4 +25,28 @@ export function createPagedQueryOptions<ListPage extends Page<unknown>>(
 
 export function usePageItems<Item>(data: InfiniteData<Page<Item>> | undefined) {
   return useMemo(() => data?.pages.flatMap(page => page.items) ?? [], [data]);
+}
+
+function isInfiniteData(data: unknown): data is InfiniteData<unknown> {
+  return typeof data === 'object' && data !== null && 'pageParams' in data;
+}
+
+/** Returns `data` itself unless it has several pages. */
+export function keepFirstPage(data: unknown) {
+  return isInfiniteData(data) && data.pages.length > 1
+    ? {pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1)}
+    : data;
+}
+
+/** A refetch requests every cached page in turn, so a list that is no longer mounted keeps only its first. */
+export function discardUnobservedPages(queryClient: QueryClient) {
+  return queryClient.getQueryCache().subscribe(({type, query}) => {
+    if (type === 'observerRemoved' && query.getObserversCount() === 0) {
+      const data = keepFirstPage(query.state.data);
+      if (data !== query.state.data) {
+        // Unlike `setQueryData`, this keeps the query's age and invalidation.
+        query.setState({data});
+      }
+    }
+  });
 }

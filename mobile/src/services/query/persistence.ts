@@ -1,11 +1,11 @@
 import type {Resource} from '@samewhere/contract';
 import {createAsyncStoragePersister} from '@tanstack/query-async-storage-persister';
-import type {InfiniteData} from '@tanstack/react-query';
 import type {
   PersistedClient,
   PersistQueryClientOptions,
 } from '@tanstack/react-query-persist-client';
 import type {KeyValueStorage} from '../../platform/types';
+import {keepFirstPage} from './pagedQuery';
 import {CACHE_LIFETIME_MS} from './queryClient';
 
 // Review queues hold reported content, which must not stay on a phone.
@@ -27,16 +27,6 @@ const PERSISTED_RESOURCES: readonly unknown[] = [
 const MAX_QUERY_COUNT_PER_KIND = 12;
 // Android cannot read a row above about 2 MB, and a character takes up to 3 bytes.
 const MAX_CHARACTER_COUNT = 650_000;
-
-function isInfiniteData(data: unknown): data is InfiniteData<unknown> {
-  return typeof data === 'object' && data !== null && 'pageParams' in data;
-}
-
-function keepFirstPage(data: unknown) {
-  return isInfiniteData(data)
-    ? {pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1)}
-    : data;
-}
 
 /** Fills the size budget with the newest query of every kind (first two key segments), then the second newest, and so on. */
 function serializeWithinBudget(client: PersistedClient) {
@@ -66,12 +56,10 @@ function serializeWithinBudget(client: PersistedClient) {
     })
     .filter(({rank}) => rank < MAX_QUERY_COUNT_PER_KIND)
     .sort((first, second) => first.rank - second.rank)
-    .map(({query}) => query)
-    .filter(
-      query =>
-        (characterCount += JSON.stringify(query).length) <= MAX_CHARACTER_COUNT,
-    );
-  return JSON.stringify({...client, clientState: {queries, mutations: []}});
+    .map(({query}) => JSON.stringify(query))
+    .filter(json => (characterCount += json.length) <= MAX_CHARACTER_COUNT);
+  // This runs every second while a tribe is busy, so the measured JSON is not serialized again.
+  return `{"timestamp":${client.timestamp},"buster":${JSON.stringify(client.buster)},"clientState":{"mutations":[],"queries":[${queries.join()}]}}`;
 }
 
 export function createPersistOptions(

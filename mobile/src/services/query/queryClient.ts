@@ -1,5 +1,6 @@
 import type {Resource} from '@samewhere/contract';
 import {MutationCache, QueryClient} from '@tanstack/react-query';
+import type {RealtimeClient} from '../realtimeClient';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -28,7 +29,11 @@ export function invalidateResources(
   }
 }
 
-export function createQueryClient() {
+/** Every connection attempt ends in a refetch, which would repeat any request sent during it. */
+export const isRefetchPending = (realtime?: RealtimeClient) =>
+  realtime?.statusStore.getState() === 'connecting';
+
+export function createQueryClient(realtime?: RealtimeClient) {
   const queryClient: QueryClient = new QueryClient({
     mutationCache: new MutationCache({
       onSettled: (_data, _error, _variables, _result, {meta}) =>
@@ -40,7 +45,9 @@ export function createQueryClient() {
         networkMode: 'always',
         retry: false,
         refetchOnReconnect: true,
-        staleTime: STALE_TIME_MS,
+        // A `static` query is fetched only when it has no data or `refetch` is called.
+        staleTime: () =>
+          isRefetchPending(realtime) ? 'static' : STALE_TIME_MS,
         gcTime: CACHE_LIFETIME_MS,
       },
       mutations: {networkMode: 'always'},

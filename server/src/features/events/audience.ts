@@ -2,7 +2,10 @@ import sql from 'sql-template-tag';
 import type {AppContext} from '../../infrastructure/context';
 import type {Transaction} from '../../infrastructure/database/database';
 
-/** Refreshes the event on the phones of its attendees and host, and returns their ids. */
+/**
+ * Refreshes the event on the phones of its attendees and host, and returns their ids. Explore is left out: it is
+ * the costliest query, and reloads on focus.
+ */
 export async function invalidateEventForParticipants(
   context: AppContext,
   transaction: Transaction,
@@ -14,7 +17,6 @@ export async function invalidateEventForParticipants(
   transaction.runAfterCommit(() =>
     context.realtime.invalidateResources(userIds, [
       'events',
-      'explore',
       'groups',
       'tribes',
     ]),

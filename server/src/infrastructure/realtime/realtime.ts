@@ -31,6 +31,10 @@ export type Realtime = ReturnType<typeof createRealtime>;
 export const getUserRoom = (userId: string) => `user:${userId}`;
 export const getSessionRoom = (sessionId: string) => `session:${sessionId}`;
 
+/** Rounds down to hundreds, because the exact count can reveal how many contacts another user has. */
+const roundAudienceSize = (userCount: number) =>
+  userCount - (userCount % 100) || undefined;
+
 /** Reaches users' sockets on every instance. Call it after the commit. */
 export function createRealtime(io: SocketServer) {
   function emitToUsers<Name extends ServerEventName>(
@@ -55,7 +59,10 @@ export function createRealtime(io: SocketServer) {
     io,
     emitToUsers,
     invalidateResources: (userIds: string[], resources: Resource[]) =>
-      emitToUsers(userIds, 'cache:invalidate', {resources}),
+      emitToUsers(userIds, 'cache:invalidate', {
+        resources,
+        audienceSize: roundAudienceSize(userIds.length),
+      }),
     disconnectUser: (userId: string, reason: ApiError) =>
       disconnectRoom(getUserRoom(userId), reason),
     disconnectSession: (sessionId: string, reason: ApiError) =>

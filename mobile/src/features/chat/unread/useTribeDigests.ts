@@ -2,6 +2,7 @@ import type {TribeDigest} from '@samewhere/contract';
 import {useIsFetching, useQueryClient} from '@tanstack/react-query';
 import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {invalidateResources, useServerEvent} from '../../../services';
+import {getRefetchDelayMs} from '../../../services/backoff';
 import {BADGES_KEY} from '../../notifications/badgeCache';
 import {TRIBE_LIST_KEY, useTribeListQuery} from '../../tribes/queries';
 import {createDelayedTask} from '../sync/delayedTask';
@@ -13,8 +14,6 @@ import {
   replaceTribeItem,
 } from './tribeListCache';
 
-/** Spreads the refetches of a large tribe's members over time: up to 10 seconds for 5,000. */
-const REFETCH_SPREAD_PER_MEMBER_MS = 2;
 const LIST_FILTER = {queryKey: TRIBE_LIST_KEY};
 const BADGES_FILTER = {queryKey: BADGES_KEY};
 
@@ -60,8 +59,6 @@ export function useTribeDigests(getReadSequence: (tribeId: string) => number) {
   });
   useServerEvent('tribe:resync', ({tribeId}) => {
     const tribe = findTribeItem(queryClient, tribeId);
-    refetchTask.schedule(
-      Math.random() * (tribe?.memberCount ?? 0) * REFETCH_SPREAD_PER_MEMBER_MS,
-    );
+    refetchTask.schedule(getRefetchDelayMs(tribe?.memberCount));
   });
 }

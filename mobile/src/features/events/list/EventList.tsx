@@ -1,6 +1,7 @@
 import type {EventListItem, Page} from '@samewhere/contract';
 import type {InfiniteData, UseInfiniteQueryResult} from '@tanstack/react-query';
-import type {ReactElement} from 'react';
+import {startOfMinute} from 'date-fns/startOfMinute';
+import {useCallback, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {formatEventDayDivider} from '../../../formatting';
 import {PagedList} from '../../../queryViews';
@@ -26,28 +27,27 @@ export function EventList({
   renderCard = renderDefaultCard,
 }: EventListProps) {
   const events = usePageItems(query.data);
-  const now = useCurrentTime(60_000);
+  const now = startOfMinute(useCurrentTime(60_000)).getTime();
 
-  function renderRow({
-    item: event,
-    index,
-  }: {
-    item: EventListItem;
-    index: number;
-  }) {
-    const previousEvent = events[index - 1];
-    const dayLabel = formatEventDayDivider(event, now);
-    const isFirstOfDay =
-      !previousEvent || formatEventDayDivider(previousEvent, now) !== dayLabel;
-    return (
-      <View style={styles.row}>
-        {isFirstOfDay && (
-          <LabeledDivider label={dayLabel} style={styles.divider} />
-        )}
-        {renderCard(event)}
-      </View>
-    );
-  }
+  // A new function would render every mounted card again.
+  const renderRow = useCallback(
+    ({item: event, index}: {item: EventListItem; index: number}) => {
+      const previousEvent = events[index - 1];
+      const dayLabel = formatEventDayDivider(event, now);
+      const isFirstOfDay =
+        !previousEvent ||
+        formatEventDayDivider(previousEvent, now) !== dayLabel;
+      return (
+        <View style={styles.row}>
+          {isFirstOfDay && (
+            <LabeledDivider label={dayLabel} style={styles.divider} />
+          )}
+          {renderCard(event)}
+        </View>
+      );
+    },
+    [events, now, renderCard],
+  );
 
   return (
     <PagedList

@@ -1,7 +1,7 @@
 import type {TribePreview} from '@samewhere/contract';
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useAppNavigation} from '../../../navigation/types';
-import {useOwnProfile} from '../../../services';
+import {useOwnCity} from '../../../services';
 import {spacing} from '../../../theme';
 import {Card, PressableScale, SectionHeader, Stack, Text} from '../../../ui';
 import {formatMemberCount} from '../tribeText';
@@ -37,7 +37,7 @@ function DiscoverCard({tribe}: {tribe: TribePreview}) {
 /** Place it inside the screen gutter: the cards scroll to the screen's edges. */
 export function DiscoverCarousel({tribes}: {tribes: TribePreview[]}) {
   const navigation = useAppNavigation();
-  const {city} = useOwnProfile();
+  const city = useOwnCity();
   if (tribes.length === 0) {
     return null;
   }
