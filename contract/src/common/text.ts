@@ -37,3 +37,14 @@ export function createRequiredTextSchema(maxLength: number, minLength = 1) {
     })
     .min(minLength);
 }
+
+export function collapseWhitespace(text: string) {
+  return text.replace(/\s+/g, ' ');
+}
+
+/** Like `createRequiredTextSchema`, for a name or title: tabs, line breaks and repeated spaces become one space. */
+export function createLineSchema(maxLength: number, minLength = 1) {
+  return createRequiredTextSchema(maxLength)
+    .overwrite(collapseWhitespace)
+    .min(minLength);
+}

@@ -14,7 +14,7 @@ import {
   userSummarySchema,
   videoSchema,
 } from '../common/summaries';
-import {createRequiredTextSchema, createTextSchema} from '../common/text';
+import {createLineSchema, createTextSchema} from '../common/text';
 import {cityIdSchema, citySchema} from './cities';
 
 export const PROFILE_LIMITS = {
@@ -57,9 +57,7 @@ export function resolveActiveMode(modes: Modes, requestedMode: Mode): Mode {
 }
 
 export const profileInputSchema = z.object({
-  displayName: createRequiredTextSchema(
-    PROFILE_LIMITS.maxDisplayNameLength,
-  ).overwrite(name => name.replace(/\s+/g, ' ')),
+  displayName: createLineSchema(PROFILE_LIMITS.maxDisplayNameLength),
   birthDate: z.iso
     .date()
     .refine(

@@ -15,7 +15,7 @@ import {
   imageSchema,
   userSummarySchema,
 } from '../common/summaries';
-import {createRequiredTextSchema, createTextSchema} from '../common/text';
+import {createLineSchema, createTextSchema} from '../common/text';
 import {lastMessageSchema} from './chat';
 
 export const TRIBE_LIMITS = {
@@ -37,7 +37,7 @@ export const inviteCodeSchema = z
   .regex(/^[\w-]{1,64}$/, 'must be 1 to 64 URL-safe characters');
 
 export const tribeInputSchema = z.object({
-  name: createRequiredTextSchema(
+  name: createLineSchema(
     TRIBE_LIMITS.maxNameLength,
     TRIBE_LIMITS.minNameLength,
   ),

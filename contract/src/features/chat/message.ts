@@ -4,7 +4,7 @@ import {holdReasonSchema} from '../../common/enums';
 import {countSchema, idSchema, instantSchema} from '../../common/primitives';
 import {imageSchema} from '../../common/summaries';
 import {
-  createRequiredTextSchema,
+  createLineSchema,
   createTextSchema,
   hasVisibleCharacter,
 } from '../../common/text';
@@ -90,7 +90,7 @@ export const lastMessageSchema = z
 export type LastMessage = z.infer<typeof lastMessageSchema>;
 
 export const pollOptionsSchema = z
-  .array(createRequiredTextSchema(CHAT_LIMITS.maxPollOptionLength))
+  .array(createLineSchema(CHAT_LIMITS.maxPollOptionLength))
   .min(CHAT_LIMITS.minPollOptionCount)
   .max(CHAT_LIMITS.maxPollOptionCount)
   .refine(options => new Set(options).size === options.length, {

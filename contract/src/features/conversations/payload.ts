@@ -5,7 +5,11 @@ import {
   instantSchema,
   localDateTimeSchema,
 } from '../../common/primitives';
-import {createRequiredTextSchema, createTextSchema} from '../../common/text';
+import {
+  createLineSchema,
+  createRequiredTextSchema,
+  createTextSchema,
+} from '../../common/text';
 
 export const PRIVATE_MESSAGE_LIMITS = {
   maxTextLength: 2000,
@@ -20,9 +24,7 @@ export const PRIVATE_MESSAGE_LIMITS = {
 export const planSchema = z.object({
   /** Wall-clock time at the meeting point. */
   localTime: localDateTimeSchema,
-  meetingPoint: createRequiredTextSchema(
-    PRIVATE_MESSAGE_LIMITS.maxMeetingPointLength,
-  ),
+  meetingPoint: createLineSchema(PRIVATE_MESSAGE_LIMITS.maxMeetingPointLength),
   note: createTextSchema(PRIVATE_MESSAGE_LIMITS.maxPlanNoteLength),
 });
 export type Plan = z.infer<typeof planSchema>;

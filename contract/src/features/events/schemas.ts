@@ -11,7 +11,12 @@ import {
   imageSchema,
   userSummarySchema,
 } from '../../common/summaries';
-import {createRequiredTextSchema, createTextSchema} from '../../common/text';
+import {
+  collapseWhitespace,
+  createLineSchema,
+  createRequiredTextSchema,
+  createTextSchema,
+} from '../../common/text';
 import {cityIdSchema, citySchema} from '../cities';
 
 export const EVENT_LIMITS = {
@@ -53,11 +58,11 @@ function createDurationCheckOptions(message: string, userMessage: string) {
 
 export const eventInputSchema = z
   .object({
-    title: createRequiredTextSchema(EVENT_LIMITS.maxTitleLength),
+    title: createLineSchema(EVENT_LIMITS.maxTitleLength),
     categoryId: categoryIdSchema,
     cityId: cityIdSchema,
     ...eventTimesSchema.shape,
-    venue: createRequiredTextSchema(EVENT_LIMITS.maxVenueLength),
+    venue: createLineSchema(EVENT_LIMITS.maxVenueLength),
     description: createTextSchema(EVENT_LIMITS.maxDescriptionLength),
     capacity: z
       .int()
@@ -90,7 +95,9 @@ export type NewEventInput = z.infer<typeof newEventInputSchema>;
 
 export const attendanceInputSchema = z.object({
   intent: intentSchema,
-  note: createTextSchema(EVENT_LIMITS.maxNoteLength).default(''),
+  note: createTextSchema(EVENT_LIMITS.maxNoteLength)
+    .overwrite(collapseWhitespace)
+    .default(''),
 });
 export type AttendanceInput = z.infer<typeof attendanceInputSchema>;
 
