@@ -360,3 +360,19 @@ test('opens a long conversation at its end and loads earlier pages on scrolling'
     });
   }).toPass();
 });
+
+test('a web address sent with Enter arrives as a link', async ({
+  pair: {mayaPage, inesPage, connectPair},
+}) => {
+  await connectPair();
+  await openConversation(mayaPage, 'Ines');
+  await openConversation(inesPage, 'Maya');
+
+  await getComposer(mayaPage).fill('Meet here: example.com/gate ');
+  await getComposer(mayaPage).press('Enter');
+
+  await expect(
+    inesPage.getByRole('link', {name: 'example.com/gate'}),
+  ).toBeVisible();
+  await expect(getComposer(mayaPage)).toHaveValue('');
+});

@@ -111,7 +111,7 @@ test('signs up from Welcome to Events, through a failed upload and a restart', a
   });
 });
 
-test('explains a denied permission and a video over the limit', async ({
+test('explains a denied permission, a video over the limit and an unreadable photo', async ({
   fixtures,
   openApp,
 }) => {
@@ -134,4 +134,17 @@ test('explains a denied permission and a video over the limit', async ({
   await expect(page.getByRole('alert')).toContainText(
     'Videos can be up to 60 seconds long.',
   );
+
+  await page.reload();
+  await pickFromLibrary(page, 'Add photo 1', {
+    name: 'photo.jpg',
+    mimeType: 'image/jpeg',
+    buffer: Buffer.from('not an image'),
+  });
+  await expect(page.getByText("We can't read that file.")).toBeVisible();
+  await expect(getButton(page, 'Retry photo 1')).toHaveCount(0);
+  await getButton(page, 'Show me events').click();
+  await expect(
+    page.getByText("Remove the file that didn't upload"),
+  ).toBeVisible();
 });

@@ -4,6 +4,7 @@ import {saveSession} from '@samewhere/mobile/src/services/session/sessionStorage
 import {takeLaunchSession} from './launchState';
 import {appleSignIn} from './standIns/appleSignIn';
 import {DateTimePicker} from './standIns/DateTimePicker';
+import {sendMessageOnEnter} from './standIns/keyboard';
 import {links} from './standIns/links';
 import {mediaPicker} from './standIns/mediaPicker';
 import {createFakePushService} from './standIns/pushService';
@@ -26,6 +27,9 @@ const platform: Platform = {
   },
   createPushService: createFakePushService,
 };
+
+// react-native-web stops key events from bubbling.
+window.addEventListener('keydown', sendMessageOnEnter, {capture: true});
 
 const launchSession = takeLaunchSession();
 if (launchSession) {

@@ -11,9 +11,9 @@ import {formatCount} from './counts';
 /** An ISO 8601 string, epoch milliseconds or a Date. Instants are shown in the phone's time zone. */
 export type Instant = string | number | Date;
 
-/** "9:40" */
+/** "09:40" */
 export function formatTime(instant: Instant) {
-  return format(instant, 'H:mm');
+  return format(instant, 'HH:mm');
 }
 
 /** "11 May", "11 May 2026" */
@@ -21,7 +21,7 @@ export function formatDate(instant: Instant, now: Instant = Date.now()) {
   return formatDayAndMonth(new Date(instant), new Date(now));
 }
 
-/** "9:40" today, "Mon" in the past week, otherwise "11 May". */
+/** "09:40" today, "Mon" in the past week, otherwise "11 May". */
 export function formatListTimestamp(
   instant: Instant,
   now: Instant = Date.now(),

@@ -1,3 +1,4 @@
+export * from './DoubleTapGuard';
 export * from './parseOptionalInteger';
 export * from './useDiscardGuard';
 export * from './useSchemaForm';

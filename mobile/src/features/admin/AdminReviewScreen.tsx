@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
+import {DoubleTapGuard} from '../../forms';
 import type {StackScreenProps} from '../../navigation/types';
 import {spacing} from '../../theme';
 import {
@@ -29,6 +30,9 @@ export function AdminReviewScreen({
   const waitingCount = useAdminQueueCount();
   const {queues, sheets} = useReviewQueues();
   const {events, reports, heldMessages} = queues;
+  const rowIds = Object.values(queues).flatMap(({rows}) =>
+    rows.map(row => row.id),
+  );
   const selectedTab = selection === 'heldMessages' ? 'reports' : selection;
 
   const reportFilters = (
@@ -80,18 +84,20 @@ export function AdminReviewScreen({
         onChange={setSelection}
         style={styles.tabs}
       />
-      {selection === 'all' ? (
-        <QueueOverview
-          queues={Object.values(queues)}
-          onSelectQueue={setSelection}
-        />
-      ) : (
-        <QueueList
-          key={selection}
-          queue={queues[selection]}
-          header={selectedTab === 'reports' && reportFilters}
-        />
-      )}
+      <DoubleTapGuard contentKey={rowIds.join()} fillsParent>
+        {selection === 'all' ? (
+          <QueueOverview
+            queues={Object.values(queues)}
+            onSelectQueue={setSelection}
+          />
+        ) : (
+          <QueueList
+            key={selection}
+            queue={queues[selection]}
+            header={selectedTab === 'reports' && reportFilters}
+          />
+        )}
+      </DoubleTapGuard>
       {sheets}
       <ActionSheet
         visible={isMenuVisible}

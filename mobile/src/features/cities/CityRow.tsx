@@ -19,7 +19,7 @@ function describeCity({
   if (upcomingEventCount === undefined) {
     return area;
   }
-  return `${area} · ${upcomingEventCount > 0 ? `${formatCount(upcomingEventCount, 'event')} coming up` : 'No events yet'}`;
+  return `${area} · ${upcomingEventCount > 0 ? formatCount(upcomingEventCount, 'event') : 'No events yet'}`;
 }
 
 export function CityRow({city, query, selected, onPress}: CityRowProps) {

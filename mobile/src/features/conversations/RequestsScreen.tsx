@@ -1,4 +1,5 @@
 import {StyleSheet, View} from 'react-native';
+import {DoubleTapGuard} from '../../forms';
 import type {StackScreenProps} from '../../navigation/types';
 import {OfflineBanner, PagedList} from '../../queryViews';
 import {usePageItems} from '../../services';
@@ -13,38 +14,42 @@ export function RequestsScreen({navigation}: StackScreenProps<'Requests'>) {
   return (
     <Screen>
       <NavigationBar title="Requests" onBack={navigation.goBack} />
-      <PagedList
-        query={query}
-        rows={requests}
-        keyExtractor={request => request.id}
-        renderItem={({item}) => (
-          <View style={styles.item}>
-            <RequestCard request={item} />
-          </View>
-        )}
-        ListHeaderComponent={
-          <Stack gap={8}>
-            <OfflineBanner query={query} />
-            {requests.length > 0 && (
-              <Banner
-                icon="eye-off-outline"
-                message="If you decline, they aren't told and their messages stop."
-              />
-            )}
-          </Stack>
-        }
-        emptyState={
-          <EmptyState
-            icon="account-check-outline"
-            title="No requests waiting"
-            message="When someone from one of your events wants to connect, they show up here."
-            action={{
-              label: 'Back to Messages',
-              onPress: () => navigation.popTo('Tabs', {screen: 'Messages'}),
-            }}
-          />
-        }
-      />
+      <DoubleTapGuard
+        contentKey={requests.map(request => request.id).join()}
+        fillsParent>
+        <PagedList
+          query={query}
+          rows={requests}
+          keyExtractor={request => request.id}
+          renderItem={({item}) => (
+            <View style={styles.item}>
+              <RequestCard request={item} />
+            </View>
+          )}
+          ListHeaderComponent={
+            <Stack gap={8}>
+              <OfflineBanner query={query} />
+              {requests.length > 0 && (
+                <Banner
+                  icon="eye-off-outline"
+                  message="If you decline, they aren't told and their messages stop."
+                />
+              )}
+            </Stack>
+          }
+          emptyState={
+            <EmptyState
+              icon="account-check-outline"
+              title="No requests waiting"
+              message="When someone from one of your events wants to connect, they show up here."
+              action={{
+                label: 'Back to Messages',
+                onPress: () => navigation.popTo('Tabs', {screen: 'Messages'}),
+              }}
+            />
+          }
+        />
+      </DoubleTapGuard>
     </Screen>
   );
 }

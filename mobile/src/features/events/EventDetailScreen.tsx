@@ -2,6 +2,7 @@ import type {EventDetails} from '@samewhere/contract';
 import type {StackScreenProps} from '../../navigation/types';
 import {getDisplayableData, OfflineBanner} from '../../queryViews';
 import {IconButton, Stack, Text} from '../../ui';
+import {LinkedText} from '../chat/message/LinkedText';
 import {SmallGroupStatus} from '../groups/components/SmallGroupStatus';
 import {EventTribes} from '../tribes/components/EventTribes';
 import {EventLoadingScreen} from './components/EventLoadingScreen';
@@ -70,9 +71,11 @@ function EventDetail({event, query}: {event: EventDetails; query: EventQuery}) {
           <Text role="heading" variant="headline">
             About
           </Text>
-          <Text selectable color="textSecondary" align="auto">
-            {event.description}
-          </Text>
+          <LinkedText
+            selectable
+            color="textSecondary"
+            text={event.description}
+          />
         </Stack>
       ) : null}
       {isApproved && <EventTribes eventId={event.id} />}

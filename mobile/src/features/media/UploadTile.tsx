@@ -20,7 +20,7 @@ export function UploadTile({uploads, index, ...tileProps}: UploadTileProps) {
       image={item?.image}
       localUri={item?.file?.uri}
       progress={item?.progress}
-      onRetry={item && (() => uploads.retryItem(item))}
+      onRetry={item?.canRetry ? () => uploads.retryItem(item) : undefined}
       onRemove={item && (() => uploads.removeItem(item))}
     />
   );

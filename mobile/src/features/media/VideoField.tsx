@@ -55,7 +55,7 @@ function VideoCard({
             <ProgressBar label="Uploading video" progress={progress} />
           )}
         </Stack>
-        {status === 'failed' && (
+        {status === 'failed' && item.canRetry && (
           <TextLink
             label="Retry"
             aria-label="Retry video"

@@ -1,12 +1,15 @@
 import {useEffect, useState} from 'react';
 import {useStore} from 'zustand';
 import {usePlatform} from '../../platform';
+import {isRetryableError} from '../../services';
 import type {MediaDraft} from './mediaDraft';
 import {createUploadList, type Transfer} from './uploadList';
 import {useUploadFile} from './useUploadFile';
 
 export interface MediaItem extends MediaDraft, Transfer {
   status: 'uploading' | 'failed' | 'complete';
+  /** False when the server refused the file itself. */
+  canRetry: boolean;
 }
 
 export type MediaUploads = ReturnType<typeof useMediaUploads>;
@@ -20,6 +23,7 @@ function buildItem(
     ...draft,
     ...transfer,
     status: draft.uploadId ? 'complete' : pendingStatus,
+    canRetry: isRetryableError(transfer.error),
   };
 }
 
@@ -51,8 +55,11 @@ export function useMediaUploads(initialDrafts: MediaDraft[] = []) {
 
 /** Says why a form with these fields cannot be submitted yet; null when it can. */
 export function getIncompleteUploadMessage(...fields: MediaUploads[]) {
-  if (fields.some(field => field.failedItem)) {
-    return "Something didn't upload. Retry it or remove it to continue.";
+  const failedItem = fields.find(field => field.failedItem)?.failedItem;
+  if (failedItem) {
+    return failedItem.canRetry
+      ? "Something didn't upload. Retry it or remove it to continue."
+      : "Remove the file that didn't upload to continue.";
   }
   return fields.some(field => field.isUploading)
     ? 'Still uploading. You can continue as soon as it finishes.'

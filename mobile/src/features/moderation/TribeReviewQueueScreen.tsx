@@ -1,4 +1,5 @@
 import {StyleSheet, View} from 'react-native';
+import {DoubleTapGuard} from '../../forms';
 import type {StackScreenProps} from '../../navigation/types';
 import {PagedList} from '../../queryViews';
 import {usePageItems} from '../../services';
@@ -30,31 +31,35 @@ export function TribeReviewQueueScreen({
       title={REVIEW_QUEUE_TITLES[kind]}
       tribe={tribe}
       query={query}>
-      <PagedList
-        contentContainerStyle={listStyles.belowNavigationBar}
-        query={query}
-        rows={items}
-        keyExtractor={item => item.messageId}
-        renderItem={({item}) => (
-          <View style={styles.cell}>
-            <ReviewItemCard
-              key={item.messageId}
-              tribeId={tribeId}
-              item={item}
-              onOpenAuthorSheet={openAuthorSheet}
+      <DoubleTapGuard
+        contentKey={items.map(item => item.messageId).join()}
+        fillsParent>
+        <PagedList
+          contentContainerStyle={listStyles.belowNavigationBar}
+          query={query}
+          rows={items}
+          keyExtractor={item => item.messageId}
+          renderItem={({item}) => (
+            <View style={styles.cell}>
+              <ReviewItemCard
+                key={item.messageId}
+                tribeId={tribeId}
+                item={item}
+                onOpenAuthorSheet={openAuthorSheet}
+              />
+            </View>
+          )}
+          skeleton={<CardSkeleton />}
+          emptyState={
+            <EmptyState
+              icon="shield-check-outline"
+              tone="success"
+              title="Nothing to review"
+              message={EMPTY_MESSAGES[kind]}
             />
-          </View>
-        )}
-        skeleton={<CardSkeleton />}
-        emptyState={
-          <EmptyState
-            icon="shield-check-outline"
-            tone="success"
-            title="Nothing to review"
-            message={EMPTY_MESSAGES[kind]}
-          />
-        }
-      />
+          }
+        />
+      </DoubleTapGuard>
       {memberSheets}
     </HostToolScreen>
   );

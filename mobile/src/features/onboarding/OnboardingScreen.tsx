@@ -1,6 +1,6 @@
 import {PROFILE_LIMITS} from '@samewhere/contract';
 import {useState} from 'react';
-import {useStoredDraft} from '../../forms';
+import {DoubleTapGuard, useStoredDraft} from '../../forms';
 import {useHardwareBack} from '../../navigation/useHardwareBack';
 import {MutationErrorBanner} from '../../queryViews';
 import {
@@ -35,73 +35,75 @@ function OnboardingForm({initialDraft}: {initialDraft: OnboardingDraft}) {
   useHardwareBack(showPreviousStep);
 
   return (
-    <FormScreen
-      // Each step starts scrolled to the top.
-      key={stepIndex}
-      header={
-        <NavigationBar
-          backIcon={showPreviousStep ? 'back' : 'close'}
-          onBack={showPreviousStep ?? (() => setIsSignOutVisible(true))}>
-          <FormProgress
-            variant="bars"
-            steps={STEP_NAMES}
-            currentIndex={stepIndex}
-          />
-        </NavigationBar>
-      }
-      footer={
-        stepIndex === 2 ? (
-          <>
-            {media.incompleteBanner}
-            <MutationErrorBanner
-              error={form.submitError}
-              onRetry={submitStep}
+    <DoubleTapGuard contentKey={stepIndex} fillsParent>
+      <FormScreen
+        // Each step starts scrolled to the top.
+        key={stepIndex}
+        header={
+          <NavigationBar
+            backIcon={showPreviousStep ? 'back' : 'close'}
+            onBack={showPreviousStep ?? (() => setIsSignOutVisible(true))}>
+            <FormProgress
+              variant="bars"
+              steps={STEP_NAMES}
+              currentIndex={stepIndex}
             />
-            <Button
-              label="Show me events"
-              busy={form.isSubmitting}
-              onPress={submitStep}
+          </NavigationBar>
+        }
+        footer={
+          stepIndex === 2 ? (
+            <>
+              {media.incompleteBanner}
+              <MutationErrorBanner
+                error={form.submitError}
+                onRetry={submitStep}
+              />
+              <Button
+                label="Show me events"
+                busy={form.isSubmitting}
+                onPress={submitStep}
+              />
+            </>
+          ) : (
+            <Button label={continueLabel} onPress={submitStep} />
+          )
+        }>
+        {stepIndex === 0 && <AboutStep form={form} />}
+        {stepIndex === 1 && (
+          <>
+            <TitleBlock
+              overline="Your city"
+              title="Where do you go out?"
+              subtitle="You choose the city. We never use GPS."
+            />
+            <CitySearch
+              selectedCity={city}
+              onSelect={nextCity => form.setValue('city', nextCity)}
+              error={form.getFieldError('city')}
             />
           </>
-        ) : (
-          <Button label={continueLabel} onPress={submitStep} />
-        )
-      }>
-      {stepIndex === 0 && <AboutStep form={form} />}
-      {stepIndex === 1 && (
-        <>
-          <TitleBlock
-            overline="Your city"
-            title="Where do you go out?"
-            subtitle="You choose the city. We never use GPS."
-          />
-          <CitySearch
-            selectedCity={city}
-            onSelect={nextCity => form.setValue('city', nextCity)}
-            error={form.getFieldError('city')}
-          />
-        </>
-      )}
-      {stepIndex === 2 && (
-        <>
-          <TitleBlock
-            overline="Your profile"
-            title="Help people spot you"
-            subtitle={`Add up to ${PROFILE_LIMITS.maxPhotoCount} photos and one short video.`}
-          />
-          {media.fields}
-          <ModePicker
-            value={activeMode}
-            onChange={mode => form.setValue('activeMode', mode)}
-          />
-        </>
-      )}
-      <SignOutSheet
-        visible={isSignOutVisible}
-        message="What you've entered stays on this phone for when you sign in again."
-        onClose={() => setIsSignOutVisible(false)}
-      />
-    </FormScreen>
+        )}
+        {stepIndex === 2 && (
+          <>
+            <TitleBlock
+              overline="Your profile"
+              title="Help people spot you"
+              subtitle={`Add up to ${PROFILE_LIMITS.maxPhotoCount} photos and one short video.`}
+            />
+            {media.fields}
+            <ModePicker
+              value={activeMode}
+              onChange={mode => form.setValue('activeMode', mode)}
+            />
+          </>
+        )}
+        <SignOutSheet
+          visible={isSignOutVisible}
+          message="What you've entered stays on this phone for when you sign in again."
+          onClose={() => setIsSignOutVisible(false)}
+        />
+      </FormScreen>
+    </DoubleTapGuard>
   );
 }
 

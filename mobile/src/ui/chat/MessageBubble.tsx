@@ -6,7 +6,6 @@ import {
   type ViewStyle,
 } from 'react-native';
 import {createStyleHook} from '../../theme';
-import {Text} from '../primitives/Text';
 
 export const MAX_BUBBLE_WIDTH = 280;
 const SENDER_CORNER_RADIUS = 6;
@@ -25,8 +24,6 @@ interface MessageBubbleProps extends Omit<
   isOwn: boolean;
   groupPosition?: GroupPosition;
   status?: MessageStatus;
-  /** Plain text, shown after `children` in the bubble's text colour. */
-  text?: string;
   /** Removes the padding, for an image. */
   isMedia?: boolean;
   /** Also exposed as an accessibility action. Set `accessible={false}` when the bubble contains controls. */
@@ -40,7 +37,6 @@ export function MessageBubble({
   isOwn,
   groupPosition = 'single',
   status = 'sent',
-  text,
   isMedia,
   onLongPress,
   style,
@@ -69,13 +65,6 @@ export function MessageBubble({
         style,
       ]}>
       {children}
-      {text ? (
-        <Text
-          color={isOwn && status === 'sent' ? 'textOnFill' : 'textPrimary'}
-          align="auto">
-          {text}
-        </Text>
-      ) : null}
     </Pressable>
   );
 }

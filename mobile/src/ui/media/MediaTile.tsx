@@ -102,13 +102,19 @@ export function MediaTile({
         )}
         {status === 'failed' && (
           <>
-            <Icon name="refresh" size={26} color="dangerText" />
+            <Icon
+              name={onRetry ? 'refresh' : 'alert-circle-outline'}
+              size={26}
+              color="dangerText"
+            />
             <Text variant="caption" align="center">
               Didn't upload
             </Text>
-            <Text variant="label" color="dangerText">
-              Retry
-            </Text>
+            {onRetry && (
+              <Text variant="label" color="dangerText">
+                Retry
+              </Text>
+            )}
           </>
         )}
         {status === 'complete' && isMain && (

@@ -1,4 +1,5 @@
 import {formatInteger} from '../../../formatting';
+import {DoubleTapGuard} from '../../../forms';
 import {useAppNavigation} from '../../../navigation/types';
 import {useIsOffline} from '../../../services';
 import {Banner, SectionHeader} from '../../../ui';
@@ -32,7 +33,9 @@ export function RequestsSummary() {
         title={`Requests · ${formatInteger(firstPage.totalCount)}`}
         action={firstPage.totalCount > 1 ? seeAllAction : undefined}
       />
-      <RequestCard request={newestRequest} />
+      <DoubleTapGuard contentKey={newestRequest.id}>
+        <RequestCard request={newestRequest} />
+      </DoubleTapGuard>
     </>
   );
 }

@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {formatDayDivider, isolateBidi} from '../../../formatting';
 import {useAppNavigation} from '../../../navigation/types';
 import {Banner, LabeledDivider, MessageBubble} from '../../../ui';
+import {LinkedText} from '../../chat/message/LinkedText';
 import type {LocalMessage} from '../engine/records';
 import {PlanCard} from '../plans/PlanCard';
 import type {PlanSheetTarget} from '../plans/PlanSheet';
@@ -57,17 +58,22 @@ function MessageBody({
       />
     );
   }
+  const openOptions = () => item.onOpenOptions(message);
   return (
     <MessageBubble
       isOwn={isOwn}
-      text={text}
       status={item.status}
       groupPosition={item.startsGroup ? 'first' : 'middle'}
       role="article"
       hitSlop={5}
       aria-label={`${isOwn ? 'You' : item.conversation.peer.displayName}: ${text}`}
-      onLongPress={() => item.onOpenOptions(message)}
-    />
+      onLongPress={openOptions}>
+      <LinkedText
+        text={text}
+        isOnFill={isOwn && item.status === 'sent'}
+        onLongPress={openOptions}
+      />
+    </MessageBubble>
   );
 }
 

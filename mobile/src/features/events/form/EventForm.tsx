@@ -1,5 +1,6 @@
 import type {EventDetails} from '@samewhere/contract';
 import {formatCount} from '../../../formatting';
+import {DoubleTapGuard} from '../../../forms';
 import {useAppNavigation} from '../../../navigation/types';
 import {MutationErrorBanner} from '../../../queryViews';
 import {
@@ -55,53 +56,58 @@ export function EventForm({
   }
 
   return (
-    <FormScreen
-      // The key starts each step scrolled to its top.
-      key={stepIndex}
-      header={
-        <NavigationBar
-          title={event ? 'Edit event' : 'Create event'}
-          backIcon={isFirstStep ? 'close' : 'back'}
-          onBack={() => navigation.goBack()}
-        />
-      }
-      footer={
-        <>
-          {/* The fields with errors may be scrolled out of view. */}
-          {invalidFieldCount > 0 && (
-            <FieldError
-              message={`${formatCount(invalidFieldCount, 'field needs', 'fields need')} another look.`}
-            />
-          )}
-          <MutationErrorBanner error={state.submitError} onRetry={submitStep} />
-          {uploadMessage ? (
-            <Banner tone="warning" message={uploadMessage} />
-          ) : null}
-          <Button
-            label={buttonLabel}
-            busy={form.isSubmitting}
-            disabled={uploadMessage !== null}
-            onPress={submitStep}
+    <DoubleTapGuard contentKey={stepIndex} fillsParent>
+      <FormScreen
+        // The key starts each step scrolled to its top.
+        key={stepIndex}
+        header={
+          <NavigationBar
+            title={event ? 'Edit event' : 'Create event'}
+            backIcon={isFirstStep ? 'close' : 'back'}
+            onBack={() => navigation.goBack()}
           />
-        </>
-      }>
-      <FormProgress steps={STEP_NAMES} currentIndex={stepIndex} />
-      {isFirstStep && event && <RejectionBanner event={event} />}
-      {isFirstStep && restoredDraft && (
-        <Banner
-          tone="neutral"
-          icon="history"
-          message="We kept your draft."
-          action={{label: 'Discard draft', onPress: onStartOver}}
+        }
+        footer={
+          <>
+            {/* The fields with errors may be scrolled out of view. */}
+            {invalidFieldCount > 0 && (
+              <FieldError
+                message={`${formatCount(invalidFieldCount, 'field needs', 'fields need')} another look.`}
+              />
+            )}
+            <MutationErrorBanner
+              error={state.submitError}
+              onRetry={submitStep}
+            />
+            {uploadMessage ? (
+              <Banner tone="warning" message={uploadMessage} />
+            ) : null}
+            <Button
+              label={buttonLabel}
+              busy={form.isSubmitting}
+              disabled={uploadMessage !== null}
+              onPress={submitStep}
+            />
+          </>
+        }>
+        <FormProgress steps={STEP_NAMES} currentIndex={stepIndex} />
+        {isFirstStep && event && <RejectionBanner event={event} />}
+        {isFirstStep && restoredDraft && (
+          <Banner
+            tone="neutral"
+            icon="history"
+            message="We kept your draft."
+            action={{label: 'Discard draft', onPress: onStartOver}}
+          />
+        )}
+        <Step state={state} isApproved={event?.status === 'approved'} />
+        <KeepDraftSheet
+          visible={isConfirming}
+          onClose={cancelExit}
+          onKeep={confirmExit}
+          onDiscard={discardAndExit}
         />
-      )}
-      <Step state={state} isApproved={event?.status === 'approved'} />
-      <KeepDraftSheet
-        visible={isConfirming}
-        onClose={cancelExit}
-        onKeep={confirmExit}
-        onDiscard={discardAndExit}
-      />
-    </FormScreen>
+      </FormScreen>
+    </DoubleTapGuard>
   );
 }

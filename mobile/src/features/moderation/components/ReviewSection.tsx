@@ -1,6 +1,7 @@
 import type {ReviewKind} from '@samewhere/contract';
 import {View} from 'react-native';
 import {formatInteger} from '../../../formatting';
+import {DoubleTapGuard} from '../../../forms';
 import {useAppNavigation} from '../../../navigation/types';
 import {QueryView} from '../../../queryViews';
 import {usePageItems} from '../../../services';
@@ -41,7 +42,9 @@ export function ReviewSection({
       <QueryView query={query} skeleton={<CardSkeleton count={1} />}>
         {() =>
           item ? (
-            <ReviewItemCard key={item.messageId} item={item} {...cardProps} />
+            <DoubleTapGuard contentKey={item.messageId}>
+              <ReviewItemCard key={item.messageId} item={item} {...cardProps} />
+            </DoubleTapGuard>
           ) : (
             <GroupedCard>
               <ListRow icon="check" tone="success" title={EMPTY_TITLES[kind]} />

@@ -43,7 +43,7 @@ export function AboutStep({form}: {form: SchemaForm<OnboardingValues>}) {
           onChange={birthDate => form.setValue('birthDate', birthDate)}
         />
         <Text variant="caption" weight="500" color="textTertiary">
-          People only see your age. You can't change it later.
+          People only see your age. The date can't be changed later.
         </Text>
       </Stack>
       <BioField {...form.getTextFieldProps('bio')} />
