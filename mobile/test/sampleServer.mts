@@ -1,5 +1,6 @@
 // A child process that serves sample data until its parent disconnects.
-import {randomBytes, randomUUID} from 'node:crypto';
+import {randomUUID} from 'node:crypto';
+import {generatePublicKey} from '@samewhere/server/test/accountFixtures';
 import {
   createPhotoFile,
   createVideoFile,
@@ -53,7 +54,7 @@ async function createSample(fixtures) {
   );
   await addProfileMedia(peer);
   await peer.api.registerPublicKey({
-    body: {publicKey: randomBytes(32).toString('base64')},
+    body: {publicKey: generatePublicKey()},
   });
   const {id: eventId, tribeId} = await fixtures.createApprovedEvent({
     host: admin,

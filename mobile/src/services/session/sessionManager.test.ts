@@ -1,8 +1,8 @@
 import {
   generatePublicKey,
-  PROFILE_INPUT,
   signInByEmail,
-} from '@samewhere/server/test/accounts';
+} from '@samewhere/server/test/accountFixtures';
+import {PROFILE_INPUT} from '@samewhere/server/test/fixtures';
 import {startSuiteServer} from '@samewhere/server/test/suiteServer';
 import {expect, onTestFinished, test} from 'vitest';
 import {startFaultProxy} from '../../../test/faultProxy';
