@@ -51,10 +51,11 @@ function createFanOutQueue(
         const startTimeMs = performance.now();
         audiences.forEach(emitToAudience);
         steps.afterFlush?.();
+        const costMs = performance.now() - startTimeMs;
         const delayMs =
-          (performance.now() - startTimeMs) * costFactor +
-          changes.length * DELAY_PER_CHANGE_MS;
-        return Math.min(maxDelayMs, Math.max(minDelayMs, delayMs));
+          costMs * costFactor + changes.length * DELAY_PER_CHANGE_MS;
+        // `costMs` overrides `maxDelayMs`, or an overloaded instance would starve its database queries.
+        return Math.max(minDelayMs, costMs, Math.min(maxDelayMs, delayMs));
       } catch (error) {
         // Nothing may be sent without the block filter. Clients fetch the revisions that they miss.
         logger.warn({err: error}, 'dropped a chat broadcast');
