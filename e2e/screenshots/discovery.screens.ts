@@ -74,7 +74,7 @@ test('Social Explore and Profile', async ({openApp, fixtures}) => {
   const page = await openApp({user: (await createExploreScene(fixtures)).maya});
   await selectTab(page, 'Explore');
   await captureWhenVisible(page, 'Shown first', 'explore-social');
-  await dragTopCard(page, 120);
+  await dragTopCard(page, 150);
   // One variant only, since a resize would cancel the gesture.
   await saveImage('explore-drag-dark.png', await captureStableImage(page));
   await page.mouse.up();

@@ -10,7 +10,6 @@ export interface TagProps {
   /** `onMedia` is white on the media overlay, for a label over a photo. */
   tone?: Tone | 'onMedia';
   uppercase?: boolean;
-  numberOfLines?: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -20,7 +19,6 @@ export function Tag({
   icon,
   tone = 'neutral',
   uppercase,
-  numberOfLines,
   style,
 }: TagProps) {
   const {colors, tones} = useTheme();
@@ -36,7 +34,6 @@ export function Tag({
         variant={uppercase ? 'micro' : 'caption'}
         weight={uppercase ? '800' : '700'}
         color={color}
-        numberOfLines={numberOfLines}
         style={styles.label}>
         {label}
       </Text>

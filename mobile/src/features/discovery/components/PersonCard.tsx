@@ -6,11 +6,11 @@ import {createStyleHook} from '../../../theme';
 import {
   Icon,
   IconButton,
+  IconLabel,
   PersonName,
   Row,
   SharedEventPanel,
   Stack,
-  Tag,
   Text,
   TextLink,
 } from '../../../ui';
@@ -47,16 +47,6 @@ function PersonCardView({
         contentContainerStyle={styles.content}>
         <View style={styles.photo}>
           <PhotoPager card={card} disabled={disabled} />
-          {event && height / fontScale < MIN_FULL_CARD_HEIGHT && (
-            <Row aria-hidden style={styles.eventTag}>
-              <Tag
-                tone="onMedia"
-                icon="calendar-blank-outline"
-                label={event.title}
-                numberOfLines={1}
-              />
-            </Row>
-          )}
           <IconButton
             icon="dots-horizontal"
             label={`More options for ${displayName}`}
@@ -83,6 +73,14 @@ function PersonCardView({
               onPress={() => navigation.navigate('Profile', {userId})}
             />
           </Row>
+          {event && height / fontScale < MIN_FULL_CARD_HEIGHT && (
+            <IconLabel
+              icon="calendar-blank-outline"
+              color="accentText"
+              numberOfLines={1}>
+              {event.title}
+            </IconLabel>
+          )}
           {introduction ? (
             <Text align="auto" numberOfLines={event?.note ? 6 : 2}>
               {introduction}
@@ -125,13 +123,6 @@ const useStyles = createStyleHook(({colors, radii}) => ({
   content: {flexGrow: 1},
   photo: {flexGrow: 1, minHeight: 160},
   optionsButton: {position: 'absolute', top: 20, right: 8},
-  eventTag: {
-    position: 'absolute',
-    bottom: 8,
-    start: 12,
-    end: 12,
-    pointerEvents: 'none',
-  },
   details: {paddingHorizontal: 16, paddingTop: 10, paddingBottom: 12},
   nameLine: {columnGap: 12, rowGap: 2},
   name: {flexShrink: 1},
