@@ -105,6 +105,6 @@ export function MatchScreen({navigation, route}: StackScreenProps<'Match'>) {
 }
 
 const styles = StyleSheet.create({
-  content: {gap: 10, paddingTop: 0},
+  content: {gap: 6, paddingTop: 0},
   title: {marginBottom: 12},
 });
