@@ -53,7 +53,8 @@ test('a double tap on Approve does not approve the next event', async ({
   openApp,
 }) => {
   const admin = await getAdminWithEmptyQueues(fixtures);
-  const host = await fixtures.createUser();
+  // In the admin's city, the approved event would appear on the Events screen below.
+  const host = await fixtures.createUser({cityId: await fixtures.createCity()});
   for (const venue of ['North Hall', 'South Hall']) {
     await fixtures.createPendingEvent({host, venue});
   }

@@ -39,6 +39,20 @@ test('acceptance check 2: an empty city shows the empty state and Create event',
   await expect(page.getByRole('textbox')).toBeVisible();
 });
 
+test('an empty city leads its host to the event that is waiting for review', async ({
+  server,
+  fixtures,
+  openApp,
+}) => {
+  const {host} = await createCityUsers(server);
+  await fixtures.createPendingEvent({host});
+  const page = await openApp({user: host});
+
+  await pressButton(page, 'View your event');
+
+  await waitForText(page, 'Only you can see this for now.');
+});
+
 test('changing the city reloads Events and Explore', async ({
   server,
   fixtures,

@@ -29,6 +29,11 @@ body [dir] {
   scrollbar-width: none;
 }
 
+/* A phone does not select a button's label on a double tap. */
+[role='button'] {
+  user-select: none;
+}
+
 /* The app's text fields draw their own focus border. */
 input[dir],
 textarea[dir] {

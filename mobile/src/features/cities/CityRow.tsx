@@ -1,6 +1,7 @@
 import type {City} from '@samewhere/contract';
 import {formatCount} from '../../formatting';
 import {RadioRow, Text} from '../../ui';
+import {formatCityArea} from './formatCityArea';
 
 interface CityRowProps {
   city: City & {upcomingEventCount?: number};
@@ -9,13 +10,8 @@ interface CityRowProps {
   onPress: () => void;
 }
 
-function describeCity({
-  name,
-  region,
-  country,
-  upcomingEventCount,
-}: CityRowProps['city']) {
-  const area = region && region !== name ? `${region}, ${country}` : country;
+function describeCity({upcomingEventCount, ...city}: CityRowProps['city']) {
+  const area = formatCityArea(city);
   if (upcomingEventCount === undefined) {
     return area;
   }

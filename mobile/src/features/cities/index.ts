@@ -1,2 +1,3 @@
 export * from './CityPickerSheet';
 export * from './CitySearch';
+export * from './formatCityArea';

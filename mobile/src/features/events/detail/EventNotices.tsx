@@ -1,19 +1,37 @@
 import type {EventDetails} from '@samewhere/contract';
-import {useAccountSession} from '../../../services';
+import {useAppNavigation} from '../../../navigation/types';
+import {useAccountQuery, useAccountSession} from '../../../services';
 import {Banner} from '../../../ui';
 import {RejectionBanner} from '../components/RejectionBanner';
 import {canListAttendees, getEventState} from '../eventState';
+
+function PendingNotice() {
+  const navigation = useAppNavigation();
+  return useAccountQuery().data?.role === 'admin' ? (
+    <Banner
+      icon="shield-check-outline"
+      title="Not listed until an admin approves it."
+      action={{
+        label: 'Review',
+        onPress: () =>
+          navigation.navigate('AdminReview', undefined, {pop: true}),
+      }}
+    />
+  ) : (
+    <Banner
+      icon="shield-check-outline"
+      title="Only you can see this for now."
+      message="We'll tell you as soon as it's reviewed."
+    />
+  );
+}
 
 function StateNotice({event}: {event: EventDetails}) {
   const {userId} = useAccountSession();
   switch (getEventState(event)) {
     case 'pending':
       return new Date(event.endAt) > new Date() ? (
-        <Banner
-          icon="shield-check-outline"
-          title="Only you can see this for now."
-          message="We'll tell you as soon as it's reviewed."
-        />
+        <PendingNotice />
       ) : (
         <Banner
           tone="warning"

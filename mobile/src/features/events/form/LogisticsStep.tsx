@@ -3,7 +3,7 @@ import {format} from 'date-fns/format';
 import {useState} from 'react';
 import {formatInteger, getCityLocalTime} from '../../../formatting';
 import {Banner, PickerField, TextField} from '../../../ui';
-import {CityPickerSheet} from '../../cities';
+import {CityPickerSheet, formatCityArea} from '../../cities';
 import {DateTimeField} from './DateTimeField';
 import {shiftEndTime} from './schedule';
 import type {StepProps} from './useEventForm';
@@ -54,7 +54,7 @@ export function LogisticsStep({state: {form}, isApproved}: StepProps) {
         }
         icon="map-marker-outline"
         placeholder="Choose a city"
-        value={`${city.name}, ${city.country}`}
+        value={`${city.name}, ${formatCityArea(city)}`}
         disabled={isApproved}
         onPress={() => setIsPickingCity(true)}
       />

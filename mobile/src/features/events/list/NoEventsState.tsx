@@ -1,13 +1,22 @@
 import {Image, StyleSheet, View} from 'react-native';
 import {useAppNavigation} from '../../../navigation/types';
+import {useOwnCity, usePageItems} from '../../../services';
 import {radii, useTheme} from '../../../theme';
 import {EmptyState, IconTile, Row} from '../../../ui';
 import comedyCover from '../assets/comedyCover.jpg';
 import musicCover from '../assets/musicCover.jpg';
+import {useOwnEventsQuery} from '../queries';
 
 export function NoEventsState() {
   const navigation = useAppNavigation();
   const {colors} = useTheme();
+  const city = useOwnCity();
+  const pendingEvent = usePageItems(useOwnEventsQuery('hosting').data).find(
+    event =>
+      event.status === 'pending' &&
+      event.city.id === city.id &&
+      new Date(event.endAt) > new Date(),
+  );
   return (
     <EmptyState
       illustration={
@@ -29,12 +38,24 @@ export function NoEventsState() {
         </Row>
       }
       title="No events in your city yet"
-      message="A walk, a quiz, a table for six. Start something and people will find it here."
-      action={{
-        label: 'Create event',
-        icon: 'plus',
-        onPress: () => navigation.navigate('EventForm'),
-      }}
+      message={
+        pendingEvent
+          ? "Yours is waiting for review. We'll tell you when it's live."
+          : 'A walk, a quiz, a table for six. Start something and people will find it here.'
+      }
+      action={
+        pendingEvent
+          ? {
+              label: 'View your event',
+              onPress: () =>
+                navigation.navigate('EventDetail', {eventId: pendingEvent.id}),
+            }
+          : {
+              label: 'Create event',
+              icon: 'plus',
+              onPress: () => navigation.navigate('EventForm'),
+            }
+      }
       secondaryAction={{
         label: 'Change city',
         onPress: () => navigation.navigate('ChangeCity'),
