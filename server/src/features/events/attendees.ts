@@ -78,12 +78,13 @@ export async function listAttendees(
     search,
   );
 
-  /** Reads one of the list's two partitions in index order, so that no page sorts all attendees. */
+  /** Reads one of the list's two partitions in index order, so that no page sorts all attendees or fetches their rows. */
   function queryPartition(hasOtherIntent: boolean, rowLimit: number) {
     return context.database.queryRows<AttendeeRow>(sql`
       SELECT ${buildUserSummaryJson('profile')} AS person, ${buildAgeExpression('profile', context.getCurrentTime())} AS age,
-             page.intent, page.note, page.joined_at, page.intent <> ${viewerIntent} AS has_other_intent
-        FROM (SELECT * FROM attendances attendance
+             page.intent, page.joined_at, page.intent <> ${viewerIntent} AS has_other_intent,
+             (SELECT note FROM attendances WHERE event_id = ${eventId} AND user_id = page.user_id)
+        FROM (SELECT user_id, intent, joined_at FROM attendances attendance
                WHERE event_id = ${eventId} AND intent ${hasOtherIntent ? sql`<>` : sql`=`} ${viewerIntent}
                  AND ${buildVisibilityCondition(viewer.userId, sql`attendance.user_id`)}
                  ${intent ? sql`AND intent = ${intent}` : empty}
