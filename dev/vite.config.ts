@@ -1,6 +1,5 @@
-import path from 'node:path';
 import react from '@vitejs/plugin-react';
-import {defineConfig, type Plugin} from 'vite';
+import {defineConfig} from 'vite';
 
 const extensions = [
   '.web.tsx',
@@ -30,21 +29,10 @@ const define = {
   'process.env.EXPO_OS': '"web"',
 };
 
-/** Gives the app's own modules, and no library, the `react-native` that scales fonts. */
-const fontScalingPlugin: Plugin = {
-  name: 'font-scaling',
-  enforce: 'pre',
-  // The alias has already replaced the specifier.
-  resolveId: (specifier, importer) =>
-    specifier === 'react-native-web' && importer?.includes('/mobile/src/')
-      ? path.join(import.meta.dirname, 'src/browser/standIns/reactNative.tsx')
-      : null,
-};
-
 export default defineConfig({
   appType: 'mpa',
   clearScreen: false,
-  plugins: [fontScalingPlugin, react()],
+  plugins: [react()],
   server: {warmup: {clientFiles: ['src/browser/PreviewApp.tsx']}},
   define,
   resolve: {

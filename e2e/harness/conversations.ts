@@ -27,7 +27,7 @@ export async function selectMenuAction(page: Page, title: string) {
   ).toBeHidden();
 }
 
-/** A live notification covers the top bar for a few seconds. */
+/** A live notification covers the content below the top bar for a few seconds. */
 export async function autoHideNotifications(page: Page) {
   await page.addLocatorHandler(
     getButton(page, 'Hide notification'),

@@ -5,6 +5,7 @@ import {takeLaunchSession} from './launchState';
 import {appleSignIn} from './standIns/appleSignIn';
 import {DateTimePicker} from './standIns/DateTimePicker';
 import {sendMessageOnEnter} from './standIns/keyboard';
+import './standIns/fontScaling';
 import {links} from './standIns/links';
 import {mediaPicker} from './standIns/mediaPicker';
 import {createFakePushService} from './standIns/pushService';

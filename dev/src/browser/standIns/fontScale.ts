@@ -13,14 +13,16 @@ subscribeToSystemEvent('system:fontScale', nextFontScale => {
   listeners.forEach(listener => listener());
 });
 
-function subscribeToFontScale(listener: () => void) {
+export const getFontScale = () => fontScale;
+
+export function subscribeToFontScale(listener: () => void) {
   listeners.add(listener);
   return () => listeners.delete(listener);
 }
 
 /** The text size of a phone's accessibility settings; 1 is the default size. */
 export function useFontScale() {
-  return useSyncExternalStore(subscribeToFontScale, () => fontScale);
+  return useSyncExternalStore(subscribeToFontScale, getFontScale);
 }
 
 export function setFontScale(nextFontScale: number) {
