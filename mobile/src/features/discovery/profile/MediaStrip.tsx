@@ -2,10 +2,9 @@ import type {PublicProfile} from '@samewhere/contract';
 import {ScrollView, StyleSheet, useWindowDimensions} from 'react-native';
 import {formatClockDuration} from '../../../formatting';
 import {createStyleHook, spacing} from '../../../theme';
-import {PressableScale, RemoteImage, Tag} from '../../../ui';
+import {PressableScale, RemoteImage, Tag, useIsNarrowLayout} from '../../../ui';
 
 const TILE_GAP = 8;
-const VISIBLE_TILE_COUNT = 4;
 
 interface MediaStripProps {
   profile: PublicProfile;
@@ -21,7 +20,9 @@ export function MediaStrip({
 }: MediaStripProps) {
   const styles = useStyles();
   const rowWidth = useWindowDimensions().width - 2 * spacing.screenGutter;
-  const size = (rowWidth + TILE_GAP) / VISIBLE_TILE_COUNT - TILE_GAP;
+  // A tile must be wider than the video's duration tag.
+  const visibleTileCount = useIsNarrowLayout() ? 3 : 4;
+  const size = (rowWidth + TILE_GAP) / visibleTileCount - TILE_GAP;
   const tileStyle = [styles.tile, {width: size, height: size}];
   if (!video && photos.length < 2) {
     return null;
