@@ -1,5 +1,4 @@
-import {useFocusEffect} from '@react-navigation/native';
-import {useCallback, useMemo} from 'react';
+import {useMemo} from 'react';
 import {formatBadgeCount} from '../../formatting';
 import {useAppNavigation} from '../../navigation/types';
 import {
@@ -9,6 +8,7 @@ import {
 } from '../../queryViews';
 import {usePageItems} from '../../services';
 import {EmptyState, IconButton, Screen, ScreenHeader} from '../../ui';
+import {useRefetchOnFocus} from '../events/useRefetchOnFocus';
 import {NotificationBell} from '../notifications/components/NotificationBell';
 import {useBadgesQuery} from '../notifications/queries';
 import {DiscoverCarousel} from './components/DiscoverCarousel';
@@ -22,19 +22,13 @@ export function TribesScreen() {
   const query = useTribeListQuery();
   const items = usePageItems(query.data);
   const tribes = useMemo(() => sortTribesByActivity(items), [items]);
-  const {data: discoverPages, refetch: refetchDiscover} =
-    useDiscoverTribesQuery();
-  const openTribes = usePageItems(discoverPages);
+  const discoverQuery = useDiscoverTribesQuery();
+  const openTribes = usePageItems(discoverQuery.data);
   const unreadCount = useBadgesQuery().data?.tribes ?? 0;
   const openForm = () => navigation.navigate('TribeForm');
 
   // The tab stays mounted, and no socket event announces other people's new tribes.
-  useFocusEffect(
-    useCallback(
-      () => void refetchDiscover({cancelRefetch: false}),
-      [refetchDiscover],
-    ),
-  );
+  useRefetchOnFocus(discoverQuery);
 
   return (
     <Screen>
