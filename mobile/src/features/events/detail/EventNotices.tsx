@@ -10,7 +10,7 @@ function PendingNotice() {
   return useAccountQuery().data?.role === 'admin' ? (
     <Banner
       icon="shield-check-outline"
-      title="Not listed until an admin approves it."
+      title="Not listed until approved."
       action={{
         label: 'Review',
         onPress: () =>
