@@ -29,7 +29,7 @@ export type Api<Options = never> = {
   [Name in RouteName]: ApiMethod<(typeof routes)[Name], Options>;
 };
 
-export function buildRouteUrl(
+function buildRouteUrl(
   route: RouteDefinition,
   {params = {}, query = {}}: UntypedInput,
 ) {

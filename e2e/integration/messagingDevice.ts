@@ -11,7 +11,7 @@ import {expect, onTestFinished} from 'vitest';
 
 type Peer = Pick<TestUser, 'userId'>;
 
-export function createDeviceStorage() {
+function createDeviceStorage() {
   return {
     secureStorage: createMemoryStorage(),
     keyValueStorage: createMemoryStorage(),

@@ -8,7 +8,7 @@ import type {Fixtures, TestUser} from './fixtures';
 
 export const BOTH_MODES = {social: true, romantic: true};
 
-export type AttendeeOptions = Partial<ProfileInput> & {
+type AttendeeOptions = Partial<ProfileInput> & {
   intent?: Intent;
   note?: string;
 };

@@ -1,7 +1,6 @@
 import {once} from 'node:events';
 import net from 'node:net';
 
-export type TcpProxy = Awaited<ReturnType<typeof startTcpProxy>>;
 type DataObserver = (chunk: Buffer, client: net.Socket) => void;
 
 const DEFAULT_PORT_BY_PROTOCOL: Record<string, number> = {

@@ -39,7 +39,6 @@ const STATUS_CODE_BY_ERROR_CODE = {
   limit_reached: 422,
 
   recipient_offline: 422,
-  key_missing: 422,
   key_changed: 422,
   undecryptable: 422,
 

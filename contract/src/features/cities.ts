@@ -18,7 +18,7 @@ export const citySchema = z
   .meta({id: 'City'});
 export type City = z.infer<typeof citySchema>;
 
-export const citySearchResultSchema = citySchema.extend({
+const citySearchResultSchema = citySchema.extend({
   upcomingEventCount: countSchema,
 });
 export type CitySearchResult = z.infer<typeof citySearchResultSchema>;

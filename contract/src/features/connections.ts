@@ -13,7 +13,7 @@ import {sharedEventSchema, userSummarySchema} from '../common/summaries';
 export const MAX_DAILY_SOCIAL_REQUEST_COUNT = 50;
 
 /** A connection as one of its two people sees it; the user fields describe the other person. */
-export const connectionSchema = userSummarySchema.extend({
+const connectionSchema = userSummarySchema.extend({
   id: idSchema,
   age: countSchema,
   mode: modeSchema,

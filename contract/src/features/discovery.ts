@@ -34,7 +34,7 @@ export const RELATED_INTENTS = {
 
 const modeQuerySchema = z.object({mode: modeSchema});
 
-export const exploreFilterSchema = z.object({
+const exploreFilterSchema = z.object({
   /** Only people who attend this event. */
   eventId: idSchema.optional(),
   /** Only people with this intent at a shared event, or at `eventId`. */
@@ -50,7 +50,7 @@ const rankingReasonSchema = z.object({
 });
 export type RankingReason = z.infer<typeof rankingReasonSchema>;
 
-export const exploreCardSchema = userSummarySchema.extend({
+const exploreCardSchema = userSummarySchema.extend({
   age: countSchema,
   bio: z.string(),
   photos: z.array(imageSchema),
@@ -60,7 +60,7 @@ export const exploreCardSchema = userSummarySchema.extend({
 });
 export type ExploreCard = z.infer<typeof exploreCardSchema>;
 
-export const exploreSummarySchema = z.object({
+const exploreSummarySchema = z.object({
   /** The viewer's upcoming events in their city, earliest first. */
   events: z.array(eventSummarySchema),
   /** Eligible people at those events, including those already skipped or sent Connect. */
@@ -97,7 +97,7 @@ export type RomanticPreferencesInput = z.infer<
   typeof romanticPreferencesInputSchema
 >;
 
-export const romanticPreferencesSchema = z.object({
+const romanticPreferencesSchema = z.object({
   gender: genderSchema.nullable(),
   shownGenders: z.array(genderSchema),
   minAge: ageBoundSchema,

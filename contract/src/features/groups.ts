@@ -9,9 +9,7 @@ const groupMemberSchema = userSummarySchema.extend({
   age: countSchema,
   note: z.string(),
 });
-export type GroupMember = z.infer<typeof groupMemberSchema>;
-
-export const smallGroupSchema = z.discriminatedUnion('status', [
+const smallGroupSchema = z.discriminatedUnion('status', [
   z.object({
     /** `left`: the viewer has the `group` intent, left their group and may ask for another. */
     status: z.enum(['none', 'left']),

@@ -52,7 +52,7 @@ export const notificationVariantSchema = z.enum([
 ]);
 export type NotificationVariant = z.infer<typeof notificationVariantSchema>;
 
-export const notificationSchema = z.object({
+const notificationSchema = z.object({
   id: idSchema,
   type: notificationTypeSchema,
   variant: notificationVariantSchema.nullable(),
@@ -68,7 +68,7 @@ export const notificationSchema = z.object({
 });
 export type AppNotification = z.infer<typeof notificationSchema>;
 
-export const badgesSchema = z.object({
+const badgesSchema = z.object({
   tribes: countSchema,
   messages: countSchema,
   notifications: countSchema,

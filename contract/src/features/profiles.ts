@@ -93,7 +93,7 @@ const profileContentSchema = userSummarySchema.extend({
   video: videoSchema.nullable(),
 });
 
-export const ownProfileSchema = profileContentSchema.extend({
+const ownProfileSchema = profileContentSchema.extend({
   birthDate: z.iso.date(),
   cityId: cityIdSchema,
   city: citySchema,
@@ -104,13 +104,13 @@ export const ownProfileSchema = profileContentSchema.extend({
 });
 export type OwnProfile = z.infer<typeof ownProfileSchema>;
 
-export const publicProfileSchema = profileContentSchema.extend({
+const publicProfileSchema = profileContentSchema.extend({
   cityName: z.string(),
   sharedEvents: z.array(sharedEventSchema),
 });
 export type PublicProfile = z.infer<typeof publicProfileSchema>;
 
-export const accountSchema = z.object({
+const accountSchema = z.object({
   id: idSchema,
   role: z.enum(['user', 'admin']),
   email: z.string().nullable(),

@@ -12,7 +12,7 @@ export const UPLOAD_LIMITS = {
 export const uploadKindSchema = z.enum(['photo', 'video']);
 export type UploadKind = z.infer<typeof uploadKindSchema>;
 
-export const uploadSchema = z.object({
+const uploadSchema = z.object({
   id: idSchema,
   kind: uploadKindSchema,
   url: z.string(),

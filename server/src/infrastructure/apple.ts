@@ -11,9 +11,9 @@ import {
 import {z} from 'zod';
 import type {Config} from './config';
 
-export type AppleConfig = NonNullable<Config['apple']>;
+type AppleConfig = NonNullable<Config['apple']>;
 
-export interface AppleIdentity {
+interface AppleIdentity {
   subject: string;
   verifiedEmail: string | null;
   expiresAt: Date;

@@ -4,7 +4,7 @@ import type {AppContext} from './context';
 import type {Queryable} from './database/database';
 import {addMilliseconds} from './durations';
 
-export interface JobDefinition<Payload> {
+interface JobDefinition<Payload> {
   name: string;
   payloadSchema: z.ZodType<Payload>;
 }

@@ -1,7 +1,7 @@
 import {createTransport} from 'nodemailer';
 import type {Config} from './config';
 
-export interface MailMessage {
+interface MailMessage {
   /** Exactly one validated address. */
   to: string;
   subject: string;

@@ -17,7 +17,7 @@ export type OperationInput = Partial<
   Record<InputPart, Record<string, unknown>>
 >;
 
-export interface OperationResult {
+interface OperationResult {
   /** `ok`, an error code, or `status_404` and the like for a refusal that has no JSON body. */
   outcome: string;
   error?: ErrorBody;

@@ -25,15 +25,10 @@ export const CHAT_LIMITS = {
 /** A value of a tribe's change counter. */
 export const revisionSchema = z.int().nonnegative();
 
-export const messageStatusSchema = z.enum([
-  'visible',
-  'held',
-  'hidden',
-  'removed',
-]);
+const messageStatusSchema = z.enum(['visible', 'held', 'hidden', 'removed']);
 export type MessageStatus = z.infer<typeof messageStatusSchema>;
 
-export const messageRemoverSchema = z.enum(['author', 'moderator']);
+const messageRemoverSchema = z.enum(['author', 'moderator']);
 export type MessageRemover = z.infer<typeof messageRemoverSchema>;
 
 /** Optional fields are absent when empty. A hidden or removed message has no content. */

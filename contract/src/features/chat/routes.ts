@@ -37,11 +37,9 @@ export const chatSenderSchema = userSummarySchema.extend({
 });
 export type ChatSender = z.infer<typeof chatSenderSchema>;
 
-export const messageReactorSchema = userSummarySchema.extend({
+const messageReactorSchema = userSummarySchema.extend({
   emojis: z.array(reactionEmojiSchema),
 });
-export type MessageReactor = z.infer<typeof messageReactorSchema>;
-
 export const chatRoutes = {
   listTribeMessages: {
     method: 'GET',

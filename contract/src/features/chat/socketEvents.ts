@@ -51,7 +51,7 @@ export const chatClientEvents = {
   'tribe:typing': {payload: tribeParamsSchema, result: emptyResultSchema},
 };
 
-export const tribeDigestSchema = tribeParamsSchema.extend({
+const tribeDigestSchema = tribeParamsSchema.extend({
   /** The revision at which `lastMessage` was read. */
   revision: revisionSchema,
   lastMessage: lastMessageSchema.nullable(),

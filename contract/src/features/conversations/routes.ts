@@ -27,7 +27,7 @@ export type ConversationConnection = z.infer<
   typeof conversationConnectionSchema
 >;
 
-export const conversationSchema = z
+const conversationSchema = z
   .object({
     id: idSchema,
     peer: userSummarySchema.extend({publicKey: publicKeySchema.nullable()}),
@@ -42,7 +42,7 @@ export const conversationSchema = z
 export type Conversation = z.infer<typeof conversationSchema>;
 
 /** A conversation that may not have been started yet. */
-export const conversationPreviewSchema = conversationSchema.extend({
+const conversationPreviewSchema = conversationSchema.extend({
   id: idSchema.nullable(),
   connection: conversationConnectionSchema.nullable(),
   lastActivityAt: instantSchema.nullable(),

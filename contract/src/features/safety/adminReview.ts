@@ -41,7 +41,7 @@ const reportedContentSchema = z.object({
 export type ReportedContent = z.infer<typeof reportedContentSchema>;
 
 /** The open reports about one target. `id`, `content` and `createdAt` are those of the oldest. */
-export const reportGroupSchema = reportTargetSchema.extend({
+const reportGroupSchema = reportTargetSchema.extend({
   id: idSchema,
   /** The reported user, or the author, host or owner. Null for a deleted account and for a small group. */
   targetUser: reviewedUserSchema.nullable(),
@@ -78,7 +78,7 @@ const userRecordSchema = z.object({
 });
 export type UserRecord = z.infer<typeof userRecordSchema>;
 
-export const reportDetailSchema = reportGroupSchema.extend({
+const reportDetailSchema = reportGroupSchema.extend({
   /** The tribe of a reported message. */
   tribeId: idSchema.nullable(),
   earlierMessages: z.array(contextMessageSchema),
@@ -108,7 +108,7 @@ const reportResolutionSchema = z.object({
 });
 export type ReportResolution = z.infer<typeof reportResolutionSchema>;
 
-export const escalatedMessageSchema = z.object({
+const escalatedMessageSchema = z.object({
   id: idSchema,
   tribeId: idSchema,
   tribeName: z.string(),

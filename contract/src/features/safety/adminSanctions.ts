@@ -18,7 +18,7 @@ export const suspensionInputSchema = z.object({
   reason: createRequiredTextSchema(MAX_SUSPENSION_REASON_LENGTH),
 });
 
-export const suspensionSchema = z.object({
+const suspensionSchema = z.object({
   userId: idSchema,
   /** Null for an account that was deleted while suspended. */
   user: userSummarySchema.nullable(),

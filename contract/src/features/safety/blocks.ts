@@ -9,7 +9,7 @@ import {
 import type {RouteTable} from '../../common/route';
 import {userSummarySchema} from '../../common/summaries';
 
-export const blockedUserSchema = userSummarySchema.extend({
+const blockedUserSchema = userSummarySchema.extend({
   createdAt: instantSchema,
 });
 export type BlockedUser = z.infer<typeof blockedUserSchema>;

@@ -3,7 +3,6 @@ import {ScrollView, StyleSheet} from 'react-native';
 import {isolateBidi} from '../../formatting';
 import type {StackScreenProps} from '../../navigation/types';
 import {QueryView} from '../../queryViews';
-import {getErrorCodeMessage} from '../../services';
 import {spacing} from '../../theme';
 import {
   Banner,
@@ -25,6 +24,7 @@ import {usePeerRecord} from './MessagingProvider';
 import {useConversationQuery} from './queries';
 import {useLocalWrite} from './useLocalWrite';
 import {useSafetyNumberQuery} from './useSafetyNumberQuery';
+import {MISSING_KEY_TEXT} from './missingKeyText';
 
 const BANNER_BY_KEY_TRUST = {
   pinned: {
@@ -129,7 +129,7 @@ export function SafetyNumberScreen({
                 <EmptyState
                   icon="key-outline"
                   title="No safety number yet"
-                  message={getErrorCodeMessage('key_missing')}
+                  message={MISSING_KEY_TEXT}
                 />
               )
             }

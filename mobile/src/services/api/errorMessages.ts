@@ -69,7 +69,6 @@ const MESSAGE_BY_ERROR_CODE: Record<
     MESSAGE_BY_LIMIT_RULE[rule] ?? "You've reached the limit for this.",
 
   recipient_offline: "Sending when you're both online",
-  key_missing: 'This person must open the app to receive messages.',
   key_changed: "This person's security key has changed.",
   undecryptable: "Their phone couldn't read this message.",
 

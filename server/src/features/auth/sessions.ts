@@ -24,7 +24,7 @@ import {
 } from './refreshTokens';
 
 export const SESSION_IDLE_TIMEOUT_DAYS = 90;
-export const REFRESH_GRACE_PERIOD_MS = MINUTE_MS;
+const REFRESH_GRACE_PERIOD_MS = MINUTE_MS;
 
 type RevocationReason = 'signed_out' | 'token_reused' | 'signed_in_elsewhere';
 

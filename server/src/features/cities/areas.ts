@@ -3,7 +3,7 @@ import {createRequire} from 'node:module';
 import {z} from 'zod';
 import {splitSearchWords} from './searchKeys';
 
-export interface Area {
+interface Area {
   region: string;
   country: string;
   /** Words that can follow a city's name in a query, such as "oregon", "or" and "usa". */

@@ -3,7 +3,7 @@ import type {Queryable} from '../../infrastructure/database/database';
 import {addMilliseconds, DAY_MS, HOUR_MS} from '../../infrastructure/durations';
 
 /** Ranking prefers people who were active within fewer of these days. */
-export const ACTIVITY_THRESHOLD_DAYS = [14, 3, 1];
+const ACTIVITY_THRESHOLD_DAYS = [14, 3, 1];
 
 const ACTIVITY_RESOLUTION_MS = HOUR_MS;
 /** With one entry an hour at most, a ranking instant can be reconstructed for at least a day. */

@@ -28,7 +28,7 @@ export function getContactPeriodCutoff(now: Date) {
   return addMilliseconds(now, -CONTACT_PERIOD_MS);
 }
 
-export function buildLocalTimeExpression(instant: Sql, timezone: Sql) {
+function buildLocalTimeExpression(instant: Sql, timezone: Sql) {
   return sql`to_char(${instant} AT TIME ZONE ${timezone}, 'YYYY-MM-DD"T"HH24:MI')`;
 }
 

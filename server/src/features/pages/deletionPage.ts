@@ -4,7 +4,7 @@ import type {PageContent} from './layout';
 import {renderMailLink} from './markup';
 import {buildPolicyPage} from './policyPage';
 
-export interface DeletionFormState {
+interface DeletionFormState {
   step: 'email' | 'code';
   email: string;
   eraseMessages?: boolean;

@@ -2,7 +2,7 @@ import type {UploadKind} from '@samewhere/contract';
 import sql from 'sql-template-tag';
 import type {Queryable} from '../../infrastructure/database/database';
 
-export interface UploadRecord {
+interface UploadRecord {
   id: string;
   kind: UploadKind;
   width: number;

@@ -9,10 +9,7 @@ import type {DefaultEventsMap, Server, Socket} from 'socket.io';
 import type {Viewer} from '../viewer';
 
 /** Holds only what cannot change while the socket is open; handlers read the rest from the database. */
-export type SocketData = Pick<
-  Viewer,
-  'userId' | 'sessionId' | 'tokenExpiresAt'
->;
+type SocketData = Pick<Viewer, 'userId' | 'sessionId' | 'tokenExpiresAt'>;
 export type SocketServer = Server<
   DefaultEventsMap,
   ServerEventListeners,

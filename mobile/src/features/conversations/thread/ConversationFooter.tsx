@@ -4,7 +4,6 @@ import {
 } from '@samewhere/contract';
 import {isolateBidi, stripBidiControls} from '../../../formatting';
 import {useAppNavigation} from '../../../navigation/types';
-import {getErrorCodeMessage} from '../../../services';
 import {
   Banner,
   BottomBar,
@@ -19,6 +18,7 @@ import {RequestActions} from '../components/RequestActions';
 import {usePeerRecord} from '../MessagingProvider';
 import {useLocalWrite} from '../useLocalWrite';
 import type {MessageDraft} from './useMessageDraft';
+import {MISSING_KEY_TEXT} from '../missingKeyText';
 
 interface FooterPartProps {
   conversation: ConversationPreview;
@@ -109,11 +109,7 @@ export function ConversationFooter({
     return (
       <BottomBar>
         <ConnectionPrompt conversation={conversation} />
-        <Banner
-          tone="warning"
-          icon="key-outline"
-          message={getErrorCodeMessage('key_missing')}
-        />
+        <Banner tone="warning" icon="key-outline" message={MISSING_KEY_TEXT} />
       </BottomBar>
     );
   }

@@ -2,20 +2,11 @@ import {z} from 'zod';
 import {
   holdReasonSchema,
   reportReasonSchema,
-  tribeRoleSchema,
   type TribeRole,
-} from '../common/enums';
-import {createPageSchema, pageQuerySchema} from '../common/pagination';
-import {
-  countSchema,
-  emptySchema,
-  idSchema,
-  instantSchema,
-  tribeParamsSchema,
-} from '../common/primitives';
-import type {RouteTable} from '../common/route';
-import {imageSchema, userSummarySchema} from '../common/summaries';
-import {createRequiredTextSchema, createTextSchema} from '../common/text';
+} from '../../common/enums';
+import {countSchema, idSchema, instantSchema} from '../../common/primitives';
+import {imageSchema, userSummarySchema} from '../../common/summaries';
+import {createRequiredTextSchema, createTextSchema} from '../../common/text';
 
 export const TRIBE_MODERATION_LIMITS = {
   maxReasonLength: 200,
@@ -71,7 +62,7 @@ export const moderationActionTypeSchema = z.enum([
 export type ModerationActionType = z.infer<typeof moderationActionTypeSchema>;
 
 /** A user as a moderator sees them. `hidden` covers blocks and suspensions and carries no id. */
-export const moderatedUserSchema = z
+const moderatedUserSchema = z
   .discriminatedUnion('status', [
     userSummarySchema.extend({status: z.literal('visible')}),
     z.object({status: z.enum(['hidden', 'deleted'])}),
@@ -80,7 +71,7 @@ export const moderatedUserSchema = z
 export type ModeratedUser = z.infer<typeof moderatedUserSchema>;
 
 /** A member, named directly or as the author of a message. */
-export const memberTargetSchema = z.union([
+const memberTargetSchema = z.union([
   z.strictObject({userId: idSchema}),
   z.strictObject({messageId: idSchema}),
 ]);
@@ -95,12 +86,12 @@ const restrictionInputSchema = z.object({
   reason: restrictionReasonSchema.default(''),
 });
 
-const banInputSchema = restrictionInputSchema.extend({
+export const banInputSchema = restrictionInputSchema.extend({
   removeRecentMessages: z.boolean().default(false),
 });
 export type BanInput = z.infer<typeof banInputSchema>;
 
-const timeoutInputSchema = restrictionInputSchema.extend({
+export const timeoutInputSchema = restrictionInputSchema.extend({
   durationMinutes: z
     .int()
     .min(1)
@@ -137,7 +128,7 @@ export const postingRulesSchema = z.object({
 });
 export type TribePostingRules = z.infer<typeof postingRulesSchema>;
 
-const postingRulesInputSchema = postingRulesSchema
+export const postingRulesInputSchema = postingRulesSchema
   .extend({
     blockedWords: z
       .array(
@@ -182,115 +173,3 @@ export const tribeActionSchema = z.object({
   createdAt: instantSchema,
 });
 export type TribeAction = z.infer<typeof tribeActionSchema>;
-
-const memberParamsSchema = tribeParamsSchema.extend({userId: idSchema});
-
-export const tribeModerationRoutes = {
-  removeTribeMember: {
-    method: 'DELETE',
-    path: '/tribes/:tribeId/members/:userId',
-    summary: 'Remove and ban a member',
-    access: 'onboarded',
-    params: memberParamsSchema,
-    response: emptySchema,
-  },
-  setTribeMemberRole: {
-    method: 'PUT',
-    path: '/tribes/:tribeId/members/:userId/role',
-    summary: 'Promote or demote a member, or transfer ownership',
-    access: 'onboarded',
-    params: memberParamsSchema,
-    body: z.object({role: tribeRoleSchema}),
-    response: emptySchema,
-  },
-  demoteHiddenModerators: {
-    method: 'DELETE',
-    path: '/tribes/:tribeId/hidden-moderators',
-    summary:
-      'Demote the moderators whom a block or suspension hides from the caller',
-    access: 'onboarded',
-    params: tribeParamsSchema,
-    response: emptySchema,
-  },
-  banTribeMember: {
-    method: 'POST',
-    path: '/tribes/:tribeId/bans',
-    summary: "Remove and ban a member or a message's author, with a reason",
-    access: 'onboarded',
-    params: tribeParamsSchema,
-    body: banInputSchema,
-    response: emptySchema,
-  },
-  timeOutTribeMember: {
-    method: 'POST',
-    path: '/tribes/:tribeId/timeouts',
-    summary: "Stop a member or a message's author from posting for a time",
-    access: 'onboarded',
-    params: tribeParamsSchema,
-    body: timeoutInputSchema,
-    response: emptySchema,
-  },
-  listTribeRestrictions: {
-    method: 'GET',
-    path: '/tribes/:tribeId/restrictions',
-    summary: 'List bans and running timeouts, newest first',
-    access: 'onboarded',
-    params: tribeParamsSchema,
-    query: pageQuerySchema,
-    response: createPageSchema(tribeRestrictionSchema),
-  },
-  liftTribeRestriction: {
-    method: 'DELETE',
-    path: '/tribes/:tribeId/restrictions/:restrictionId',
-    summary: 'Lift a ban or end a timeout',
-    access: 'onboarded',
-    params: tribeParamsSchema.extend({restrictionId: idSchema}),
-    response: emptySchema,
-  },
-  getPostingRules: {
-    method: 'GET',
-    path: '/tribes/:tribeId/posting-rules',
-    summary: 'Read slow mode, moderators-only posting and blocked words',
-    access: 'onboarded',
-    params: tribeParamsSchema,
-    response: postingRulesSchema,
-  },
-  updatePostingRules: {
-    method: 'PATCH',
-    path: '/tribes/:tribeId/posting-rules',
-    summary: 'Change slow mode, moderators-only posting or blocked words',
-    access: 'onboarded',
-    params: tribeParamsSchema,
-    body: postingRulesInputSchema,
-    response: postingRulesSchema,
-  },
-  listReviewQueue: {
-    method: 'GET',
-    path: '/tribes/:tribeId/review-queue',
-    summary: 'List reported or held messages, oldest first',
-    access: 'onboarded',
-    params: tribeParamsSchema,
-    query: pageQuerySchema.extend({kind: reviewKindSchema}),
-    response: createPageSchema(reviewItemSchema).extend({
-      totalCount: countSchema,
-    }),
-  },
-  reviewTribeMessage: {
-    method: 'POST',
-    path: '/tribes/:tribeId/review-queue/:messageId',
-    summary: 'Keep, approve or remove a message',
-    access: 'onboarded',
-    params: tribeParamsSchema.extend({messageId: idSchema}),
-    body: z.object({decision: reviewDecisionSchema}),
-    response: emptySchema,
-  },
-  listTribeActions: {
-    method: 'GET',
-    path: '/tribes/:tribeId/action-log',
-    summary: 'List moderation actions, newest first',
-    access: 'onboarded',
-    params: tribeParamsSchema,
-    query: pageQuerySchema,
-    response: createPageSchema(tribeActionSchema),
-  },
-} as const satisfies RouteTable;
