@@ -140,3 +140,25 @@ test("discards the previous account's tribes response when it arrives in the nex
     page.getByRole('tab', {name: 'Tribes', exact: true}),
   ).toBeVisible();
 });
+
+test('keeps a typed note when a block resets the cache under the intent sheet', async ({
+  fixtures,
+  openApp,
+}) => {
+  const event = await fixtures.createApprovedEvent();
+  const [user, blocker] = await fixtures.createUsers(2);
+  const page = await openApp({
+    user,
+    deepLink: `samewhere://events/${event.id}`,
+  });
+  const noteField = page.getByRole('textbox', {name: 'Add a note'});
+  await getButton(page, 'Join event').click();
+  await noteField.fill('Coming solo');
+
+  await Promise.all([
+    page.waitForResponse(`**/events/${event.id}`),
+    blocker.api.blockUser({params: {userId: user.userId}}),
+  ]);
+
+  await expect(noteField).toHaveValue('Coming solo');
+});

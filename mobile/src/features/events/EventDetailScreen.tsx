@@ -1,6 +1,10 @@
 import type {EventDetails} from '@samewhere/contract';
 import type {StackScreenProps} from '../../navigation/types';
-import {getDisplayableData, OfflineBanner} from '../../queryViews';
+import {
+  getDisplayableData,
+  OfflineBanner,
+  useLastDefinedValue,
+} from '../../queryViews';
 import {IconButton, Stack, Text} from '../../ui';
 import {LinkedText} from '../chat/message/LinkedText';
 import {SmallGroupStatus} from '../groups/components/SmallGroupStatus';
@@ -83,10 +87,20 @@ function EventDetail({event, query}: {event: EventDetails; query: EventQuery}) {
   );
 }
 
+/** Through a cache reset the event stays, without its people, so that an open sheet keeps its text. */
+function useDisplayedEvent({data, error}: EventQuery) {
+  const lastEvent = useLastDefinedValue(data);
+  return getDisplayableData({
+    data:
+      data ?? (lastEvent && {...lastEvent, host: null, attendeePreviews: []}),
+    error,
+  });
+}
+
 export function EventDetailScreen({route}: StackScreenProps<'EventDetail'>) {
   const query = useEventQuery(route.params.eventId);
   useRefetchOnFocus(query);
-  const event = getDisplayableData(query);
+  const event = useDisplayedEvent(query);
   return event ? (
     <EventDetail key={event.id} event={event} query={query} />
   ) : (

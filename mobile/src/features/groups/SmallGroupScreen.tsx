@@ -1,7 +1,12 @@
 import type {SmallGroup} from '@samewhere/contract';
 import {StyleSheet} from 'react-native';
 import type {StackScreenProps} from '../../navigation/types';
-import {MutationSheet, OfflineBanner, QueryView} from '../../queryViews';
+import {
+  MutationSheet,
+  OfflineBanner,
+  QueryView,
+  useLastDefinedValue,
+} from '../../queryViews';
 import {spacing} from '../../theme';
 import {
   ActionSheet,
@@ -29,6 +34,7 @@ export function SmallGroupScreen({
     'options' | 'leave' | 'report'
   >();
   const placedGroup = query.data?.status === 'placed' ? query.data : null;
+  const reportedTribeId = useLastDefinedValue(placedGroup?.tribeId);
   const openEvent = () =>
     navigation.navigate('EventDetail', {eventId}, {pop: true});
 
@@ -93,11 +99,11 @@ export function SmallGroupScreen({
         destructive
         onConfirm={leaveMutation.mutateAsync}
       />
-      {placedGroup && (
+      {reportedTribeId && (
         <ReportSheet
           {...getSheetProps('report')}
           targetType="tribe"
-          targetId={placedGroup.tribeId}
+          targetId={reportedTribeId}
           targetName="this group"
         />
       )}
