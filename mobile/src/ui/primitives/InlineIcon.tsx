@@ -1,4 +1,4 @@
-import {useWindowDimensions} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import {typography, type TextVariant} from '../../theme';
 import {Icon, type IconProps} from './Icon';
 
@@ -19,12 +19,16 @@ export function InlineIcon({size, textVariant, ...iconProps}: InlineIconProps) {
       {...iconProps}
       size={scaledSize}
       style={
-        textVariant && {
-          alignSelf: 'flex-start',
-          marginTop:
-            (typography[textVariant].lineHeight * fontScale - scaledSize) / 2,
-        }
+        textVariant && [
+          styles.onFirstLine,
+          {
+            marginTop:
+              (typography[textVariant].lineHeight * fontScale - scaledSize) / 2,
+          },
+        ]
       }
     />
   );
 }
+
+const styles = StyleSheet.create({onFirstLine: {alignSelf: 'flex-start'}});
