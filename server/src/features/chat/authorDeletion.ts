@@ -16,6 +16,7 @@ export async function detachUserMessages(
 ) {
   const tribeIds = await lockAuthorTribes(transaction, userId);
   await eraseUserMessages(transaction, userId, eraseMessages);
+  const anonymousAuthorId = await createAnonymousAuthor(transaction, userId);
   await transaction.execute(sql`
     WITH authored AS (
       SELECT id, tribe_id, row_number() OVER (PARTITION BY tribe_id ORDER BY sequence DESC) - 1 AS later_count
@@ -24,9 +25,25 @@ export async function detachUserMessages(
       UPDATE tribes SET revision = revision + counts.message_count
         FROM (SELECT tribe_id, count(*) AS message_count FROM authored GROUP BY tribe_id) counts
        WHERE tribes.id = counts.tribe_id RETURNING tribes.id, tribes.revision)
-    UPDATE tribe_messages message SET sender_id = NULL, revision = tribe.revision - authored.later_count
+    UPDATE tribe_messages message SET sender_id = ${anonymousAuthorId}, revision = tribe.revision - authored.later_count
       FROM authored JOIN tribe ON tribe.id = authored.tribe_id WHERE message.id = authored.id`);
   announceBulkChange(context, transaction, tribeIds);
+}
+
+/**
+ * Returns a user without profile or identity who inherits the blocks against `userId`, so that deleting the
+ * account does not show its messages to those who blocked it. Returns null when nobody has.
+ */
+async function createAnonymousAuthor(transaction: Transaction, userId: string) {
+  const row = await transaction.queryOptionalRow<{blockedId: string}>(sql`
+    WITH author AS (
+      INSERT INTO users SELECT WHERE EXISTS (SELECT FROM blocks WHERE blocked_id = ${userId})
+         AND EXISTS (SELECT FROM tribe_messages WHERE sender_id = ${userId})
+      RETURNING id)
+    INSERT INTO blocks (blocker_id, blocked_id)
+    SELECT blocker_id, author.id FROM blocks, author WHERE blocked_id = ${userId}
+    RETURNING blocked_id`);
+  return row?.blockedId ?? null;
 }
 
 async function eraseUserMessages(

@@ -17,6 +17,8 @@ export interface MessageRow {
   id: string;
   tribeId: string;
   senderId: string | null;
+  /** A deleted user's message can keep an anonymous `senderId`, which clients never see. */
+  isSenderDeleted?: boolean;
   sequence: number;
   revision: number;
   text: string;
@@ -38,6 +40,7 @@ export const IMAGE_SIZE_JSON = sql`json_build_object('width', upload.width, 'hei
 /** The columns of a `MessageRow`, for the alias `message`. */
 export const MESSAGE_COLUMNS = sql`
   message.id, message.tribe_id, message.sender_id, message.sequence, message.revision, message.text, message.image_id,
+  (SELECT true FROM profiles WHERE user_id = message.sender_id) IS NULL AS is_sender_deleted,
   (SELECT ${IMAGE_SIZE_JSON} FROM uploads upload WHERE upload.id = message.image_id) AS image_size,
   message.reply_to_id, message.mentions, message.poll_options, message.reactions, message.status,
   message.hold_reason, message.removed_by, message.is_auto_hide_exempt, message.created_at`;
@@ -48,10 +51,10 @@ export const ERASE_CONTENT_ASSIGNMENTS = sql`
 
 /** The only conversion of a row for chat clients. The content of a hidden or removed message stops here. */
 export function mapMessage(mediaUrls: MediaUrls, row: MessageRow) {
-  const {id, senderId, createdAt, sequence, revision, status} = row;
+  const {id, createdAt, sequence, revision, status} = row;
   const message: TribeMessage = {
     id,
-    senderId,
+    senderId: row.isSenderDeleted ? null : row.senderId,
     text: '',
     createdAt,
     sequence,

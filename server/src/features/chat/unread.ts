@@ -69,6 +69,7 @@ export function mapLastMessage(row: LastMessageRow | null): LastMessage | null {
   );
   return {
     ...lastMessage,
+    senderId: row.senderName === null ? null : row.senderId,
     text: shortenPreview(text),
     createdAt: new Date(row.createdAt).toISOString(),
   };

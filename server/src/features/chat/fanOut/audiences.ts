@@ -22,8 +22,8 @@ interface HiddenUserRow {
 
 function listInvolvedUserIds(changes: MessageChange[]) {
   const userIds = new Set<string | null>();
-  for (const {message} of changes) {
-    userIds.add(message.senderId);
+  for (const {message, authorId} of changes) {
+    userIds.add(authorId);
     message.mentions?.forEach(mention => userIds.add(mention.userId));
   }
   return [...userIds];

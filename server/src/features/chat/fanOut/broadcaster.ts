@@ -99,6 +99,7 @@ function createBroadcaster(context: AppContext) {
       const change: MessageChange = {
         tribeId: row.tribeId,
         message: mapMessage(context.mediaUrls, row),
+        authorId: row.senderId,
         previousStatus,
         isAuthorOnly: row.holdReason !== null,
         sender,

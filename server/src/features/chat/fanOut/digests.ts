@@ -37,7 +37,7 @@ export async function loadPreviews(
 ) {
   const requests = audiences.map(({tribeId, changes}) => ({
     tribeId,
-    authorIds: [...new Set(changes.map(change => change.message.senderId))],
+    authorIds: [...new Set(changes.map(change => change.authorId))],
   }));
   const rows = await queryable.queryRows<TribePreviews>(sql`
     WITH preview AS MATERIALIZED (
@@ -68,8 +68,8 @@ function summarizeChanges(
   const newSequences: number[] = [];
   const statusChanges: TribeDigest['statusChanges'] = [];
   for (const change of changes) {
-    const {senderId, sequence, revision} = change.message;
-    if (senderId && isExcluded(senderId)) {
+    const {sequence, revision} = change.message;
+    if (change.authorId && isExcluded(change.authorId)) {
       continue;
     }
     if (sequence === revision) {

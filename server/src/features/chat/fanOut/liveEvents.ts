@@ -60,10 +60,15 @@ function emitBatch(
   const newMessages: TribeMessage[] = [];
   const updatedMessages: TribeMessage[] = [];
   const skippedRevisions = [...supersededRevisions];
-  for (const {message, isAuthorOnly, isCountUpdate} of latestChanges) {
-    const {id: messageId, senderId, revision, status, mentions} = message;
-    const isAuthor = senderId !== null && senderId === viewerId;
-    if ((isAuthorOnly && !isAuthor) || hiddenUserIds.has(senderId ?? '')) {
+  for (const {
+    message,
+    authorId,
+    isAuthorOnly,
+    isCountUpdate,
+  } of latestChanges) {
+    const {id: messageId, revision, status, mentions} = message;
+    const isAuthor = authorId !== null && authorId === viewerId;
+    if ((isAuthorOnly && !isAuthor) || hiddenUserIds.has(authorId ?? '')) {
       skippedRevisions.push(revision);
     } else if (status === 'hidden' || status === 'removed') {
       sockets.emit('tribe:remove', {tribeId, messageId, revision, message});

@@ -8,6 +8,8 @@ import type {
 export interface MessageChange {
   tribeId: string;
   message: TribeMessage;
+  /** Whose blocks apply. Unlike `message.senderId`, it can be set for a deleted user. */
+  authorId: string | null;
   /** Null for a new message. Equal to the message's status when only its counts changed. */
   previousStatus: MessageStatus | null;
   /** The message is held, or was removed while held. */
