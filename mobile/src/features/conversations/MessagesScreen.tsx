@@ -1,4 +1,4 @@
-import {useEffect, useMemo} from 'react';
+import {memo, useDeferredValue, useEffect, useMemo} from 'react';
 import type {TabScreenProps} from '../../navigation/types';
 import {
   createGroupedListProps,
@@ -9,6 +9,7 @@ import {usePageItems} from '../../services';
 import {EmptyState, Screen, ScreenHeader, SectionHeader} from '../../ui';
 import {useIncomingRequestsQuery} from '../connections/queries';
 import {NotificationBell} from '../notifications/components/NotificationBell';
+import type {MessagingState} from './engine/state';
 import {ConversationListItem} from './list/ConversationListItem';
 import {buildConversationRows} from './list/conversationRows';
 import {EndedConversations} from './list/EndedConversations';
@@ -18,11 +19,13 @@ import {useConversationsQuery} from './queries';
 
 const MIN_ROW_COUNT = 12;
 
-export function MessagesScreen({navigation}: TabScreenProps<'Messages'>) {
+function ConversationListView({
+  navigation,
+  peers,
+}: TabScreenProps<'Messages'> & Pick<MessagingState, 'peers'>) {
   const query = useConversationsQuery();
   const conversations = usePageItems(query.data);
   const hasRequests = usePageItems(useIncomingRequestsQuery().data).length > 0;
-  const peers = useMessagingState(state => state.peers);
   const rows = useMemo(
     () => buildConversationRows(conversations, peers),
     [conversations, peers],
@@ -80,4 +83,12 @@ export function MessagesScreen({navigation}: TabScreenProps<'Messages'>) {
       />
     </Screen>
   );
+}
+
+const ConversationList = memo(ConversationListView);
+
+export function MessagesScreen(props: TabScreenProps<'Messages'>) {
+  // The list stays mounted below an open conversation, whose new message should not wait for it.
+  const peers = useDeferredValue(useMessagingState(state => state.peers));
+  return <ConversationList {...props} peers={peers} />;
 }

@@ -18,6 +18,7 @@ import {
   createMessagingEngine,
   type MessagingEngine,
 } from './engine/messagingEngine';
+import type {PeerRecord} from './engine/records';
 import {selectPeerRecord, type MessagingState} from './engine/state';
 import {useConversationsQuery} from './queries';
 
@@ -71,6 +72,14 @@ export function useMessagingState<Value>(
 
 export function usePeerRecord(peerId: string) {
   return useMessagingState(state => selectPeerRecord(state, peerId));
+}
+
+/** Unlike `usePeerRecord`, does not render again for every message. */
+export function usePeerField<Field extends keyof PeerRecord>(
+  peerId: string,
+  field: Field,
+) {
+  return useMessagingState(state => selectPeerRecord(state, peerId)[field]);
 }
 
 /** A requester can receive presence to retry a first message, but it is displayed only after acceptance. */

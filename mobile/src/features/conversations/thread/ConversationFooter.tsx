@@ -15,7 +15,7 @@ import {
   Text,
 } from '../../../ui';
 import {RequestActions} from '../components/RequestActions';
-import {usePeerRecord} from '../MessagingProvider';
+import {usePeerField, usePeerRecord} from '../MessagingProvider';
 import {useLocalWrite} from '../useLocalWrite';
 import type {MessageDraft} from './useMessageDraft';
 import {MISSING_KEY_TEXT} from '../missingKeyText';
@@ -104,7 +104,8 @@ export function ConversationFooter({
   onProposePlan,
 }: FooterPartProps & {draft: MessageDraft; onProposePlan(): void}) {
   const {userId, displayName, publicKey} = conversation.peer;
-  const {keyTrust, pinnedKey} = usePeerRecord(userId);
+  const keyTrust = usePeerField(userId, 'keyTrust');
+  const pinnedKey = usePeerField(userId, 'pinnedKey');
   if (publicKey === null) {
     return (
       <BottomBar>

@@ -2,7 +2,7 @@ import type {ConversationPreview} from '@samewhere/contract';
 import {useCallback} from 'react';
 import {useSheetTarget} from '../../../ui';
 import type {LocalMessage} from '../engine/records';
-import {usePeerRecord} from '../MessagingProvider';
+import {usePeerField} from '../MessagingProvider';
 import {AcceptedPlanBar} from '../plans/AcceptedPlanBar';
 import {createAcceptance} from '../plans/planContent';
 import {PlanSheet, type PlanSheetTarget} from '../plans/PlanSheet';
@@ -19,7 +19,7 @@ export function ConversationThread({
   conversation: ConversationPreview;
 }) {
   const peerId = conversation.peer.userId;
-  const {plans} = usePeerRecord(peerId);
+  const plans = usePeerField(peerId, 'plans');
   const {acceptedPlan} = plans;
   const draft = useMessageDraft(peerId);
   const runWrite = useLocalWrite();

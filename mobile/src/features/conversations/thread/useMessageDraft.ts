@@ -1,7 +1,7 @@
 import {useCallback, useEffect, useEffectEvent, useState} from 'react';
 import {useDebouncedValue} from '../../../services';
 import {useToast} from '../../../ui';
-import {useMessagingEngine, usePeerRecord} from '../MessagingProvider';
+import {useMessagingEngine, usePeerField} from '../MessagingProvider';
 import {STORAGE_FAILURE_MESSAGE} from '../useLocalWrite';
 
 const SAVE_DELAY_MS = 800;
@@ -12,7 +12,7 @@ export type MessageDraft = ReturnType<typeof useMessageDraft>;
 export function useMessageDraft(peerId: string) {
   const engine = useMessagingEngine();
   const {showToast} = useToast();
-  const storedText = usePeerRecord(peerId).draft;
+  const storedText = usePeerField(peerId, 'draft');
   const [editedText, setText] = useState<string>();
   const settledText = useDebouncedValue(editedText, SAVE_DELAY_MS);
 
