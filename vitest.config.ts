@@ -1,13 +1,39 @@
-import {defineConfig} from 'vitest/config';
+import {defaultExclude, defineConfig} from 'vitest/config';
+
+// These files change no global state, so each worker loads the server's modules once for all of them.
+const SERVER_TEST_PATTERNS = [
+  'server/src/**/*.test.ts',
+  'e2e/integration/*.test.ts',
+];
+
+const commonOptions = {
+  testTimeout: 60_000,
+  hookTimeout: 60_000,
+  expect: {poll: {timeout: 15_000, interval: 20}},
+};
 
 export default defineConfig({
   test: {
-    include: ['{contract,server,mobile,dev,e2e,bench}/**/*.test.ts'],
     globalSetup: 'server/test/globalSetup.ts',
-    testTimeout: 60_000,
-    hookTimeout: 60_000,
-    expect: {poll: {timeout: 15_000, interval: 20}},
     // Each worker can hold a full connection pool, and PostgreSQL allows 100 connections by default.
     maxWorkers: 4,
+    projects: [
+      {
+        test: {
+          ...commonOptions,
+          name: 'server',
+          include: SERVER_TEST_PATTERNS,
+          isolate: false,
+        },
+      },
+      {
+        test: {
+          ...commonOptions,
+          name: 'isolated',
+          include: ['{contract,server,mobile,dev,e2e,bench}/**/*.test.ts'],
+          exclude: [...defaultExclude, ...SERVER_TEST_PATTERNS],
+        },
+      },
+    ],
   },
 });

@@ -1,5 +1,5 @@
 import sql from 'sql-template-tag';
-import {expect, test, vi} from 'vitest';
+import {expect, onTestFinished, test, vi} from 'vitest';
 import {z} from 'zod';
 import {signInByEmail} from '../../test/accountFixtures';
 import {listStoredFiles, uploadPhoto} from '../../test/mediaFiles';
@@ -81,6 +81,8 @@ test('purges expired codes, nonces, sessions and unattached uploads on its own t
   });
 
   clock.advanceTime(91 * DAY_MS);
+  server.app.jobRunner.startPolling();
+  onTestFinished(server.app.jobRunner.stopPolling);
 
   await expect
     .poll(countRecords, {interval: 250, timeout: 40_000})
