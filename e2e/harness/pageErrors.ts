@@ -6,6 +6,8 @@ const EXPECTED_ERROR_PATTERNS = [
   /^WebSocket connection to .* failed/,
   // react-native-modal subscribes to Android's back button.
   /BackHandler is not supported on web/,
+  // react-native-web calls an outdated onLayout handler from a timer, so FlashList looks up a row that has just left.
+  /^Error: index out of bounds, not enough layouts/,
 ];
 
 /** Collects the console errors and uncaught exceptions of a test's pages. */

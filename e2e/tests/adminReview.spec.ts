@@ -202,7 +202,6 @@ test("an admin decides held messages, and learns of another admin's decision on 
   await expect(page.getByRole('button', {name: 'Dismiss'})).toHaveCount(0);
 
   await pressButton(page, 'Back');
-  await pressButton(page, 'Held messages: See all 3');
   for (const [name, label] of [
     ['Yuki', 'Approve'],
     ['Gil', 'Remove'],
@@ -213,7 +212,7 @@ test("an admin decides held messages, and learns of another admin's decision on 
   await pressCardButton(getReviewCard(page, 'Nico'), 'Suspend');
   await submitSheet(page, 'Suspend account');
 
-  await waitForText(page, 'No held messages');
+  await expect(getReviewCard(page, 'Nico')).toHaveCount(0);
   expect(await maya.listHistory()).toMatchObject([
     {text: 'See https://example.com/Yuki'},
   ]);

@@ -177,7 +177,9 @@ test('history, an unsent message and the draft survive an offline restart, and t
 
   await expect(getChatText(page, 'Meet at gate 3')).toBeVisible();
   await expect(getButton(page, "Open Ines's profile")).toBeVisible();
-  await expect(page.getByText('Showing saved messages.')).toBeVisible();
+  await expect(
+    page.getByText("You're offline.").filter({visible: true}),
+  ).toBeVisible();
   await expect(getComposer(page)).toHaveValue('Half a thought');
   await getButton(page, 'Retry').click();
   await expect(page.getByText('Not sent')).toBeVisible();

@@ -61,7 +61,7 @@ const EXPECTED_TEXT_BY_SCREEN = {
   SafetyNumber: 'Mark as verified',
   Notifications: 'Rui',
   EditProfile: 'Save profile',
-  ChangeCity: 'coming up',
+  ChangeCity: /Portugal · \d+ event/,
   BlockedPeople: 'Bruno',
   Credits: 'GeoNames',
   AdminReview: 'Maya',

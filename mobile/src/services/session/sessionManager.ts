@@ -78,11 +78,9 @@ export function createSessionManager(platform: SessionPlatform) {
     },
     async deleteAccount({eraseMessages}: {eraseMessages: boolean}) {
       try {
-        await store
-          .getState()
-          .account?.apiClient.deleteAccount({
-            query: {eraseMessages: String(eraseMessages)},
-          });
+        await store.getState().account?.apiClient.deleteAccount({
+          query: {eraseMessages: String(eraseMessages)},
+        });
       } catch (error) {
         // A retry after a lost response finds the account gone.
         if (!isDeletionNotice(error)) {
