@@ -1,3 +1,4 @@
+import {availableParallelism} from 'node:os';
 import path from 'node:path';
 import {defineConfig} from '@playwright/test';
 import {findChromium} from '@samewhere/dev/preview/chromium';
@@ -7,7 +8,8 @@ export default defineConfig({
   outputDir: path.join(import.meta.dirname, '../output/test-results'),
   globalSetup: path.join(import.meta.dirname, 'harness/globalSetup.ts'),
   fullyParallel: true,
-  workers: 2,
+  // A worker keeps about one core busy.
+  workers: availableParallelism() >= 4 ? 3 : 2,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 120_000,
