@@ -5,7 +5,7 @@ import {takeLaunchSession} from './launchState';
 import {appleSignIn} from './standIns/appleSignIn';
 import {DateTimePicker} from './standIns/DateTimePicker';
 import {sendMessageOnEnter} from './standIns/keyboard';
-import './standIns/fontScaling';
+import {FontScaleProvider} from './standIns/fontScaling';
 import {links} from './standIns/links';
 import {mediaPicker} from './standIns/mediaPicker';
 import {createFakePushService} from './standIns/pushService';
@@ -38,5 +38,9 @@ if (launchSession) {
 }
 
 export function PreviewApp() {
-  return <App platform={platform} />;
+  return (
+    <FontScaleProvider>
+      <App platform={platform} />
+    </FontScaleProvider>
+  );
 }

@@ -14,27 +14,24 @@ type ScalingProps = Pick<
   'style' | 'allowFontScaling' | 'maxFontSizeMultiplier'
 >;
 
+const FontScaleContext = createContext(1);
 const MaxFontScaleContext = createContext(Infinity);
 
-function useScaledStyle({
-  style,
-  allowFontScaling = true,
-  maxFontSizeMultiplier,
-}: ScalingProps) {
-  const inheritedMaxScale = useContext(MaxFontScaleContext);
-  const maxScale = allowFontScaling
-    ? (maxFontSizeMultiplier ?? inheritedMaxScale)
-    : 1;
-  const scale = Math.min(useFontScale(), maxScale);
+/** Subscribes to the font scale once for all texts. */
+export function FontScaleProvider({children}: {children: ReactNode}) {
+  return <FontScaleContext value={useFontScale()}>{children}</FontScaleContext>;
+}
+
+function applyFontScale(props: ScalingProps, scale: number): ScalingProps {
   if (scale === 1) {
-    return {maxScale, scaledStyle: style};
+    return props;
   }
-  const {fontSize, lineHeight} = StyleSheet.flatten(style) ?? {};
+  const {fontSize, lineHeight} = StyleSheet.flatten(props.style) ?? {};
   const scaledSizes = {
     fontSize: fontSize && fontSize * scale,
     lineHeight: lineHeight && lineHeight * scale,
   };
-  return {maxScale, scaledStyle: [style, scaledSizes]};
+  return {...props, style: [props.style, scaledSizes]};
 }
 
 function scaleComponentFont(component: unknown) {
@@ -44,11 +41,17 @@ function scaleComponentFont(component: unknown) {
   };
   const renderUnscaled = forwardRefComponent.render;
   forwardRefComponent.render = function ScaledText(props, ref) {
-    const {maxScale, scaledStyle} = useScaledStyle(props);
-    return (
-      <MaxFontScaleContext value={maxScale}>
-        {renderUnscaled({...props, style: scaledStyle}, ref)}
-      </MaxFontScaleContext>
+    const {allowFontScaling = true, maxFontSizeMultiplier} = props;
+    const inheritedMaxScale = useContext(MaxFontScaleContext);
+    const maxScale = allowFontScaling
+      ? (maxFontSizeMultiplier ?? inheritedMaxScale)
+      : 1;
+    const scale = Math.min(useContext(FontScaleContext), maxScale);
+    const element = renderUnscaled(applyFontScale(props, scale), ref);
+    return maxScale === inheritedMaxScale ? (
+      element
+    ) : (
+      <MaxFontScaleContext value={maxScale}>{element}</MaxFontScaleContext>
     );
   };
 }
