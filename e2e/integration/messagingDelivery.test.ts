@@ -1,3 +1,4 @@
+import {selectUnsavedMessages} from '@samewhere/mobile/src/features/conversations/engine/outbox';
 import {NetworkError} from '@samewhere/mobile/src/services/api/NetworkError';
 import {startSuiteServer} from '@samewhere/server/test/suiteServer';
 import {expect, test, vi} from 'vitest';
@@ -259,4 +260,28 @@ test('acknowledges nothing when the last write of a message fails, then stores i
 
   await expectHistory(noor, tomas, ['received: first', 'received: second']);
   expect(noor.reportedErrors.splice(0)).toContain(storageError);
+});
+
+test('shows a message during its write, and neither keeps nor transmits it when the write fails', async () => {
+  const [tomas, noor] = await startAttendeeDevices(server);
+  await tomas.sendMessage(noor, 'first');
+  const listUnsavedTexts = () =>
+    selectUnsavedMessages(tomas.engine.store.getState(), noor.userId).map(
+      ({text}) => text,
+    );
+  const storageError = new Error('the disk is full');
+  let textsDuringWrite: string[] = [];
+  vi.spyOn(tomas.storage.keyValueStorage, 'setItem').mockImplementation(() => {
+    textsDuringWrite = listUnsavedTexts();
+    return Promise.reject(storageError);
+  });
+
+  await expect(tomas.sendMessage(noor, 'second')).rejects.toBe(storageError);
+  vi.restoreAllMocks();
+  await tomas.sendMessage(noor, 'third');
+
+  expect(textsDuringWrite).toEqual(['second']);
+  expect(listUnsavedTexts()).toEqual([]);
+  await expectHistory(tomas, noor, ['sent: first', 'sent: third']);
+  await expectHistory(noor, tomas, ['received: first', 'received: third']);
 });

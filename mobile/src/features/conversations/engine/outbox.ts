@@ -7,31 +7,81 @@ import {
   expireEntries,
 } from './outboxRules';
 import {applyAcceptance, applyProposal} from './planState';
-import type {LocalMessage} from './records';
+import type {HistoryEntry, PeerRecord} from './records';
+import type {MessagingState, UnsavedMessage} from './state';
 import {attemptDelivery} from './transmission';
 
-export function enqueueMessage(
-  {history, getCurrentTime}: MessagingContext,
+type AppendState = Pick<PeerRecord, 'endIndex' | 'outbox' | 'plans'>;
+
+/** The change to a peer record that appends and queues an own message. */
+function createAppendChange(
+  {endIndex: index, outbox, plans}: AppendState,
+  fields: UnsavedMessage['message'],
+) {
+  const message = {...fields, index};
+  return {
+    newEntry: message,
+    lastMessage: message,
+    outbox: [...outbox, createOutboxEntry(index, message.createdAt)],
+    plans: applyProposal(plans, message),
+  };
+}
+
+/** The message is in `unsavedMessages` until its write has succeeded or failed. */
+export async function enqueueMessage(
+  {history, store, getCurrentTime}: MessagingContext,
   peerId: string,
   content: MessageContent,
 ) {
-  return history.updatePeer(peerId, ({endIndex: index, outbox, plans}) => {
-    const createdAt = getCurrentTime();
-    const message: LocalMessage = {
-      ...messageContentSchema.parse(content),
-      kind: 'message',
-      index,
-      id: createUuid(),
-      isOwn: true,
-      createdAt,
-    };
+  const message: UnsavedMessage['message'] = {
+    ...messageContentSchema.parse(content),
+    kind: 'message',
+    id: createUuid(),
+    isOwn: true,
+    createdAt: getCurrentTime(),
+  };
+  store.setState(({unsavedMessages}) => ({
+    unsavedMessages: [...unsavedMessages, {peerId, message}],
+  }));
+  try {
+    await history.updatePeer(peerId, peer => createAppendChange(peer, message));
+  } finally {
+    store.setState(({unsavedMessages}) => ({
+      unsavedMessages: unsavedMessages.filter(item => item.message !== message),
+    }));
+  }
+}
+
+/** Omits a message that has reached the timeline, which happens before `enqueueMessage` resumes. */
+export function selectUnsavedMessages(
+  {unsavedMessages, timelines}: MessagingState,
+  peerId: string,
+) {
+  return unsavedMessages
+    .filter(item => item.peerId === peerId)
+    .map(item => item.message)
+    .filter(
+      ({id}) =>
+        !timelines[peerId]?.entries.some(
+          entry => entry.kind === 'message' && entry.id === id,
+        ),
+    );
+}
+
+/** The conversation as it will be once `unsavedMessages` are stored. */
+export function applyUnsavedMessages(
+  stored: AppendState & {entries: HistoryEntry[]},
+  unsavedMessages: UnsavedMessage['message'][],
+) {
+  return unsavedMessages.reduce((conversation, message) => {
+    const {newEntry, outbox, plans} = createAppendChange(conversation, message);
     return {
-      newEntry: message,
-      lastMessage: message,
-      outbox: [...outbox, createOutboxEntry(index, createdAt)],
-      plans: applyProposal(plans, message),
+      entries: [...conversation.entries, newEntry],
+      endIndex: newEntry.index + 1,
+      outbox,
+      plans,
     };
-  });
+  }, stored);
 }
 
 /** Queues a failed message again under the same id, with a new deadline. */

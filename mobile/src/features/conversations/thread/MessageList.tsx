@@ -41,6 +41,8 @@ export const MessageList = memo(
       lastEntry?.kind === 'message' && lastEntry.isOwn ? lastEntry.id : null;
     useEffect(() => {
       if (lastOwnMessageId) {
+        // FlashList's method measures the rows on the way, but scrolls only after a timer.
+        listRef.current?.getNativeScrollRef()?.scrollToEnd({animated: false});
         listRef.current?.scrollToEnd({animated: false});
       }
     }, [lastOwnMessageId]);

@@ -1,5 +1,7 @@
 import {useMutation} from '@tanstack/react-query';
 import {useEffect, useMemo} from 'react';
+import {useShallow} from 'zustand/react/shallow';
+import {applyUnsavedMessages, selectUnsavedMessages} from '../engine/outbox';
 import {
   useMessagingEngine,
   useMessagingState,
@@ -11,7 +13,10 @@ import {buildTimelineRows} from './timelineRows';
 export function useTimeline(peerId: string) {
   const engine = useMessagingEngine();
   const timeline = useMessagingState(state => state.timelines[peerId]);
-  const {outbox, plans, startIndex} = usePeerRecord(peerId);
+  const unsavedMessages = useMessagingState(
+    useShallow(state => selectUnsavedMessages(state, peerId)),
+  );
+  const {outbox, plans, startIndex, endIndex} = usePeerRecord(peerId);
   const {
     mutate: runLoad,
     isPending,
@@ -22,12 +27,17 @@ export function useTimeline(peerId: string) {
   useEffect(() => runLoad(engine.loadTimeline), [runLoad, engine, peerId]);
   const entries = timeline?.entries;
   const hasPreviousPage = !timeline || timeline.startIndex > startIndex;
+  const rows = useMemo(() => {
+    const conversation =
+      entries &&
+      applyUnsavedMessages({entries, endIndex, outbox, plans}, unsavedMessages);
+    return (
+      conversation && buildTimelineRows(conversation.entries, conversation)
+    );
+  }, [entries, endIndex, outbox, plans, unsavedMessages]);
 
   return {
-    rows: useMemo(
-      () => entries && buildTimelineRows(entries, {outbox, plans}),
-      [entries, outbox, plans],
-    ),
+    rows,
     error,
     hasPreviousPage,
     loadPreviousPage() {
