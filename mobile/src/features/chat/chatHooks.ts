@@ -9,7 +9,7 @@ import {useShallow} from 'zustand/react/shallow';
 import {DELETED_USER_NAME} from '../../formatting';
 import {useRunWithRetry} from '../../queryViews';
 import {useChatClient, useChatSession} from './contexts';
-import type {ChatState} from './sync/chatStore';
+import type {ChatState, PendingResponse} from './sync/chatStore';
 
 export function useChatState<Value>(selectValue: (state: ChatState) => Value) {
   return useStore(useChatSession().store, selectValue);
@@ -61,12 +61,15 @@ export function useReferencedMessage(messageId: string) {
 
 /** `message` with the viewer's unacknowledged reactions and votes applied. */
 export function useOptimisticMessage(message: TribeMessage) {
-  const responses = useChatState(
-    useShallow(({pendingResponses}) =>
-      pendingResponses.filter(({messageId}) => messageId === message.id),
-    ),
+  const isForMessage = ({messageId}: PendingResponse) =>
+    messageId === message.id;
+  // The selector runs for every row on every live event, so it allocates nothing.
+  const responses = useChatState(({pendingResponses}) =>
+    pendingResponses.some(isForMessage) ? pendingResponses : null,
   );
-  return responses.reduce(applyResponse, message);
+  return (
+    responses?.filter(isForMessage).reduce(applyResponse, message) ?? message
+  );
 }
 
 export function useSendResponse(messageId: string) {

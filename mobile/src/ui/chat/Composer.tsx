@@ -1,6 +1,7 @@
 import {countCodePoints, hasVisibleCharacter} from '@samewhere/contract';
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import {MIN_TOUCH_SIZE, spacing, type IconName} from '../../theme';
 import {IconButton} from '../buttons/IconButton';
 import type {BaseInputProps} from '../forms/BaseInput';
@@ -37,6 +38,23 @@ interface ComposerProps extends Omit<BaseInputProps, 'style' | 'multiline'> {
   hint?: {label: string; icon?: IconName};
 }
 
+/** Memoized, so that typing does not render it. */
+const SendButton = memo(function SendButtonContent(props: {
+  disabled: boolean;
+  onPress(): void;
+}) {
+  return (
+    <IconButton
+      {...props}
+      icon="arrow-up"
+      label="Send"
+      variant="accent"
+      size={MIN_TOUCH_SIZE}
+      iconSize={22}
+    />
+  );
+});
+
 /** The message field and send button; the last child of a Screen with `avoidsKeyboard`. */
 export function Composer({
   onSend,
@@ -56,6 +74,7 @@ export function Composer({
     !isSendDisabled &&
     !lengthError &&
     (hasAttachment || hasVisibleCharacter(text));
+  const sendText = useLatestCallback(() => onSend(text));
   return (
     <BottomBar style={styles.bar}>
       {header}
@@ -84,15 +103,7 @@ export function Composer({
             {hint && <IconLabel icon={hint.icon}>{hint.label}</IconLabel>}
           </Row>
         </InputFrame>
-        <IconButton
-          icon="arrow-up"
-          label="Send"
-          variant="accent"
-          size={MIN_TOUCH_SIZE}
-          iconSize={22}
-          disabled={!canSend}
-          onPress={() => onSend(text)}
-        />
+        <SendButton disabled={!canSend} onPress={sendText} />
       </Row>
     </BottomBar>
   );

@@ -1,4 +1,4 @@
-import {useEffect, useState} from 'react';
+import {memo, useEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {formatCount} from '../../../formatting';
 import {useAccountSession} from '../../../services';
@@ -17,7 +17,7 @@ interface FirstUnreadButtonProps {
   onPress(): void;
 }
 
-export function FirstUnreadButton({
+export const FirstUnreadButton = memo(function FirstUnreadButtonContent({
   count,
   isLowerBound,
   onPress,
@@ -43,7 +43,7 @@ export function FirstUnreadButton({
       />
     )
   );
-}
+});
 
 /** Counts the messages that have arrived since the user scrolled up. */
 export function LatestMessageButton({onPress}: {onPress(): void}) {

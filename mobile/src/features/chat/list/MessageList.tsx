@@ -9,6 +9,7 @@ import {
   type Ref,
 } from 'react';
 import {StyleSheet} from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import {QueryErrorState} from '../../../queryViews';
 import {EmptyState, Stack} from '../../../ui';
 import {useChatState, useOutboxEntries} from '../chatHooks';
@@ -80,6 +81,9 @@ function LoadedMessageList({ref, tribe, isOnScreen}: MessageListProps) {
     },
     [],
   );
+  const jumpToFirstUnread = useLatestCallback(() =>
+    jumpToSequence(chat.openingReadSequence + 1, () => setIsDividerSeen(true)),
+  );
 
   if (rows.length === 0) {
     return (
@@ -122,11 +126,19 @@ function LoadedMessageList({ref, tribe, isOnScreen}: MessageListProps) {
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
           ListHeaderComponent={
-            <PageStatus hasMore={hasOlderMessages} page={olderPage} />
+            <PageStatus
+              hasMore={hasOlderMessages}
+              isError={olderPage.isError}
+              onRetry={olderPage.mutate}
+            />
           }
           ListFooterComponent={
             hasNewerMessages ? (
-              <PageStatus hasMore page={newerPage} />
+              <PageStatus
+                hasMore
+                isError={newerPage.isError}
+                onRetry={newerPage.mutate}
+              />
             ) : (
               TypingIndicator
             )
@@ -137,11 +149,7 @@ function LoadedMessageList({ref, tribe, isOnScreen}: MessageListProps) {
         <FirstUnreadButton
           count={chat.unreadCount}
           isLowerBound={chat.hasUnloadedUnread}
-          onPress={() =>
-            jumpToSequence(chat.openingReadSequence + 1, () =>
-              setIsDividerSeen(true),
-            )
-          }
+          onPress={jumpToFirstUnread}
         />
       )}
       {!isAtLatest && <LatestMessageButton onPress={jumpToLatest} />}

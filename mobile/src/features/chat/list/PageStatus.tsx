@@ -1,17 +1,22 @@
-import type {UseMutationResult} from '@tanstack/react-query';
+import {memo} from 'react';
 import {ActivityIndicator, StyleSheet} from 'react-native';
 import {MIN_TOUCH_SIZE, useTheme} from '../../../theme';
 import {Row, Text, TextLink} from '../../../ui';
 
 interface PageStatusProps {
   hasMore: boolean;
-  page: UseMutationResult<void, Error, void>;
+  isError: boolean;
+  onRetry(): void;
 }
 
 /** One end of the loaded history. Every state has the same height, so a change does not move the messages. */
-export function PageStatus({hasMore, page}: PageStatusProps) {
+export const PageStatus = memo(function PageStatusContent({
+  hasMore,
+  isError,
+  onRetry,
+}: PageStatusProps) {
   const {colors} = useTheme();
-  const hasFailed = hasMore && page.isError;
+  const hasFailed = hasMore && isError;
   return (
     <Row gap={4} justify="center" wrap style={styles.row}>
       {hasMore && !hasFailed ? (
@@ -30,12 +35,12 @@ export function PageStatus({hasMore, page}: PageStatusProps) {
         <TextLink
           label="Try again"
           variant="caption"
-          onPress={() => page.mutate()}
+          onPress={() => onRetry()}
         />
       )}
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {minHeight: MIN_TOUCH_SIZE, alignContent: 'center'},
