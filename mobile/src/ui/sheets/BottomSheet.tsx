@@ -1,4 +1,4 @@
-import {useEffect, type ReactNode} from 'react';
+import {useEffect, useState, type ReactNode} from 'react';
 import {
   Keyboard,
   Platform,
@@ -46,8 +46,7 @@ export interface BottomSheetProps extends SheetProps {
   children?: ReactNode;
 }
 
-/** A modal sheet whose content scrolls above the keyboard. Keep it mounted and toggle `visible`. */
-export function BottomSheet({
+function SheetModal({
   visible,
   onClose,
   onClosed,
@@ -141,6 +140,16 @@ export function BottomSheet({
       </KeyboardAvoidingView>
     </Modal>
   );
+}
+
+/** A modal sheet whose content scrolls above the keyboard. Keep it mounted and toggle `visible`. */
+export function BottomSheet(props: BottomSheetProps) {
+  // Most sheets are never opened, and a closed modal would render with its screen every time.
+  const [hasOpened, setHasOpened] = useState(props.visible);
+  if (props.visible && !hasOpened) {
+    setHasOpened(true);
+  }
+  return hasOpened ? <SheetModal {...props} /> : null;
 }
 
 const useStyles = createStyleHook(({colors, radii, spacing}) => ({

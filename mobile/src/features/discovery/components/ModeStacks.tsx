@@ -1,4 +1,5 @@
-import type {ExploreFilter, Mode} from '@samewhere/contract';
+import type {ExploreFilter, ImageAsset, Mode} from '@samewhere/contract';
+import {memo, useDeferredValue} from 'react';
 import {StyleSheet} from 'react-native';
 import {OfflineBanner} from '../../../queryViews';
 import {MODE_DESCRIPTORS} from '../../../theme';
@@ -18,6 +19,14 @@ interface ModeStacksProps {
   onClearFilter(): void;
 }
 
+const PrefetchedPhoto = memo(function PrefetchedPhotoContent({
+  photo,
+}: {
+  photo: ImageAsset;
+}) {
+  return <RemoteImage image={photo} style={styles.prefetchedPhoto} />;
+});
+
 /** Shows the stack of `mode`. It holds the swipe state, so that a swipe does not render the rest of the screen. */
 export function ModeStacks({
   mode,
@@ -35,13 +44,11 @@ export function ModeStacks({
   };
   const stack = stacks[mode];
   const otherStack = mode === 'social' ? stacks.romantic : stacks.social;
-  const prefetchedPhoto = otherStack.cards[0]?.photos[0];
+  const prefetchedPhoto = useDeferredValue(otherStack.cards[0]?.photos[0]);
 
   return (
     <>
-      {prefetchedPhoto && (
-        <RemoteImage image={prefetchedPhoto} style={styles.prefetchedPhoto} />
-      )}
+      {prefetchedPhoto && <PrefetchedPhoto photo={prefetchedPhoto} />}
       {swipes.failures.length > 0 ? (
         <FailedSwipesBanner
           failures={swipes.failures}
