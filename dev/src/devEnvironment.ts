@@ -90,11 +90,11 @@ export async function startDevEnvironment({
       for (const refusal of new Set(refusals)) {
         console.warn(`Skipped a demo step of ${refusal}`);
       }
-      await phones.start();
+      await phones.startPhones();
       isDemoReady = true;
     },
     async close() {
-      await phones.stop();
+      await phones.stopPhones();
       await preview.close();
       await panel.close();
       await app.close();

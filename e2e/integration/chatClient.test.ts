@@ -147,7 +147,7 @@ describe('sync', () => {
 
     await session.revealSequence(800);
     await ines.sendMessage('Meanwhile');
-    await session.synchronize();
+    await session.synchronizeMessages();
     expect(device.listMessages()).toEqual(messages.slice(750, 850));
     await session.loadOlderMessages();
     while (session.store.getState().hasNewerMessages) {
@@ -246,7 +246,7 @@ describe('sync', () => {
 
 test('names new speakers without a request, and fetches their avatars later in one', async () => {
   const {tribeId, ines, ivo, device, countRequests} = await createChat();
-  await device.session.synchronize();
+  await device.session.synchronizeMessages();
   const getSenders = () => device.session.store.getState().sendersById;
 
   await ivo.socket.sendEvent('tribe:typing', {tribeId});

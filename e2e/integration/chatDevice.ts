@@ -118,14 +118,14 @@ export async function startChatDevice(
 
   function launchApp() {
     const client = createChatClient(dependencies);
-    const stopClient = client.start();
+    const stopClient = client.startClient();
     const session = client.getSession(tribeId);
     return {client, session, stopClient, closeChat: session.open()};
   }
 
   let app = launchApp();
   realtime.connect();
-  await app.session.synchronize();
+  await app.session.synchronizeMessages();
 
   function stopDevice() {
     app.closeChat();
@@ -161,7 +161,7 @@ export async function startChatDevice(
       if (!faults.isOffline) {
         realtime.connect();
       }
-      await app.session.synchronize();
+      await app.session.synchronizeMessages();
     },
   };
 }

@@ -47,7 +47,7 @@ export async function startMessagingDevice(
     reportError: error => reportedErrors.push(error),
   });
   realtime.subscribeToEvent('dm:deliver', envelope => envelopes.push(envelope));
-  const stopEngine = engine.start();
+  const stopEngine = engine.startEngine();
   const getRecord = (peer: Peer) =>
     selectPeerRecord(engine.store.getState(), peer.userId);
 

@@ -159,10 +159,10 @@ test('a scripted phone keeps its key across restarts, and stays off once another
     serverUrl: server.url,
     storageDirectory: path.join(server.context.config.mediaDirectory, 'phones'),
   });
-  onTestFinished(phones.stop);
-  const restartPhones = () => phones.stop().then(phones.start);
+  onTestFinished(phones.stopPhones);
+  const restartPhones = () => phones.stopPhones().then(phones.startPhones);
 
-  await phones.start();
+  await phones.startPhones();
   await expect.poll(getPublicKey).not.toBeNull();
   const scriptedKey = await getPublicKey();
   await restartPhones();

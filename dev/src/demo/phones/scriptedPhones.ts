@@ -75,7 +75,7 @@ export function createScriptedPhones(
       findUserId,
       reportError,
     });
-    const stopEngine = engine.start();
+    const stopEngine = engine.startEngine();
     account.realtime.connect();
     stopFunctions.set(script.owner, async () => {
       await stopScript();
@@ -85,8 +85,8 @@ export function createScriptedPhones(
   }
 
   return {
-    start: () => Promise.all(PHONE_SCRIPTS.map(startPhone)),
-    stop: () => Promise.all([...stopFunctions.keys()].map(stopPhone)),
+    startPhones: () => Promise.all(PHONE_SCRIPTS.map(startPhone)),
+    stopPhones: () => Promise.all([...stopFunctions.keys()].map(stopPhone)),
     listRunningNames: () =>
       [...stopFunctions.keys()].map(owner => PEOPLE[owner].name).sort(),
   };

@@ -26,7 +26,7 @@ export function ChatProvider({children}: PropsWithChildren) {
   );
 
   useEffect(
-    () => client.start(() => refetchUnreadCounts(queryClient)),
+    () => client.startClient(() => refetchUnreadCounts(queryClient)),
     [client, queryClient],
   );
   useTribeUpdates();

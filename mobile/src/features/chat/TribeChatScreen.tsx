@@ -21,7 +21,7 @@ function TribeChat({tribeId}: {tribeId: string}) {
   // A sync that the server refuses erases the cached messages, so it also runs when access is lost.
   useEffect(() => {
     if (isOnScreen) {
-      void session.synchronize();
+      void session.synchronizeMessages();
     }
   }, [session, isOnScreen, hasAccess]);
 

@@ -43,7 +43,7 @@ export function MessagingProvider({children}: PropsWithChildren) {
   const {data, dataUpdatedAt} = useConversationsQuery();
   const conversations = usePageItems(data);
 
-  useEffect(() => engine.start(), [engine]);
+  useEffect(() => engine.startEngine(), [engine]);
   useEffect(
     () =>
       focusManager.subscribe(

@@ -18,7 +18,7 @@ export function SyncStatusBanner() {
 
   function retryConnection() {
     realtime.connect();
-    void session.synchronize();
+    void session.synchronizeMessages();
   }
 
   return (

@@ -168,7 +168,10 @@ export function MessageList(props: MessageListProps) {
   }
   return syncError ? (
     <Stack flex={1} justify="center">
-      <QueryErrorState error={syncError} onRetry={session.synchronize} />
+      <QueryErrorState
+        error={syncError}
+        onRetry={session.synchronizeMessages}
+      />
     </Stack>
   ) : (
     <ChatSkeleton />

@@ -21,11 +21,11 @@ function useThrottledChatState() {
         onChange();
       });
       const unsubscribe = store.subscribe(() =>
-        renderTask.schedule(Math.max(0, nextRenderAtMs - Date.now())),
+        renderTask.scheduleRun(Math.max(0, nextRenderAtMs - Date.now())),
       );
       return () => {
         unsubscribe();
-        renderTask.cancel();
+        renderTask.cancelRun();
       };
     },
     [store],

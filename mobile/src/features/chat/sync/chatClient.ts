@@ -49,9 +49,9 @@ export function createChatClient(dependencies: ChatDependencies) {
     getSession: (tribeId: string) =>
       sessions.get(tribeId) ?? addSession(tribeId),
     /** `onMarkersRecovered` follows the delivery of read markers that were set while disconnected. */
-    start(onMarkersRecovered?: () => void): Unsubscribe {
+    startClient(onMarkersRecovered?: () => void): Unsubscribe {
       const subscriptions = [
-        outbox.start(),
+        outbox.startOutbox(),
         realtime.subscribeToConnect(
           () =>
             void readMarkers

@@ -29,7 +29,9 @@ export function createChatSession(
   let cacheRestoration: Promise<void> | null = null;
   let openCount = 0;
 
-  store.subscribe(({timeline}) => timeline && saveTask.schedule(SAVE_DELAY_MS));
+  store.subscribe(
+    ({timeline}) => timeline && saveTask.scheduleRun(SAVE_DELAY_MS),
+  );
 
   /** The loader listens for live events from its creation. */
   function ensureSenderLoader() {
@@ -74,7 +76,7 @@ export function createChatSession(
   }
 
   /** Resolves when the chat has caught up, or has failed to and set `syncError`. */
-  async function synchronize() {
+  async function synchronizeMessages() {
     await cacheRestoration;
     await synchronizer?.rejoinAndSync();
   }
@@ -109,7 +111,7 @@ export function createChatSession(
   function stopSession() {
     synchronizer?.stop();
     synchronizer = null;
-    saveTask.flush();
+    saveTask.flushRun();
     clearMemory();
     store.setState(store.getInitialState());
   }
@@ -138,11 +140,11 @@ export function createChatSession(
     ...createHistoryLoader(dependencies, {
       tribeId,
       store,
-      requestSync: synchronize,
+      requestSync: synchronizeMessages,
     }),
     tribeId,
     store,
-    synchronize,
+    synchronizeMessages,
     requestSender,
     sendResponse,
     receiveMessage: (message: TribeMessage) =>
@@ -163,7 +165,7 @@ export function createChatSession(
         );
       }
     },
-    /** Restores the cached messages and listens for live events. Follow it with `synchronize`. */
+    /** Restores the cached messages and listens for live events. Follow it with `synchronizeMessages`. */
     open(): Unsubscribe {
       if (++openCount === 1) {
         startSession();

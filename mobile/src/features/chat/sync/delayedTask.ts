@@ -1,26 +1,26 @@
 import type {Unsubscribe} from '../../../platform/types';
 import type {Clock} from './dependencies';
 
-/** Runs `task` once for any number of `schedule` calls within the delay. */
+/** Runs `task` once for any number of `scheduleRun` calls within the delay. */
 export function createDelayedTask(clock: Clock, task: () => unknown) {
   let cancelTimer: Unsubscribe | null = null;
 
-  function cancel() {
+  function cancelRun() {
     cancelTimer?.();
     cancelTimer = null;
   }
 
   /** Runs the task now if it is scheduled. */
-  function flush() {
+  function flushRun() {
     if (cancelTimer) {
-      cancel();
+      cancelRun();
       task();
     }
   }
 
-  function schedule(delayMs: number) {
-    cancelTimer ??= clock.startTimer(flush, delayMs);
+  function scheduleRun(delayMs: number) {
+    cancelTimer ??= clock.startTimer(flushRun, delayMs);
   }
 
-  return {schedule, flush, cancel};
+  return {scheduleRun, flushRun, cancelRun};
 }

@@ -154,7 +154,7 @@ export function createOutbox(
     if (!(error instanceof ApiError) || error.statusCode >= 500) {
       // The later messages fail too, so that none overtakes this one.
       updateEntries(entry => entry.tribeId === tribeId, {status: 'failed'});
-      retryTask.schedule(getBackoffDelayMs(faultCount++, RETRY_BACKOFF));
+      retryTask.scheduleRun(getBackoffDelayMs(faultCount++, RETRY_BACKOFF));
     } else if (
       error.code === 'rate_limited' &&
       error.details.rule !== 'repeat'
@@ -232,13 +232,13 @@ export function createOutbox(
       });
       resumeSending();
     },
-    start(): Unsubscribe {
+    startOutbox(): Unsubscribe {
       isStarted = true;
       resumeSending();
       const unsubscribe = realtime.subscribeToConnect(resumeSending);
       return () => {
         isStarted = false;
-        retryTask.cancel();
+        retryTask.cancelRun();
         uploadControllers.forEach(controller => controller.abort());
         unsubscribe();
       };

@@ -32,7 +32,7 @@ export function createReadMarkers({
 
   /** Sends every marker that the server has not acknowledged. Resolves to whether there was one. */
   async function flushMarkers() {
-    sendTask.cancel();
+    sendTask.cancelRun();
     const results = await Promise.all(
       [...positions]
         .filter(([tribeId]) => unsentTribeIds.has(tribeId))
@@ -51,7 +51,7 @@ export function createReadMarkers({
       if (sequence > getReadSequence(tribeId)) {
         positions.set(tribeId, {id, sequence});
         unsentTribeIds.add(tribeId);
-        sendTask.schedule(Math.max(0, nextSendAtMs - clock.getTimeMs()));
+        sendTask.scheduleRun(Math.max(0, nextSendAtMs - clock.getTimeMs()));
       }
     },
     /** Call when a chat leaves the screen. The next chat's first marker is then sent without a delay. */

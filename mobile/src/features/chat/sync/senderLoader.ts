@@ -41,7 +41,7 @@ export function createSenderLoader(
 
   function scheduleFetch() {
     if (queuedIds.length > 0 && !stopController.signal.aborted) {
-      fetchTask.schedule(Math.max(0, nextRequestAtMs - clock.getTimeMs()));
+      fetchTask.scheduleRun(Math.max(0, nextRequestAtMs - clock.getTimeMs()));
     }
   }
 
@@ -117,7 +117,7 @@ export function createSenderLoader(
       requestedIds.add(userId);
       if (labelledIds.has(userId)) {
         deferredIds.push(userId);
-        deferralTask.schedule(Math.random() * maxDeferralMs);
+        deferralTask.scheduleRun(Math.random() * maxDeferralMs);
       } else {
         queuedIds.push(userId);
         scheduleFetch();
@@ -125,8 +125,8 @@ export function createSenderLoader(
     },
     stop() {
       stopController.abort();
-      fetchTask.cancel();
-      deferralTask.cancel();
+      fetchTask.cancelRun();
+      deferralTask.cancelRun();
       subscriptions.forEach(unsubscribe => unsubscribe());
     },
   };

@@ -151,8 +151,8 @@ export function createSynchronizer(
         openingRevision ?? (syncError ? null : (timeline?.getCursor() ?? null)),
     }));
     failureCount = syncError ? failureCount + 1 : 0;
-    resyncTask.cancel();
-    resyncTask.schedule(
+    resyncTask.cancelRun();
+    resyncTask.scheduleRun(
       syncError && isRetryableError(syncError)
         ? getBackoffDelayMs(failureCount, {
             initialDelayMs: 1000,
@@ -189,10 +189,10 @@ export function createSynchronizer(
     timeline.recordRevisions(revisions);
     store.publishTimeline();
     if (timeline.getCursor() > previousCursor) {
-      gapTask.cancel();
+      gapTask.cancelRun();
     }
     if (timeline.hasRevisionGap()) {
-      gapTask.schedule(GAP_GRACE_PERIOD_MS * (1 + Math.random()));
+      gapTask.scheduleRun(GAP_GRACE_PERIOD_MS * (1 + Math.random()));
     }
   }
 
@@ -249,8 +249,8 @@ export function createSynchronizer(
     stop() {
       isStopped = true;
       requestController.abort();
-      gapTask.cancel();
-      resyncTask.cancel();
+      gapTask.cancelRun();
+      resyncTask.cancelRun();
       subscriptions.forEach(unsubscribe => unsubscribe());
       // A socket that cannot send this has left every room already.
       realtime.sendEvent('tribe:leave', params).catch(() => {});

@@ -44,14 +44,14 @@ export function useTribeDigests(getReadSequence: (tribeId: string) => number) {
         replaceTribeItem(queryClient, item, applyDigest(item, digest));
       } else if (hasNextPage) {
         // The tribe is on a page that is not loaded; its activity has moved it to the first.
-        refetchTask.schedule(0);
+        refetchTask.scheduleRun(0);
       }
     }
   }
 
   const handleFetchCountChange = useEffectEvent(applyPendingDigests);
   useEffect(() => handleFetchCountChange(), [fetchCount]);
-  useEffect(() => refetchTask.cancel, [refetchTask]);
+  useEffect(() => refetchTask.cancelRun, [refetchTask]);
 
   useServerEvent('tribe:digest', digest => {
     pendingDigestsRef.current.push(digest);
@@ -59,6 +59,6 @@ export function useTribeDigests(getReadSequence: (tribeId: string) => number) {
   });
   useServerEvent('tribe:resync', ({tribeId}) => {
     const tribe = findTribeItem(queryClient, tribeId);
-    refetchTask.schedule(getRefetchDelayMs(tribe?.memberCount));
+    refetchTask.scheduleRun(getRefetchDelayMs(tribe?.memberCount));
   });
 }

@@ -76,7 +76,7 @@ export function createMessagingEngine(dependencies: MessagingDependencies) {
     });
   }
 
-  function start(): Unsubscribe {
+  function startEngine(): Unsubscribe {
     isRunning = true;
     const retryTimer = setInterval(
       retryPendingWork,
@@ -121,7 +121,7 @@ export function createMessagingEngine(dependencies: MessagingDependencies) {
 
   return {
     store,
-    start,
+    startEngine,
     retryPendingWork,
     focusConversation,
     reconcileConversation: (conversation: ConversationPreview) =>
