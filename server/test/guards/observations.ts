@@ -2,6 +2,7 @@ import {connectChatMember, type ChatMember} from '../chatFixtures';
 import {connectRelayClient} from '../conversationFixtures';
 import type {TestUser} from '../fixtures';
 import {suspendUser} from '../safetyFixtures';
+import type {TestSocket} from '../testSocket';
 import type {LeakScenario} from './leakScenario';
 import {
   createOperationSender,
@@ -109,7 +110,7 @@ async function performActivity(
 }
 
 /** Quotes, mentions, reacts to and pins the person. */
-function referToPerson(
+async function referToPerson(
   tribeId: string,
   moderator: ChatMember,
   {
@@ -117,20 +118,30 @@ function referToPerson(
     displayName,
     message: {id: messageId},
   }: LeakScenario['people'][number],
+  viewerSocket: TestSocket,
 ) {
-  return Promise.all([
-    moderator.sendMessage(`Agreed, @${displayName}`, {
-      replyToId: messageId,
-      mentionedUserIds: [userId],
-    }),
-    moderator.socket.sendEvent('tribe:react', {
-      tribeId,
-      messageId,
-      emoji: '👍',
-      isActive: true,
-    }),
-    moderator.socket.sendEvent('tribe:pin', {tribeId, messageId}),
-  ]);
+  const reply = await moderator.sendMessage(`Agreed, @${displayName}`, {
+    replyToId: messageId,
+    mentionedUserIds: [userId],
+  });
+  // A reaction arrives in `tribe:changes` only when its batch has no new message, which both waits ensure.
+  await viewerSocket.waitForEvent('tribe:message', ({messages}) =>
+    messages.some(({id}) => id === reply.id),
+  );
+  const {message} = await moderator.socket.sendEvent('tribe:react', {
+    tribeId,
+    messageId,
+    emoji: '👍',
+    isActive: true,
+  });
+  await viewerSocket.waitForEvent(
+    'tribe:changes',
+    ({messages, skippedRevisions}) =>
+      [...messages.map(({revision}) => revision), ...skippedRevisions].includes(
+        message.revision,
+      ),
+  );
+  await moderator.socket.sendEvent('tribe:pin', {tribeId, messageId});
 }
 
 /** Makes the server send every kind of event to `viewer`, a tribe member, whom it suspends last. */
@@ -142,8 +153,9 @@ export async function collectServerEvents(
   const {tribeId} = ids;
   // Refills the typing limits.
   server.clock.advanceTime(30_000);
-  const connection = await connectRelayClient(viewer);
-  await connection.sendEvent('tribe:join', {tribeId});
+  const listSocket = await connectRelayClient(viewer);
+  const chatSocket = await connectRelayClient(viewer);
+  await chatSocket.sendEvent('tribe:join', {tribeId});
   const moderator = await connectChatMember(callers.moderator, tribeId);
   const {items: members} = await moderator.api.listTribeMembers({
     params: {tribeId},
@@ -153,16 +165,16 @@ export async function collectServerEvents(
   for (const person of people.filter(({userId}) =>
     members.some(member => member.userId === userId),
   )) {
-    await referToPerson(tribeId, moderator, person);
+    await referToPerson(tribeId, moderator, person, chatSocket);
     await performActivity(scenario, person, viewer);
   }
   // Changes are broadcast in order, and a removal leaves a hidden person's message as the latest.
   await moderator.removeMessage(visibleMessage);
-  await connection.waitForEvent(
+  await chatSocket.waitForEvent(
     'tribe:remove',
     ({messageId}) => messageId === visibleMessage.id,
   );
-  await connection.waitForEvent('tribe:digest', ({statusChanges}) =>
+  await listSocket.waitForEvent('tribe:digest', ({statusChanges}) =>
     statusChanges.some(({sequence}) => sequence === visibleMessage.sequence),
   );
 
@@ -170,11 +182,16 @@ export async function collectServerEvents(
     params: {tribeId},
     body: {slowModeSeconds: 10},
   });
+  // Presence is announced by handlers that no acknowledgement waits for.
+  await server.app.socketRouter.waitUntilIdle();
   await suspendUser(callers.admin, subject);
   await suspendUser(callers.admin, viewer);
-  await connection.waitForEvent('session:end');
-  return connection.receivedEvents.map(({name, payload}): Observation => ({
-    source: name,
-    text: JSON.stringify(payload),
-  }));
+  const sockets = [listSocket, chatSocket];
+  await Promise.all(sockets.map(socket => socket.waitForEvent('session:end')));
+  return sockets
+    .flatMap(({receivedEvents}) => receivedEvents)
+    .map(({name, payload}): Observation => ({
+      source: name,
+      text: JSON.stringify(payload),
+    }));
 }
