@@ -1,5 +1,6 @@
 import type {DestinationStream} from 'pino';
 import {createTokenAuthenticator} from './features/auth/authentication';
+import {startSocketRevalidation} from './features/chat/socketRevalidation';
 import type {Config} from './infrastructure/config';
 import type {AppContext} from './infrastructure/context';
 import {createDatabase} from './infrastructure/database/database';
@@ -79,6 +80,8 @@ export async function buildApp({
     router: createRouter(fastify, authenticateToken),
   };
   await registerFeatures(host);
+  const stopRevalidation =
+    redisLink && startSocketRevalidation(context, redisLink);
 
   return {
     ...host,
@@ -100,8 +103,12 @@ export async function buildApp({
       await socketRouter.waitUntilIdle();
       closeTransports();
       await socketRouter.waitUntilIdle();
-      await Promise.all([closeHttpServer(fastify), jobsStopped]);
-      redisLink?.disconnect();
+      await Promise.all([
+        closeHttpServer(fastify),
+        jobsStopped,
+        stopRevalidation?.(),
+      ]);
+      redisLink?.disconnectClients();
       await context.database.close();
     },
   };

@@ -25,7 +25,7 @@ async function startSplitTribe() {
 }
 
 function expectDisconnection({socket}) {
-  return expect.poll(() => socket.connected, {timeout: 40_000}).toBe(false);
+  return expect.poll(() => socket.connected).toBe(false);
 }
 
 describe.runIf(REDIS_URL)('across two instances', () => {
@@ -149,7 +149,9 @@ describe.runIf(REDIS_URL)('across two instances', () => {
       });
       restoreRedis();
 
-      await expectDisconnection(bannedMember.socket);
+      for (const {socket} of [bannedMember, member, owner]) {
+        await expectDisconnection(socket);
+      }
       await expect(
         connectChatMember(bannedMember, tribeId, second.url),
       ).rejects.toMatchObject({code: 'forbidden'});

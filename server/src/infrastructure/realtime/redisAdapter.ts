@@ -42,18 +42,21 @@ async function connectClients({logger}: AppContext, redisUrl: string) {
   return clients;
 }
 
-/** Replaces a connection that has gone silent without closing. Returns the interval's timer. */
-function startHeartbeat(client: Redis) {
+const isEveryClientReady = (clients: readonly Redis[]) =>
+  clients.every(({status}) => status === 'ready');
+
+/** Replaces both connections when one has gone silent without closing, so that an outage ends only once. */
+function startHeartbeat(clients: readonly Redis[]) {
   let isPingPending = false;
   return setInterval(() => {
-    if (client.status !== 'ready') {
+    if (!isEveryClientReady(clients)) {
       return;
     }
     if (isPingPending) {
-      client.disconnect(true);
+      clients.forEach(client => client.disconnect(true));
     } else {
       isPingPending = true;
-      void Promise.allSettled([client.ping()]).then(
+      void Promise.allSettled(clients.map(client => client.ping())).then(
         () => (isPingPending = false),
       );
     }
@@ -92,7 +95,7 @@ export async function attachRedisAdapter(
   const {io} = context.realtime;
   const clients = await connectClients(context, redisUrl);
   const [publisher, subscriber] = clients;
-  const isConnected = () => clients.every(({status}) => status === 'ready');
+  const isConnected = () => isEveryClientReady(clients);
   installAdapter(context, publisher, subscriber);
   // Commands complete in order, so the adapter's subscriptions are active after this.
   await subscriber.ping();
@@ -110,11 +113,11 @@ export async function attachRedisAdapter(
     });
   }
 
-  const heartbeatTimers = clients.map(startHeartbeat);
+  const heartbeatTimer = startHeartbeat(clients);
   return {
     isConnected,
-    disconnect() {
-      heartbeatTimers.forEach(timer => clearInterval(timer));
+    disconnectClients() {
+      clearInterval(heartbeatTimer);
       clients.forEach(client => client.disconnect());
     },
   };

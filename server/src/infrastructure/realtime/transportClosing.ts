@@ -6,7 +6,7 @@ const RECONNECT_DELAY_MS = 1000;
 const RECONNECT_SPACING_MS = 2;
 
 /** Closing the transport, unlike disconnecting the socket, makes any Socket.IO client reconnect by itself. */
-function closeTransport(connection: ServerSocket['conn']) {
+export function closeTransport(connection: ServerSocket['conn']) {
   const {socket: tcpSocket} = connection.request;
   connection.close(true);
   // A phone without signal never completes the closing handshake, for which `ws` would wait 30 s.
