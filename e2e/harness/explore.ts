@@ -1,5 +1,8 @@
 import {expect, type Page} from '@playwright/test';
 
+/** The gesture handler discards the velocity after a pause of 40 ms or more. */
+const VELOCITY_RESET_MS = 100;
+
 /** Only the top card is exposed to assistive technology. Its name is "Ines, 27". */
 export function getTopCard(page: Page, displayName = '.+') {
   return page.getByRole('group', {name: new RegExp(`^${displayName}, \\d+$`)});
@@ -9,13 +12,16 @@ export async function expectTopCard(page: Page, displayName: string) {
   await expect(getTopCard(page, displayName)).toBeVisible();
 }
 
-/** Presses on the top card's photo and moves sideways, without releasing. */
+/** Presses on the top card's photo and moves sideways to a standstill, so that only `distance` decides a swipe. */
 export async function dragTopCard(page: Page, distance: number) {
   const position = {x: 175, y: 100};
   await getTopCard(page).hover({position});
   const {x, y} = (await getTopCard(page).boundingBox())!;
   await page.mouse.down();
-  await page.mouse.move(x + position.x + distance, y + position.y, {steps: 12});
+  const endX = x + position.x + distance;
+  await page.mouse.move(endX, y + position.y, {steps: 12});
+  await page.waitForTimeout(VELOCITY_RESET_MS);
+  await page.mouse.move(endX + Math.sign(distance), y + position.y);
 }
 
 export async function swipeTopCard(page: Page, distance: number) {

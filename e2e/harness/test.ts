@@ -13,11 +13,16 @@ import {
   startBuiltPreview,
 } from '@samewhere/dev/preview/previewServer';
 import type {Fixtures, TestUser} from '@samewhere/server/test/fixtures';
+import {findFreePort} from '@samewhere/server/test/freePort';
 import {
   startTestServer,
   type TestServer,
 } from '@samewhere/server/test/testServer';
-import {acceptRequest, installNetworkControl} from './network';
+import {
+  acceptRequest,
+  installNetworkControl,
+  waitForSocketHandshake,
+} from './network';
 import {createErrorCollector} from './pageErrors';
 
 type SignedInUser = Pick<TestUser, 'userId' | 'getAccessToken'>;
@@ -31,7 +36,7 @@ interface OpenAppOptions extends BrowserContextOptions {
 interface TestFixtures {
   fixtures: Fixtures;
   pageErrors: ReturnType<typeof createErrorCollector>;
-  /** Starts the app on a new phone, which has its own storage and network. */
+  /** Starts the app on a new phone, which has its own storage and network. A signed-in phone receives every later event. */
   openApp(options?: OpenAppOptions): Promise<Page>;
 }
 
@@ -64,7 +69,7 @@ async function emulateSafeArea(page: Page) {
 export const test = baseTest.extend<TestFixtures, {server: TestServer}>({
   server: [
     async ({}, provide) => {
-      const previewUrl = await allocatePreviewUrl();
+      const previewUrl = await allocatePreviewUrl(await findFreePort());
       const appleIssuer = await startAppleIssuer();
       const server = await startTestServer({
         appleClient: appleIssuer.client,
@@ -109,7 +114,12 @@ export const test = baseTest.extend<TestFixtures, {server: TestServer}>({
         await setLaunchSession(page, user);
       }
       const query = deepLink ? `?link=${encodeURIComponent(deepLink)}` : '';
-      await page.goto(`${publicUrl}/${query}`);
+      await Promise.all([
+        user && waitForSocketHandshake(page),
+        page.goto(`${publicUrl}/${query}`),
+      ]);
+      // A new socket joins its rooms after the handshake.
+      await server.app.socketRouter.waitUntilIdle();
       return page;
     });
     await Promise.all(contexts.map(context => context.close()));

@@ -178,15 +178,18 @@ describe('sync', () => {
 
   test('fetches a lost broadcast when a later one reveals the gap', async () => {
     const {ines, device, listTexts} = await createChat();
-    device.faults.droppedEventCount = 2;
-    await ines.sendMessage('Lost with its digest');
-    await expect.poll(() => device.faults.droppedEventCount).toBe(0);
+    device.faults.droppedEventCount = Infinity;
+    const messages = [await ines.sendMessage('Lost')];
+    await expect
+      .poll(() => [...device.droppedPayloads])
+      .toContainEqual(expect.objectContaining({messages}));
+    device.faults.droppedEventCount = 0;
     await ines.sendMessage('Received');
     await expect.poll(listTexts).toEqual(['Received']);
 
     device.clock.advanceTime(3000);
 
-    await expect.poll(listTexts).toEqual(['Lost with its digest', 'Received']);
+    await expect.poll(listTexts).toEqual(['Lost', 'Received']);
   });
 
   test.each(['block', 'suspension'])(

@@ -3,6 +3,7 @@ import {RESYNC_INTERVAL_MS} from '@samewhere/mobile/src/features/chat/sync/synch
 import {NetworkError} from '@samewhere/mobile/src/services/api/NetworkError';
 import {createChatTribe} from '@samewhere/server/test/chatFixtures';
 import {startSuiteServer} from '@samewhere/server/test/suiteServer';
+import {WAIT_TIMEOUT_MS} from '@samewhere/server/test/waitTimeout';
 import fc from 'fast-check';
 import {expect, test, vi} from 'vitest';
 import {startChatDevice} from './chatDevice';
@@ -183,7 +184,7 @@ function assertSentOnceInOrder(device, sentMessages) {
 
 test(
   "every client ends with the server's view for its user after random actions and faults",
-  {timeout: RUN_COUNT * 15_000},
+  {timeout: RUN_COUNT * WAIT_TIMEOUT_MS},
   async () => {
     const property = fc.asyncProperty(
       fc.array(stepArbitrary, {minLength: 40, maxLength: 100}),
@@ -218,7 +219,8 @@ test(
                 devices.map(device => assertConverged(device, tribeId)),
               );
             },
-            {timeout: 15_000},
+            // A shorter interval would reach the request limit before the timeout.
+            {timeout: WAIT_TIMEOUT_MS, interval: 200},
           );
           devices.forEach((device, index) =>
             assertSentOnceInOrder(device, sentMessages[index]),

@@ -53,7 +53,7 @@ export async function startChatDevice(
   };
   const requestLog: (ClientEventName | 'http' | 'upload')[] = [];
 
-  const droppedPayloads = new WeakSet<object>();
+  const droppedPayloads = new Set<object>();
 
   /** Decides once per event, however many listeners it has. */
   function isEventDropped(payload: object) {
@@ -138,6 +138,7 @@ export async function startChatDevice(
     clock,
     faults,
     requestLog,
+    droppedPayloads,
     stopDevice,
     get client() {
       return app.client;

@@ -6,6 +6,7 @@ import {loadSodium} from '@samewhere/mobile/src/features/conversations/crypto/lo
 import {HISTORY_PAGE_SIZE} from '@samewhere/mobile/src/features/conversations/engine/history';
 import {createHistoryRows} from '@samewhere/mobile/src/features/conversations/engine/historyRows';
 import {startSuiteServer} from '@samewhere/server/test/suiteServer';
+import {WAIT_TIMEOUT_MS} from '@samewhere/server/test/waitTimeout';
 import {expect, test, vi} from 'vitest';
 import {
   expectHistory,
@@ -24,7 +25,7 @@ const readKeys = device =>
 async function injectEnvelope(device, envelope) {
   const receipts = await server.context.realtime.io
     .to(`user:${device.userId}`)
-    .timeout(15_000)
+    .timeout(WAIT_TIMEOUT_MS)
     .emitWithAck('dm:deliver', envelope);
   return receipts[0];
 }

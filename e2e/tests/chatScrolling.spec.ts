@@ -2,6 +2,7 @@ import {
   createChatTribe,
   postNumberedMessages,
 } from '@samewhere/server/test/chatFixtures';
+import {WAIT_TIMEOUT_MS} from '@samewhere/server/test/waitTimeout';
 import {expect, test} from '../harness';
 import {getChatText, openTribeChat} from '../harness/tribes';
 
@@ -36,7 +37,7 @@ test('a reply jumps to an unloaded source, and the unread and latest buttons lea
     await expect(getChatText(page, /^Message 1[6-9]\d$/).first()).toBeVisible({
       timeout: 100,
     });
-  }).toPass({intervals: [50], timeout: 30_000});
+  }).toPass({intervals: [50], timeout: WAIT_TIMEOUT_MS});
   await latestButton.click();
   await expect(getChatText(page, 'Meanwhile')).toBeInViewport();
   await expect(latestButton).toBeHidden();
@@ -68,7 +69,7 @@ test('the list follows a burst, and neither older nor newer messages move it onc
       ratio: 1,
       timeout: 200,
     });
-  }).toPass({intervals: [50], timeout: 30_000});
+  }).toPass({intervals: [50], timeout: WAIT_TIMEOUT_MS});
   await anchor.hover();
   const initialBox = await anchor.boundingBox();
 

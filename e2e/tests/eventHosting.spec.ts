@@ -16,6 +16,7 @@ import {
   fillEventLogistics,
   openHostedEvents,
 } from '../harness/events';
+import {getAdminWithEmptyQueues} from '../harness/safety';
 
 async function openReviewCard(page: Page, title: string | RegExp) {
   await selectTab(page, 'You');
@@ -34,6 +35,7 @@ test('acceptance check 3: an approved event is listed with a tribe that its host
   fixtures,
   openApp,
 }) => {
+  const admin = await getAdminWithEmptyQueues(fixtures);
   const {host, guest} = await createCityUsers(server);
   const page = await openApp({user: host, timezoneId: 'America/Los_Angeles'});
   await getButton(page, 'New event').click();
@@ -53,7 +55,7 @@ test('acceptance check 3: an approved event is listed with a tribe that its host
   await getButton(page, 'Submit for review').click();
   await expect(page.getByText('Pending review')).toBeVisible();
 
-  const adminPage = await openApp({user: await fixtures.getAdmin()});
+  const adminPage = await openApp({user: admin});
   const card = await openReviewCard(adminPage, 'Clay & Coffee Morning');
   await card.getByRole('button', {name: 'Approve'}).click();
   await expect(card).toBeHidden();
@@ -78,11 +80,12 @@ test('a host resubmits after a rejection, and the admin must read a late change 
   fixtures,
   openApp,
 }) => {
+  const admin = await getAdminWithEmptyQueues(fixtures);
   const host = await fixtures.createUser();
   const event = await fixtures.createPendingEvent({host, title: 'Open Mic'});
   const [page, adminPage] = await Promise.all([
     openApp({user: host}),
-    openApp({user: await fixtures.getAdmin()}),
+    openApp({user: admin}),
   ]);
   await openHostedEvents(page);
   const card = await openReviewCard(adminPage, 'Open Mic');

@@ -6,53 +6,43 @@ import {createTestDeployment} from '../test/processFixtures';
 
 const GEONAMES_LINE =
   '2735943\tPorto\tPorto\tOporto\t41.14961\t-8.61099\tP\tPPLA\tPT\t\t17\t\t\t\t249633\t\t93\tEurope/Lisbon\t2019-09-05\n';
-// Every command starts npm and compiles the source.
-const TEST_OPTIONS = {timeout: 180_000};
 
-test(
-  'grants the role before the first sign-in, and revokes it from a live session',
-  TEST_OPTIONS,
-  async () => {
-    const {startInstance, runAdminCommand} = await createTestDeployment();
+test('grants the role before the first sign-in, and revokes it from a live session', async () => {
+  const {startInstance, runAdminCommand} = await createTestDeployment();
 
-    const [server, output] = await Promise.all([
-      startInstance(),
-      runAdminCommand('grant', ' Ines@Example.com'),
-    ]);
-    expect(output).toBe(
-      'ines@example.com had no account. It is an admin from its first sign-in.',
-    );
-    const {api} = await signInByEmail(server, 'ines@example.com');
-    expect(await api.listReports()).toMatchObject({items: []});
+  const [server, output] = await Promise.all([
+    startInstance(),
+    runAdminCommand('grant', ' Ines@Example.com'),
+  ]);
+  expect(output).toBe(
+    'ines@example.com had no account. It is an admin from its first sign-in.',
+  );
+  const {api} = await signInByEmail(server, 'ines@example.com');
+  expect(await api.listReports()).toMatchObject({items: []});
 
-    expect(await runAdminCommand('revoke', 'ines@example.com')).toBe(
-      'ines@example.com is no longer an admin.',
-    );
-    await expect(api.listReports()).rejects.toMatchObject({code: 'forbidden'});
-  },
-);
+  expect(await runAdminCommand('revoke', 'ines@example.com')).toBe(
+    'ines@example.com is no longer an admin.',
+  );
+  await expect(api.listReports()).rejects.toMatchObject({code: 'forbidden'});
+});
 
-test(
-  'adds imported cities to a running server and keeps the existing ones',
-  TEST_OPTIONS,
-  async () => {
-    const {variables, startInstance, runAdminCommand} =
-      await createTestDeployment();
-    const {anonymousApi} = await startInstance();
-    const dumpPath = path.join(variables.MEDIA_DIRECTORY, 'cities.txt');
-    await writeFile(dumpPath, GEONAMES_LINE);
+test('adds imported cities to a running server and keeps the existing ones', async () => {
+  const {variables, startInstance, runAdminCommand} =
+    await createTestDeployment();
+  const {anonymousApi} = await startInstance();
+  const dumpPath = path.join(variables.MEDIA_DIRECTORY, 'cities.txt');
+  await writeFile(dumpPath, GEONAMES_LINE);
 
-    expect(await runAdminCommand('import-cities', dumpPath)).toMatch(
-      /^Imported 1 /,
-    );
+  expect(await runAdminCommand('import-cities', dumpPath)).toMatch(
+    /^Imported 1 /,
+  );
 
-    for (const name of ['Porto', 'Lisbon']) {
-      expect(
-        await anonymousApi.searchCities({query: {query: name}}),
-      ).toMatchObject({items: [{name, country: 'Portugal'}]});
-    }
-  },
-);
+  for (const name of ['Porto', 'Lisbon']) {
+    expect(
+      await anonymousApi.searchCities({query: {query: name}}),
+    ).toMatchObject({items: [{name, country: 'Portugal'}]});
+  }
+});
 
 test.each([
   [['promote', 'ines@example.com'], 'Usage:'],
@@ -63,7 +53,6 @@ test.each([
   ],
 ])(
   'exits with status 1 and the cause for %j',
-  TEST_OPTIONS,
   async (args, expectedMessage) => {
     const {runAdminCommand} = await createTestDeployment();
 

@@ -36,7 +36,7 @@ export async function createTestEnvironment(
   createDatabase = createTestDatabase,
 ) {
   const {databaseUrl, dropDatabase} = await createDatabase();
-  const inbox = await startMailInbox();
+  const inbox = await startMailInbox({port: await findFreePort()});
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'samewhere-media-'));
   const port = await findFreePort();
   return {

@@ -9,10 +9,9 @@ import {
   type ServerEventPayload,
 } from '@samewhere/contract';
 import {io} from 'socket.io-client';
+import {WAIT_TIMEOUT_MS} from './waitTimeout';
 
 export type TestSocket = Awaited<ReturnType<typeof connectTestSocket>>;
-
-const TIMEOUT_MS = 15_000;
 
 /** Opens a real socket that records every event. Rejects with an `ApiError` when the handshake is refused. */
 export async function connectTestSocket(serverUrl: string, token: string) {
@@ -49,7 +48,9 @@ export async function connectTestSocket(serverUrl: string, token: string) {
       payload: ClientEventInput<Name>,
     ) {
       return unwrapAcknowledgement<ClientEventResult<Name>>(
-        await socket.timeout(TIMEOUT_MS).emitWithAck<string>(name, payload),
+        await socket
+          .timeout(WAIT_TIMEOUT_MS)
+          .emitWithAck<string>(name, payload),
       );
     },
     /** Resolves to the first matching payload, which may have arrived already. */
@@ -61,9 +62,11 @@ export async function connectTestSocket(serverUrl: string, token: string) {
         const timer = setTimeout(
           () =>
             reject(
-              new Error(`no matching ${name} event within ${TIMEOUT_MS} ms`),
+              new Error(
+                `no matching ${name} event within ${WAIT_TIMEOUT_MS} ms`,
+              ),
             ),
-          TIMEOUT_MS,
+          WAIT_TIMEOUT_MS,
         );
         function checkEvents() {
           const payload = listPayloads(name).find(isMatch);

@@ -16,8 +16,6 @@ import {TRIBES} from './content/tribes';
 import {createScriptedPhones} from './phones/scriptedPhones';
 import {seedDemo} from './seed/seedDemo';
 
-const SEED_TIMEOUT_MS = 180_000;
-
 const server = await startSuiteServer({environment: {LOG_LEVEL: 'warn'}});
 const {database} = server;
 
@@ -57,7 +55,7 @@ beforeAll(async () => {
     sql`ALTER TABLE demo_progress DROP CONSTRAINT interruption`,
   );
   expect((await seedDemo(server.app)).refusals).toEqual([]);
-}, SEED_TIMEOUT_MS);
+});
 
 test('creates everything once when it is interrupted, resumed and run again', async () => {
   const threads = [...EVENTS, ...TRIBES].flatMap(
@@ -188,23 +186,19 @@ test('a scripted phone keeps its key across restarts, and stays off once another
   expect(await getPublicKey()).toBe(publicKey);
 });
 
-test(
-  'schedules ended events again a week later, and skips the steps of a suspended person',
-  async () => {
-    const {id: userId} = await (await signIn('nico')).getAccount();
-    await (
-      await signIn('marta')
-    ).suspendUser({params: {userId}, body: {reason: 'Spam'}});
-    server.clock.advanceTime(8 * DAY_MS);
+test('schedules ended events again a week later, and skips the steps of a suspended person', async () => {
+  const {id: userId} = await (await signIn('nico')).getAccount();
+  await (
+    await signIn('marta')
+  ).suspendUser({params: {userId}, body: {reason: 'Spam'}});
+  server.clock.advanceTime(8 * DAY_MS);
 
-    const {refusals} = await seedDemo(server.app);
+  const {refusals} = await seedDemo(server.app);
 
-    const events = await listEvents(await signIn('maya'));
-    expect(refusals).not.toEqual([]);
-    expect(new Set(events.map(event => event.categoryId))).toEqual(
-      new Set(CATEGORY_IDS),
-    );
-    expect(new Set(events.map(event => event.title)).size).toBe(events.length);
-  },
-  SEED_TIMEOUT_MS,
-);
+  const events = await listEvents(await signIn('maya'));
+  expect(refusals).not.toEqual([]);
+  expect(new Set(events.map(event => event.categoryId))).toEqual(
+    new Set(CATEGORY_IDS),
+  );
+  expect(new Set(events.map(event => event.title)).size).toBe(events.length);
+});

@@ -85,6 +85,6 @@ test('purges expired codes, nonces, sessions and unattached uploads on its own t
   onTestFinished(server.app.jobRunner.stopPolling);
 
   await expect
-    .poll(countRecords, {interval: 250, timeout: 40_000})
+    .poll(countRecords, {interval: 250})
     .toEqual({codes: 0, nonces: 0, sessions: 0, uploads: 0, files: 0});
 });

@@ -16,38 +16,34 @@ afterEach(() => vi.useRealTimers());
 const runTasks = (count, runTask) =>
   pLimit(100).map(Array.from({length: count}).keys(), runTask);
 
-test(
-  'lets 500 people behind one address sign in, join an event and chat',
-  {timeout: 180_000},
-  async () => {
-    const host = await fixtures.createUser();
-    const {id: eventId, tribeId} = await fixtures.createApprovedEvent({host});
-    const reader = await connectChatMember(host, tribeId);
+test('lets 500 people behind one address sign in, join an event and chat', async () => {
+  const host = await fixtures.createUser();
+  const {id: eventId, tribeId} = await fixtures.createApprovedEvent({host});
+  const reader = await connectChatMember(host, tribeId);
 
-    const connections = await runTasks(500, async () => {
-      const {api, connectSocket} = await signInByEmail(server);
-      await api.saveProfile({body: PROFILE_INPUT});
-      await api.joinEvent({params: {eventId}, body: {intent: 'friends'}});
-      return connectSocket();
-    });
-    await Promise.all(
-      connections.map(({sendEvent}) =>
-        sendEvent('tribe:message', {
-          tribeId,
-          clientMessageId: randomUUID(),
-          text: 'Hello!',
-        }),
-      ),
-    );
+  const connections = await runTasks(500, async () => {
+    const {api, connectSocket} = await signInByEmail(server);
+    await api.saveProfile({body: PROFILE_INPUT});
+    await api.joinEvent({params: {eventId}, body: {intent: 'friends'}});
+    return connectSocket();
+  });
+  await Promise.all(
+    connections.map(({sendEvent}) =>
+      sendEvent('tribe:message', {
+        tribeId,
+        clientMessageId: randomUUID(),
+        text: 'Hello!',
+      }),
+    ),
+  );
 
-    await expect
-      .poll(
-        () =>
-          new Set(reader.listLiveMessages().map(({senderId}) => senderId)).size,
-      )
-      .toBe(500);
-  },
-);
+  await expect
+    .poll(
+      () =>
+        new Set(reader.listLiveMessages().map(({senderId}) => senderId)).size,
+    )
+    .toBe(500);
+});
 
 test("refuses a user's 1,201st request in a minute with Retry-After, and serves another user at that address", async () => {
   const [user, otherUser] = await fixtures.createUsers(2);

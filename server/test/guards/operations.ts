@@ -9,6 +9,7 @@ import {
 import {z} from 'zod';
 import {createPhotoFile} from '../mediaFiles';
 import {connectTestSocket, type TestSocket} from '../testSocket';
+import {WAIT_TIMEOUT_MS} from '../waitTimeout';
 
 type InputPart = 'params' | 'query' | 'body' | 'form' | 'file' | 'payload';
 
@@ -149,7 +150,7 @@ export function createOperationSender(
         );
       }
       return await connection.socket
-        .timeout(15_000)
+        .timeout(WAIT_TIMEOUT_MS)
         .emitWithAck(eventName, payload);
     } catch (error) {
       if (error instanceof ApiError) {

@@ -220,7 +220,7 @@ test('signs in 500 people behind one IP address, and refuses its 2,501st code of
     code: 'rate_limited',
     details: {rule: 'hourly_ip_address_codes'},
   });
-}, 180_000);
+});
 
 test('answers 503 while SMTP is down, using no allowance and keeping the previous code live', async () => {
   const ownServer = await startTestServer();

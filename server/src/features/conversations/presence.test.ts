@@ -25,6 +25,9 @@ async function createRequest() {
       }),
     /** Connects and disconnects the recipient, and returns what the sender learned from it. */
     async observeRecipientVisit() {
+      // Events of earlier connections precede this acknowledgement.
+      await server.app.socketRouter.waitUntilIdle();
+      await senderClient.listOnlineUserIds();
       senderClient.receivedEvents.length = 0;
       const socketCount = countSockets();
       const {socket} = await connectRelayClient(recipient);

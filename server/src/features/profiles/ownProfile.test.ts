@@ -190,7 +190,11 @@ test("refreshes a peer's conversations when the public key changes", async () =>
 
   await user.api.registerPublicKey({body: {publicKey}});
 
-  expect(await socket.waitForEvent('cache:invalidate')).toEqual({
+  expect(
+    await socket.waitForEvent('cache:invalidate', ({resources}) =>
+      resources.includes('conversations'),
+    ),
+  ).toEqual({
     resources: ['conversations'],
   });
   expect((await user.api.getAccount()).profile.publicKey).toBe(publicKey);

@@ -147,13 +147,11 @@ test('removes the partial file when the client aborts', async () => {
   const previousFiles = await listFiles();
   const request = startUpload();
   request.write(video);
-  await expect
-    .poll(listFiles, {timeout: 10_000})
-    .toHaveLength(previousFiles.length + 1);
+  await expect.poll(listFiles).toHaveLength(previousFiles.length + 1);
 
   request.destroy();
 
-  await expect.poll(listFiles, {timeout: 10_000}).toEqual(previousFiles);
+  await expect.poll(listFiles).toEqual(previousFiles);
 });
 
 test('limits the rate of one account with the time to wait', async () => {
