@@ -1,4 +1,5 @@
 import type {MessageContent, ServerEventPayload} from '@samewhere/contract';
+import {ensureAccountKeys} from '@samewhere/mobile/src/features/conversations/crypto/accountKeys';
 import {loadSodium} from '@samewhere/mobile/src/features/conversations/crypto/loadSodium';
 import {createMessagingEngine} from '@samewhere/mobile/src/features/conversations/engine/messagingEngine';
 import {getDeliveryState} from '@samewhere/mobile/src/features/conversations/engine/records';
@@ -7,7 +8,8 @@ import {createAccountSession} from '@samewhere/mobile/src/services/session/accou
 import {createMemoryStorage} from '@samewhere/mobile/test/memoryStorage';
 import type {TestUser} from '@samewhere/server/test/fixtures';
 import type {TestServer} from '@samewhere/server/test/testServer';
-import {expect, onTestFinished} from 'vitest';
+import {WAIT_TIMEOUT_MS} from '@samewhere/server/test/waitTimeout';
+import {assert, expect, onTestFinished} from 'vitest';
 
 type Peer = Pick<TestUser, 'userId'>;
 
@@ -88,6 +90,16 @@ export async function startMessagingDevice(
     reportedErrors,
     getRecord,
     setOnline,
+    readKeys: async () =>
+      ensureAccountKeys(await loadSodium(), storage.secureStorage, userId),
+    /** Acts as a dishonest relay. Returns the device's receipt. */
+    async injectEnvelope(envelope: ServerEventPayload<'dm:deliver'>) {
+      const receipts = await server.context.realtime.io
+        .to(`user:${userId}`)
+        .timeout(WAIT_TIMEOUT_MS)
+        .emitWithAck('dm:deliver', envelope);
+      return receipts[0];
+    },
     stopApp() {
       stopEngine();
       return setOnline(false);
@@ -131,6 +143,15 @@ export async function startAttendeeDevices(server: TestServer, count = 2) {
   ]);
   await fixtures.joinEvent(users, event.id);
   return Promise.all(users.map(user => startMessagingDevice(server, user)));
+}
+
+/** Like `startAttendeeDevices`, after the first device has sent "hi" to the second. */
+export async function startDeviceConversation(server: TestServer, count = 2) {
+  const devices = await startAttendeeDevices(server, count);
+  const [sender, recipient] = devices;
+  assert(sender && recipient);
+  await sender.sendMessage(recipient, 'hi');
+  return devices;
 }
 
 export function expectHistory(

@@ -1,11 +1,5 @@
 import {dumpServerRecords} from '@samewhere/server/test/conversationFixtures';
-import {
-  expect,
-  goOffline,
-  goOnline,
-  pickDateTime,
-  test as baseTest,
-} from '../harness';
+import {expect, goOffline, goOnline} from '../harness';
 import {
   getButton,
   getComposer,
@@ -13,57 +7,15 @@ import {
   sendComposerText,
 } from '../harness/controls';
 import {
-  autoHideNotifications,
   getMessage,
   openConversation,
   selectMenuAction,
-  waitForPublicKey,
 } from '../harness/conversations';
 import {expectTopCard, getTopCard} from '../harness/explore';
+import {test} from '../harness/pairTest';
 
 const SENT_CAPTION = /^Sent \d/;
 const SENDING_CAPTION = "Sending when you're both online";
-
-/** Maya and Ines go to one event as activity partners, each with the app open. */
-const test = baseTest.extend({
-  async pair({fixtures, openApp}, provide) {
-    const cityId = await fixtures.createCity();
-    const [maya, ines, kofi] = await Promise.all(
-      ['Maya', 'Ines', 'Kofi'].map(displayName =>
-        fixtures.createUser({
-          displayName,
-          cityId,
-          modes: {social: true, romantic: true},
-        }),
-      ),
-    );
-    const event = await fixtures.createApprovedEvent({
-      host: kofi,
-      title: 'Sunrise Ridge Hike',
-      categoryId: 'outdoor',
-    });
-    await fixtures.joinEvent(
-      [maya, ines],
-      event.id,
-      'activity_partners',
-      'Steady pace, lots of photo stops.',
-    );
-    await fixtures.joinEvent([kofi], event.id);
-    const [mayaPage, inesPage] = await Promise.all([
-      openApp({user: maya}),
-      openApp({user: ines}),
-    ]);
-    await Promise.all([
-      ...[maya, ines].map(waitForPublicKey),
-      ...[mayaPage, inesPage].map(autoHideNotifications),
-    ]);
-    async function connectPair(mode = 'social') {
-      await maya.api.createConnection({body: {userId: ines.userId, mode}});
-      await ines.api.createConnection({body: {userId: maya.userId, mode}});
-    }
-    await provide({maya, ines, mayaPage, inesPage, connectPair});
-  },
-});
 
 async function openAttendees(page) {
   await selectTab(page, 'Events');
@@ -212,89 +164,6 @@ test('acceptance check 10: a block hides both people and stops messages, and a r
     await expect(getButton(page, 'Message Kofi')).toBeVisible();
     await expect(getButton(page, `Message ${hiddenName}`)).toBeHidden();
   }
-});
-
-test('sends an edited opener as a request, and a decline stays silent', async ({
-  pair: {mayaPage, inesPage},
-}) => {
-  await selectTab(mayaPage, 'Explore');
-  await getButton(mayaPage, /^Connect/).click();
-  const messageField = mayaPage.getByRole('textbox', {name: 'Your message'});
-  await mayaPage
-    .getByRole('radio', {name: /Steady pace, lots of photo stops/})
-    .click();
-  await expect(messageField).toHaveValue(/^“Steady pace/);
-  await getButton(mayaPage, 'More ideas').click();
-  await mayaPage.getByRole('radio', {name: /regular partner/}).click();
-  await messageField.fill(`${await messageField.inputValue()} ☕`);
-  await getButton(mayaPage, 'Connect and send').click();
-
-  await selectTab(inesPage, 'Messages');
-  await expect(
-    getButton(
-      inesPage,
-      /Maya.*Activity partners.*Sunrise Ridge Hike.*How often do you get out\? ☕/,
-    ),
-  ).toBeVisible();
-  await getButton(inesPage, 'Decline').click();
-  await expect(inesPage.getByText('No messages yet')).toBeVisible();
-
-  await openConversation(mayaPage, 'Ines');
-  await sendComposerText(mayaPage, 'Still keen?');
-  await expect(mayaPage.getByText(SENDING_CAPTION)).toBeVisible();
-  await expect(getButton(mayaPage, /Ines.*Request sent/)).toBeVisible();
-});
-
-test('pins a plan on both phones after a counter-proposal is accepted', async ({
-  pair: {mayaPage, inesPage},
-}) => {
-  await selectTab(mayaPage, 'Explore');
-  await getButton(mayaPage, /^Connect/).click();
-  await selectTab(mayaPage, 'Propose a plan');
-  await getButton(mayaPage, 'Connect and send plan').click();
-  await expect(mayaPage.getByText('Say where to meet.')).toBeVisible();
-  await mayaPage
-    .getByRole('textbox', {name: 'Meeting point'})
-    .fill('North gate');
-  await getButton(mayaPage, 'Connect and send plan').click();
-
-  await selectTab(inesPage, 'Messages');
-  await getButton(inesPage, 'Accept').click();
-  await getButton(inesPage, /Maya.*1 unread/).click();
-  await getButton(inesPage, 'Suggest a change').click();
-  await pickDateTime(getButton(inesPage, /^Time/), '18:45');
-  await inesPage
-    .getByRole('textbox', {name: 'Meeting point'})
-    .fill('Coffee kiosk');
-  await getButton(inesPage, 'Send suggestion').click();
-
-  await openConversation(mayaPage, 'Ines');
-  await expect(mayaPage.getByText('Earlier suggestion')).toBeVisible();
-  await getButton(mayaPage, 'Accept plan').click();
-  for (const page of [mayaPage, inesPage]) {
-    await expect(page.getByTestId('accepted-plan')).toContainText(
-      /18:45.*Coffee kiosk/,
-    );
-  }
-});
-
-test('offers Romantic openers after a match, and an unmatch ends the conversation', async ({
-  pair: {mayaPage, inesPage, connectPair},
-}) => {
-  await connectPair('romantic');
-  await openConversation(mayaPage, 'Ines');
-  await getButton(mayaPage, /^Glad it's mutual/).click();
-  await getButton(mayaPage, 'Send').click();
-  await openConversation(inesPage, 'Maya');
-  await expect(getMessage(inesPage, /^Maya: Glad it's mutual/)).toBeVisible();
-
-  await selectMenuAction(inesPage, 'Unmatch');
-  await getButton(inesPage, 'Unmatch').click();
-
-  await expect(inesPage.getByText('No messages yet')).toBeVisible();
-  await expect(
-    mayaPage.getByText("This person isn't available."),
-  ).toBeVisible();
 });
 
 test('asks before resending to a reinstalled phone, whose safety number is new', async ({

@@ -77,3 +77,8 @@ export function countAttendances({database}: TestServer, eventId: string) {
     sql`SELECT FROM attendances WHERE event_id = ${eventId}`,
   );
 }
+
+export async function findQueueEntry(admin: TestUser, event: {id: string}) {
+  const {items} = await admin.api.listPendingEvents({query: {limit: 100}});
+  return items.find(({id}) => id === event.id);
+}

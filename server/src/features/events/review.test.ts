@@ -3,25 +3,16 @@ import {describe, expect, test} from 'vitest';
 import {
   createCityUsers,
   editEvent,
+  findQueueEntry,
   listEventNotifications,
 } from '../../../test/eventFixtures';
-import {uploadPhoto} from '../../../test/mediaFiles';
-import {
-  buildEventRequest,
-  fetchStatusCode,
-  listOutcomes,
-} from '../../../test/requests';
+import {buildEventRequest, listOutcomes} from '../../../test/requests';
 import {startSuiteServer} from '../../../test/suiteServer';
 import {DAY_MS, MINUTE_MS} from '../../infrastructure/durations';
 
 const server = await startSuiteServer();
 const {fixtures, clock} = server;
 const admin = await fixtures.getAdmin();
-
-async function findQueueEntry(event: {id: string}) {
-  const {items} = await admin.api.listPendingEvents({query: {limit: 100}});
-  return items.find(({id}) => id === event.id);
-}
 
 function listLoggedActions({userId}: {userId: string}) {
   return server.database.queryRows(
@@ -50,7 +41,7 @@ describe('a new event', () => {
     expect(await listLoggedActions(host)).toEqual([
       {action: 'approve_event', actorId: admin.userId, detail: event.title},
     ]);
-    expect(await findQueueEntry(event)).toBeUndefined();
+    expect(await findQueueEntry(admin, event)).toBeUndefined();
   });
 
   test('can be approved by its host only when the host is an admin', async () => {
@@ -86,10 +77,10 @@ describe('a new event', () => {
     expect(await listEventNotifications(host, event)).toEqual([
       'event_rejected',
     ]);
-    expect(await findQueueEntry(event)).toBeUndefined();
+    expect(await findQueueEntry(admin, event)).toBeUndefined();
 
     await editEvent(host, event, {venue: 'The Cellar'});
-    expect(await findQueueEntry(event)).toMatchObject({
+    expect(await findQueueEntry(admin, event)).toMatchObject({
       status: 'pending',
       rejectReason: null,
       venue: 'The Cellar',
@@ -132,13 +123,13 @@ describe('a new event', () => {
       params: {userId: suspendedEvent.hostId!},
       body: {reason: 'Spam'},
     });
-    expect(await findQueueEntry(suspendedEvent)).toBeUndefined();
+    expect(await findQueueEntry(admin, suspendedEvent)).toBeUndefined();
     await expect(
       admin.api.approveEvent(buildEventRequest(suspendedEvent)),
     ).rejects.toMatchObject({code: 'user_unavailable'});
 
     clock.setTime(endedEvent.endAt);
-    expect(await findQueueEntry(endedEvent)).toBeUndefined();
+    expect(await findQueueEntry(admin, endedEvent)).toBeUndefined();
     await expect(
       admin.api.approveEvent(buildEventRequest(endedEvent)),
     ).rejects.toMatchObject({code: 'event_ended'});
@@ -150,7 +141,7 @@ describe('a new event', () => {
 
     await host.api.blockUser({params: {userId: admin.userId}});
 
-    expect(await findQueueEntry(event)).toMatchObject({host: null});
+    expect(await findQueueEntry(admin, event)).toMatchObject({host: null});
     expect(
       await admin.api.approveEvent(buildEventRequest(event)),
     ).toMatchObject({status: 'approved'});
@@ -165,7 +156,7 @@ test.each(['createPendingEvent', 'createApprovedEvent'] as const)(
     const approveRevision = (revision?: number) =>
       admin.api.approveEvent({...buildEventRequest(event), body: {revision}});
     await editEvent(host, event, {title: 'Harmless'});
-    const readEntry = await findQueueEntry(event);
+    const readEntry = await findQueueEntry(admin, event);
 
     await editEvent(host, event, {title: 'Swapped'});
 
@@ -173,7 +164,7 @@ test.each(['createPendingEvent', 'createApprovedEvent'] as const)(
       code: 'changed_since_viewed',
     });
     expect(
-      await approveRevision((await findQueueEntry(event))!.revision),
+      await approveRevision((await findQueueEntry(admin, event))!.revision),
     ).toMatchObject({title: 'Swapped'});
   },
 );
@@ -196,112 +187,4 @@ test('lists the queue oldest first with its total, and an edit keeps its positio
   expect(
     await admin.api.listPendingEvents({query: {cursor: page.nextCursor!}}),
   ).toMatchObject({items: [{id: second.id}], nextCursor: null});
-});
-
-describe('an edit to reviewed fields', () => {
-  async function createEditedEvent() {
-    const {host, guest} = await createCityUsers(server);
-    const [oldCover, newCover] = await Promise.all([
-      uploadPhoto(host),
-      uploadPhoto(host),
-    ]);
-    const event = await fixtures.createApprovedEvent({
-      host,
-      title: 'Old title',
-      coverId: oldCover.id,
-    });
-    await fixtures.joinEvent([guest], event.id);
-    await editEvent(host, event, {
-      title: 'Unreviewed title',
-      description: 'Unreviewed text',
-      categoryId: 'art',
-      coverId: newCover.id,
-    });
-    return {
-      host,
-      guest,
-      event,
-      oldCover,
-      newCover,
-      request: buildEventRequest(event),
-    };
-  }
-
-  test('stays invisible until approved, then renames the tribe and deletes the old cover', async () => {
-    const {host, guest, event, oldCover, newCover, request} =
-      await createEditedEvent();
-    const publicResponses = await Promise.all([
-      guest.api.getEvent(request),
-      guest.api.listEvents(),
-      guest.api.listOwnEvents(),
-      ...[event.shareUrl!, event.calendarUrl!].map(async url =>
-        (await fetch(url)).text(),
-      ),
-    ]);
-    expect(JSON.stringify(publicResponses)).not.toMatch(
-      new RegExp(`Unreviewed|${newCover.id}`),
-    );
-    expect(await findQueueEntry(event)).toMatchObject({
-      title: 'Old title',
-      edit: {title: 'Unreviewed title', status: 'pending'},
-    });
-
-    await admin.api.approveEvent(request);
-
-    expect(await host.api.getEvent(request)).toMatchObject({
-      title: 'Unreviewed title',
-      categoryId: 'art',
-      cover: {id: newCover.id},
-      edit: null,
-    });
-    expect((await guest.api.listTribes()).items).toMatchObject([
-      {id: event.tribeId, name: 'Unreviewed title'},
-    ]);
-    expect(await listEventNotifications(host, event)).toContain(
-      'event_approved:edit',
-    );
-    expect(
-      await Promise.all([oldCover.url, newCover.url].map(fetchStatusCode)),
-    ).toEqual([404, 200]);
-  });
-
-  test('leaves the event live when rejected, and shows the reason only to the host', async () => {
-    const {host, guest, event, request} = await createEditedEvent();
-
-    await admin.api.rejectEvent({...request, body: {reason: 'Misleading'}});
-
-    expect(await guest.api.getEvent(request)).toMatchObject({
-      status: 'approved',
-      title: 'Old title',
-      rejectReason: null,
-      edit: null,
-    });
-    expect(await host.api.getEvent(request)).toMatchObject({
-      edit: {status: 'rejected', rejectReason: 'Misleading'},
-    });
-    expect(await listEventNotifications(host, event)).toContain(
-      'event_rejected:edit',
-    );
-    await expect(admin.api.approveEvent(request)).rejects.toMatchObject({
-      code: 'already_reviewed',
-    });
-  });
-
-  test.each(['restores the approved text', 'cancels'])(
-    'is withdrawn with its cover when the host %s',
-    async action => {
-      const {host, event, oldCover, newCover, request} =
-        await createEditedEvent();
-
-      const result = await (action === 'cancels'
-        ? host.api.cancelEvent(request)
-        : editEvent(host, event));
-
-      expect(result.edit).toBeNull();
-      expect(await findQueueEntry(event)).toBeUndefined();
-      expect(
-        await Promise.all([oldCover.url, newCover.url].map(fetchStatusCode)),
-      ).toEqual([200, 404]);
-    },
-  );
 });

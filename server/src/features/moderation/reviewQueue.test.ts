@@ -1,57 +1,22 @@
 import {expect, test} from 'vitest';
-import {connectChatMember, createChatTribe} from '../../../test/chatFixtures';
+import {connectChatMember} from '../../../test/chatFixtures';
 import {uploadPhoto} from '../../../test/mediaFiles';
 import {fetchStatusCode} from '../../../test/requests';
+import {
+  createReviewer,
+  createReviewScenario,
+  LINK_TEXT,
+  listAdminReportTargetIds,
+} from '../../../test/reviewQueueFixtures';
 import {reportMessage} from '../../../test/safetyFixtures';
 import {startSuiteServer} from '../../../test/suiteServer';
-import {
-  getModerationNotification,
-  setTribeRole,
-} from '../../../test/tribeFixtures';
+import {setTribeRole} from '../../../test/tribeFixtures';
 
 const {fixtures} = await startSuiteServer();
 
-const LINK_TEXT = 'Trail map: https://example.com/ridge';
-
-function createReviewer({api}, tribeId: string) {
-  return {
-    listQueue: async kind =>
-      (await api.listReviewQueue({params: {tribeId}, query: {kind}})).items,
-    reviewMessage: ({id: messageId}, decision) =>
-      api.reviewTribeMessage({params: {tribeId, messageId}, body: {decision}}),
-  };
-}
-
-async function createScenario() {
-  const {
-    tribeId,
-    members: [host, nico, ...reporters],
-  } = await createChatTribe(fixtures, [
-    'Host',
-    'Nico',
-    'Reporter A',
-    'Reporter B',
-    'Reporter C',
-  ]);
-  return {
-    tribeId,
-    params: {tribeId},
-    host,
-    nico,
-    reporters,
-    ...createReviewer(host, tribeId),
-  };
-}
-
-async function listAdminReportTargetIds() {
-  const {api} = await fixtures.getAdmin();
-  return (await api.listReports({query: {limit: 100}})).items.map(
-    ({targetId}) => targetId,
-  );
-}
-
 test('shows a reported message with its count and main reason, and nothing about the reporters', async () => {
-  const {params, host, nico, reporters, listQueue} = await createScenario();
+  const {params, host, nico, reporters, listQueue} =
+    await createReviewScenario(fixtures);
   const message = await nico.sendMessage('Cheap passes');
 
   await reportMessage(reporters.slice(0, 1), message.id, {
@@ -82,105 +47,8 @@ test('shows a reported message with its count and main reason, and nothing about
   );
 });
 
-test('restores a kept message and never auto-hides it again', async () => {
-  const {nico, reporters, listQueue, reviewMessage} = await createScenario();
-  const message = await nico.sendMessage('An unpopular opinion');
-  await reportMessage(reporters, message.id);
-
-  await reviewMessage(message, 'keep');
-
-  expect(await listQueue('reported')).toEqual([]);
-  expect(await listAdminReportTargetIds()).not.toContain(message.id);
-  await reportMessage(reporters, message.id);
-  expect(await nico.listHistory()).toMatchObject([
-    {text: 'An unpopular opinion', status: 'visible'},
-  ]);
-});
-
-test('resolves the reports, notifies the author and logs once when a removal is repeated', async () => {
-  const {params, host, nico, reporters, listQueue, reviewMessage} =
-    await createScenario();
-  const message = await nico.sendMessage('Cheap passes');
-  await reportMessage([reporters[0]], message.id);
-
-  await Promise.all([
-    reviewMessage(message, 'remove'),
-    host.removeMessage(message),
-  ]);
-
-  expect(await reporters[1].socket.waitForEvent('tribe:remove')).toMatchObject({
-    messageId: message.id,
-  });
-  expect(await listQueue('reported')).toEqual([]);
-  expect(await listAdminReportTargetIds()).not.toContain(message.id);
-  expect(await getModerationNotification(nico)).toMatchObject({
-    variant: 'message_removed',
-  });
-  expect((await host.api.listTribeActions({params})).items).toMatchObject([
-    {action: 'remove_message', target: {displayName: 'Nico'}, detail: ''},
-  ]);
-  await expect(reviewMessage(message, 'keep')).rejects.toMatchObject({
-    code: 'already_reviewed',
-  });
-});
-
-test("publishes an approved message once and lets the author's next link through", async () => {
-  const {nico, reporters, listQueue, reviewMessage} = await createScenario();
-  const message = await nico.sendMessage(LINK_TEXT);
-  expect(await listQueue('held')).toMatchObject([
-    {text: LINK_TEXT, holdReason: 'link'},
-  ]);
-
-  const results = await Promise.allSettled([
-    reviewMessage(message, 'approve'),
-    reviewMessage(message, 'approve'),
-  ]);
-
-  expect(results.filter(({status}) => status === 'rejected')).toMatchObject([
-    {reason: {code: 'already_reviewed'}},
-  ]);
-  await reporters[0].waitForMessage(message);
-  expect(await getModerationNotification(nico)).toMatchObject({
-    variant: 'message_approved',
-  });
-  expect(
-    await nico.sendMessage('Weather: https://example.com/sun'),
-  ).toMatchObject({status: 'visible'});
-});
-
-test('never publishes a held message after its removal', async () => {
-  const {nico, reporters, reviewMessage} = await createScenario();
-  const message = await nico.sendMessage(LINK_TEXT);
-
-  await reviewMessage(message, 'remove');
-
-  await expect(reviewMessage(message, 'approve')).rejects.toMatchObject({
-    code: 'already_reviewed',
-  });
-  expect(await reporters[0].listHistory()).toEqual([]);
-});
-
-test.each([
-  ['approve', LINK_TEXT],
-  ['keep', 'An unpopular opinion'],
-])('refuses Remove after an earlier decision to %s', async (decision, text) => {
-  const {tribeId, nico, reporters, reviewMessage} = await createScenario();
-  const message = await nico.sendMessage(text);
-  await reportMessage(decision === 'keep' ? reporters : [], message.id);
-  await createReviewer(await fixtures.getAdmin(), tribeId).reviewMessage(
-    message,
-    decision,
-  );
-
-  await expect(reviewMessage(message, 'remove')).rejects.toMatchObject({
-    code: 'already_reviewed',
-  });
-
-  expect(await nico.listHistory()).toMatchObject([{text, status: 'visible'}]);
-});
-
 test('pages a queue oldest first, with its total and the options of a poll', async () => {
-  const {params, host, nico} = await createScenario();
+  const {params, host, nico} = await createReviewScenario(fixtures);
   await nico.sendMessage(LINK_TEXT);
   await nico.sendMessage('Which map?', {
     pollOptions: ['Paper', 'https://example.com'],
@@ -206,7 +74,8 @@ test('pages a queue oldest first, with its total and the options of a poll', asy
 });
 
 test('serves a hidden image through the review URL only, and keeps the chat URL closed after removal', async () => {
-  const {nico, reporters, listQueue, reviewMessage} = await createScenario();
+  const {nico, reporters, listQueue, reviewMessage} =
+    await createReviewScenario(fixtures);
   const upload = await uploadPhoto(nico);
   const message = await nico.sendMessage('', {imageId: upload.id});
   await reportMessage(reporters, message.id);
@@ -220,7 +89,7 @@ test('serves a hidden image through the review URL only, and keeps the chat URL 
 
 test('moderates an author across a block without revealing their name or id', async () => {
   const {params, host, nico, reporters, listQueue, reviewMessage} =
-    await createScenario();
+    await createReviewScenario(fixtures);
   await nico.api.blockUser({params: {userId: host.userId}});
   const reported = await nico.sendMessage('Cheap passes');
   const held = await nico.sendMessage(LINK_TEXT);
@@ -261,7 +130,7 @@ test('moderates an author across a block without revealing their name or id', as
 
 test('leaves a report about a moderator to admins, and out of the action log', async () => {
   const {tribeId, params, host, nico, reporters, listQueue, reviewMessage} =
-    await createScenario();
+    await createReviewScenario(fixtures);
   await setTribeRole(host, tribeId, nico, 'moderator');
   const message = await nico.sendMessage('A rude remark');
 
@@ -275,7 +144,7 @@ test('leaves a report about a moderator to admins, and out of the action log', a
     {action: 'promote_member'},
   ]);
   await host.removeMessage(message);
-  expect(await listAdminReportTargetIds()).toContain(message.id);
+  expect(await listAdminReportTargetIds(fixtures)).toContain(message.id);
 });
 
 test("leaves a small group's reported and held messages to admins", async () => {
@@ -306,7 +175,7 @@ test("leaves a small group's reported and held messages to admins", async () => 
   await expect(owner.reviewMessage(held, 'approve')).rejects.toMatchObject({
     code: 'forbidden',
   });
-  expect(await listAdminReportTargetIds()).toContain(reported.id);
+  expect(await listAdminReportTargetIds(fixtures)).toContain(reported.id);
   await createReviewer(await fixtures.getAdmin(), group.id).reviewMessage(
     held,
     'approve',
