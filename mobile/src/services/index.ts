@@ -2,7 +2,11 @@ export type {ApiClient} from './api/apiClient';
 export {getErrorCodeMessage, getErrorMessage} from './api/errorMessages';
 export {NetworkError} from './api/NetworkError';
 export {resetCachedUsers} from './query/cacheSync';
-export {createPagedQueryOptions, usePageItems} from './query/pagedQuery';
+export {
+  createPagedQueryOptions,
+  removeRepeatedItems,
+  usePageItems,
+} from './query/pagedQuery';
 export {invalidateResources, isRefetchPending} from './query/queryClient';
 export type {RealtimeClient} from './realtimeClient';
 export {useIsOnScreen, useIsOffline, useServerEvent} from './realtimeHooks';

@@ -19,6 +19,7 @@ import {useState} from 'react';
 import {v4 as generateUuid} from 'uuid';
 import {
   createPagedQueryOptions,
+  removeRepeatedItems,
   useApiClient,
   useOwnCity,
 } from '../../services';
@@ -71,11 +72,12 @@ export function updateCachedTribe(
 
 export function useTribeListQuery() {
   const apiClient = useApiClient();
-  return useInfiniteQuery(
-    createPagedQueryOptions(TRIBE_LIST_KEY, (cursor, options) =>
+  return useInfiniteQuery({
+    ...createPagedQueryOptions(TRIBE_LIST_KEY, (cursor, options) =>
       apiClient.listTribes({query: {cursor, limit: MAX_PAGE_SIZE}}, options),
     ),
-  );
+    structuralSharing: removeRepeatedItems,
+  });
 }
 
 export function useTribeQuery(tribeId: string) {
@@ -115,20 +117,24 @@ export function useDiscoverTribesQuery(search = '') {
       (cursor, options) =>
         apiClient.discoverTribes({query: {query, cursor}}, options),
     ),
+    structuralSharing: removeRepeatedItems,
     placeholderData: query ? keepPreviousData : undefined,
   });
 }
 
 export function useEventTribesQuery(eventId: string) {
   const apiClient = useApiClient();
-  return useInfiniteQuery(
-    createPagedQueryOptions(['tribes', 'event', eventId], (cursor, options) =>
-      apiClient.listEventTribes(
-        {params: {eventId}, query: {cursor, limit: 5}},
-        options,
-      ),
+  return useInfiniteQuery({
+    ...createPagedQueryOptions(
+      ['tribes', 'event', eventId],
+      (cursor, options) =>
+        apiClient.listEventTribes(
+          {params: {eventId}, query: {cursor, limit: 5}},
+          options,
+        ),
     ),
-  );
+    structuralSharing: removeRepeatedItems,
+  });
 }
 
 export function useTribeInviteQuery(inviteCode: string) {

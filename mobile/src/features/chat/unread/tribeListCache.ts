@@ -33,6 +33,10 @@ function listTribeItems(queryClient: QueryClient) {
   );
 }
 
+export function countTribePages(queryClient: QueryClient) {
+  return queryClient.getQueryData<TribeList>(TRIBE_LIST_KEY)?.pages.length ?? 0;
+}
+
 export function findTribeItem(queryClient: QueryClient, tribeId: string) {
   return listTribeItems(queryClient).find(({id}) => id === tribeId);
 }

@@ -10,6 +10,7 @@ import {systemClock} from '../sync/dependencies';
 import {applyDigest} from './applyDigest';
 import {
   applyReadMarkers,
+  countTribePages,
   findTribeItem,
   replaceTribeItem,
 } from './tribeListCache';
@@ -42,8 +43,8 @@ export function useTribeDigests(getReadSequence: (tribeId: string) => number) {
       const item = findTribeItem(queryClient, digest.tribeId);
       if (item) {
         replaceTribeItem(queryClient, item, applyDigest(item, digest));
-      } else if (hasNextPage) {
-        // The tribe is on a page that is not loaded; its activity has moved it to the first.
+      } else if (hasNextPage || countTribePages(queryClient) > 1) {
+        // Its activity has moved the tribe to the first page before its own page was loaded.
         refetchTask.scheduleRun(0);
       }
     }
