@@ -66,7 +66,7 @@ export async function startDevEnvironment({
     mailer: createSmtpMailer(config),
     appleClient: appleIssuer.client,
   });
-  const serverUrl = await app.listen();
+  const serverUrl = await app.startServer();
   const phones = createScriptedPhones(app.context, {
     serverUrl,
     storageDirectory: path.join(DATA_DIRECTORY, 'phones'),
@@ -93,13 +93,13 @@ export async function startDevEnvironment({
       await phones.startPhones();
       isDemoReady = true;
     },
-    async close() {
+    async stopEnvironment() {
       await phones.stopPhones();
       await preview.close();
-      await panel.close();
-      await app.close();
-      await inbox.close();
-      await appleIssuer.close();
+      await panel.stopServer();
+      await app.stopServer();
+      await inbox.stopInbox();
+      await appleIssuer.stopIssuer();
     },
   };
 }

@@ -8,7 +8,7 @@ try {
     options: {reset: {type: 'boolean', default: false}},
   });
   console.log('Starting Samewhere. The first start also imports the cities.');
-  const {previewUrl, startDemo, close} = await startDevEnvironment({
+  const {previewUrl, startDemo, stopEnvironment} = await startDevEnvironment({
     shouldReset: values.reset,
   });
   console.log(`\nSamewhere is running at ${previewUrl}\n`);
@@ -18,7 +18,7 @@ try {
     if (error) {
       console.error(error);
     }
-    await close();
+    await stopEnvironment();
   });
   console.log('The demo city is ready.');
 } catch (error) {

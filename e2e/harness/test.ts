@@ -84,7 +84,7 @@ export const test = baseTest.extend<TestFixtures, {server: TestServer}>({
       await provide(server);
       await preview.close();
       await server.close();
-      await appleIssuer.close();
+      await appleIssuer.stopIssuer();
     },
     {scope: 'worker'},
   ],

@@ -20,7 +20,7 @@ function startDevCommand(variables) {
   const command = {
     output: '',
     exit: once(childProcess, 'close'),
-    stop: () => childProcess.kill('SIGINT'),
+    stopProcess: () => childProcess.kill('SIGINT'),
   };
   for (const stream of [childProcess.stdout, childProcess.stderr]) {
     stream.on('data', chunk => (command.output += chunk));
@@ -69,7 +69,7 @@ test('npm run dev on an empty database offers a one-click login, the inbox and s
     await expect(phone.getByText(/Yay!/).last()).toBeVisible();
   } finally {
     await page.close();
-    command.stop();
+    command.stopProcess();
     await command.exit;
     await dropDatabase();
   }

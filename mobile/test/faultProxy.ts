@@ -50,6 +50,6 @@ export async function startFaultProxy(targetUrl: string) {
       faultsByPath.set(path, [...faults]),
     countRequests: (path: string) =>
       requestedPaths.filter(requestedPath => requestedPath === path).length,
-    close: () => proxy.close().closeAllConnections(),
+    stopProxy: () => proxy.close().closeAllConnections(),
   };
 }

@@ -37,9 +37,9 @@ export interface App extends FeatureHost {
   /** Null without `REDIS_URL`. */
   redisLink: RedisLink | null;
   /** Starts serving and running jobs. Returns the address. */
-  listen(): Promise<string>;
+  startServer(): Promise<string>;
   /** Finishes work in progress and releases every connection. */
-  close(): Promise<void>;
+  stopServer(): Promise<void>;
 }
 
 /** Assembles the server on a migrated database. */
@@ -86,7 +86,7 @@ export async function buildApp({
   return {
     ...host,
     redisLink,
-    async listen() {
+    async startServer() {
       const address = await fastify.listen({
         host: config.host,
         port: config.port,
@@ -96,7 +96,7 @@ export async function buildApp({
       jobRunner.startPolling();
       return address;
     },
-    async close() {
+    async stopServer() {
       fastify.server.removeAllListeners('upgrade');
       const jobsStopped = jobRunner.stopPolling();
       // The first wait delivers the pending acknowledgements; the second covers the disconnect handlers.

@@ -13,7 +13,7 @@ import {connectTestSocket} from '../test/testSocket';
 
 async function startUnreachableProxy(targetUrl) {
   const proxy = await startTcpProxy(() => targetUrl);
-  onTestFinished(proxy.close);
+  onTestFinished(proxy.stopProxy);
   proxy.interruptConnections();
   return proxy.url;
 }
@@ -67,7 +67,7 @@ test('refuses to start a second instance without REDIS_URL until the first has d
 test('logs JSON with request ids, serves metrics only on METRICS_PORT, and fails /health while the database is unreachable', async () => {
   const {variables, startInstance} = await createTestDeployment();
   const databaseProxy = await startTcpProxy(() => variables.DATABASE_URL);
-  onTestFinished(databaseProxy.close);
+  onTestFinished(databaseProxy.stopProxy);
   const metricsPort = await findFreePort();
   const server = await startInstance({
     METRICS_PORT: String(metricsPort),
@@ -127,7 +127,7 @@ test('answers the work in progress and exits with status 0 on SIGTERM, despite a
   const disconnection = once(socket.socket, 'disconnect');
 
   const proxy = await startTcpProxy(() => server.url);
-  onTestFinished(proxy.close);
+  onTestFinished(proxy.stopProxy);
   await connectTestSocket(proxy.url, user.accessToken);
   proxy.stallResponses();
 

@@ -48,11 +48,11 @@ async function startServer() {
         {err, signal},
         'shutting down',
       );
-      await app.close();
+      await app.stopServer();
       await Promise.all([stopMetricsServer?.(), releaseInstanceLock()]);
     },
   );
-  await app.listen();
+  await app.startServer();
 }
 
 await startServer().catch(exitWithError);

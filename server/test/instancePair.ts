@@ -6,7 +6,7 @@ export const {REDIS_URL = ''} = process.env;
 
 async function startInstance(environment?: Record<string, string>) {
   const redisProxy = await startTcpProxy(() => REDIS_URL);
-  onTestFinished(redisProxy.close);
+  onTestFinished(redisProxy.stopProxy);
   const server = await startTestServer({
     environment: {...environment, REDIS_URL: redisProxy.url},
   });

@@ -59,6 +59,6 @@ export async function startMailInbox({
       }
       return code;
     },
-    close: () => new Promise<void>(resolve => smtpServer.close(resolve)),
+    stopInbox: () => new Promise<void>(resolve => smtpServer.close(resolve)),
   };
 }

@@ -69,7 +69,7 @@ export async function startTcpProxy(getTargetUrl: () => string) {
       dataObservers.add(observer);
       return () => void dataObservers.delete(observer);
     },
-    close() {
+    stopProxy() {
       server.close();
       cutConnections();
     },

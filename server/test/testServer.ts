@@ -54,7 +54,7 @@ export async function createTestEnvironment(
     async close() {
       await Promise.all([
         dropDatabase(),
-        inbox.close(),
+        inbox.stopInbox(),
         rm(mediaDirectory, {recursive: true}),
       ]);
     },
@@ -84,7 +84,7 @@ export async function startTestServer({
       },
     },
   });
-  const url = await app.listen();
+  const url = await app.startServer();
 
   return {
     url,
@@ -97,7 +97,7 @@ export async function startTestServer({
     anonymousApi: createHttpApi(url),
     fixtures: createFixtures(app.context, url),
     async close() {
-      await app.close();
+      await app.stopServer();
       await testEnvironment.close();
     },
   };

@@ -12,7 +12,7 @@ import {afterAll, expect, test} from 'vitest';
 import {startAppleIssuer} from './issuer';
 
 const issuer = await startAppleIssuer();
-afterAll(issuer.close);
+afterAll(issuer.stopIssuer);
 const server = await startSuiteServer({appleClient: issuer.client});
 const UNAUTHENTICATED = {code: 'unauthenticated'};
 
@@ -161,7 +161,7 @@ test('answers 503 while Apple is down, and deletes an account with its revocatio
   await server.app.jobRunner.runDueJobs();
   const {api, userId} = await signIn({});
   const credential = await createCredential();
-  await issuer.close();
+  await issuer.stopIssuer();
 
   await expect(submitCredential(credential)).rejects.toMatchObject({
     statusCode: 503,

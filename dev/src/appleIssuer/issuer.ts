@@ -117,6 +117,6 @@ export async function startAppleIssuer() {
     proxies: {[AUTHORIZE_PATH]: url},
     activeRefreshTokens,
     issueCredential,
-    close: () => fastify.close(),
+    stopIssuer: () => fastify.close(),
   };
 }

@@ -52,5 +52,5 @@ export async function startPanelServer(
   });
 
   const url = await fastify.listen({host: LOOPBACK_HOST, port: 0});
-  return {url, close: () => fastify.close()};
+  return {url, stopServer: () => fastify.close()};
 }

@@ -79,7 +79,7 @@ function createRegistry({
   return registry;
 }
 
-/** Serves Prometheus metrics on a port of their own, so that the public proxy never reaches them. Call it before `app.listen`. */
+/** Serves Prometheus metrics on a port of their own, so that the public proxy never reaches them. Call it before `app.startServer`. */
 export async function startMetricsServer(
   app: MetricsSource,
   host: string,

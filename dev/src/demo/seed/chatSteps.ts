@@ -55,7 +55,7 @@ export function buildChatSteps({
   );
   return messages.map((message, index) => ({
     hoursAgo: message.hoursAgo,
-    async run(context) {
+    async runStep(context) {
       const tribeId = await getTribeId(context, message.author);
       const {id: messageId} = await postMessage(
         context,

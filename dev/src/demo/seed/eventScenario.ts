@@ -94,7 +94,7 @@ function buildJoinSteps(
     )
     .map(({person, body}, index) => ({
       hoursAgo: firstHoursAgo - index * JOIN_INTERVAL_HOURS,
-      async run(context) {
+      async runStep(context) {
         const {api} = await context.getUser(person);
         await api.joinEvent({params: getEventParams(context), body});
       },
@@ -124,19 +124,22 @@ export function buildEventScenario(event: DemoEvent): Scenario {
     steps: [
       {
         hoursAgo: submittedHoursAgo,
-        run: context => submitEvent(context, event),
+        runStep: context => submitEvent(context, event),
       },
       {
         hoursAgo: submittedHoursAgo - 1,
-        run: context => reviewEvent(context, event),
+        runStep: context => reviewEvent(context, event),
       },
       ...buildJoinSteps(event.attendees, submittedHoursAgo - 2),
       ...buildJoinSteps(event.recentAttendees, RECENT_JOIN_HOURS_AGO),
       {
         hoursAgo: PROMOTION_HOURS_AGO,
-        run: context => promoteModerator(context, event),
+        runStep: context => promoteModerator(context, event),
       },
-      {hoursAgo: REPORT_HOURS_AGO, run: context => reportEvent(context, event)},
+      {
+        hoursAgo: REPORT_HOURS_AGO,
+        runStep: context => reportEvent(context, event),
+      },
       ...buildChatSteps({threads: event.chat, moderator: event.host}),
       ...buildChatSteps({
         threads: event.smallGroupChat,

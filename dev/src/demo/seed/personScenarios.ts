@@ -53,7 +53,7 @@ export function buildPersonScenarios(): Scenario[] {
     steps: [
       {
         hoursAgo: SIGN_UP_HOURS_AGO,
-        run: context => createPerson(context, person),
+        runStep: context => createPerson(context, person),
       },
     ],
   }));

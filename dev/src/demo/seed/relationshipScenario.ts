@@ -8,7 +8,7 @@ const LAST_VISIT_HOURS_AGO = 24;
 const connectionSteps = CONNECTIONS.map(
   ({hoursAgo, mode, isMutual, ...people}): Step => ({
     hoursAgo,
-    async run({getUser}) {
+    async runStep({getUser}) {
       const requester = await getUser(people.requester);
       const {api, userId} = await getUser(people.recipient);
       await requester.api.createConnection({body: {userId, mode}});
@@ -24,7 +24,7 @@ const connectionSteps = CONNECTIONS.map(
 
 const blockSteps = BLOCKS.map(({hoursAgo, blocker, target}): Step => ({
   hoursAgo,
-  async run({getUser}) {
+  async runStep({getUser}) {
     const {api} = await getUser(blocker);
     const {userId} = await getUser(target);
     await api.blockUser({params: {userId}});
@@ -33,7 +33,7 @@ const blockSteps = BLOCKS.map(({hoursAgo, blocker, target}): Step => ({
 
 const reportSteps = PROFILE_REPORTS.map((report): Step => ({
   hoursAgo: report.hoursAgo,
-  async run(context) {
+  async runStep(context) {
     const {userId} = await context.getUser(report.target);
     await createReports(context, report, {
       targetType: 'user',
@@ -44,7 +44,7 @@ const reportSteps = PROFILE_REPORTS.map((report): Step => ({
 
 const readNotificationSteps = LOGINS.map(({person}): Step => ({
   hoursAgo: LAST_VISIT_HOURS_AGO,
-  async run({getUser}) {
+  async runStep({getUser}) {
     const {api} = await getUser(person);
     await api.markNotificationsRead({body: {}});
   },

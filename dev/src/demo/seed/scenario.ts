@@ -19,7 +19,7 @@ export interface StepContext extends SeedServer {
 /** A step must be idempotent, because an interrupted run repeats its last one. */
 export interface Step {
   hoursAgo: number;
-  run(context: StepContext): Promise<unknown>;
+  runStep(context: StepContext): Promise<unknown>;
 }
 
 export interface Scenario {

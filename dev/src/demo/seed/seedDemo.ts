@@ -65,7 +65,7 @@ async function runDueSteps(
   const dueSteps = listPendingSteps(run).filter(step => step.timeMs === timeMs);
   for (const step of dueSteps) {
     try {
-      await step.run(context);
+      await step.runStep(context);
     } catch (error) {
       if (!(error instanceof ApiError) || error.statusCode >= 500) {
         throw error;
@@ -116,7 +116,7 @@ export async function seedDemo({context, jobRunner}: App) {
       refusals.push(...results.flat());
     }
   } finally {
-    await server.close();
+    await server.stopServer();
     jobRunner.startPolling();
   }
   return {stepCount: stepTimesMs.length, refusals};

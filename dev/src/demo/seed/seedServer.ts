@@ -42,7 +42,7 @@ export async function startSeedServer({config, mailer}: AppContext) {
     appleClient: null,
     getCurrentTime: () => currentTime,
   });
-  // Unlike `app.listen`, this starts no jobs.
+  // Unlike `app.startServer`, this starts no jobs.
   const serverUrl = await app.fastify.listen({host: config.host, port: 0});
   const users = new Map<PersonKey, ReturnType<typeof signInPerson>>();
 
@@ -58,6 +58,6 @@ export async function startSeedServer({config, mailer}: AppContext) {
       users.set(person, user);
       return user;
     },
-    close: app.close,
+    stopServer: app.stopServer,
   };
 }

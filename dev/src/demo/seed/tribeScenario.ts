@@ -47,11 +47,11 @@ export function buildTribeScenario(tribe: DemoTribe): Scenario {
     steps: [
       {
         hoursAgo: CREATION_HOURS_AGO,
-        run: context => createTribe(context, tribe),
+        runStep: context => createTribe(context, tribe),
       },
       {
         hoursAgo: CREATION_HOURS_AGO - 1,
-        run: context => addMembers(context, tribe),
+        runStep: context => addMembers(context, tribe),
       },
       ...buildChatSteps({threads: tribe.chat, moderator: tribe.owner}),
     ],

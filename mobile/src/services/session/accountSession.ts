@@ -47,7 +47,7 @@ export function createAccountSession(
     userId,
     realtime,
     apiClient: createApiClient(serverUrl, credentials),
-    async close() {
+    async closeSession() {
       isClosed = true;
       realtime.disconnect();
       // Signing out works offline too: the phone forgets the token, which then expires.

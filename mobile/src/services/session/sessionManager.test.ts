@@ -34,7 +34,7 @@ async function createSignedInPhone() {
   );
   onTestFinished(() => {
     account.realtime.disconnect();
-    proxy.close();
+    proxy.stopProxy();
   });
 
   return {

@@ -50,7 +50,7 @@ export function createSessionManager(platform: SessionPlatform) {
   async function closeAccount(refusal: ApiError | null) {
     const {account} = store.getState();
     store.setState({account: null, refusal});
-    await account?.close();
+    await account?.closeSession();
     if (isDeletionNotice(refusal)) {
       await account?.eraseAccountData();
     }

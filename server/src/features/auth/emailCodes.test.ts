@@ -228,7 +228,7 @@ test('answers 503 while SMTP is down, using no allowance and keeping the previou
   const api = ownServer.anonymousApi;
   const email = generateEmail();
   const code = await requestSignInCode(ownServer, email);
-  await ownServer.inbox.close();
+  await ownServer.inbox.stopInbox();
 
   for (let attemptCount = 0; attemptCount < 6; attemptCount++) {
     await expect(api.requestEmailCode({body: {email}})).rejects.toMatchObject({
@@ -242,7 +242,7 @@ test('answers 503 while SMTP is down, using no allowance and keeping the previou
   const inbox = await startMailInbox({
     port: Number(new URL(ownServer.inbox.smtpUrl).port),
   });
-  onTestFinished(inbox.close);
+  onTestFinished(inbox.stopInbox);
   expect(
     await runConcurrently(4, () => api.requestEmailCode({body: {email}})),
   ).toEqual(Array(4).fill('ok'));

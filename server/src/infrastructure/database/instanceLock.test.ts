@@ -57,7 +57,7 @@ test('takes the lock again after its connection is terminated', async () => {
 
 test('reports a conflict when another instance took the lock during an outage', async () => {
   const proxy = await startTcpProxy(() => databaseUrl);
-  onTestFinished(proxy.close);
+  onTestFinished(proxy.stopProxy);
   const onConflict = vi.fn();
   await acquireTestLock({...WITHOUT_REDIS, databaseUrl: proxy.url}, onConflict);
 

@@ -9,7 +9,7 @@ test('closes a socket that has stopped reading once its backlog passes the limit
   const {realtime} = server.context;
   const user = await server.fixtures.createAccount();
   const proxy = await startTcpProxy(() => server.url);
-  onTestFinished(proxy.close);
+  onTestFinished(proxy.stopProxy);
   const reader = await user.connectSocket();
   await user.connectSocket(proxy.url);
   const listSocketIds = () => [...realtime.io.sockets.sockets.keys()];
