@@ -1,7 +1,9 @@
 import {randomBytes} from 'node:crypto';
 import {userInfo} from 'node:os';
 import pg from 'pg';
+import sql from 'sql-template-tag';
 import {buildCityUpsert} from '../src/features/cities/cityUpsert';
+import type {Queryable} from '../src/infrastructure/database/database';
 import {migrateDatabase} from '../src/infrastructure/database/migrate';
 
 /** The cities of every test database, with their real GeoNames ids. */
@@ -78,6 +80,12 @@ export async function terminateServerConnections(databaseUrl: string) {
     databaseUrl,
     `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
       WHERE datname = current_database() AND application_name = 'samewhere'`,
+  );
+}
+
+export function countLockWaiters(queryable: Queryable) {
+  return queryable.execute(
+    sql`SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`,
   );
 }
 

@@ -1,8 +1,10 @@
+import sql from 'sql-template-tag';
 import {expect, test} from 'vitest';
 import {createChatTribe} from '../../../test/chatFixtures';
 import {startSuiteServer} from '../../../test/suiteServer';
+import {countLockWaiters} from '../../../test/testDatabase';
 
-const {fixtures} = await startSuiteServer();
+const {fixtures, database} = await startSuiteServer();
 
 async function createChatWithPoll() {
   const {tribeId, members} = await createChatTribe(fixtures, [
@@ -143,6 +145,30 @@ test('stores concurrent responses across tribes when others in their batch are r
     {revision: 5, pollOptions: [{voteCount: 4}, {voteCount: 0}]},
   ]);
   expect(await ines.sendMessage('Trailhead')).toMatchObject({sequence: 5});
+});
+
+test('commits a reaction in progress before a block, so that the reload covers its revision', async () => {
+  const {
+    members: [ines, tomas],
+    reference,
+    setReaction,
+  } = await createChatWithPoll();
+  const waitForLockWaiters = count =>
+    expect.poll(() => countLockWaiters(database)).toBe(count);
+
+  const requests = await database.runTransaction(async transaction => {
+    await transaction.execute(sql`LOCK tribe_message_responses IN SHARE MODE`);
+    const reaction = setReaction(tomas, '👍');
+    await waitForLockWaiters(1);
+    const reload = ines.api
+      .blockUser({params: {userId: tomas.userId}})
+      .then(() => tomas.api.listTribeMessages({params: reference}));
+    await waitForLockWaiters(2);
+    return [reaction, reload];
+  });
+
+  const [{message}, page] = await Promise.all(requests);
+  expect(page).toMatchObject({items: [], revision: message.revision});
 });
 
 test('refuses a flood of reactions', async () => {

@@ -51,6 +51,16 @@ async function listAffectedUserIds(
   return reverseBlockCount > 0 ? [viewerId] : [viewerId, userId];
 }
 
+/**
+ * A reaction reads the blocks under its tribe's lock. Waiting for those locks keeps a reaction that read the
+ * previous blocks from committing after the phones have reloaded their chats.
+ */
+async function lockTribesOfUsers(transaction: Transaction, userIds: string[]) {
+  await transaction.execute(sql`
+    SELECT FROM tribes WHERE id = ANY(ARRAY(SELECT tribe_id FROM tribe_members WHERE user_id = ANY(${userIds})))
+     ORDER BY id FOR NO KEY UPDATE`);
+}
+
 /** Idempotent. Succeeds for an unknown user too, so that the response discloses nothing about `userId`. */
 export async function blockUser(context: AppContext, pair: UserPair) {
   const {viewerId, userId} = pair;
@@ -61,6 +71,7 @@ export async function blockUser(context: AppContext, pair: UserPair) {
       return;
     }
     const userIds = await listAffectedUserIds(transaction, pair);
+    await lockTribesOfUsers(transaction, userIds);
     announceVisibilityChange(context, transaction, userIds);
     if (userIds.includes(userId)) {
       await endConnectionsBetween(context, transaction, viewerId, userId);
@@ -79,6 +90,7 @@ export function unblockUser(context: AppContext, pair: UserPair) {
     );
     if (rowCount === 1) {
       const userIds = await listAffectedUserIds(transaction, pair);
+      await lockTribesOfUsers(transaction, userIds);
       announceVisibilityChange(context, transaction, userIds);
       refreshWaitingLists(context, transaction, [viewerId, userId]);
     }

@@ -33,6 +33,14 @@ export function findSequenceIndex(
   return lowIndex;
 }
 
+/** Within one revision, an image URL is renewed, and a block masks a mention that the acknowledgement still had. */
+function isFresherCopy(incoming: TribeMessage, known: TribeMessage) {
+  return (
+    incoming.image?.url !== known.image?.url ||
+    (incoming.mentions?.length ?? 0) < (known.mentions?.length ?? 0)
+  );
+}
+
 /**
  * The one store of a tribe's messages. It keeps the highest revision of every message that it has seen, so responses
  * and live events can arrive in any order, and displays one range that is known to have no gaps.
@@ -59,8 +67,7 @@ export function createTimeline(snapshot: TimelineSnapshot) {
   function combineVersions(incoming: TribeMessage, known = incoming) {
     const isReplacement =
       incoming.revision > known.revision ||
-      (incoming.revision === known.revision &&
-        incoming.image?.url !== known.image?.url);
+      (incoming.revision === known.revision && isFresherCopy(incoming, known));
     const latest = isReplacement ? incoming : known;
     let {viewerState} = known;
     if (

@@ -1,5 +1,4 @@
 import {randomUUID} from 'node:crypto';
-import sql from 'sql-template-tag';
 import {expect, test} from 'vitest';
 import {
   connectChatMember,
@@ -8,6 +7,7 @@ import {
 import {uploadPhoto} from '../../../../test/mediaFiles';
 import {fetchStatusCode} from '../../../../test/requests';
 import {startSuiteServer} from '../../../../test/suiteServer';
+import {countLockWaiters} from '../../../../test/testDatabase';
 import {lockTribe} from '../../tribes/access';
 import {removeTribeMember} from '../../tribes/membership';
 
@@ -138,15 +138,11 @@ test('refuses a message whose sender is removed while its batch waits for the tr
     tribeId,
     members: [ines, tomas],
   } = await createChat();
-  const countLockWaiters = () =>
-    server.database.execute(
-      sql`SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`,
-    );
 
   const {result} = await server.database.runTransaction(async transaction => {
     await lockTribe(transaction, tribeId);
     const pendingResult = tomas.sendMessage('Too late').catch(error => error);
-    await expect.poll(countLockWaiters).toBe(1);
+    await expect.poll(() => countLockWaiters(server.database)).toBe(1);
     await removeTribeMember(server.context, transaction, {
       tribeId,
       userId: tomas.userId,
