@@ -1,31 +1,17 @@
-import {
-  collapseDuplicatesTransformer,
-  parseRawPattern,
-  RegExpMatcher,
-} from 'obscenity';
-import {compilePhrases, matchAny, matchUpTo, splitList} from './phrases';
+import {compilePhrases, matchAny, matchUpTo} from './phrases';
 import {INTENSIFIER} from './vocabulary';
 
-// Slurs with many spellings and compounds. In obscenity's syntax "|" is a word boundary and "[x]" is optional.
-// Repeated letters are collapsed before matching, except for "gg", which separates a slur from "Niger".
-const SLUR_PATTERNS = splitList(`
-  |[sand]nigger, |nigga[h][s][z]|, |fagg?t[s][ry]|, |fags|, |trany|, |tranies|, |retard[s][ed]|`);
+/** Lets each letter of `pattern` repeat. A doubled letter stays required, which separates a slur from "Niger". */
+const allowRepeats = (pattern: string) =>
+  pattern.replace(/[a-z]/g, '(?:$&{1,20})');
 
-const slurMatcher = new RegExpMatcher({
-  blacklistedTerms: SLUR_PATTERNS.map((source, id) => ({
-    id,
-    pattern: parseRawPattern(source),
-  })),
-  whitelistedTerms: splitList(
-    'en retard, de retard, du retard, le retard, of fags, some fags, my fags',
-  ),
-  blacklistMatcherTransformers: [
-    collapseDuplicatesTransformer({
-      defaultThreshold: 1,
-      customThresholds: new Map([['g', 2]]),
-    }),
-  ],
-});
+/** Slurs with many spellings and compounds. */
+const STRETCHED_SLURS = [
+  `${allowRepeats('(?:sand)?nigger')}\\S{0,40}`,
+  allowRepeats(matchAny('niggah?s?z?, fagg.ts?(?:ry)?, trany, tranies')),
+  `(?<!\\b(?:of|some|my) )${allowRepeats('fags')}`,
+  `(?!(?<=\\b(?:en|de|du|le) )retard\\b)${allowRepeats('retards?(?:ed)?')}`,
+];
 
 /** Also a name, a place or an everyday word (Kike, Van Dyke, Coon Rapids), so held only when applied to a person. */
 const AMBIGUOUS_SLUR = `${matchAny(`
@@ -33,6 +19,7 @@ const AMBIGUOUS_SLUR = `${matchAny(`
   spaz, mong, cripple`)}(?:e?s)?`;
 
 const SLUR_PHRASE = compilePhrases([
+  ...STRETCHED_SLURS,
   matchAny(`
     niglets?, shemales?, mongoloids?, kikes, (?<!^|\\b(?:in|to|from|at|near) )pakis, spics, gooks, (?<!maine )coons, wetbacks?, beaners?, ragheads?,
     towelheads?, jigaboos?, darkies?`),
@@ -44,5 +31,5 @@ const SLUR_PHRASE = compilePhrases([
 ]);
 
 export function containsSlur(words: string) {
-  return slurMatcher.hasMatch(words) || SLUR_PHRASE.test(words);
+  return SLUR_PHRASE.test(words);
 }
