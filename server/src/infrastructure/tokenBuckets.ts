@@ -21,10 +21,11 @@ export function createTokenBuckets({
     /** Takes one token and returns 0, or returns the whole seconds until one is available. */
     takeToken(key: string, now: Date) {
       const nowMs = now.getTime();
-      const bucket = buckets.get(key) ?? {
-        tokenCount: capacity,
-        updatedAtMs: nowMs,
-      };
+      let bucket = buckets.get(key);
+      if (!bucket) {
+        bucket = {tokenCount: capacity, updatedAtMs: nowMs};
+        buckets.set(key, bucket);
+      }
       const elapsedSeconds = Math.max(0, nowMs - bucket.updatedAtMs) / 1000;
       const tokenCount = Math.min(
         capacity,
@@ -33,7 +34,8 @@ export function createTokenBuckets({
       if (tokenCount < 1) {
         return Math.ceil((1 - tokenCount) / refillPerSecond);
       }
-      buckets.set(key, {tokenCount: tokenCount - 1, updatedAtMs: nowMs});
+      bucket.tokenCount = tokenCount - 1;
+      bucket.updatedAtMs = nowMs;
       return 0;
     },
   };

@@ -1,5 +1,7 @@
+import {subtle, type webcrypto} from 'node:crypto';
 import {ApiError} from '@samewhere/contract';
 import {jwtVerify, SignJWT} from 'jose';
+import {LRUCache} from 'lru-cache';
 import type {AppContext} from '../../infrastructure/context';
 import {
   addMilliseconds,
@@ -16,10 +18,20 @@ interface TokenContext {
   getCurrentTime: AppContext['getCurrentTime'];
 }
 
-const deriveSigningKey = (authSecret: string) =>
-  deriveKey(authSecret, 'access-token');
+/** Importing a key costs as much as a verification, so each secret is imported once. */
+const signingKeys = new LRUCache<string, Promise<webcrypto.CryptoKey>>({
+  max: 1,
+  memoMethod: authSecret =>
+    subtle.importKey(
+      'raw',
+      deriveKey(authSecret, 'access-token'),
+      {name: 'HMAC', hash: 'SHA-256'},
+      false,
+      ['sign', 'verify'],
+    ),
+});
 
-export function signAccessToken(
+export async function signAccessToken(
   {config, getCurrentTime}: TokenContext,
   {userId, sessionId}: Pick<Viewer, 'userId' | 'sessionId'>,
 ) {
@@ -29,7 +41,7 @@ export function signAccessToken(
     .setSubject(userId)
     .setIssuedAt(now)
     .setExpirationTime(addMilliseconds(now, ACCESS_TOKEN_LIFETIME_MS))
-    .sign(deriveSigningKey(config.authSecret));
+    .sign(await signingKeys.memo(config.authSecret));
 }
 
 export async function verifyAccessToken(
@@ -39,7 +51,7 @@ export async function verifyAccessToken(
   try {
     const {payload} = await jwtVerify<{sub: string; sid: string; exp: number}>(
       accessToken,
-      deriveSigningKey(config.authSecret),
+      await signingKeys.memo(config.authSecret),
       {algorithms: ['HS256'], currentDate: getCurrentTime()},
     );
     return {

@@ -11,9 +11,8 @@ import Fastify, {
 import {
   jsonSchemaTransform,
   jsonSchemaTransformObject,
-  serializerCompiler,
 } from 'fastify-type-provider-zod';
-import type {z} from 'zod';
+import {z} from 'zod';
 import type {Config} from '../config';
 import {convertToApiError, convertZodError} from '../errors';
 
@@ -35,6 +34,15 @@ function sendError(
     .code(apiError.statusCode)
     .type('application/json')
     .send(apiError.toBody());
+}
+
+/** The serializer validates a response and drops the fields that `schema` does not name. */
+function createSerializer(schema: z.ZodType) {
+  let compiledSchema: z.ZodType | undefined;
+  return function serializeResponse(response: unknown) {
+    compiledSchema ??= z.compile(schema);
+    return JSON.stringify(compiledSchema.parse(response));
+  };
 }
 
 /** Creates the Fastify instance with everything that applies to all routes. */
@@ -60,7 +68,9 @@ export async function createHttpServer(
           : {error: convertZodError(result.error, httpPart)};
       },
   );
-  fastify.setSerializerCompiler(serializerCompiler);
+  fastify.setSerializerCompiler<z.ZodType>(({schema}) =>
+    createSerializer(schema),
+  );
   fastify.setErrorHandler(sendError);
   fastify.setNotFoundHandler(request => {
     throw new ApiError('not_found', `no ${request.method} route at this path`);

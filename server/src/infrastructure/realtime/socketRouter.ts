@@ -6,7 +6,7 @@ import {
   type ClientEventPayload,
   type ClientEventResult,
 } from '@samewhere/contract';
-import type {z} from 'zod';
+import {z} from 'zod';
 import type {AppContext} from '../context';
 import {convertToApiError, convertZodError} from '../errors';
 import {assertNoWait} from '../rateLimits';
@@ -44,9 +44,13 @@ export function createSocketRouter({
   const pendingWork = new Set<Promise<unknown>>();
 
   function trackWork(work: Promise<unknown>) {
-    const trackedWork = work
-      .catch(error => logger.error({err: error}, 'socket handler failed'))
-      .finally(() => pendingWork.delete(trackedWork));
+    const trackedWork: Promise<unknown> = work.then(
+      () => pendingWork.delete(trackedWork),
+      error => {
+        pendingWork.delete(trackedWork);
+        logger.error({err: error}, 'socket handler failed');
+      },
+    );
     pendingWork.add(trackedWork);
   }
 
@@ -120,7 +124,7 @@ export function createSocketRouter({
         ClientEventResult<Name> & object
       >,
     ) {
-      const {payload: payloadSchema}: {payload: z.ZodType} = clientEvents[name];
+      const payloadSchema = z.compile<z.ZodType>(clientEvents[name].payload);
       eventHandlers.set(name, (socket, input) => {
         const result = payloadSchema.safeParse(input);
         if (!result.success) {
