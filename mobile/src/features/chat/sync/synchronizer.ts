@@ -8,6 +8,8 @@ import {getRangeStart, HISTORY_PAGE_SIZE} from './historyLoader';
 import type {Timeline} from './timeline';
 
 export const RESYNC_INTERVAL_MS = 30_000;
+/** While live events advance the cursor no message is missing, and a sync can only recover a lost pin or block event. */
+export const LIVE_RESYNC_INTERVAL_MS = 10 * RESYNC_INTERVAL_MS;
 /** Batches from several instances interleave, so a gap usually closes by itself within this time. */
 const GAP_GRACE_PERIOD_MS = 1500;
 /** Further behind than this, loading the latest page is cheaper than replaying every change. */
@@ -28,6 +30,7 @@ export function createSynchronizer(
   const params = {tribeId};
   const gapTask = createDelayedTask(clock, requestSync);
   const resyncTask = createDelayedTask(clock, requestSync);
+  const liveResyncTask = createDelayedTask(clock, requestSync);
   let isStopped = false;
   let isJoined = false;
   let isSyncRequested = false;
@@ -151,6 +154,8 @@ export function createSynchronizer(
         openingRevision ?? (syncError ? null : (timeline?.getCursor() ?? null)),
     }));
     failureCount = syncError ? failureCount + 1 : 0;
+    liveResyncTask.cancelRun();
+    liveResyncTask.scheduleRun(LIVE_RESYNC_INTERVAL_MS);
     resyncTask.cancelRun();
     resyncTask.scheduleRun(
       syncError && isRetryableError(syncError)
@@ -190,6 +195,10 @@ export function createSynchronizer(
     store.publishTimeline();
     if (timeline.getCursor() > previousCursor) {
       gapTask.cancelRun();
+      if (failureCount === 0) {
+        resyncTask.cancelRun();
+        resyncTask.scheduleRun(RESYNC_INTERVAL_MS * (1 - Math.random() / 2));
+      }
     }
     if (timeline.hasRevisionGap()) {
       gapTask.scheduleRun(GAP_GRACE_PERIOD_MS * (1 + Math.random()));
@@ -251,6 +260,7 @@ export function createSynchronizer(
       requestController.abort();
       gapTask.cancelRun();
       resyncTask.cancelRun();
+      liveResyncTask.cancelRun();
       subscriptions.forEach(unsubscribe => unsubscribe());
       // A socket that cannot send this has left every room already.
       realtime.sendEvent('tribe:leave', params).catch(() => {});
