@@ -2,11 +2,14 @@ import {setImmediate, setTimeout} from 'node:timers/promises';
 
 interface BatchQueueOptions<Item> {
   maxBatchSize?: number;
-  /** Handles one batch and returns how long to wait before the next, in milliseconds. Must not reject. */
-  flushBatch(items: Item[]): Promise<number>;
+  /** Must not reject. `waitForDelay` ends early when the queue closes. */
+  flushBatch(
+    items: Item[],
+    waitForDelay: (delayMs: number) => Promise<void>,
+  ): Promise<void>;
 }
 
-/** Flushes at once when idle. Items that arrive during a flush or the wait after it form the next batch. */
+/** Flushes at once when idle. Items that arrive during a flush form the next batch. */
 export function createBatchQueue<Item>({
   maxBatchSize = Infinity,
   flushBatch,
@@ -15,17 +18,20 @@ export function createBatchQueue<Item>({
   const pendingItems: Item[] = [];
   let activeDrain: Promise<void> | null = null;
 
+  async function waitForDelay(delayMs: number) {
+    if (delayMs > 0) {
+      // Rejects only when `closeQueue` aborts it.
+      await setTimeout(delayMs, null, {signal: closeController.signal}).catch(
+        () => {},
+      );
+    }
+  }
+
   async function drainQueue() {
     // Collects the items of the current event loop iteration.
     await setImmediate();
     while (pendingItems.length > 0) {
-      const delayMs = await flushBatch(pendingItems.splice(0, maxBatchSize));
-      if (delayMs > 0) {
-        // Rejects only when `close` cuts the wait short.
-        await setTimeout(delayMs, null, {signal: closeController.signal}).catch(
-          () => {},
-        );
-      }
+      await flushBatch(pendingItems.splice(0, maxBatchSize), waitForDelay);
     }
     activeDrain = null;
   }
@@ -36,7 +42,7 @@ export function createBatchQueue<Item>({
       activeDrain ??= drainQueue();
     },
     /** Flushes the remaining items without waiting between batches. */
-    async close() {
+    async closeQueue() {
       closeController.abort();
       await activeDrain;
     },
@@ -59,12 +65,12 @@ export function createBatchedCall<Input, Result>(
     settle(result: Result | Error): void;
   }>({
     maxBatchSize,
-    async flushBatch(calls) {
+    async flushBatch(calls, waitForDelay) {
       const results = await processBatch(calls.map(call => call.input)).catch(
         (error: Error) => calls.map(() => error),
       );
       results.forEach((result, index) => calls[index]?.settle(result));
-      return calls.length < maxBatchSize ? delayMs : 0;
+      await waitForDelay(calls.length < maxBatchSize ? delayMs : 0);
     },
   });
   return (input: Input) =>

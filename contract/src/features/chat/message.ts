@@ -1,4 +1,3 @@
-import {v5 as createNameBasedUuid} from 'uuid';
 import {z} from 'zod';
 import {holdReasonSchema} from '../../common/enums';
 import {countSchema, idSchema, instantSchema} from '../../common/primitives';
@@ -116,15 +115,27 @@ export const tribeMessageInputSchema = z
   });
 export type TribeMessageInput = z.infer<typeof tribeMessageInputSchema>;
 
-const MESSAGE_ID_NAMESPACE = '4f1c7a52-9d3e-4b86-a0c5-6e27d81b93f4';
-
-/** A message's id follows from its sender's input, so a retry names the same row and the sender recognizes its broadcast. */
-export function deriveMessageId(
-  senderId: string,
-  input: Pick<TribeMessageInput, 'tribeId' | 'clientMessageId'>,
+/**
+ * A message's id follows from its sender's input, so a retry names the same row and the sender recognizes its
+ * broadcast. It is a name-based UUID of version 8. `computeSha256` is the platform's, and returns hexadecimal digits.
+ */
+export function createMessageIdDeriver(
+  computeSha256: (text: string) => string,
 ) {
-  return createNameBasedUuid(
-    `${input.tribeId}:${senderId}:${input.clientMessageId}`,
-    MESSAGE_ID_NAMESPACE,
-  );
+  return function deriveMessageId(
+    senderId: string,
+    {
+      tribeId,
+      clientMessageId,
+    }: Pick<TribeMessageInput, 'tribeId' | 'clientMessageId'>,
+  ) {
+    const digits = computeSha256(`${tribeId}:${senderId}:${clientMessageId}`);
+    return [
+      digits.slice(0, 8),
+      digits.slice(8, 12),
+      `8${digits.slice(13, 16)}`,
+      `8${digits.slice(17, 20)}`,
+      digits.slice(20, 32),
+    ].join('-');
+  };
 }

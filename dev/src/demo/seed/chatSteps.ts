@@ -1,4 +1,5 @@
-import {deriveMessageId, tribeMessageInputSchema} from '@samewhere/contract';
+import {tribeMessageInputSchema} from '@samewhere/contract';
+import {deriveMessageId} from '@samewhere/server/features/chat/sending/messageId';
 import type {PersonKey} from '../content/people';
 import type {DemoMessage, DemoThread} from '../content/types';
 import {addResponses, markMessageRead, moderateMessage} from './messageActions';

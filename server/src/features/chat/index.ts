@@ -4,7 +4,8 @@ import {registerChatRoutes} from './routes';
 import {registerChatSocketHandlers} from './socketHandlers';
 
 export function registerChatFeature(host: FeatureHost) {
+  const broadcaster = getBroadcaster(host.context);
   registerChatRoutes(host);
   registerChatSocketHandlers(host);
-  host.fastify.addHook('onClose', () => getBroadcaster(host.context).close());
+  host.fastify.addHook('onClose', () => broadcaster.closeQueues());
 }

@@ -41,7 +41,7 @@ export async function joinLiveRoom(
   tribeId: string,
 ) {
   const {userId} = socket.data;
-  const rooms = listTribeRooms(tribeId, userId);
+  const rooms = listTribeRooms(tribeId);
   assertCanRead(await getParticipant(queryable, tribeId, userId));
   joinRooms(socket, rooms);
   try {

@@ -4,7 +4,7 @@ import {createReadRecorder} from './readMarkers';
 import {createResponseRecorder} from './responses';
 import {joinLiveRoom, joinMemberRooms, leaveRooms} from './roomMembership';
 import {createMessageSender} from './sending/groupCommit';
-import {getLiveRoom, getUserLiveRoom} from './subscriptions';
+import {getLiveRoom} from './subscriptions';
 import {createTypingRelay} from './typing';
 
 export function registerChatSocketHandlers({
@@ -23,16 +23,10 @@ export function registerChatSocketHandlers({
     joinLiveRoom(database, socket, payload.tribeId),
   );
 
-  socketRouter.handleEvent(
-    'tribe:leave',
-    ({socket, userId, payload: {tribeId}}) => {
-      leaveRooms(socket, [
-        getLiveRoom(tribeId),
-        getUserLiveRoom(tribeId, userId),
-      ]);
-      return {};
-    },
-  );
+  socketRouter.handleEvent('tribe:leave', ({socket, payload}) => {
+    leaveRooms(socket, [getLiveRoom(payload.tribeId)]);
+    return {};
+  });
 
   socketRouter.handleEvent('tribe:message', async ({userId, payload}) => ({
     message: await sendMessage(userId, payload),

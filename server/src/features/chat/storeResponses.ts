@@ -8,6 +8,7 @@ import sql from 'sql-template-tag';
 import type {AppContext} from '../../infrastructure/context';
 import type {Transaction} from '../../infrastructure/database/database';
 import {createValidationError} from '../../infrastructure/errors';
+import {getUserRoom} from '../../infrastructure/realtime/realtime';
 import {getBroadcaster} from './fanOut/broadcaster';
 import {createMessageUnavailableError} from './messageActions';
 import type {MessageRow} from './messageRows';
@@ -16,7 +17,6 @@ import {
   mapViewerMessage,
   type ViewerMessageRow,
 } from './repository';
-import {getUserLiveRoom} from './subscriptions';
 
 export type ResponseRequest = MessageReference &
   MessageResponse & {userId: string};
@@ -102,13 +102,11 @@ function publishResponse(
 ) {
   const {tribeId} = row;
   // The broadcast has no `viewerState`, and the acknowledgement can be lost.
-  context.realtime.io
-    .to(getUserLiveRoom(tribeId, userId))
-    .emit('tribe:changes', {
-      tribeId,
-      messages: [message],
-      skippedRevisions: [],
-    });
+  context.realtime.io.to(getUserRoom(userId)).emit('tribe:changes', {
+    tribeId,
+    messages: [message],
+    skippedRevisions: [],
+  });
   getBroadcaster(context).publishChange(row, row.status);
 }
 

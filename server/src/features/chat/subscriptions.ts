@@ -10,21 +10,14 @@ import {
 export const getMemberRoom = (tribeId: string) => `tribe:${tribeId}`;
 /** The sockets that have the tribe's chat open. */
 export const getLiveRoom = (tribeId: string) => `chat:${tribeId}`;
-/** One user's part of the live room. Socket.IO cannot address the intersection of two rooms. */
-export const getUserLiveRoom = (tribeId: string, userId: string) =>
-  `chat:${tribeId}:${userId}`;
 
 /** Counts this instance's sockets only. */
 export function countOpenChats(io: SocketServer, tribeId: string) {
   return io.sockets.adapter.rooms.get(getLiveRoom(tribeId))?.size ?? 0;
 }
 
-export function listTribeRooms(tribeId: string, userId: string) {
-  return [
-    getMemberRoom(tribeId),
-    getLiveRoom(tribeId),
-    getUserLiveRoom(tribeId, userId),
-  ];
+export function listTribeRooms(tribeId: string) {
+  return [getMemberRoom(tribeId), getLiveRoom(tribeId)];
 }
 
 /** The cluster-wide operator reaches local sockets only through Redis, so they are also addressed directly. */
@@ -50,7 +43,7 @@ export function unsubscribeUserFromTribe(
   tribeId: string,
 ) {
   for (const sockets of selectUserSockets(context, userId)) {
-    sockets.socketsLeave(listTribeRooms(tribeId, userId));
+    sockets.socketsLeave(listTribeRooms(tribeId));
   }
 }
 

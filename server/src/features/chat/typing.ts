@@ -1,22 +1,18 @@
 import type {SenderLabel} from '@samewhere/contract';
 import sql from 'sql-template-tag';
 import type {AppContext} from '../../infrastructure/context';
-import {getUserRoom} from '../../infrastructure/realtime/realtime';
 import {createTokenBuckets} from '../../infrastructure/tokenBuckets';
+import {getBroadcaster} from './fanOut/broadcaster';
 import {assertCanPost, createParticipantLoader} from './participants';
 import {buildSenderLabelJson} from './senderLabel';
-import {countOpenChats, getLiveRoom} from './subscriptions';
 
 const USER_TYPING_LIMIT = {capacity: 1, refillPerSecond: 0.5};
 /** Each signal is a write to every open chat, and more than three names are never displayed. */
 export const TRIBE_TYPING_LIMIT = {capacity: 4, refillPerSecond: 0.75};
 
 /** Returns the function that relays a typing signal. Signals above the limits are acknowledged and dropped. */
-export function createTypingRelay({
-  database,
-  realtime: {io},
-  getCurrentTime,
-}: AppContext) {
+export function createTypingRelay(context: AppContext) {
+  const {database, getCurrentTime} = context;
   const loadParticipant = createParticipantLoader(database);
   const userBuckets = createTokenBuckets(USER_TYPING_LIMIT);
   const tribeBuckets = createTokenBuckets(TRIBE_TYPING_LIMIT);
@@ -30,22 +26,15 @@ export function createTypingRelay({
     ) {
       return;
     }
-    const member = await database.queryOptionalRow<{
-      sender: SenderLabel;
-      hiddenUserIds: string[];
-    }>(sql`
-      SELECT ${buildSenderLabelJson('member')} AS sender,
-             ARRAY(SELECT other_user_id FROM block_pairs WHERE user_id = member.user_id) AS hidden_user_ids
+    const member = await database.queryOptionalRow<{sender: SenderLabel}>(sql`
+      SELECT ${buildSenderLabelJson('member')} AS sender
         FROM tribe_members member WHERE tribe_id = ${tribeId} AND user_id = ${userId}`);
     if (member) {
-      io.to(getLiveRoom(tribeId))
-        .except([userId, ...member.hiddenUserIds].map(getUserRoom))
-        .emit('tribe:typing', {
-          tribeId,
-          userId,
-          sender: member.sender,
-          openChatCount: countOpenChats(io, tribeId),
-        });
+      getBroadcaster(context).publishTyping({
+        ...member,
+        tribeId,
+        authorId: userId,
+      });
     }
   };
 }

@@ -1,8 +1,4 @@
-import {
-  ApiError,
-  deriveMessageId,
-  type TribeMessage,
-} from '@samewhere/contract';
+import {ApiError, type TribeMessage} from '@samewhere/contract';
 import {v4 as generateUuid} from 'uuid';
 import {z} from 'zod';
 import {createStore} from 'zustand/vanilla';
@@ -12,6 +8,7 @@ import {createSendLoops} from '../../../services/sendLoops';
 import {readJsonItem} from '../../../services/storage';
 import {createDelayedTask} from './delayedTask';
 import type {ChatDependencies} from './dependencies';
+import {deriveMessageId} from './messageId';
 import {
   outboxEntrySchema,
   type MessageContent,

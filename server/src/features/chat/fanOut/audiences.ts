@@ -1,30 +1,50 @@
+import type {TribeMessage} from '@samewhere/contract';
 import sql from 'sql-template-tag';
 import type {Queryable} from '../../../infrastructure/database/database';
-import {groupByTribe, type MessageChange} from './messageChange';
+import type {SocketServer} from '../../../infrastructure/realtime/realtime';
 
-/** Who must not see whom, among the authors and mentioned users of one tribe's changes. */
-export interface TribeAudience {
+export interface FanOutItem {
   tribeId: string;
-  /** In revision order. */
-  changes: MessageChange[];
+  authorId: string | null;
+  message?: TribeMessage;
+}
+
+/** One tribe's items for some of its sockets. */
+interface Delivery<Item> {
+  tribeId: string;
+  /** A live view: a socket that is evicted during the block query is no longer in it. */
+  socketIds: ReadonlySet<string>;
+  items: Item[];
+}
+
+/** Who must not see whom, among the authors and mentioned users of `items`. */
+export interface TribeAudience<Item> extends Delivery<Item> {
   /** Suspended users, who are hidden from every member. */
   hiddenUserIds: Set<string>;
   /** Only for members who have a block with one of the users. Each set includes `hiddenUserIds`. */
-  hiddenUserIdsByViewerId: Map<string, Set<string>>;
+  hiddenUserIdsByViewerId: Map<string | null, Set<string>>;
+}
+
+/** Sockets that receive the same events. */
+export interface RecipientGroup {
+  sockets: ReturnType<SocketServer['to']>;
+  /** Null for the members who share the common view. */
+  viewerId: string | null;
+  hiddenUserIds: ReadonlySet<string>;
 }
 
 interface HiddenUserRow {
-  tribeId: string;
+  deliveryIndex: number;
   userId: string;
   /** Null when the user is hidden from everyone. */
   viewerId: string | null;
 }
 
-function listInvolvedUserIds(changes: MessageChange[]) {
+function listInvolvedUserIds(items: FanOutItem[]) {
   const userIds = new Set<string | null>();
-  for (const {message, authorId} of changes) {
+  for (const {message, authorId} of items) {
     userIds.add(authorId);
-    message.mentions?.forEach(mention => userIds.add(mention.userId));
+    message?.mentions?.forEach(mention => userIds.add(mention.userId));
   }
   return [...userIds];
 }
@@ -32,11 +52,16 @@ function listInvolvedUserIds(changes: MessageChange[]) {
 /** The inverse of `buildVisibilityCondition`: starts from the users, so its cost is independent of a tribe's size. */
 function listHiddenUsers(
   queryable: Queryable,
-  involvedUsers: {tribeId: string; userIds: (string | null)[]}[],
+  deliveries: Delivery<FanOutItem>[],
 ) {
+  const involvedUsers = deliveries.map(({tribeId, items}, index) => ({
+    index,
+    tribeId,
+    userIds: listInvolvedUserIds(items),
+  }));
   return queryable.queryRows<HiddenUserRow>(sql`
-    SELECT involved."tribeId", involved_user.id AS user_id, hidden.viewer_id
-      FROM json_to_recordset(${JSON.stringify(involvedUsers)}) involved("tribeId" uuid, "userIds" uuid[]),
+    SELECT involved.index AS delivery_index, involved_user.id AS user_id, hidden.viewer_id
+      FROM json_to_recordset(${JSON.stringify(involvedUsers)}) involved(index int, "tribeId" uuid, "userIds" uuid[]),
            unnest(involved."userIds") involved_user(id),
            LATERAL (
              SELECT pair.other_user_id AS viewer_id FROM block_pairs pair
@@ -48,39 +73,60 @@ function listHiddenUsers(
 }
 
 /**
- * Groups `changes` by tribe and reads the blocks that apply, in one query. Because the changes are already
- * committed, a block that this query misses commits later and makes both phones reload past these revisions.
+ * Reads the blocks that apply to `deliveries`, in one query. Because their messages are already committed, a block
+ * that this query misses commits later and makes both phones reload past these revisions.
  */
-export async function loadAudiences(
+export async function loadAudiences<Item extends FanOutItem>(
   queryable: Queryable,
-  allChanges: MessageChange[],
+  deliveries: Delivery<Item>[],
 ) {
-  const groups = [...groupByTribe(allChanges)];
-  const rowsByTribeId = groupByTribe(
-    await listHiddenUsers(
-      queryable,
-      groups.map(([tribeId, changes]) => ({
-        tribeId,
-        userIds: listInvolvedUserIds(changes),
-      })),
-    ),
-  );
-  return groups.map(([tribeId, changes]): TribeAudience => {
-    const rows = rowsByTribeId.get(tribeId) ?? [];
-    const hiddenUserIds = new Set(
-      rows.filter(row => !row.viewerId).map(row => row.userId),
-    );
-    const hiddenUserIdsByViewerId = new Map<string, Set<string>>();
-    for (const {viewerId, userId} of rows) {
-      if (viewerId) {
-        const userIds =
-          hiddenUserIdsByViewerId.get(viewerId) ?? new Set(hiddenUserIds);
-        hiddenUserIdsByViewerId.set(viewerId, userIds.add(userId));
+  const allRows = await listHiddenUsers(queryable, deliveries);
+  return deliveries.map(
+    ({tribeId, socketIds, items}, index): TribeAudience<Item> => {
+      const rows = allRows.filter(row => row.deliveryIndex === index);
+      const hiddenUserIds = new Set(
+        rows.filter(row => !row.viewerId).map(row => row.userId),
+      );
+      const hiddenUserIdsByViewerId = new Map<string, Set<string>>();
+      for (const {viewerId, userId} of rows) {
+        if (viewerId) {
+          const userIds =
+            hiddenUserIdsByViewerId.get(viewerId) ?? new Set(hiddenUserIds);
+          hiddenUserIdsByViewerId.set(viewerId, userIds.add(userId));
+        }
       }
-    }
-    changes.sort(
-      (first, second) => first.message.revision - second.message.revision,
-    );
-    return {tribeId, changes, hiddenUserIds, hiddenUserIdsByViewerId};
-  });
+      return {
+        tribeId,
+        socketIds,
+        items,
+        hiddenUserIds,
+        hiddenUserIdsByViewerId,
+      };
+    },
+  );
+}
+
+/** Each member whom a block affects, and each of `separateViewerIds`, is a group. The other members form one. */
+export function groupRecipients(
+  io: SocketServer,
+  {socketIds, hiddenUserIds, hiddenUserIdsByViewerId}: TribeAudience<unknown>,
+  separateViewerIds: (string | null)[],
+) {
+  const viewerIds = new Set([
+    ...hiddenUserIdsByViewerId.keys(),
+    ...separateViewerIds,
+  ]);
+  const socketIdsByViewerId = new Map<string | null, string[]>();
+  for (const socketId of socketIds) {
+    const userId = io.sockets.sockets.get(socketId)?.data.userId ?? null;
+    const viewerId = viewerIds.has(userId) ? userId : null;
+    const group = socketIdsByViewerId.get(viewerId) ?? [];
+    group.push(socketId);
+    socketIdsByViewerId.set(viewerId, group);
+  }
+  return [...socketIdsByViewerId].map(([viewerId, group]): RecipientGroup => ({
+    sockets: io.local.to(group),
+    viewerId,
+    hiddenUserIds: hiddenUserIdsByViewerId.get(viewerId) ?? hiddenUserIds,
+  }));
 }

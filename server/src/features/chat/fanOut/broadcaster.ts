@@ -1,93 +1,52 @@
-import {EventEmitter, once} from 'node:events';
 import type {MessageStatus, SenderLabel} from '@samewhere/contract';
-import {createBatchQueue} from '../../../infrastructure/batchQueue';
 import type {AppContext} from '../../../infrastructure/context';
+import {createClusterChannel} from '../../../infrastructure/realtime/clusterChannel';
 import type {Realtime} from '../../../infrastructure/realtime/realtime';
 import {mapMessage, type MessageRow} from '../messageRows';
-import {loadAudiences, type TribeAudience} from './audiences';
-import {emitDigests, getVisibleCountDelta, loadPreviews} from './digests';
+import {getLiveRoom, getMemberRoom} from '../subscriptions';
+import {emitDigests, getVisibleCountDelta} from './digests';
+import {createFanOutQueue} from './fanOutQueue';
 import {emitLiveEvents} from './liveEvents';
 import type {MessageChange} from './messageChange';
+import {emitTypingEvents, type TypingSignal} from './typingEvents';
 
-/**
- * The wait after a flush is `costFactor` times the time that its socket writes took, within the bounds. Batches
- * therefore grow with the audience, and fan-out leaves a fixed share of the event loop to other work.
- */
-interface Pacing {
-  minDelayMs: number;
-  maxDelayMs: number;
-  costFactor: number;
-}
-
-/** Negligible at ordinary rates. Near saturation it trades latency for larger batches, and so for throughput. */
-const DELAY_PER_CHANGE_MS = 0.15;
-const LIVE_PACING: Pacing = {minDelayMs: 25, maxDelayMs: 200, costFactor: 1};
-const DIGEST_PACING: Pacing = {
-  minDelayMs: 500,
-  maxDelayMs: 5000,
-  costFactor: 50,
-};
-
-interface FanOutSteps {
-  /** Runs before blocks are read, so that its wait cannot make them stale. */
-  beforeFlush?(): Promise<unknown>;
-  prepareEmitter(
-    audiences: TribeAudience[],
-  ): Promise<(audience: TribeAudience) => void>;
-  afterFlush?(): void;
-}
-
-function createFanOutQueue(
-  {database, logger}: AppContext,
-  {minDelayMs, maxDelayMs, costFactor}: Pacing,
-  steps: FanOutSteps,
-) {
-  return createBatchQueue<MessageChange>({
-    async flushBatch(changes) {
-      try {
-        await steps.beforeFlush?.();
-        const audiences = await loadAudiences(database, changes);
-        const emitToAudience = await steps.prepareEmitter(audiences);
-        const startTimeMs = performance.now();
-        audiences.forEach(emitToAudience);
-        steps.afterFlush?.();
-        const costMs = performance.now() - startTimeMs;
-        const delayMs =
-          costMs * costFactor + changes.length * DELAY_PER_CHANGE_MS;
-        // `costMs` overrides `maxDelayMs`, or an overloaded instance would starve its database queries.
-        return Math.max(minDelayMs, costMs, Math.min(maxDelayMs, delayMs));
-      } catch (error) {
-        // Nothing may be sent without the block filter. Clients fetch the revisions that they miss.
-        logger.warn({err: error}, 'dropped a chat broadcast');
-        return minDelayMs;
-      }
-    },
-  });
-}
+const LIVE_ROUND_MS = 25;
+const TYPING_SLICE_INTERVAL_MS = 50;
+const DIGEST_SLICE_INTERVAL_MS = 500;
+const MAX_DIGEST_ROUND_MS = 5000;
 
 function createBroadcaster(context: AppContext) {
   const {io} = context.realtime;
-  const liveFlushes = new EventEmitter();
-  const liveQueue = createFanOutQueue(context, LIVE_PACING, {
-    prepareEmitter: async () => audience => emitLiveEvents(io, audience),
-    afterFlush: () => liveFlushes.emit('flush'),
+  const liveQueue = createFanOutQueue<MessageChange>(context, {
+    roomPrefix: getLiveRoom(''),
+    getMinRoundMs: () => LIVE_ROUND_MS,
+    emitToAudiences: audiences =>
+      audiences.forEach(audience => emitLiveEvents(io, audience)),
   });
-  const digestQueue = createFanOutQueue(context, DIGEST_PACING, {
-    // Digests use the pause that follows a live batch instead of delaying one. A timeout means that none is pending.
-    beforeFlush: () =>
-      once(liveFlushes, 'flush', {
-        signal: AbortSignal.timeout(LIVE_PACING.maxDelayMs),
-      }).catch(() => {}),
-    async prepareEmitter(audiences) {
-      const previewsByTribeId = await loadPreviews(context.database, audiences);
-      return audience => {
-        const previews = previewsByTribeId.get(audience.tribeId);
-        if (previews) {
-          emitDigests(io, audience, previews);
-        }
-      };
+  const digestQueue = createFanOutQueue<MessageChange>(context, {
+    roomPrefix: getMemberRoom(''),
+    getMinRoundMs: sliceCount =>
+      Math.min(sliceCount * DIGEST_SLICE_INTERVAL_MS, MAX_DIGEST_ROUND_MS),
+    emitToAudiences: audiences => emitDigests(context, audiences),
+  });
+  const typingQueue = createFanOutQueue<TypingSignal>(context, {
+    roomPrefix: getLiveRoom(''),
+    getMinRoundMs: sliceCount => sliceCount * TYPING_SLICE_INTERVAL_MS,
+    emitToAudiences: audiences =>
+      audiences.forEach(audience => emitTypingEvents(io, audience)),
+  });
+
+  // Instances exchange changes, not finished events, so that a socket gets one batch for all of them.
+  const distributeChange = createClusterChannel<MessageChange>(
+    context,
+    'chat:changes',
+    change => {
+      liveQueue.enqueueItem(change);
+      if (getVisibleCountDelta(change) !== 0) {
+        digestQueue.enqueueItem(change);
+      }
     },
-  });
+  );
 
   return {
     /** Queues a committed revision for the tribe's members. Returns the message as they will receive it. */
@@ -104,14 +63,18 @@ function createBroadcaster(context: AppContext) {
         isAuthorOnly: row.holdReason !== null,
         sender,
       };
-      liveQueue.enqueueItem(change);
-      if (getVisibleCountDelta(change) !== 0) {
-        digestQueue.enqueueItem(change);
-      }
+      distributeChange(change);
       return change.message;
     },
-    async close() {
-      await Promise.all([liveQueue.close(), digestQueue.close()]);
+    publishTyping: createClusterChannel(
+      context,
+      'chat:typing',
+      typingQueue.enqueueItem,
+    ),
+    async closeQueues() {
+      await Promise.all(
+        [liveQueue, digestQueue, typingQueue].map(queue => queue.closeQueue()),
+      );
     },
   };
 }
@@ -121,7 +84,7 @@ const broadcasters = new WeakMap<
   ReturnType<typeof createBroadcaster>
 >();
 
-/** Returns the one broadcaster of the server instance that `context` belongs to. */
+/** Returns the one broadcaster of the server instance that `context` belongs to. The first call must precede any socket. */
 export function getBroadcaster(context: AppContext) {
   let broadcaster = broadcasters.get(context.realtime);
   if (!broadcaster) {

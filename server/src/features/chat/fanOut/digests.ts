@@ -1,27 +1,22 @@
 import {CHAT_LIMITS, type TribeDigest} from '@samewhere/contract';
 import sql from 'sql-template-tag';
+import type {AppContext} from '../../../infrastructure/context';
 import type {Queryable} from '../../../infrastructure/database/database';
-import {
-  getUserRoom,
-  type SocketServer,
-} from '../../../infrastructure/realtime/realtime';
-import {getMemberRoom} from '../subscriptions';
+import type {SocketServer} from '../../../infrastructure/realtime/realtime';
 import {
   buildLastMessageJson,
   mapLastMessage,
   type LastMessageRow,
 } from '../unread';
-import type {TribeAudience} from './audiences';
-import type {MessageChange} from './messageChange';
+import {groupRecipients, type TribeAudience} from './audiences';
+import {sortByRevision, type MessageChange} from './messageChange';
 
-export interface TribePreviews {
+interface TribePreviews {
   tribeId: string;
   revision: number;
   lastMessage: LastMessageRow | null;
   /** For the members who have a block with the author of `lastMessage` or with someone it mentions. */
   lastMessageByViewerId: Record<string, LastMessageRow | null> | null;
-  /** The authors of the changes who are still members. */
-  memberAuthorIds: string[] | null;
 }
 
 /** By how much a change moves the number of visible messages: -1, 0 or 1. */
@@ -31,23 +26,17 @@ export function getVisibleCountDelta({message, previousStatus}: MessageChange) {
   );
 }
 
-export async function loadPreviews(
+async function loadPreviews(
   queryable: Queryable,
-  audiences: TribeAudience[],
+  audiences: TribeAudience<MessageChange>[],
 ) {
-  const requests = audiences.map(({tribeId, changes}) => ({
-    tribeId,
-    authorIds: [...new Set(changes.map(change => change.authorId))],
-  }));
+  const tribeIds = audiences.map(audience => audience.tribeId);
   const rows = await queryable.queryRows<TribePreviews>(sql`
     WITH preview AS MATERIALIZED (
-      SELECT request."tribeId" AS tribe_id, request."authorIds" AS author_ids,
-             ${buildLastMessageJson(sql`NULL::uuid`, sql`request."tribeId"`)}::jsonb AS common_message
-        FROM json_to_recordset(${JSON.stringify(requests)}) request("tribeId" uuid, "authorIds" uuid[]))
+      SELECT request.tribe_id, ${buildLastMessageJson(sql`NULL::uuid`, sql`request.tribe_id`)}::jsonb AS common_message
+        FROM unnest(${tribeIds}::uuid[]) request(tribe_id))
     SELECT preview.tribe_id, preview.common_message AS last_message,
            (SELECT revision FROM tribes WHERE id = preview.tribe_id),
-           (SELECT json_agg(user_id) FROM tribe_members
-             WHERE tribe_id = preview.tribe_id AND user_id = ANY(preview.author_ids)) AS member_author_ids,
            (SELECT json_object_agg(viewer.user_id, ${buildLastMessageJson(sql`viewer.user_id`, sql`viewer.tribe_id`)})
               FROM tribe_members viewer
              WHERE viewer.tribe_id = preview.tribe_id AND viewer.user_id = ANY(ARRAY(
@@ -85,12 +74,13 @@ function summarizeChanges(
   };
 }
 
-/** Sends one digest to the member room, and a separate one to each author and each member whom a block affects. */
-export function emitDigests(
+/** Sends one common digest, and a separate one to each author and each member whom a block affects. */
+function emitTribeDigests(
   io: SocketServer,
-  {tribeId, changes, hiddenUserIds, hiddenUserIdsByViewerId}: TribeAudience,
+  audience: TribeAudience<MessageChange>,
   previews: TribePreviews,
 ) {
+  const changes = sortByRevision(audience.items);
   const commonPreview = mapLastMessage(previews.lastMessage);
   // Unread counts are capped, so older new messages cannot change them. The margin covers a viewer's exclusions.
   const firstCountedIndex = changes.length - 2 * CHAT_LIMITS.maxUnreadCount;
@@ -99,11 +89,14 @@ export function emitDigests(
       index >= firstCountedIndex || message.sequence !== message.revision,
   );
 
-  function buildDigest(viewerId = ''): TribeDigest {
-    const viewerPreview = previews.lastMessageByViewerId?.[viewerId];
-    const hiddenIds = hiddenUserIdsByViewerId.get(viewerId) ?? hiddenUserIds;
-    return {
-      tribeId,
+  const groups = groupRecipients(io, audience, [
+    ...Object.keys(previews.lastMessageByViewerId ?? {}),
+    ...countedChanges.map(change => change.authorId),
+  ]);
+  for (const {sockets, viewerId, hiddenUserIds} of groups) {
+    const viewerPreview = previews.lastMessageByViewerId?.[viewerId ?? ''];
+    sockets.emit('tribe:digest', {
+      tribeId: audience.tribeId,
       revision: previews.revision,
       lastMessage:
         viewerPreview === undefined
@@ -111,20 +104,21 @@ export function emitDigests(
           : mapLastMessage(viewerPreview),
       ...summarizeChanges(
         countedChanges,
-        senderId => senderId === viewerId || hiddenIds.has(senderId),
+        senderId => senderId === viewerId || hiddenUserIds.has(senderId),
       ),
-    };
+    });
   }
+}
 
-  const viewerIds = new Set([
-    ...hiddenUserIdsByViewerId.keys(),
-    ...Object.keys(previews.lastMessageByViewerId ?? {}),
-    ...(previews.memberAuthorIds ?? []),
-  ]);
-  io.to(getMemberRoom(tribeId))
-    .except([...viewerIds].map(getUserRoom))
-    .emit('tribe:digest', buildDigest());
-  for (const viewerId of viewerIds) {
-    io.to(getUserRoom(viewerId)).emit('tribe:digest', buildDigest(viewerId));
+export async function emitDigests(
+  {database, realtime: {io}}: AppContext,
+  audiences: TribeAudience<MessageChange>[],
+) {
+  const previewsByTribeId = await loadPreviews(database, audiences);
+  for (const audience of audiences) {
+    const previews = previewsByTribeId.get(audience.tribeId);
+    if (previews) {
+      emitTribeDigests(io, audience, previews);
+    }
   }
 }

@@ -1,18 +1,16 @@
 import type {SenderLabel, TribeMessage} from '@samewhere/contract';
 import type {SocketServer} from '../../../infrastructure/realtime/realtime';
 import {maskMentions} from '../mentionMasking';
-import {countOpenChats, getLiveRoom, getUserLiveRoom} from '../subscriptions';
-import type {TribeAudience} from './audiences';
-import type {MessageChange} from './messageChange';
+import {countOpenChats} from '../subscriptions';
+import {
+  groupRecipients,
+  type RecipientGroup,
+  type TribeAudience,
+} from './audiences';
+import {sortByRevision, type MessageChange} from './messageChange';
 
-interface Recipient {
-  sockets: ReturnType<SocketServer['to']>;
-  /** Null for the members who share the common batch. */
-  viewerId: string | null;
-  hiddenUserIds: ReadonlySet<string>;
-}
-
-interface CoalescedChange extends MessageChange {
+interface CoalescedChange {
+  change: MessageChange;
   isCountUpdate: boolean;
 }
 
@@ -21,19 +19,19 @@ function coalesceChanges(changes: MessageChange[]) {
   const latestChanges = new Map<string, CoalescedChange>();
   const supersededRevisions: number[] = [];
   const sendersByMessageId = new Map<string, SenderLabel>();
-  for (const change of changes) {
+  for (const change of sortByRevision(changes)) {
     const {id, status} = change.message;
     if (change.sender) {
       sendersByMessageId.set(id, change.sender);
     }
     const earlierChange = latestChanges.get(id);
     if (earlierChange) {
-      supersededRevisions.push(earlierChange.message.revision);
+      supersededRevisions.push(earlierChange.change.message.revision);
       // Inserting it again keeps the map in revision order.
       latestChanges.delete(id);
     }
     latestChanges.set(id, {
-      ...change,
+      change,
       isCountUpdate:
         change.previousStatus === status &&
         (earlierChange?.isCountUpdate ?? true),
@@ -53,19 +51,15 @@ type LiveBatch = ReturnType<typeof coalesceChanges> & {
 
 function emitBatch(
   batch: LiveBatch,
-  {sockets, viewerId, hiddenUserIds}: Recipient,
+  {sockets, viewerId, hiddenUserIds}: RecipientGroup,
 ) {
   const {tribeId, latestChanges, supersededRevisions, sendersByMessageId} =
     batch;
   const newMessages: TribeMessage[] = [];
   const updatedMessages: TribeMessage[] = [];
   const skippedRevisions = [...supersededRevisions];
-  for (const {
-    message,
-    authorId,
-    isAuthorOnly,
-    isCountUpdate,
-  } of latestChanges) {
+  for (const {change, isCountUpdate} of latestChanges) {
+    const {message, authorId, isAuthorOnly} = change;
     const {id: messageId, revision, status, mentions} = message;
     const isAuthor = authorId !== null && authorId === viewerId;
     if ((isAuthorOnly && !isAuthor) || hiddenUserIds.has(authorId ?? '')) {
@@ -99,31 +93,18 @@ function emitBatch(
   }
 }
 
-/** Sends one batch to the live room, and a separate one to each member whose view differs from it. */
+/** Sends one common batch, and a separate one to each member whose view differs from it. */
 export function emitLiveEvents(
   io: SocketServer,
-  {tribeId, changes, hiddenUserIds, hiddenUserIdsByViewerId}: TribeAudience,
+  audience: TribeAudience<MessageChange>,
 ) {
+  const {tribeId, items: changes} = audience;
   const openChatCount = countOpenChats(io, tribeId);
   const batch = {tribeId, openChatCount, ...coalesceChanges(changes)};
-  const viewerIds = new Set(hiddenUserIdsByViewerId.keys());
-  for (const {isAuthorOnly, message} of changes) {
-    if (isAuthorOnly && message.senderId) {
-      viewerIds.add(message.senderId);
-    }
-  }
-  emitBatch(batch, {
-    sockets: io
-      .to(getLiveRoom(tribeId))
-      .except([...viewerIds].map(userId => getUserLiveRoom(tribeId, userId))),
-    viewerId: null,
-    hiddenUserIds,
-  });
-  for (const viewerId of viewerIds) {
-    emitBatch(batch, {
-      sockets: io.to(getUserLiveRoom(tribeId, viewerId)),
-      viewerId,
-      hiddenUserIds: hiddenUserIdsByViewerId.get(viewerId) ?? hiddenUserIds,
-    });
+  const heldAuthorIds = changes
+    .filter(change => change.isAuthorOnly)
+    .map(change => change.message.senderId);
+  for (const group of groupRecipients(io, audience, heldAuthorIds)) {
+    emitBatch(batch, group);
   }
 }

@@ -18,12 +18,9 @@ export interface MessageChange {
   sender: SenderLabel | null;
 }
 
-export function groupByTribe<Item extends {tribeId: string}>(items: Item[]) {
-  const itemsByTribeId = new Map<string, Item[]>();
-  for (const item of items) {
-    const group = itemsByTribeId.get(item.tribeId) ?? [];
-    group.push(item);
-    itemsByTribeId.set(item.tribeId, group);
-  }
-  return itemsByTribeId;
+/** Instances and transactions publish their changes in any order. */
+export function sortByRevision(changes: MessageChange[]) {
+  return changes.sort(
+    (first, second) => first.message.revision - second.message.revision,
+  );
 }

@@ -1,8 +1,7 @@
-import {
-  deriveMessageId,
-  type SenderLabel,
-  type TribeMessage,
-  type TribeMessageInput,
+import type {
+  SenderLabel,
+  TribeMessage,
+  TribeMessageInput,
 } from '@samewhere/contract';
 import {LRUCache} from 'lru-cache';
 import {createBatchQueue} from '../../../infrastructure/batchQueue';
@@ -16,6 +15,7 @@ import {
   buildDraftMessage,
   type DraftMessage,
 } from './draftMessage';
+import {deriveMessageId} from './messageId';
 import {createRateRules} from './rateRules';
 import {storeMessages} from './storeMessages';
 import {
@@ -102,7 +102,7 @@ export function createMessageSender(context: AppContext) {
       submission.resolve(
         position
           ? broadcaster.publishChange(
-              {...draft, ...position, revision: position.sequence},
+              Object.assign(draft, position),
               null,
               sender,
             )
@@ -148,12 +148,10 @@ export function createMessageSender(context: AppContext) {
   const partitions = Array.from({length: PARTITION_COUNT}, () =>
     createBatchQueue<Submission>({
       maxBatchSize: MAX_BATCH_SIZE,
-      async flushBatch(submissions) {
-        await processBatch(submissions).catch(error =>
+      flushBatch: submissions =>
+        processBatch(submissions).catch(error =>
           submissions.forEach(submission => submission.reject(error)),
-        );
-        return 0;
-      },
+        ),
     }),
   );
 

@@ -10,7 +10,10 @@ import {notifyMentionedMembers} from '../mentionNotifications';
 import type {MessageRow} from '../messageRows';
 import type {DraftMessage} from './draftMessage';
 
-type MessagePosition = Pick<MessageRow, 'id' | 'sequence' | 'createdAt'>;
+type MessagePosition = Pick<
+  MessageRow,
+  'id' | 'sequence' | 'revision' | 'createdAt'
+>;
 
 /**
  * One statement for any number of tribes: locks them in id order, advances each revision by its message count and
@@ -55,7 +58,7 @@ function insertMessages(
            "imageId", "replyToId", mentions, "pollOptions", "holdReason", ${now}, tribe.last_message_at
       FROM accepted JOIN tribe ON tribe.id = accepted."tribeId"
     ON CONFLICT (id) DO NOTHING
-    RETURNING id, sequence, created_at`);
+    RETURNING id, sequence, revision, created_at`);
 }
 
 function hasRelatedWrites({imageId, mentions, holdReason}: DraftMessage) {
