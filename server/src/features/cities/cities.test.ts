@@ -5,6 +5,7 @@ import sql from 'sql-template-tag';
 import {describe, expect, test} from 'vitest';
 import {startSuiteServer} from '../../../test/suiteServer';
 import {TEST_CITIES} from '../../../test/testDatabase';
+import {EVENT_COUNT_LIFETIME_MS} from './eventCounts';
 import {ensureCitiesImported, importCities} from './importCities';
 
 const server = await startSuiteServer();
@@ -119,6 +120,7 @@ test('counts approved events that have not ended, and lists their cities for an 
     INSERT INTO events (title, category_id, city_id, venue, description, status, start_at, end_at)
     SELECT 'Concert', 'music', ${TEST_CITIES.lisbon.id}, 'Park', '', status, now() + start_offset::interval, now() + start_offset::interval + '3 hours'
       FROM (VALUES ('approved', '1 day'), ('approved', '-1 hour'), ('approved', '-1 day'), ('pending', '1 day')) AS fixture (status, start_offset)`);
+  server.clock.advanceTime(EVENT_COUNT_LIFETIME_MS);
   const expectedCity = {
     id: TEST_CITIES.lisbon.id,
     name: 'Lisbon',

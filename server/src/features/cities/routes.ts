@@ -1,9 +1,8 @@
 import {routes} from '@samewhere/contract';
 import type {FeatureHost} from '../../infrastructure/featureHost';
-import {searchCities} from './searchCities';
+import {createCitySearch} from './searchCities';
 
 export function registerCityRoutes({context, router}: FeatureHost) {
-  router.handleRoute(routes.searchCities, ({query}) =>
-    searchCities(context, query),
-  );
+  const searchCities = createCitySearch(context);
+  router.handleRoute(routes.searchCities, ({query}) => searchCities(query));
 }

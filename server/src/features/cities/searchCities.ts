@@ -1,15 +1,16 @@
 import {
   cityIdSchema,
+  type City,
   type CitySearchResult,
   type PageQuery,
 } from '@samewhere/contract';
 import sql, {empty} from 'sql-template-tag';
 import {z} from 'zod';
-import type {AppContext} from '../../infrastructure/context';
 import {
   buildPage,
   decodeCursor,
 } from '../../infrastructure/database/pagination';
+import {createEventCountLoader, type CityContext} from './eventCounts';
 import {buildSearchKey, splitSearchWords} from './searchKeys';
 
 const EXACT_MATCH_FACTOR = 8;
@@ -18,12 +19,9 @@ const LAST_CODE_POINT = '\u{10ffff}';
 
 const sortKeySchema = z.tuple([z.int32(), cityIdSchema]);
 
-function selectUpcomingEvents(now: Date) {
-  return sql`SELECT city_id FROM events WHERE status = 'approved' AND end_at > ${now}`;
-}
-
-function selectActiveCities(now: Date) {
-  return sql`SELECT city_id, count(*) AS score FROM (${selectUpcomingEvents(now)}) upcoming GROUP BY city_id`;
+function selectActiveCities(eventCounts: Map<string, number>) {
+  return sql`
+    SELECT * FROM unnest(${[...eventCounts.keys()]}::text[], ${[...eventCounts.values()]}::int[]) active (city_id, score)`;
 }
 
 /** Reads `words` as the start of a name, as a whole name, and as a whole name followed by its region or country. */
@@ -56,32 +54,36 @@ function selectMatchingCities(words: string[]) {
      GROUP BY city_id`;
 }
 
-/** Lists the cities that match `query`, best first. An empty query lists the cities with the most upcoming events. */
-export async function searchCities(
-  {database, getCurrentTime}: Pick<AppContext, 'database' | 'getCurrentTime'>,
-  {query, cursor, limit}: PageQuery & {query: string},
-) {
-  const sortKey = decodeCursor(cursor, sortKeySchema);
-  const words = splitSearchWords(query);
-  if (query && words.length === 0) {
-    return {items: [], nextCursor: null};
-  }
-  const now = getCurrentTime();
-  const eventCount = query
-    ? sql`(SELECT count(*) FROM (${selectUpcomingEvents(now)}) upcoming WHERE upcoming.city_id = cities.id)`
-    : sql`score`;
-  const rows = await database.queryRows<CitySearchResult & {score: number}>(sql`
-    SELECT id, name, region, country, timezone, score,
-           ${eventCount} AS upcoming_event_count
-      FROM (SELECT * FROM (${query ? selectMatchingCities(words) : selectActiveCities(now)}) matches
-             ${sortKey ? sql`WHERE (score, city_id) < (${sortKey[0]}, ${sortKey[1]})` : empty}
-             ORDER BY score DESC, city_id DESC LIMIT ${limit + 1}) page
-      JOIN cities ON cities.id = page.city_id
-     ORDER BY score DESC, id DESC`);
-  return buildPage(
-    rows,
+export function createCitySearch(context: CityContext) {
+  const loadEventCounts = createEventCountLoader(context);
+
+  /** Lists the cities that match `query`, best first. An empty query lists the cities with the most upcoming events. */
+  return async function searchCities({
+    query,
+    cursor,
     limit,
-    row => [row.score, row.id],
-    (row): CitySearchResult => row,
-  );
+  }: PageQuery & {query: string}) {
+    const sortKey = decodeCursor(cursor, sortKeySchema);
+    const words = splitSearchWords(query);
+    if (query && words.length === 0) {
+      return {items: [], nextCursor: null};
+    }
+    const eventCounts = await loadEventCounts();
+    const rows = await context.database.queryRows<City & {score: number}>(sql`
+      SELECT id, name, region, country, timezone, score
+        FROM (SELECT * FROM (${query ? selectMatchingCities(words) : selectActiveCities(eventCounts)}) matches
+               ${sortKey ? sql`WHERE (score, city_id) < (${sortKey[0]}, ${sortKey[1]})` : empty}
+               ORDER BY score DESC, city_id DESC LIMIT ${limit + 1}) page
+        JOIN cities ON cities.id = page.city_id
+       ORDER BY score DESC, id DESC`);
+    return buildPage(
+      rows,
+      limit,
+      row => [row.score, row.id],
+      (row): CitySearchResult => ({
+        ...row,
+        upcomingEventCount: eventCounts.get(row.id) ?? 0,
+      }),
+    );
+  };
 }
