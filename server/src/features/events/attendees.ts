@@ -13,9 +13,9 @@ import {
   cursorInstantSchema,
   decodeCursor,
 } from '../../infrastructure/database/pagination';
-import {buildTextSearchCondition} from '../../infrastructure/database/textSearch';
 import {
   buildAgeExpression,
+  buildNameSearchCondition,
   buildUserSummaryJson,
   mapUserSummary,
   type UserSummaryRow,
@@ -73,10 +73,6 @@ export async function listAttendees(
 ) {
   const sortKey = decodeCursor(cursor, sortKeySchema);
   const viewerIntent = await authorizeAttendeeList(context, viewer, eventId);
-  const searchCondition = buildTextSearchCondition(
-    sql`(SELECT search_name FROM profiles WHERE user_id = attendance.user_id)`,
-    search,
-  );
 
   /** Reads one of the list's two partitions in index order, so that no page sorts all attendees or fetches their rows. */
   function queryPartition(hasOtherIntent: boolean, rowLimit: number) {
@@ -88,7 +84,7 @@ export async function listAttendees(
                WHERE event_id = ${eventId} AND intent ${hasOtherIntent ? sql`<>` : sql`=`} ${viewerIntent}
                  AND ${buildVisibilityCondition(viewer.userId, sql`attendance.user_id`)}
                  ${intent ? sql`AND intent = ${intent}` : empty}
-                 AND ${searchCondition}
+                 AND ${buildNameSearchCondition(sql`attendance.user_id`, search)}
                  ${sortKey?.[0] === hasOtherIntent ? sql`AND (joined_at, user_id) > (${sortKey[1]}, ${sortKey[2]})` : empty}
                ORDER BY joined_at, user_id LIMIT ${rowLimit}) page
         JOIN profiles profile USING (user_id)

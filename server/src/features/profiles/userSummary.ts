@@ -1,5 +1,6 @@
 import type {UserSummary} from '@samewhere/contract';
 import sql, {raw, type Sql} from 'sql-template-tag';
+import {buildTextSearchCondition} from '../../infrastructure/database/textSearch';
 import type {MediaUrls} from '../../infrastructure/mediaUrls';
 
 export interface UserSummaryRow {
@@ -38,4 +39,12 @@ export function mapOptionalUser(
   row: UserSummaryRow | null,
 ) {
   return row && mapUserSummary(mediaUrls, row);
+}
+
+/** SQL condition for "the name of the user in `userIdColumn` contains every word of `query`". */
+export function buildNameSearchCondition(userIdColumn: Sql, query: string) {
+  return buildTextSearchCondition(
+    sql`(SELECT search_name FROM profiles WHERE user_id = ${userIdColumn})`,
+    query,
+  );
 }

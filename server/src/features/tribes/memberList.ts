@@ -12,8 +12,11 @@ import {
   cursorInstantSchema,
   decodeCursor,
 } from '../../infrastructure/database/pagination';
-import {buildTextSearchCondition} from '../../infrastructure/database/textSearch';
-import {mapUserSummary, type UserSummaryRow} from '../profiles/userSummary';
+import {
+  buildNameSearchCondition,
+  mapUserSummary,
+  type UserSummaryRow,
+} from '../profiles/userSummary';
 import {buildVisibilityCondition} from '../safety/visibility';
 import {assertTribeReader, canModerateTribe, type MemberKey} from './access';
 
@@ -41,13 +44,15 @@ export async function listTribeMembers(
            (SELECT json_build_object('id', id, 'expiresAt', expires_at) FROM tribe_restrictions
              WHERE ${canModerateTribe(access)} AND tribe_id = member.tribe_id AND user_id = member.user_id
                AND expires_at > ${context.getCurrentTime()}) AS timeout
-      FROM tribe_members member JOIN profiles profile USING (user_id)
-     WHERE member.tribe_id = ${tribeId}
-       AND ${buildVisibilityCondition(viewerId, sql`member.user_id`)}
-       AND ${buildTextSearchCondition(sql`profile.search_name`, query)}
-       AND ${sortKey ? sql`(${sortColumns}) > (${sortKey[0]}, ${sortKey[1]}, ${sortKey[2]})` : sql`TRUE`}
-     ORDER BY ${sortColumns}
-     LIMIT ${limit + 1}`);
+      FROM (SELECT tribe_id, user_id FROM tribe_members member
+             WHERE tribe_id = ${tribeId}
+               AND ${buildVisibilityCondition(viewerId, sql`member.user_id`)}
+               AND ${buildNameSearchCondition(sql`member.user_id`, query)}
+               AND ${sortKey ? sql`(${sortColumns}) > (${sortKey[0]}, ${sortKey[1]}, ${sortKey[2]})` : sql`TRUE`}
+             ORDER BY ${sortColumns} LIMIT ${limit + 1}) page
+      JOIN tribe_members member USING (tribe_id, user_id)
+      JOIN profiles profile USING (user_id)
+     ORDER BY ${sortColumns}`);
   return buildPage(
     rows,
     limit,
