@@ -2,7 +2,7 @@ import type {ServerEventName, ServerEventPayload} from '@samewhere/contract';
 import type {Server} from 'socket.io';
 import type {AppContext} from '../../infrastructure/context';
 import {
-  getUserRoom,
+  countLocalSockets,
   type SocketServer,
 } from '../../infrastructure/realtime/realtime';
 
@@ -13,16 +13,11 @@ export const getLiveRoom = (tribeId: string) => `chat:${tribeId}`;
 
 /** Counts this instance's sockets only. */
 export function countOpenChats(io: SocketServer, tribeId: string) {
-  return io.sockets.adapter.rooms.get(getLiveRoom(tribeId))?.size ?? 0;
+  return countLocalSockets(io, getLiveRoom(tribeId));
 }
 
 export function listTribeRooms(tribeId: string) {
   return [getMemberRoom(tribeId), getLiveRoom(tribeId)];
-}
-
-/** The cluster-wide operator reaches local sockets only through Redis, so they are also addressed directly. */
-function selectUserSockets({realtime: {io}}: AppContext, userId: string) {
-  return [io.local.in(getUserRoom(userId)), io.in(getUserRoom(userId))];
 }
 
 /** Call after the commit that adds the membership. */
@@ -31,9 +26,7 @@ export function subscribeUserToTribe(
   userId: string,
   tribeId: string,
 ) {
-  for (const sockets of selectUserSockets(context, userId)) {
-    sockets.socketsJoin(getMemberRoom(tribeId));
-  }
+  context.realtime.addUserToRooms(userId, [getMemberRoom(tribeId)]);
 }
 
 /** Call after the commit that ends the membership. */
@@ -42,9 +35,7 @@ export function unsubscribeUserFromTribe(
   userId: string,
   tribeId: string,
 ) {
-  for (const sockets of selectUserSockets(context, userId)) {
-    sockets.socketsLeave(listTribeRooms(tribeId));
-  }
+  context.realtime.removeUserFromRooms(userId, listTribeRooms(tribeId));
 }
 
 /** Reaches every connected member, whether or not they have the chat open. Applies no block filter. */

@@ -12,6 +12,7 @@ import {
 import type {AppContext} from '../../infrastructure/context';
 import type {Transaction} from '../../infrastructure/database/database';
 import {createValidationError} from '../../infrastructure/errors';
+import {getCityRoom} from '../../infrastructure/realtime/realtime';
 import type {Viewer} from '../../infrastructure/viewer';
 import {listIdentities} from '../auth/identities';
 import {hasCity} from '../cities/repository';
@@ -57,6 +58,18 @@ function assertBirthDateAllowed(
   }
 }
 
+function moveToCityRoom(
+  {realtime}: AppContext,
+  userId: string,
+  previousCityId: string | undefined,
+  cityId: string,
+) {
+  if (previousCityId) {
+    realtime.removeUserFromRooms(userId, [getCityRoom(previousCityId)]);
+  }
+  realtime.addUserToRooms(userId, [getCityRoom(cityId)]);
+}
+
 async function writeProfile(
   context: AppContext,
   transaction: Transaction,
@@ -90,6 +103,11 @@ async function writeProfile(
     {...input, activeMode},
     context.getCurrentTime(),
   );
+  if (input.cityId !== previous?.city.id) {
+    transaction.runAfterCommit(() =>
+      moveToCityRoom(context, userId, previous?.city.id, input.cityId),
+    );
+  }
   return getExistingProfile(context, transaction, userId);
 }
 

@@ -17,17 +17,17 @@ export function announceVisibilityChange(
   );
 }
 
-/** The ids of everyone who can have `userId` in a list of people. */
+/** The ids of everyone who can have `userId` in a list of people. There can be tens of thousands, and JSON parses faster than an array. */
 export async function listRelatedUserIds(queryable: Queryable, userId: string) {
   const {userIds} = await queryable.queryRow<{userIds: string[]}>(sql`
-    SELECT ARRAY(
+    SELECT to_json(ARRAY(
       SELECT other.user_id FROM attendances own JOIN attendances other USING (event_id) WHERE own.user_id = ${userId}
       UNION SELECT other.user_id FROM tribe_members own JOIN tribe_members other USING (tribe_id) WHERE own.user_id = ${userId}
       UNION SELECT user_id FROM tribe_members WHERE tribe_id IN (SELECT tribe_id FROM tribe_messages WHERE sender_id = ${userId})
       UNION SELECT user_id FROM disclosed_connections WHERE other_user_id = ${userId}
       UNION SELECT peer_id FROM conversation_participants WHERE user_id = ${userId}
       UNION SELECT blocker_id FROM blocks WHERE blocked_id = ${userId}
-      EXCEPT SELECT ${userId}::uuid) AS user_ids`);
+      EXCEPT SELECT ${userId}::uuid)) AS user_ids`);
   return userIds;
 }
 

@@ -6,6 +6,7 @@ import {assertNoWait} from '../rateLimits';
 import {createTokenBuckets} from '../tokenBuckets';
 import type {TokenAuthenticator} from '../viewer';
 import {
+  getCityRoom,
   getSessionRoom,
   getUserRoom,
   type ServerSocket,
@@ -57,10 +58,15 @@ export function authenticateSockets(
   io.use((socket, next) => {
     const {token} = socket.handshake.auth;
     // The adapter can send handshakes to other instances.
-    delete socket.handshake.auth.token;
+    socket.handshake.auth = {};
     authorizeConnection(token).then(
-      ({userId, sessionId, tokenExpiresAt}) => {
-        socket.data = {userId, sessionId, tokenExpiresAt};
+      ({userId, sessionId, tokenExpiresAt, cityId}) => {
+        socket.data = {
+          userId,
+          sessionId,
+          tokenExpiresAt,
+          initialCityId: cityId,
+        };
         next();
       },
       error => {
@@ -71,8 +77,11 @@ export function authenticateSockets(
   });
 
   io.on('connection', socket => {
-    const {userId, sessionId, tokenExpiresAt} = socket.data;
+    const {userId, sessionId, tokenExpiresAt, initialCityId} = socket.data;
     void socket.join([getUserRoom(userId), getSessionRoom(sessionId)]);
+    if (initialCityId) {
+      void socket.join(getCityRoom(initialCityId));
+    }
     const expiryTimer = setTimeout(
       () => socket.disconnect(true),
       tokenExpiresAt.getTime() - getCurrentTime().getTime(),

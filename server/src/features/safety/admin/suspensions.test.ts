@@ -83,6 +83,31 @@ test("takes a suspended host's event off the open list of someone who is not goi
   expect((await resident.api.listEvents()).items).toEqual([]);
 });
 
+test("refreshes events on a socket whose user has since moved to the host's city, and not after they move away", async () => {
+  const {
+    cityId,
+    members: [host],
+  } = await createEventChat(fixtures, ['Host']);
+  const newResident = await fixtures.createUser();
+  const formerResident = await fixtures.createUser({cityId});
+  const newSocket = await newResident.connectSocket();
+  const formerSocket = await formerResident.connectSocket();
+  const {profile} = await newResident.api.getAccount();
+  await formerResident.api.updateProfileSettings({
+    body: {cityId: profile.city.id},
+  });
+  await newResident.api.updateProfileSettings({body: {cityId}});
+
+  await suspendUser(admin, host);
+
+  await newSocket.waitForEvent('cache:invalidate', ({resources}) =>
+    resources.includes('events'),
+  );
+  // The acknowledgement follows any event that was sent before it.
+  await formerSocket.sendEvent('presence:list', {});
+  expect(formerSocket.listPayloads('cache:invalidate')).toEqual([]);
+});
+
 test("passes a suspended owner's tribe to its moderator, who keeps it after the lift", async () => {
   const {
     tribeId,

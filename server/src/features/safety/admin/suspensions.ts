@@ -4,7 +4,6 @@ import type {AppContext} from '../../../infrastructure/context';
 import type {Transaction} from '../../../infrastructure/database/database';
 import {buildPage} from '../../../infrastructure/database/pagination';
 import {buildTimeKeyset} from '../../../infrastructure/database/timeKeyset';
-import {addMilliseconds, DAY_MS} from '../../../infrastructure/durations';
 import {createSuspensionError} from '../../auth/authentication';
 import {invalidateAuthorVisibility} from '../../chat/authorVisibility';
 import {recordModerationAction} from '../../moderation/actionLog';
@@ -28,18 +27,19 @@ interface SuspensionChange {
   userId: string;
 }
 
-/** A host's events are listed for a whole city, so its recently active users refresh their event lists. */
+/** A host's events are listed for a whole city, so its connected users refresh their event lists. */
 async function refreshHostedEvents(
-  {database, realtime, getCurrentTime}: AppContext,
+  {realtime, getCurrentTime}: AppContext,
+  transaction: Transaction,
   hostId: string,
 ) {
-  const now = getCurrentTime();
-  const {userIds} = await database.queryRow<{userIds: string[]}>(sql`
-    SELECT ARRAY(
-      SELECT user_id FROM profiles WHERE last_active_at > ${addMilliseconds(now, -DAY_MS)}
-         AND city_id IN (SELECT city_id FROM events WHERE host_id = ${hostId} AND status = 'approved' AND end_at > ${now})
-    ) AS user_ids`);
-  realtime.invalidateResources(userIds, ['events', 'profiles']);
+  const cities = await transaction.queryRows<{cityId: string}>(sql`
+    SELECT DISTINCT city_id FROM events WHERE host_id = ${hostId} AND status = 'approved' AND end_at > ${getCurrentTime()}`);
+  for (const {cityId} of cities) {
+    transaction.runAfterCommit(() =>
+      realtime.invalidateCityResources(cityId, ['events', 'profiles']),
+    );
+  }
 }
 
 async function propagateSuspensionChange(
@@ -51,8 +51,7 @@ async function propagateSuspensionChange(
   await invalidateAuthorVisibility(context, transaction, userId);
   const relatedUserIds = await listRelatedUserIds(transaction, userId);
   announceVisibilityChange(context, transaction, relatedUserIds);
-  // It reads a whole city, which must not hold the locks of the user's tribes.
-  transaction.runAfterCommit(() => refreshHostedEvents(context, userId));
+  await refreshHostedEvents(context, transaction, userId);
   await invalidateAdminQueue(context, transaction);
   refreshWaitingLists(context, transaction, [userId]);
 }
