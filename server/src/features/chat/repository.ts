@@ -139,9 +139,13 @@ export function listReactors(
      ORDER BY response.user_id LIMIT ${page.limit + 1}`);
 }
 
-export async function listMemberTribeIds(queryable: Queryable, userId: string) {
-  const rows = await queryable.queryRows<{tribeId: string}>(
-    sql`SELECT tribe_id FROM tribe_members WHERE user_id = ${userId}`,
-  );
-  return rows.map(row => row.tribeId);
+/** Returns the tribe ids of each of `userIds`, in the same order. */
+export async function listMemberTribeIds(
+  queryable: Queryable,
+  userIds: string[],
+) {
+  const rows = await queryable.queryRows<{tribeIds: string[]}>(sql`
+    SELECT to_json(ARRAY(SELECT tribe_id FROM tribe_members WHERE user_id = request.user_id)) AS tribe_ids
+      FROM unnest(${userIds}::uuid[]) WITH ORDINALITY request (user_id) ORDER BY ordinality`);
+  return rows.map(row => row.tribeIds);
 }

@@ -1,3 +1,4 @@
+import {createBatchedCall} from '../../infrastructure/batchQueue';
 import type {Queryable} from '../../infrastructure/database/database';
 import type {ServerSocket} from '../../infrastructure/realtime/realtime';
 import {assertCanRead, getParticipant} from './participants';
@@ -17,21 +18,24 @@ export function leaveRooms(socket: ServerSocket, rooms: string[]) {
   rooms.forEach(room => void socket.leave(room));
 }
 
-/** Subscribes a new socket to the digests of its user's tribes. */
-export async function joinMemberRooms(
-  queryable: Queryable,
-  socket: ServerSocket,
-) {
-  const {userId} = socket.data;
-  const tribeIds = await listMemberTribeIds(queryable, userId);
-  if (tribeIds.length > 0) {
-    joinRooms(socket, tribeIds.map(getMemberRoom));
-    const confirmedIds = new Set(await listMemberTribeIds(queryable, userId));
-    leaveRooms(
-      socket,
-      tribeIds.filter(id => !confirmedIds.has(id)).map(getMemberRoom),
-    );
-  }
+/** Returns the function that subscribes a new socket to its user's digests. Simultaneous connections share queries. */
+export function createMemberRoomJoiner(queryable: Queryable) {
+  const loadTribeIds = createBatchedCall(0, (userIds: string[]) =>
+    listMemberTribeIds(queryable, userIds),
+  );
+
+  return async function joinMemberRooms(socket: ServerSocket) {
+    const {userId} = socket.data;
+    const tribeIds = await loadTribeIds(userId);
+    if (tribeIds.length > 0) {
+      joinRooms(socket, tribeIds.map(getMemberRoom));
+      const confirmedIds = new Set(await loadTribeIds(userId));
+      leaveRooms(
+        socket,
+        tribeIds.filter(id => !confirmedIds.has(id)).map(getMemberRoom),
+      );
+    }
+  };
 }
 
 /** Subscribes the socket to a tribe's live events. Every change after the returned revision is broadcast to it. */

@@ -2,7 +2,11 @@ import type {FeatureHost} from '../../infrastructure/featureHost';
 import {pinMessage, removeMessage} from './messageActions';
 import {createReadRecorder} from './readMarkers';
 import {createResponseRecorder} from './responses';
-import {joinLiveRoom, joinMemberRooms, leaveRooms} from './roomMembership';
+import {
+  createMemberRoomJoiner,
+  joinLiveRoom,
+  leaveRooms,
+} from './roomMembership';
 import {createMessageSender} from './sending/groupCommit';
 import {getLiveRoom} from './subscriptions';
 import {createTypingRelay} from './typing';
@@ -17,7 +21,7 @@ export function registerChatSocketHandlers({
   const recordResponse = createResponseRecorder(context);
   const relayTyping = createTypingRelay(context);
 
-  socketRouter.handleConnect(socket => joinMemberRooms(database, socket));
+  socketRouter.handleConnect(createMemberRoomJoiner(database));
 
   socketRouter.handleEvent('tribe:join', ({socket, payload}) =>
     joinLiveRoom(database, socket, payload.tribeId),

@@ -8,7 +8,7 @@ import {buildVisibilityCondition} from '../safety/visibility';
  * SQL for the one connection that lets the viewer write to a peer, an accepted one first. A declined
  * request remains an outgoing request for its sender, so `is_declined` must never reach a response.
  */
-export function buildConnectionQuery(viewerId: string, peerId: Sql) {
+export function buildConnectionQuery(viewerId: string | Sql, peerId: Sql) {
   return sql`(
     SELECT id, mode, status = 'declined' AS is_declined,
            CASE WHEN status = 'accepted' THEN 'accepted'
@@ -22,7 +22,7 @@ export function buildConnectionQuery(viewerId: string, peerId: Sql) {
 }
 
 /** FROM and WHERE clauses for the conversations that the viewer can open, as `participant` and `connection`. */
-export function buildOpenConversationsSource(viewerId: string) {
+export function buildOpenConversationsSource(viewerId: string | Sql) {
   return sql`
     FROM conversation_participants participant,
          LATERAL ${buildConnectionQuery(viewerId, sql`participant.peer_id`)} connection
