@@ -76,6 +76,8 @@ const ABUSIVE_MESSAGES = {
   slur: [
     'shut up faggot',
     'what a r3tard',
+    'little retard',
+    'reetarrded',
     'f a g g o t',
     'faaaggggot',
     'ＦＡＧＧＯＴ',

@@ -1,0 +1,60 @@
+import {
+  LIVE_RESYNC_INTERVAL_MS,
+  RESYNC_INTERVAL_MS,
+} from '@samewhere/mobile/src/features/chat/sync/synchronizer';
+import {createChatTribe} from '@samewhere/server/test/chatFixtures';
+import {startSuiteServer} from '@samewhere/server/test/suiteServer';
+import sql from 'sql-template-tag';
+import {expect, onTestFinished, test} from 'vitest';
+import {startChatDevice} from './chatDevice';
+
+const MESSAGE_INTERVAL_MS = RESYNC_INTERVAL_MS / 3;
+
+const server = await startSuiteServer();
+
+/** Pins a message without a `tribe:pin` event, so that only a sync can bring the pin to the device. */
+async function createChatWithLostPin() {
+  const {
+    tribeId,
+    members: [ines, noor],
+  } = await createChatTribe(server.fixtures, ['Ines', 'Noor']);
+  const {id: messageId} = await ines.sendMessage('Gate 4');
+  const device = await startChatDevice(server.url, noor, tribeId);
+  onTestFinished(device.stopDevice);
+  await device.session.synchronizeMessages();
+  await server.database.execute(
+    sql`UPDATE tribes SET pinned_message_id = ${messageId} WHERE id = ${tribeId}`,
+  );
+
+  async function receiveMessagesFor(durationMs) {
+    for (let timeMs = 0; timeMs < durationMs; timeMs += MESSAGE_INTERVAL_MS) {
+      const {id} = await ines.sendMessage(`Message at ${timeMs} ms`);
+      await expect.poll(() => device.listMessages().at(-1).id).toBe(id);
+      server.clock.advanceTime(MESSAGE_INTERVAL_MS);
+      device.clock.advanceTime(MESSAGE_INTERVAL_MS);
+    }
+  }
+  const getPinnedId = () => device.session.store.getState().pinnedMessageId;
+  return {messageId, device, receiveMessagesFor, getPinnedId};
+}
+
+test('syncs within RESYNC_INTERVAL_MS of the last live message', async () => {
+  const {messageId, device, receiveMessagesFor, getPinnedId} =
+    await createChatWithLostPin();
+  await receiveMessagesFor(MESSAGE_INTERVAL_MS);
+
+  device.clock.advanceTime(RESYNC_INTERVAL_MS - MESSAGE_INTERVAL_MS);
+
+  await expect.poll(getPinnedId).toBe(messageId);
+});
+
+test('syncs only after LIVE_RESYNC_INTERVAL_MS while live messages keep arriving', async () => {
+  const {messageId, receiveMessagesFor, getPinnedId} =
+    await createChatWithLostPin();
+
+  await receiveMessagesFor(LIVE_RESYNC_INTERVAL_MS - MESSAGE_INTERVAL_MS);
+  expect(getPinnedId()).toBeNull();
+  await receiveMessagesFor(MESSAGE_INTERVAL_MS);
+
+  await expect.poll(getPinnedId).toBe(messageId);
+});
