@@ -1,5 +1,6 @@
 export * from './createStyleHook';
 export * from './descriptors';
+export * from './memoizeStyle';
 export * from './metrics';
 export * from './ModeAccent';
 export type {ColorScheme, ColorToken, ToneColors} from './palettes';

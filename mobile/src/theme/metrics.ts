@@ -31,5 +31,8 @@ export const durations = {
 
 export const MIN_TOUCH_SIZE = 44;
 
+/** How far beyond each edge of the screen a list renders rows, in points. */
+export const LIST_DRAW_DISTANCE = 250;
+
 /** Font scale cap for text in a box that cannot grow: tab labels, badges and counters. */
 export const COMPACT_MAX_FONT_SCALE = 1.3;

@@ -62,6 +62,7 @@ export * from './people/AvatarStack';
 export * from './people/PersonName';
 export * from './people/PersonRow';
 export * from './primitives/Divider';
+export * from './primitives/FocusScope';
 export * from './primitives/Icon';
 export * from './primitives/IconLabel';
 export * from './primitives/OptionalPressable';

@@ -1,5 +1,5 @@
 import {countCodePoints, hasVisibleCharacter} from '@samewhere/contract';
-import {memo, type ReactNode} from 'react';
+import {memo, useDeferredValue, type ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import {MIN_TOUCH_SIZE, spacing, type IconName} from '../../theme';
@@ -74,7 +74,9 @@ export function Composer({
     !isSendDisabled &&
     !lengthError &&
     (hasAttachment || hasVisibleCharacter(text));
-  const sendText = useLatestCallback(() => onSend(text));
+  // A sent message appears first, and the button is disabled after it.
+  const couldSend = useDeferredValue(canSend);
+  const sendText = useLatestCallback(() => canSend && onSend(text));
   return (
     <BottomBar style={styles.bar}>
       {header}
@@ -103,7 +105,7 @@ export function Composer({
             {hint && <IconLabel icon={hint.icon}>{hint.label}</IconLabel>}
           </Row>
         </InputFrame>
-        <SendButton disabled={!canSend} onPress={sendText} />
+        <SendButton disabled={!canSend && !couldSend} onPress={sendText} />
       </Row>
     </BottomBar>
   );

@@ -59,8 +59,8 @@ export function MessageBubble({
         isOwn ? styles.own : styles.other,
         isContinuation &&
           (isOwn ? styles.ownContinuation : styles.otherContinuation),
-        status !== 'sent' && styles[status],
-        isMedia && styles.media,
+        status !== 'sent' && [styles.outlined, styles[status]],
+        isMedia && [styles.outlined, styles.media],
         pressed && isInteractive && styles.pressed,
         style,
       ]}>
@@ -72,17 +72,16 @@ export function MessageBubble({
 const useStyles = createStyleHook(({colors, radii, scheme}) => {
   const otherFill = scheme === 'dark' ? colors.surfaceRaised : colors.surface;
   return {
-    // Every status has a border, so that a change of status does not resize the bubble.
     bubble: {
       maxWidth: MAX_BUBBLE_WIDTH,
       flexShrink: 1,
       gap: 2,
-      overflow: 'hidden',
-      paddingHorizontal: 11,
-      paddingVertical: 6,
-      borderWidth: 1,
+      paddingHorizontal: 12,
+      paddingVertical: 7,
       borderRadius: radii.bubble,
     },
+    // The border replaces padding, so that a change of status does not resize the bubble.
+    outlined: {borderWidth: 1, paddingHorizontal: 11, paddingVertical: 6},
     own: {
       alignSelf: 'flex-end',
       borderBottomEndRadius: SENDER_CORNER_RADIUS,
@@ -109,7 +108,7 @@ const useStyles = createStyleHook(({colors, radii, scheme}) => {
       borderColor: colors.warningText,
       backgroundColor: colors.warningSubtle,
     },
-    media: {paddingHorizontal: 0, paddingVertical: 0},
+    media: {overflow: 'hidden', paddingHorizontal: 0, paddingVertical: 0},
     pressed: {opacity: 0.8},
   };
 });

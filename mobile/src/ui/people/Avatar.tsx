@@ -1,6 +1,6 @@
 import {hasVisibleCharacter, type UserSummary} from '@samewhere/contract';
 import {View, type StyleProp, type ViewStyle} from 'react-native';
-import {createStyleHook} from '../../theme';
+import {createStyleHook, memoizeStyle} from '../../theme';
 import {RemoteImage} from '../media/RemoteImage';
 import {Icon} from '../primitives/Icon';
 import {Text} from '../primitives/Text';
@@ -15,6 +15,16 @@ interface AvatarProps {
   style?: StyleProp<ViewStyle>;
 }
 
+const getCircleStyle = memoizeStyle((size: number) => ({
+  width: size,
+  height: size,
+  borderRadius: size / 2,
+}));
+const getInitialStyle = memoizeStyle((size: number) => ({
+  fontSize: size * 0.42,
+  lineHeight: size * 0.6,
+}));
+
 function renderContent(user: AvatarUser | null, size: number) {
   if (!user) {
     return <Icon name="account" size={size * 0.6} color="textTertiary" />;
@@ -24,7 +34,7 @@ function renderContent(user: AvatarUser | null, size: number) {
       <RemoteImage
         image={user.avatar}
         size="thumbnail"
-        style={{width: size, height: size, borderRadius: size / 2}}
+        style={getCircleStyle(size)}
       />
     );
   }
@@ -33,7 +43,7 @@ function renderContent(user: AvatarUser | null, size: number) {
       color="accentText"
       weight="800"
       allowFontScaling={false}
-      style={{fontSize: size * 0.42, lineHeight: size * 0.6}}>
+      style={getInitialStyle(size)}>
       {Array.from(user.displayName).find(hasVisibleCharacter)?.toUpperCase()}
     </Text>
   );
@@ -48,7 +58,7 @@ export function Avatar({user, size = 48, isOnline, style}: AvatarProps) {
       style={[
         styles.avatar,
         !user && styles.anonymous,
-        {width: size, height: size},
+        getCircleStyle(size),
         style,
       ]}>
       {renderContent(user, size)}
@@ -61,7 +71,6 @@ const useStyles = createStyleHook(({colors, radii}) => ({
   avatar: {
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: radii.full,
     backgroundColor: colors.accentSubtle,
   },
   anonymous: {backgroundColor: colors.surfacePressed},

@@ -1,4 +1,5 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import {memo} from 'react';
 import type {StyleProp, TextStyle} from 'react-native';
 import {
   resolveForegroundColor,
@@ -15,7 +16,7 @@ export interface IconProps {
 }
 
 /** A decorative MaterialCommunity icon, hidden from screen readers. */
-export function Icon({
+export const Icon = memo(function IconContent({
   name,
   size = 20,
   color = 'textPrimary',
@@ -31,4 +32,4 @@ export function Icon({
       style={style}
     />
   );
-}
+});

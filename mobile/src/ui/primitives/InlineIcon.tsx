@@ -1,5 +1,5 @@
-import {StyleSheet, useWindowDimensions} from 'react-native';
-import {typography, type TextVariant} from '../../theme';
+import {useWindowDimensions} from 'react-native';
+import {memoizeStyle, typography, type TextVariant} from '../../theme';
 import {Icon, type IconProps} from './Icon';
 
 const MAX_ICON_SCALE = 1.5;
@@ -10,6 +10,11 @@ interface InlineIconProps extends Omit<IconProps, 'style'> {
   textVariant?: TextVariant;
 }
 
+const getFirstLineStyle = memoizeStyle((marginTop: number) => ({
+  alignSelf: 'flex-start',
+  marginTop,
+}));
+
 /** An icon beside text; it grows with the font scale. */
 export function InlineIcon({size, textVariant, ...iconProps}: InlineIconProps) {
   const {fontScale} = useWindowDimensions();
@@ -19,16 +24,11 @@ export function InlineIcon({size, textVariant, ...iconProps}: InlineIconProps) {
       {...iconProps}
       size={scaledSize}
       style={
-        textVariant && [
-          styles.onFirstLine,
-          {
-            marginTop:
-              (typography[textVariant].lineHeight * fontScale - scaledSize) / 2,
-          },
-        ]
+        textVariant &&
+        getFirstLineStyle(
+          (typography[textVariant].lineHeight * fontScale - scaledSize) / 2,
+        )
       }
     />
   );
 }
-
-const styles = StyleSheet.create({onFirstLine: {alignSelf: 'flex-start'}});

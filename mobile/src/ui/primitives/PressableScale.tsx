@@ -11,6 +11,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import {durations} from '../../theme';
+import {useIsFocusable} from './FocusScope';
 
 const SCALE_REDUCTION = 0.03;
 const OPACITY_REDUCTION = 0.2;
@@ -30,6 +31,7 @@ export function PressableScale({
   ...pressableProps
 }: PressableScaleProps) {
   const scaleReduction = useReducedMotion() ? 0 : SCALE_REDUCTION;
+  const isFocusable = useIsFocusable();
   const progress = useSharedValue(0);
   const pressStyle = useAnimatedStyle(
     () => ({
@@ -43,6 +45,7 @@ export function PressableScale({
   return (
     <AnimatedPressable
       role="button"
+      tabIndex={isFocusable ? undefined : -1}
       {...pressableProps}
       onPressIn={() => animateProgress(1)}
       onPressOut={() => animateProgress(0)}

@@ -1,17 +1,29 @@
-import {StyleSheet} from 'react-native';
-import {Stack, type StackProps} from './Stack';
+import {StyleSheet, View} from 'react-native';
+import {getFlexStyle, type StackProps} from './Stack';
 
 interface RowProps extends StackProps {
   wrap?: boolean;
 }
 
 /** Lays out its children horizontally, centred on the cross axis by default. */
-export function Row({align = 'center', wrap, style, ...stackProps}: RowProps) {
+export function Row({
+  gap,
+  align = 'center',
+  justify,
+  flex,
+  wrap,
+  style,
+  ...viewProps
+}: RowProps) {
   return (
-    <Stack
-      {...stackProps}
-      align={align}
-      style={[styles.row, wrap && styles.wrap, style]}
+    <View
+      {...viewProps}
+      style={[
+        getFlexStyle(gap, align, justify, flex),
+        styles.row,
+        wrap && styles.wrap,
+        style,
+      ]}
     />
   );
 }

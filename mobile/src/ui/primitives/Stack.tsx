@@ -1,5 +1,5 @@
 import {View, type FlexStyle, type ViewProps} from 'react-native';
-import type {SpacingStep} from '../../theme';
+import {memoizeStyle, type SpacingStep} from '../../theme';
 
 export interface StackProps extends ViewProps {
   gap?: SpacingStep;
@@ -7,6 +7,15 @@ export interface StackProps extends ViewProps {
   justify?: FlexStyle['justifyContent'];
   flex?: number;
 }
+
+export const getFlexStyle = memoizeStyle(
+  (
+    gap: StackProps['gap'],
+    alignItems: StackProps['align'],
+    justifyContent: StackProps['justify'],
+    flex: StackProps['flex'],
+  ) => ({gap, alignItems, justifyContent, flex}),
+);
 
 /** Lays out its children vertically. */
 export function Stack({
@@ -20,7 +29,7 @@ export function Stack({
   return (
     <View
       {...viewProps}
-      style={[{gap, flex, alignItems: align, justifyContent: justify}, style]}
+      style={[getFlexStyle(gap, align, justify, flex), style]}
     />
   );
 }

@@ -5,7 +5,9 @@ import {
   type TextStyle,
 } from 'react-native';
 import {
+  memoizeStyle,
   resolveForegroundColor,
+  typography,
   useTheme,
   type ForegroundColor,
   type TextVariant,
@@ -33,6 +35,20 @@ const ROOT_DEFAULTS: TextProps = {
 const NESTED_DEFAULTS: TextProps = {};
 const DefaultsContext = createContext(ROOT_DEFAULTS);
 
+const getTextStyle = memoizeStyle(
+  (
+    variant: TextProps['variant'],
+    color: string | undefined,
+    weight: TextProps['weight'],
+    align: TextProps['align'],
+  ): TextStyle => ({
+    ...(variant && typography[variant]),
+    ...(color && {color}),
+    ...(weight && {fontWeight: weight}),
+    ...(align && align !== 'auto' && {textAlign: align}),
+  }),
+);
+
 /** Themed text. A nested Text inherits every prop that it does not set. */
 export function Text(props: TextProps) {
   const theme = useTheme();
@@ -51,10 +67,12 @@ export function Text(props: TextProps) {
         maxFontSizeMultiplier={variant && MAX_FONT_SCALES[variant]}
         {...textProps}
         style={[
-          variant && theme.typography[variant],
-          color && {color: resolveForegroundColor(theme, color)},
-          weight && {fontWeight: weight},
-          align && align !== 'auto' && {textAlign: align},
+          getTextStyle(
+            variant,
+            color && resolveForegroundColor(theme, color),
+            weight,
+            align,
+          ),
           style,
         ]}
       />
