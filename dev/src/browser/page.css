@@ -45,3 +45,13 @@ textarea[dir] {
   flex-shrink: 0;
   min-width: 0;
 }
+
+/*
+ * A phone keeps the layout of a covered screen or an unselected tab, and does not draw it. In a browser, React
+ * Navigation collapses the first, which makes its lists mount every row, and draws the second.
+ */
+[aria-hidden='true'][style*='display: none'],
+:has(+ [aria-label='Main']) > * > [aria-hidden='true'] {
+  display: flex !important;
+  visibility: hidden;
+}
