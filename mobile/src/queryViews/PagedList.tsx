@@ -4,7 +4,7 @@ import type {InfiniteData, UseInfiniteQueryResult} from '@tanstack/react-query';
 import {useState, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {spacing} from '../theme';
+import {LIST_DRAW_DISTANCE, spacing} from '../theme';
 import {RowSkeleton, Spinner} from '../ui';
 import {getDisplayableData, QueryView} from './QueryView';
 
@@ -53,6 +53,7 @@ export function PagedList<Row>({
       data={getDisplayableData(query) ? rows : []}
       onEndReached={loadNextPage}
       onEndReachedThreshold={1}
+      drawDistance={LIST_DRAW_DISTANCE}
       onRefresh={refreshList}
       refreshing={isRefreshing}
       keyboardShouldPersistTaps="handled"

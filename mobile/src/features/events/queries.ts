@@ -106,7 +106,7 @@ export function useAttendeesQuery(eventId: string, filter: AttendeeFilter) {
       ['events', kind, eventId, filter],
       (cursor, options) =>
         apiClient.listAttendees(
-          {params: {eventId}, query: {...filter, cursor, limit: 50}},
+          {params: {eventId}, query: {...filter, cursor}},
           options,
         ),
     ),
