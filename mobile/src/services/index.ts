@@ -8,6 +8,7 @@ export {
   usePageItems,
 } from './query/pagedQuery';
 export {invalidateResources, isRefetchPending} from './query/queryClient';
+export {useFocusedUpdates, type UpdateOptions} from './query/useFocusedUpdates';
 export type {RealtimeClient} from './realtimeClient';
 export {useIsOnScreen, useIsOffline, useServerEvent} from './realtimeHooks';
 export {

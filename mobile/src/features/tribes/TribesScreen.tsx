@@ -6,7 +6,7 @@ import {
   OfflineBanner,
   PagedList,
 } from '../../queryViews';
-import {usePageItems} from '../../services';
+import {useFocusedUpdates, usePageItems} from '../../services';
 import {EmptyState, IconButton, Screen, ScreenHeader} from '../../ui';
 import {useRefetchOnFocus} from '../events/useRefetchOnFocus';
 import {NotificationBell} from '../notifications/components/NotificationBell';
@@ -19,7 +19,7 @@ import {sortTribesByActivity} from './tribeText';
 
 export function TribesScreen() {
   const navigation = useAppNavigation();
-  const query = useTribeListQuery();
+  const query = useTribeListQuery(useFocusedUpdates());
   const items = usePageItems(query.data);
   const tribes = useMemo(() => sortTribesByActivity(items), [items]);
   const discoverQuery = useDiscoverTribesQuery();

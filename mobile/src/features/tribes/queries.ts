@@ -22,6 +22,7 @@ import {
   removeRepeatedItems,
   useApiClient,
   useOwnCity,
+  type UpdateOptions,
 } from '../../services';
 
 export const TRIBE_LIST_KEY = ['tribes', 'list'] as const;
@@ -70,13 +71,14 @@ export function updateCachedTribe(
   updateTribeListItem(queryClient, tribeId, item => ({...item, ...changes}));
 }
 
-export function useTribeListQuery() {
+export function useTribeListQuery(updateOptions?: UpdateOptions) {
   const apiClient = useApiClient();
   return useInfiniteQuery({
     ...createPagedQueryOptions(TRIBE_LIST_KEY, (cursor, options) =>
       apiClient.listTribes({query: {cursor, limit: MAX_PAGE_SIZE}}, options),
     ),
     structuralSharing: removeRepeatedItems,
+    ...updateOptions,
   });
 }
 
