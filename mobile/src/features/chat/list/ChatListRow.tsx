@@ -61,24 +61,22 @@ export const ChatListRow = memo(function ChatListRowContent({
   const {message, groupPosition} = row;
   const startsGroup = groupPosition === 'first' || groupPosition === 'single';
   const isHighlighted = use(HighlightContext) === message.sequence;
-  return (
-    <View
-      style={[
-        styles.row,
-        startsGroup && styles.groupStart,
-        isHighlighted && styles.highlighted,
-      ]}>
-      {isTombstone(message) ? (
-        <IconLabel
-          icon={message.status === 'hidden' ? 'eye-off-outline' : 'cancel'}
-          variant="footnote"
-          style={styles.tombstone}>
-          <Text style={styles.tombstoneText}>{describeTombstone(message)}</Text>
-        </IconLabel>
-      ) : (
-        <MessageRow row={row} />
-      )}
+  const style = [
+    styles.row,
+    startsGroup && styles.groupStart,
+    isHighlighted && styles.highlighted,
+  ];
+  return isTombstone(message) ? (
+    <View style={style}>
+      <IconLabel
+        icon={message.status === 'hidden' ? 'eye-off-outline' : 'cancel'}
+        variant="footnote"
+        style={styles.tombstone}>
+        <Text style={styles.tombstoneText}>{describeTombstone(message)}</Text>
+      </IconLabel>
     </View>
+  ) : (
+    <MessageRow row={row} style={style} />
   );
 });
 

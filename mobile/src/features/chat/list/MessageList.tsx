@@ -11,6 +11,7 @@ import {
 import {StyleSheet} from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import {QueryErrorState} from '../../../queryViews';
+import {LIST_DRAW_DISTANCE} from '../../../theme';
 import {EmptyState, Stack} from '../../../ui';
 import {useChatState, useOutboxEntries} from '../chatHooks';
 import {ChatSkeleton} from '../components/ChatSkeleton';
@@ -112,6 +113,8 @@ function LoadedMessageList({ref, tribe, isOnScreen}: MessageListProps) {
           keyExtractor={getRowKey}
           getItemType={getRowType}
           renderItem={renderRow}
+          // During a burst, rows beyond the screen would be replaced before anyone saw them.
+          drawDistance={chat.isBurst && isAtLatest ? 0 : LIST_DRAW_DISTANCE}
           maintainVisibleContentPosition={CONTENT_POSITION}
           onViewableItemsChanged={handleViewableRows}
           onStartReached={() =>

@@ -1,37 +1,11 @@
 import {useQueryClient} from '@tanstack/react-query';
-import {useCallback, useMemo, useState, useSyncExternalStore} from 'react';
+import {useMemo, useState} from 'react';
 import {useAccountSession} from '../../../services';
 import {useOutboxEntries} from '../chatHooks';
 import {useChatClient, useChatSession} from '../contexts';
-import {createDelayedTask} from '../sync/delayedTask';
-import {systemClock} from '../sync/dependencies';
 import {findTribeItem} from '../unread/tribeListCache';
 import {createRowBuilder} from './rowBuilder';
-
-/** Leaves time for typing between the list's renders in a busy chat. A quiet chat renders at once. */
-const MIN_RENDER_INTERVAL_MS = 80;
-
-function useThrottledChatState() {
-  const {store} = useChatSession();
-  const subscribeToStore = useCallback(
-    (onChange: () => void) => {
-      let nextRenderAtMs = 0;
-      const renderTask = createDelayedTask(systemClock, () => {
-        nextRenderAtMs = Date.now() + MIN_RENDER_INTERVAL_MS;
-        onChange();
-      });
-      const unsubscribe = store.subscribe(() =>
-        renderTask.scheduleRun(Math.max(0, nextRenderAtMs - Date.now())),
-      );
-      return () => {
-        unsubscribe();
-        renderTask.cancelRun();
-      };
-    },
-    [store],
-  );
-  return useSyncExternalStore(subscribeToStore, store.getState);
-}
+import {usePacedMessages} from './usePacedMessages';
 
 /** The list's rows. The "new messages" divider stays where it was on opening, while the read marker moves on. */
 export function useChatRows(lastReadSequence: number) {
@@ -55,7 +29,8 @@ export function useChatRows(lastReadSequence: number) {
     hasOlderMessages,
     hasNewerMessages,
     openingRevision,
-  } = useThrottledChatState();
+    isBurst,
+  } = usePacedMessages();
 
   const layout = useMemo(
     () =>
@@ -82,5 +57,11 @@ export function useChatRows(lastReadSequence: number) {
       timeline,
     ],
   );
-  return {...layout, hasOlderMessages, hasNewerMessages, openingReadSequence};
+  return {
+    ...layout,
+    hasOlderMessages,
+    hasNewerMessages,
+    openingReadSequence,
+    isBurst,
+  };
 }

@@ -1,5 +1,11 @@
 import type {FlashListRef} from '@shopify/flash-list';
-import {useCallback, useRef, useState} from 'react';
+import {
+  useCallback,
+  useEffectEvent,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
 import type {NativeScrollEvent, NativeSyntheticEvent} from 'react-native';
 import {useRunWithRetry} from '../../../queryViews';
 import {useChatSession} from '../contexts';
@@ -64,6 +70,10 @@ export function useListScrolling(
       scrollToEnd();
     }
   }
+
+  // The content size is reported a frame later, and corrects this scroll to the estimated end.
+  const handleRowsChange = useEffectEvent(followLatest);
+  useLayoutEffect(() => handleRowsChange(), [rows]);
 
   /** Rows that are measured or loaded on the way move the target, so this repeats until the target stays put. */
   async function scrollToSequence(sequence: number) {

@@ -2,7 +2,7 @@ import {useRoute} from '@react-navigation/native';
 import {StyleSheet} from 'react-native';
 import {formatTime} from '../../../formatting';
 import type {StackScreenProps} from '../../../navigation/types';
-import {MessageStatusLine, Stack, Text, type MessageStatus} from '../../../ui';
+import {MessageStatusLine, Text, type MessageStatus} from '../../../ui';
 import {useTribeQuery} from '../../tribes/queries';
 import {useChatClient} from '../contexts';
 import type {MessageRowData} from '../list/chatRows';
@@ -36,7 +36,7 @@ export function DeliveryStatus({
     ? explainRefusal(outboxEntry.refusal)
     : message.holdReason && explainHold(message.holdReason);
   return (
-    <Stack>
+    <>
       {status === 'held' ? (
         <HeldStatusLine />
       ) : (
@@ -60,8 +60,10 @@ export function DeliveryStatus({
           {explanation}
         </Text>
       ) : null}
-    </Stack>
+    </>
   );
 }
 
-const styles = StyleSheet.create({explanation: {marginBottom: 6}});
+const styles = StyleSheet.create({
+  explanation: {marginTop: -2, marginBottom: 6},
+});

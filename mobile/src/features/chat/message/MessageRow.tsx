@@ -1,4 +1,4 @@
-import {View} from 'react-native';
+import {View, type ViewProps} from 'react-native';
 import {formatCount} from '../../../formatting';
 import {useAccountSession} from '../../../services';
 import {createStyleHook} from '../../../theme';
@@ -9,7 +9,7 @@ import {getBubbleFill} from './bubbleColors';
 import {DeliveryStatus} from './DeliveryStatus';
 import {MessageImage} from './MessageImage';
 import {MessageText} from './MessageText';
-import {AVATAR_COLUMN_WIDTH} from './metrics';
+import {AVATAR_COLUMN_WIDTH, AVATAR_SIZE} from './metrics';
 import {countVotes, PollOptions} from './PollOptions';
 import {ReactionChips} from './ReactionChips';
 import {ReplyQuote} from './ReplyQuote';
@@ -17,8 +17,12 @@ import {SenderAvatar} from './SenderAvatar';
 import {SenderLine} from './SenderLine';
 import {useMenuProps} from './useMenuProps';
 
+interface MessageRowProps extends Pick<ViewProps, 'style'> {
+  row: MessageRowData;
+}
+
 /** A message that has content. A group shows its author's name first and avatar last. */
-export function MessageRow({row}: {row: MessageRowData}) {
+export function MessageRow({row, style}: MessageRowProps) {
   const styles = useStyles();
   const {outboxEntry, groupPosition} = row;
   const message = useOptimisticMessage(row.message);
@@ -29,16 +33,13 @@ export function MessageRow({row}: {row: MessageRowData}) {
     outboxEntry?.status ?? (message.status === 'held' ? 'held' : 'sent');
   const startsGroup = groupPosition === 'first' || groupPosition === 'single';
   const endsGroup = groupPosition === 'last' || groupPosition === 'single';
+  const hasAvatar = !isOwn && endsGroup;
   const senderLine = !isOwn && startsGroup && <SenderLine message={message} />;
 
   return (
-    <View style={[styles.row, isOwn && styles.ownRow]}>
-      {!isOwn && (
-        <View style={styles.avatarColumn}>
-          {endsGroup && <SenderAvatar senderId={message.senderId} />}
-        </View>
-      )}
-      <View style={styles.content}>
+    <View style={[styles.row, isOwn && styles.ownRow, style]}>
+      {hasAvatar && <SenderAvatar senderId={message.senderId} />}
+      <View style={[styles.content, !hasAvatar && styles.indented]}>
         {message.text || message.replyToId ? (
           <MessageBubble
             accessible={false}
@@ -96,9 +97,13 @@ export function MessageRow({row}: {row: MessageRowData}) {
 const useStyles = createStyleHook(theme => {
   const cardFill = getBubbleFill(theme);
   return {
-    row: {flexDirection: 'row', alignItems: 'flex-end'},
-    ownRow: {justifyContent: 'flex-end', paddingStart: AVATAR_COLUMN_WIDTH},
-    avatarColumn: {width: AVATAR_COLUMN_WIDTH, alignItems: 'flex-start'},
+    row: {
+      flexDirection: 'row',
+      alignItems: 'flex-end',
+      gap: AVATAR_COLUMN_WIDTH - AVATAR_SIZE,
+    },
+    ownRow: {justifyContent: 'flex-end'},
+    indented: {marginStart: AVATAR_COLUMN_WIDTH},
     content: {flex: 1, maxWidth: MAX_BUBBLE_WIDTH, gap: 2},
     bubble: {maxWidth: '100%'},
     poll: {width: '100%'},

@@ -1,4 +1,5 @@
 import type {TribeMessage} from '@samewhere/contract';
+import {memo} from 'react';
 import type {TextProps} from '../../../ui';
 import {LinkedText} from './LinkedText';
 import {useMenuProps} from './useMenuProps';
@@ -8,7 +9,11 @@ interface MessageTextProps extends Pick<TextProps, 'variant'> {
   isOnFill: boolean;
 }
 
-export function MessageText({message, ...textProps}: MessageTextProps) {
+/** Memoized, so that the next message of a group does not render it. */
+export const MessageText = memo(function MessageTextContent({
+  message,
+  ...textProps
+}: MessageTextProps) {
   const menuProps = useMenuProps(message.id);
   return (
     <LinkedText
@@ -18,4 +23,4 @@ export function MessageText({message, ...textProps}: MessageTextProps) {
       mentions={message.mentions}
     />
   );
-}
+});

@@ -9,12 +9,16 @@ export interface TextSegment extends MentionSegment {
   url?: string;
 }
 
+/** Every address has a dot or a colon inside a word. The link parser is slow to initialize, so other text skips it. */
+const POSSIBLE_ADDRESS_PATTERN = /\S[.:]\S/;
+
 function splitLinks(text: string) {
+  const links = POSSIBLE_ADDRESS_PATTERN.test(text)
+    ? findLinks(text, 'url', {defaultProtocol: 'https'})
+    : [];
   const segments: TextSegment[] = [];
   let segmentStart = 0;
-  for (const {href, value, start, end} of findLinks(text, 'url', {
-    defaultProtocol: 'https',
-  })) {
+  for (const {href, value, start, end} of links) {
     // Another scheme could open a local file or act inside an app.
     if (/^https?:\/\//i.test(href)) {
       segments.push(
