@@ -1,4 +1,8 @@
-import {ApiError, type ConversationPreview} from '@samewhere/contract';
+import {
+  ApiError,
+  type ConversationPreview,
+  type MessageContent,
+} from '@samewhere/contract';
 import type {Unsubscribe} from '../../../platform/types';
 import {NetworkError} from '../../../services/api/NetworkError';
 import {createSendLoops} from '../../../services/sendLoops';
@@ -24,7 +28,7 @@ type PeerOperation<Args extends unknown[], Result> = (
 
 /** One account's private messaging: keys, encrypted history, outbox and presence. It does nothing until `start`. */
 export function createMessagingEngine(dependencies: MessagingDependencies) {
-  const {realtime, reportError} = dependencies;
+  const {realtime, getCurrentTime, reportError} = dependencies;
   const store = createMessagingStore();
   const loadContext = createContextLoader(dependencies, store);
   let isRunning = false;
@@ -132,7 +136,15 @@ export function createMessagingEngine(dependencies: MessagingDependencies) {
           peer.draft === draft ? null : {draft},
         ),
       ),
-    sendMessage: bindOutboxOperation(enqueueMessage),
+    /** Resolves when the message is stored, without waiting for the delivery. */
+    async sendMessage(peerId: string, content: MessageContent) {
+      await enqueueMessage(
+        {store, getCurrentTime, loadContext},
+        peerId,
+        content,
+      );
+      flushOutbox(peerId);
+    },
     retryMessage: bindOutboxOperation(requeueMessage),
     setKeyTrust: bindOutboxOperation(setKeyTrust),
     refreshPeerKey: bindOperation(refreshPeerKey),

@@ -27,9 +27,16 @@ function createAppendChange(
   };
 }
 
-/** The message is in `unsavedMessages` until its write has succeeded or failed. */
+interface EnqueueDependencies extends Pick<
+  MessagingContext,
+  'store' | 'getCurrentTime'
+> {
+  loadContext(): Promise<MessagingContext>;
+}
+
+/** The message enters `unsavedMessages` synchronously, and stays there until its write has succeeded or failed. */
 export async function enqueueMessage(
-  {history, store, getCurrentTime}: MessagingContext,
+  {store, getCurrentTime, loadContext}: EnqueueDependencies,
   peerId: string,
   content: MessageContent,
 ) {
@@ -44,6 +51,7 @@ export async function enqueueMessage(
     unsavedMessages: [...unsavedMessages, {peerId, message}],
   }));
   try {
+    const {history} = await loadContext();
     await history.updatePeer(peerId, peer => createAppendChange(peer, message));
   } finally {
     store.setState(({unsavedMessages}) => ({

@@ -2,6 +2,7 @@ import {
   PRIVATE_MESSAGE_LIMITS,
   type ConversationPreview,
 } from '@samewhere/contract';
+import {memo} from 'react';
 import {isolateBidi, stripBidiControls} from '../../../formatting';
 import {useAppNavigation} from '../../../navigation/types';
 import {
@@ -97,6 +98,11 @@ function ConnectionPrompt({
   );
 }
 
+/** Memoized, so that typing does not render it. */
+const PlanButton = memo(function PlanButtonContent(props: {onPress(): void}) {
+  return <IconButton {...props} icon="calendar-plus" label="Propose a plan" />;
+});
+
 /** The composer, or the reason why the user cannot write yet. */
 export function ConversationFooter({
   conversation,
@@ -127,13 +133,7 @@ export function ConversationFooter({
       onChangeText={draft.setText}
       onSend={draft.sendText}
       header={<ConnectionPrompt conversation={conversation} />}
-      leading={
-        <IconButton
-          icon="calendar-plus"
-          label="Propose a plan"
-          onPress={onProposePlan}
-        />
-      }
+      leading={<PlanButton onPress={onProposePlan} />}
     />
   );
 }

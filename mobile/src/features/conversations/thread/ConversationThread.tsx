@@ -1,5 +1,6 @@
 import type {ConversationPreview} from '@samewhere/contract';
 import {useCallback} from 'react';
+import useLatestCallback from 'use-latest-callback';
 import {useSheetTarget} from '../../../ui';
 import type {LocalMessage} from '../engine/records';
 import {usePeerField} from '../MessagingProvider';
@@ -25,6 +26,7 @@ export function ConversationThread({
   const runWrite = useLocalWrite();
   const planSheet = useSheetTarget<PlanSheetTarget>();
   const optionsSheet = useSheetTarget<LocalMessage>();
+  const proposePlan = useLatestCallback(() => planSheet.openSheet({}));
   const acceptPlan = useCallback(
     ({basePlan, proposalId}: Required<PlanSheetTarget>) =>
       runWrite(engine =>
@@ -54,7 +56,7 @@ export function ConversationThread({
       <ConversationFooter
         conversation={conversation}
         draft={draft}
-        onProposePlan={() => planSheet.openSheet({})}
+        onProposePlan={proposePlan}
       />
       {planSheet.target && (
         <PlanSheet

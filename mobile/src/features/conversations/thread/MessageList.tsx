@@ -2,7 +2,7 @@ import type {ConversationPreview} from '@samewhere/contract';
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import {memo, useCallback, useEffect, useRef} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
-import {spacing} from '../../../theme';
+import {LIST_DRAW_DISTANCE, spacing} from '../../../theme';
 import {Banner, Spinner} from '../../../ui';
 import {ConversationIntro} from './ConversationIntro';
 import {OpenerSuggestions} from './OpenerSuggestions';
@@ -99,6 +99,7 @@ export const MessageList = memo(
           entry.kind === 'message' && entry.plan ? 'plan' : entry.kind
         }
         renderItem={renderRow}
+        drawDistance={LIST_DRAW_DISTANCE}
         ListHeaderComponent={header}
         {...anchorProps}
         maintainVisibleContentPosition={ANCHOR_TO_END}
