@@ -1,5 +1,5 @@
 import {MODES, type ExploreFilter, type Intent} from '@samewhere/contract';
-import {useState} from 'react';
+import {useMemo, useState} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import type {TabScreenProps} from '../../navigation/types';
 import {useOwnProfile} from '../../services';
@@ -46,28 +46,31 @@ export function ExploreScreen({navigation, route}: TabScreenProps<'Explore'>) {
     events: summary?.events ?? [],
     onChange: changeFilter,
   };
-  const headerButtons = (
-    <>
-      <IconButton
-        icon="tune-variant"
-        label="Filters"
-        onPress={() => setIsFilterVisible(true)}
-      />
-      <NotificationBell />
-    </>
+  const headerButtons = useMemo(
+    () => (
+      <>
+        <IconButton
+          icon="tune-variant"
+          label="Filters"
+          onPress={() => setIsFilterVisible(true)}
+        />
+        <NotificationBell />
+      </>
+    ),
+    [],
   );
 
   return (
-    <ModeAccent mode={mode}>
-      <Screen>
-        <ScreenHeader
-          title="Explore"
-          overline={formatPeopleCount(summary?.peopleCount)}
-          trailing={headerButtons}
-        />
-        <ScrollView
-          alwaysBounceVertical={false}
-          contentContainerStyle={styles.content}>
+    <Screen>
+      <ScreenHeader
+        title="Explore"
+        overline={formatPeopleCount(summary?.peopleCount)}
+        trailing={headerButtons}
+      />
+      <ScrollView
+        alwaysBounceVertical={false}
+        contentContainerStyle={styles.content}>
+        <ModeAccent mode={mode}>
           <SegmentedControl
             label="Mode"
             variant="filled"
@@ -76,32 +79,36 @@ export function ExploreScreen({navigation, route}: TabScreenProps<'Explore'>) {
             onChange={selectMode}
           />
           <ActiveFilterChips {...filterProps} />
-          <ModeStacks
-            mode={mode}
-            filter={filter}
-            isModeEnabled={isModeEnabled}
-            onEnableMode={() => selectMode(mode)}
-            onClearFilter={() => changeFilter({})}
-          />
-        </ScrollView>
+        </ModeAccent>
+        {/* Outside the accent, whose change would render every card. */}
+        <ModeStacks
+          cityId={cityId}
+          mode={mode}
+          filter={filter}
+          isModeEnabled={isModeEnabled}
+          onEnableMode={() => selectMode(mode)}
+          onClearFilter={() => changeFilter({})}
+        />
+      </ScrollView>
+      <ModeAccent mode={mode}>
         <FilterSheet
           {...filterProps}
           mode={mode}
           visible={isFilterVisible}
           onClose={() => setIsFilterVisible(false)}
         />
-        <RomanticOptInSheet {...getOptInSheetProps('romantic')} />
-        <ModeAccent mode="social">
-          <ConfirmSheet
-            {...getOptInSheetProps('social')}
-            title="Turn on Social mode?"
-            message="People at your events can then find you in Explore and send you a request."
-            confirmLabel="Turn on Social"
-            cancelLabel="Not now"
-          />
-        </ModeAccent>
-      </Screen>
-    </ModeAccent>
+      </ModeAccent>
+      <RomanticOptInSheet {...getOptInSheetProps('romantic')} />
+      <ModeAccent mode="social">
+        <ConfirmSheet
+          {...getOptInSheetProps('social')}
+          title="Turn on Social mode?"
+          message="People at your events can then find you in Explore and send you a request."
+          confirmLabel="Turn on Social"
+          cancelLabel="Not now"
+        />
+      </ModeAccent>
+    </Screen>
   );
 }
 

@@ -1,50 +1,48 @@
-import type {ExploreCard, Mode} from '@samewhere/contract';
-import {useDeferredValue} from 'react';
+import type {ExploreCard, ImageAsset, Mode} from '@samewhere/contract';
+import {memo, useDeferredValue} from 'react';
 import {View} from 'react-native';
 import {createStyleHook} from '../../../theme';
+import {RemoteImage} from '../../../ui';
 import type {CardTransition} from '../stack/useCardTransition';
-import {PersonCard} from './PersonCard';
-import {SwipeableCard, type SwipeDirection} from './SwipeableCard';
+import type {SwipeDirection} from './DraggableCard';
+import {SwipeableCard} from './SwipeableCard';
 
-/** The cards below the top one are mounted, so that their photos have loaded before they show. */
-const MOUNTED_CARD_COUNT = 3;
+/** The top card, and the one that a drag reveals. */
+const MOUNTED_CARD_COUNT = 2;
 const EDGE_HEIGHT = 8;
 
 interface CardLayersProps {
   cards: readonly ExploreCard[];
+  /** False while only the top card is mounted. */
+  hasNextCard: boolean;
   mode: Mode;
   transition: CardTransition | null;
   onSwipe(direction: SwipeDirection): void;
   onOpenOptions(card: ExploreCard): void;
 }
 
-/** Defers mounting new lower cards and enabling the top one's controls, so that a swipe or a mode switch waits for neither. */
-function useDeferredLayers(topUserId: string | undefined) {
-  const deferredUserId = useDeferredValue<string | undefined | null>(
-    topUserId,
-    null,
-  );
-  if (deferredUserId === null) {
-    return {mountedCardCount: 1, enabledUserId: topUserId};
-  }
-  return {
-    mountedCardCount:
-      MOUNTED_CARD_COUNT - (deferredUserId === topUserId ? 0 : 1),
-    enabledUserId: deferredUserId,
-  };
-}
+const PrefetchedPhoto = memo(function PrefetchedPhotoContent({
+  photo,
+}: {
+  photo: ImageAsset;
+}) {
+  return <RemoteImage image={photo} style={useStyles().prefetchedPhoto} />;
+});
 
 /** Draws the first cards on top of each other, below the one that is leaving. */
-export function CardLayers({
+function CardLayersView({
   cards,
+  hasNextCard,
   transition,
   onSwipe,
   ...cardProps
 }: CardLayersProps) {
   const styles = useStyles();
-  const {mountedCardCount, enabledUserId} = useDeferredLayers(cards[0]?.userId);
+  const prefetchedPhoto = useDeferredValue(
+    cards[MOUNTED_CARD_COUNT]?.photos[0],
+  );
   const layers = cards
-    .slice(0, mountedCardCount)
+    .slice(0, hasNextCard ? MOUNTED_CARD_COUNT : 1)
     .map((card): CardTransition => ({
       card,
       entryDirection:
@@ -61,27 +59,27 @@ export function CardLayers({
 
   return (
     <View style={styles.container}>
+      {prefetchedPhoto && <PrefetchedPhoto photo={prefetchedPhoto} />}
       {cards.length > 1 && <View style={styles.edge} />}
       {layers.reverse().map(({card, ...directions}) => (
         <SwipeableCard
           key={card.userId}
           {...directions}
-          label={`${card.displayName}, ${card.age}`}
+          {...cardProps}
+          card={card}
           isTop={card === cards[0]}
-          onSwipe={onSwipe}>
-          <PersonCard
-            {...cardProps}
-            card={card}
-            disabled={card.userId !== enabledUserId}
-          />
-        </SwipeableCard>
+          onSwipe={onSwipe}
+        />
       ))}
     </View>
   );
 }
 
+export const CardLayers = memo(CardLayersView);
+
 const useStyles = createStyleHook(({colors, radii}) => ({
   container: {flex: 1, minHeight: 220, marginBottom: EDGE_HEIGHT, zIndex: 1},
+  prefetchedPhoto: {position: 'absolute', width: 1, height: 1, opacity: 0},
   edge: {
     position: 'absolute',
     left: 16,

@@ -1,5 +1,5 @@
 import type {ExploreCard} from '@samewhere/contract';
-import {useCallback, useState} from 'react';
+import {useCallback, useDeferredValue, useState} from 'react';
 import useLatestCallback from 'use-latest-callback';
 import {useAnnouncement} from '../../../ui';
 import {ConnectSheet} from '../../conversations/components/ConnectSheet';
@@ -10,18 +10,25 @@ import {useCardTransition} from '../stack/useCardTransition';
 import type {SwipeLogController} from '../stack/useSwipeLog';
 import {CardLayers} from './CardLayers';
 import {CardOptionsSheet} from './CardOptionsSheet';
+import type {SwipeDirection} from './DraggableCard';
 import {EmptyStack} from './EmptyStack';
-import type {SwipeDirection} from './SwipeableCard';
 import {SwipeButtons} from './SwipeButtons';
 
 interface CardStackProps {
   stack: CardStackState;
+  /** False while the other mode is shown. */
+  isActive: boolean;
   swipes: SwipeLogController;
   onClearFilter(): void;
 }
 
 /** The swipeable cards of one stack, with their buttons and sheets. */
-export function CardStack({stack, swipes, onClearFilter}: CardStackProps) {
+export function CardStack({
+  stack,
+  isActive,
+  swipes,
+  onClearFilter,
+}: CardStackProps) {
   const {scope} = stack;
   const {startSwipe} = swipes;
   const sendOpener = useSendOpener();
@@ -29,12 +36,21 @@ export function CardStack({stack, swipes, onClearFilter}: CardStackProps) {
   const [sheet, setSheet] = useState<'connect' | 'options' | null>(null);
   // Kept after the sheet closes, so that its content stays during the closing animation.
   const [sheetCard, setSheetCard] = useState<ExploreCard>();
-  const cards = stack.cards.filter(
-    card => sheet !== 'connect' || card.userId !== sheetCard?.userId,
-  );
+  const cards =
+    sheet === 'connect'
+      ? stack.cards.filter(card => card.userId !== sheetCard?.userId)
+      : stack.cards;
   const [topCard] = cards;
   const undoableCard = findUndoableCard(swipes.log, scope);
-  useAnnouncement(topCard && `${topCard.displayName}, ${topCard.age}`);
+  // A swipe or a mode switch waits neither for the next card nor for the Undo button.
+  const settledUserId = useDeferredValue(isActive && topCard?.userId, false);
+  const hasNextCard =
+    settledUserId === topCard?.userId ||
+    transition?.entryDirection !== undefined;
+  const canUndo = useDeferredValue(undoableCard !== undefined);
+  useAnnouncement(
+    isActive && topCard ? `${topCard.displayName}, ${topCard.age}` : undefined,
+  );
 
   const openOptions = useCallback((card: ExploreCard) => {
     setSheetCard(card);
@@ -68,6 +84,7 @@ export function CardStack({stack, swipes, onClearFilter}: CardStackProps) {
         <>
           <CardLayers
             cards={cards}
+            hasNextCard={hasNextCard}
             mode={scope.mode}
             transition={transition}
             onSwipe={swipeTopCard}
@@ -76,16 +93,18 @@ export function CardStack({stack, swipes, onClearFilter}: CardStackProps) {
           <SwipeButtons
             mode={scope.mode}
             onSwipe={swipeTopCard}
-            onUndo={undoableCard && undoSkip}
+            onUndo={canUndo ? undoSkip : undefined}
           />
         </>
       ) : (
-        <EmptyStack
-          stack={stack}
-          clearSkipsMutation={swipes.clearSkipsMutation}
-          onUndo={undoableCard && undoSkip}
-          onClearFilter={onClearFilter}
-        />
+        isActive && (
+          <EmptyStack
+            stack={stack}
+            clearSkipsMutation={swipes.clearSkipsMutation}
+            onUndo={undoableCard && undoSkip}
+            onClearFilter={onClearFilter}
+          />
+        )
       )}
       {sheetCard?.sharedEvents[0] && (
         <ConnectSheet

@@ -30,6 +30,33 @@ interface FilterSheetProps extends SheetProps {
   onChange(filter: ExploreFilter): void;
 }
 
+function EventOptions({
+  events,
+  filter,
+  onChange,
+}: Pick<FilterSheetProps, 'events' | 'filter' | 'onChange'>) {
+  return (
+    <GroupedCard role="radiogroup" aria-label="Event">
+      <RadioRow
+        icon="calendar-multiple"
+        title="All your events"
+        selected={!filter.eventId}
+        onPress={() => onChange({...filter, eventId: undefined})}
+      />
+      {events.map(event => (
+        <RadioRow
+          key={event.id}
+          leading={<EventThumbnail event={event} size={32} />}
+          title={event.title}
+          subtitle={formatEventStart(event)}
+          selected={filter.eventId === event.id}
+          onPress={() => onChange({...filter, eventId: event.id})}
+        />
+      ))}
+    </GroupedCard>
+  );
+}
+
 export function FilterSheet({
   mode,
   events,
@@ -95,24 +122,7 @@ export function FilterSheet({
       </View>
       <View>
         <SectionHeader title="Event" />
-        <GroupedCard role="radiogroup" aria-label="Event">
-          <RadioRow
-            icon="calendar-multiple"
-            title="All your events"
-            selected={!filter.eventId}
-            onPress={() => onChange({...filter, eventId: undefined})}
-          />
-          {events.map(event => (
-            <RadioRow
-              key={event.id}
-              leading={<EventThumbnail event={event} size={32} />}
-              title={event.title}
-              subtitle={formatEventStart(event)}
-              selected={filter.eventId === event.id}
-              onPress={() => onChange({...filter, eventId: event.id})}
-            />
-          ))}
-        </GroupedCard>
+        <EventOptions events={events} filter={filter} onChange={onChange} />
       </View>
     </BottomSheet>
   );

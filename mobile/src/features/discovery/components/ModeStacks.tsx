@@ -1,17 +1,18 @@
-import type {ExploreFilter, ImageAsset, Mode} from '@samewhere/contract';
-import {memo, useDeferredValue} from 'react';
-import {StyleSheet} from 'react-native';
+import {MODES, type ExploreFilter, type Mode} from '@samewhere/contract';
+import {StyleSheet, View} from 'react-native';
 import {OfflineBanner} from '../../../queryViews';
-import {MODE_DESCRIPTORS} from '../../../theme';
-import {EmptyState, RemoteImage} from '../../../ui';
+import {MODE_DESCRIPTORS, ModeAccent} from '../../../theme';
+import {EmptyState} from '../../../ui';
 import {getScopeKey} from '../stack/swipeLog';
 import {useCardStack} from '../stack/useCardStack';
 import {useSwipeLog} from '../stack/useSwipeLog';
 import {useConnectionFeedback} from '../useConnectionFeedback';
 import {CardStack} from './CardStack';
 import {FailedSwipesBanner} from './FailedSwipesBanner';
+import {StackPage} from './StackPage';
 
 interface ModeStacksProps {
+  cityId: string;
   mode: Mode;
   filter: ExploreFilter;
   isModeEnabled(mode: Mode): boolean;
@@ -19,16 +20,9 @@ interface ModeStacksProps {
   onClearFilter(): void;
 }
 
-const PrefetchedPhoto = memo(function PrefetchedPhotoContent({
-  photo,
-}: {
-  photo: ImageAsset;
-}) {
-  return <RemoteImage image={photo} style={styles.prefetchedPhoto} />;
-});
-
 /** Shows the stack of `mode`. It holds the swipe state, so that a swipe does not render the rest of the screen. */
 export function ModeStacks({
+  cityId,
   mode,
   filter,
   isModeEnabled,
@@ -37,48 +31,55 @@ export function ModeStacks({
 }: ModeStacksProps) {
   const swipes = useSwipeLog(useConnectionFeedback());
   // Both stacks stay loaded, so that a mode switch never waits.
-  const stackOptions = {...filter, log: swipes.log, isModeEnabled};
+  const stackOptions = {...filter, cityId, log: swipes.log, isModeEnabled};
   const stacks = {
     social: useCardStack('social', stackOptions),
     romantic: useCardStack('romantic', stackOptions),
   };
-  const stack = stacks[mode];
-  const otherStack = mode === 'social' ? stacks.romantic : stacks.social;
-  const prefetchedPhoto = useDeferredValue(otherStack.cards[0]?.photos[0]);
+
+  const renderStack = (stackMode: Mode) => (
+    <StackPage
+      key={getScopeKey(stacks[stackMode].scope)}
+      mode={stackMode}
+      isActive={stackMode === mode}>
+      <CardStack
+        stack={stacks[stackMode]}
+        isActive={stackMode === mode}
+        swipes={swipes}
+        onClearFilter={onClearFilter}
+      />
+    </StackPage>
+  );
 
   return (
     <>
-      {prefetchedPhoto && <PrefetchedPhoto photo={prefetchedPhoto} />}
       {swipes.failures.length > 0 ? (
         <FailedSwipesBanner
           failures={swipes.failures}
           onRetry={swipes.retryFailures}
         />
       ) : (
-        isModeEnabled(mode) && <OfflineBanner query={stack.cardsQuery} />
+        isModeEnabled(mode) && <OfflineBanner query={stacks[mode].cardsQuery} />
       )}
       {isModeEnabled(mode) ? (
-        <CardStack
-          key={getScopeKey(stack.scope)}
-          stack={stack}
-          swipes={swipes}
-          onClearFilter={onClearFilter}
-        />
+        <View style={styles.pages}>
+          {MODES.filter(isModeEnabled).map(renderStack)}
+        </View>
       ) : (
-        <EmptyState
-          icon="eye-off-outline"
-          title="You're hidden from Explore"
-          message="Turn a mode on to see people at your events, and to be seen by them."
-          action={{
-            label: `Turn on ${MODE_DESCRIPTORS[mode].label} mode`,
-            onPress: onEnableMode,
-          }}
-        />
+        <ModeAccent mode={mode}>
+          <EmptyState
+            icon="eye-off-outline"
+            title="You're hidden from Explore"
+            message="Turn a mode on to see people at your events, and to be seen by them."
+            action={{
+              label: `Turn on ${MODE_DESCRIPTORS[mode].label} mode`,
+              onPress: onEnableMode,
+            }}
+          />
+        </ModeAccent>
       )}
     </>
   );
 }
 
-const styles = StyleSheet.create({
-  prefetchedPhoto: {position: 'absolute', width: 1, height: 1, opacity: 0},
-});
+const styles = StyleSheet.create({pages: {flexGrow: 1}});

@@ -20,20 +20,13 @@ import {PhotoPager} from './PhotoPager';
 // Below this screen height, in points at font scale 1, the shared event is out of view until the card scrolls.
 const MIN_FULL_CARD_HEIGHT = 700;
 
-interface PersonCardProps {
+export interface PersonCardProps {
   card: ExploreCard;
   mode: Mode;
-  /** Keeps keyboard focus out of a card that is not on top. */
-  disabled: boolean;
   onOpenOptions(card: ExploreCard): void;
 }
 
-function PersonCardView({
-  card,
-  mode,
-  disabled,
-  onOpenOptions,
-}: PersonCardProps) {
+function PersonCardView({card, mode, onOpenOptions}: PersonCardProps) {
   const styles = useStyles();
   const navigation = useAppNavigation();
   const {userId, displayName} = card;
@@ -46,12 +39,11 @@ function PersonCardView({
         alwaysBounceVertical={false}
         contentContainerStyle={styles.content}>
         <View style={styles.photo}>
-          <PhotoPager card={card} disabled={disabled} />
+          <PhotoPager card={card} />
           <IconButton
             icon="dots-horizontal"
             label={`More options for ${displayName}`}
             variant="onMedia"
-            disabled={disabled}
             style={styles.optionsButton}
             onPress={() => onOpenOptions(card)}
           />
@@ -69,7 +61,6 @@ function PersonCardView({
               label="Profile"
               hasChevron
               inline
-              disabled={disabled}
               onPress={() => navigation.navigate('Profile', {userId})}
             />
           </Row>

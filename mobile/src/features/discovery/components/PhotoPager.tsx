@@ -5,18 +5,14 @@ import {StyleSheet, View} from 'react-native';
 // Unlike React Native's, this Pressable is always cancelled by the card's pan gesture.
 import {Pressable} from 'react-native-gesture-handler';
 import {createStyleHook, useTheme} from '../../../theme';
-import {PORTRAIT_POSITION, RemoteImage, Row} from '../../../ui';
+import {PORTRAIT_POSITION, RemoteImage, Row, useIsFocusable} from '../../../ui';
 import {PhotoPlaceholder} from './PhotoPlaceholder';
 
-interface PhotoPagerProps {
-  card: ExploreCard;
-  disabled: boolean;
-}
-
 /** Fills its parent with a person's photos. A tap on either half shows the previous or next one. */
-export function PhotoPager({card, disabled}: PhotoPagerProps) {
+export function PhotoPager({card}: {card: ExploreCard}) {
   const styles = useStyles();
   const {colors} = useTheme();
+  const isFocusable = useIsFocusable();
   const [selectedIndex, setSelectedIndex] = useState(0);
   const {photos} = card;
   const index = Math.min(selectedIndex, photos.length - 1);
@@ -28,7 +24,7 @@ export function PhotoPager({card, disabled}: PhotoPagerProps) {
     <Pressable
       role="button"
       accessibilityLabel={label}
-      disabled={disabled}
+      disabled={!isFocusable}
       style={styles.stepButton}
       onPress={() =>
         setSelectedIndex((index + step + photos.length) % photos.length)

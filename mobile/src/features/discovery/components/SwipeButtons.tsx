@@ -2,7 +2,7 @@ import type {Mode} from '@samewhere/contract';
 import {memo} from 'react';
 import {StyleSheet} from 'react-native';
 import {Button, Icon, PressableScale, Row, Text} from '../../../ui';
-import type {SwipeDirection} from './SwipeableCard';
+import type {SwipeDirection} from './DraggableCard';
 
 interface SwipeButtonsProps {
   mode: Mode;

@@ -1,111 +1,78 @@
-import {useDeferredValue, useEffect, type ReactNode} from 'react';
-import {StyleSheet, useWindowDimensions} from 'react-native';
-import {Gesture, GestureDetector} from 'react-native-gesture-handler';
-import Animated, {
-  clamp,
+import {useEffect} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {
   ReduceMotion,
-  useAnimatedStyle,
   useReducedMotion,
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
-import {scheduleOnRN} from 'react-native-worklets';
-import {durations, spacing} from '../../../theme';
-import {SwipeStamp} from './SwipeStamp';
+import useLatestCallback from 'use-latest-callback';
+import {FocusScope} from '../../../ui';
+import {CARD_TIMING, DraggableCard, type SwipeDirection} from './DraggableCard';
+import type {PersonCardProps} from './PersonCard';
 
-/** -1 is left (Skip) and 1 is right (Connect). */
-export type SwipeDirection = -1 | 1;
-
-interface SwipeableCardProps {
-  label: string;
+interface SwipeableCardProps extends PersonCardProps {
   isTop: boolean;
   /** The side from which a returning card comes back. */
   entryDirection?: SwipeDirection;
   exitDirection?: SwipeDirection;
   onSwipe(direction: SwipeDirection): void;
-  children: ReactNode;
 }
 
-// Offsets are in card widths.
-const COMMIT_OFFSET = 0.3;
+/** In card widths. */
 const EXIT_OFFSET = 1.3;
-const MAX_ROTATION_DEGREES = 8;
-const ACTIVATION_DISTANCE = 10;
-// A flick commits when the card would pass the threshold within this time.
-const PROJECTION_SECONDS = 0.05;
-const TIMING = {duration: durations.cardExit};
 
-/** Moves a card with a horizontal drag, and in and out of the stack. */
+/** Moves a card in and out of the stack, without rendering its content again. */
 export function SwipeableCard({
-  label,
   isTop,
   entryDirection,
   exitDirection,
   onSwipe,
-  children,
+  ...cardProps
 }: SwipeableCardProps) {
-  const cardWidth = useWindowDimensions().width - 2 * spacing.screenGutter;
+  const {displayName, age} = cardProps.card;
   const isMotionReduced = useReducedMotion();
   const offset = useSharedValue((entryDirection ?? 0) * EXIT_OFFSET);
   const opacity = useSharedValue(entryDirection && isMotionReduced ? 0 : 1);
-  // The stamps are invisible until a drag, so the card's first frame does not wait for them.
-  const hasStamps = useDeferredValue(true, false);
 
   useEffect(() => {
     const fadesOut = isMotionReduced && exitDirection !== undefined;
     opacity.set(
       withTiming(fadesOut ? 0 : 1, {
-        ...TIMING,
+        ...CARD_TIMING,
         reduceMotion: ReduceMotion.Never,
       }),
     );
     if (!fadesOut) {
-      offset.set(withTiming((exitDirection ?? 0) * EXIT_OFFSET, TIMING));
+      offset.set(withTiming((exitDirection ?? 0) * EXIT_OFFSET, CARD_TIMING));
     }
   }, [exitDirection, isMotionReduced, offset, opacity]);
 
-  const pan = Gesture.Pan()
-    .enabled(isTop)
-    .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
-    .onUpdate(({translationX}) => offset.set(translationX / cardWidth))
-    .onEnd(({translationX, velocityX}, hasFinished) => {
-      const direction = translationX < 0 ? -1 : 1;
-      const projectedOffset =
-        (translationX + velocityX * PROJECTION_SECONDS) / cardWidth;
-      if (hasFinished && projectedOffset * direction > COMMIT_OFFSET) {
-        scheduleOnRN(onSwipe, direction);
-      } else {
-        offset.set(withTiming(0, TIMING));
-      }
-    });
-
-  const cardStyle = useAnimatedStyle(
-    () => ({
-      opacity: opacity.get(),
-      transform: [
-        {translateX: offset.get() * cardWidth},
-        {rotate: `${clamp(2 * offset.get(), -1, 1) * MAX_ROTATION_DEGREES}deg`},
-      ],
-    }),
-    [cardWidth, offset, opacity],
-  );
+  // A refetch or a second finger can replace the top card during a drag.
+  const finishSwipe = useLatestCallback((direction: SwipeDirection) => {
+    if (isTop) {
+      onSwipe(direction);
+    } else if (!exitDirection) {
+      offset.set(withTiming(0, CARD_TIMING));
+    }
+  });
 
   return (
-    <GestureDetector gesture={pan} touchAction="pan-y">
-      <Animated.View
-        role="group"
-        aria-label={label}
-        aria-hidden={!isTop}
-        style={[StyleSheet.absoluteFill, !isTop && styles.inactive, cardStyle]}>
-        {children}
-        {hasStamps && (
-          <>
-            <SwipeStamp offset={offset} commitOffset={-COMMIT_OFFSET} />
-            <SwipeStamp offset={offset} commitOffset={COMMIT_OFFSET} />
-          </>
-        )}
-      </Animated.View>
-    </GestureDetector>
+    <View
+      role="group"
+      aria-label={`${displayName}, ${age}`}
+      aria-hidden={!isTop}
+      collapsable={false}
+      style={[StyleSheet.absoluteFill, !isTop && styles.inactive]}>
+      <FocusScope isFocusable={isTop}>
+        <DraggableCard
+          {...cardProps}
+          offset={offset}
+          opacity={opacity}
+          onSwipe={finishSwipe}
+        />
+      </FocusScope>
+    </View>
   );
 }
 

@@ -1,8 +1,6 @@
-import {useIsFocused} from '@react-navigation/native';
 import type {ExploreFilter, Mode} from '@samewhere/contract';
 import {useQueryClient} from '@tanstack/react-query';
 import {useEffect, useEffectEvent, useMemo} from 'react';
-import {useOwnProfile} from '../../../services';
 import {
   removeCachedCard,
   useExploreCardsQuery,
@@ -14,6 +12,7 @@ import {
   type StackScope,
   type SwipeLog,
 } from './swipeLog';
+import {useIsBrowsing} from './useIsBrowsing';
 
 export type CardStackState = ReturnType<typeof useCardStack>;
 
@@ -21,6 +20,7 @@ export type CardStackState = ReturnType<typeof useCardStack>;
 const PREFETCH_CARD_COUNT = 8;
 
 interface CardStackOptions extends ExploreFilter {
+  cityId: string;
   log: SwipeLog;
   isModeEnabled(mode: Mode): boolean;
 }
@@ -28,9 +28,8 @@ interface CardStackOptions extends ExploreFilter {
 /** Keeps the stack of one mode supplied with cards. */
 export function useCardStack(
   mode: Mode,
-  {eventId, intent, log, isModeEnabled}: CardStackOptions,
+  {cityId, eventId, intent, log, isModeEnabled}: CardStackOptions,
 ) {
-  const {cityId} = useOwnProfile();
   const enabled = isModeEnabled(mode);
   const scope = useMemo<StackScope>(
     () => ({cityId, mode, eventId, intent}),
@@ -70,8 +69,8 @@ export function useCardStack(
   }
 
   // People come and go without a socket event, and someone who rose above the cursor
-  // appears only in a new ranking, so the stack reloads on focus and when it runs out.
-  const isActive = useIsFocused() && enabled;
+  // appears only in a new ranking, so the stack reloads when browsing resumes and when it runs out.
+  const isActive = useIsBrowsing() && enabled;
   const isExhausted =
     data !== undefined &&
     cards.length === 0 &&

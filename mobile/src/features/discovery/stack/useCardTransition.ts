@@ -1,7 +1,7 @@
 import type {ExploreCard} from '@samewhere/contract';
 import {useEffect, useState} from 'react';
 import {durations} from '../../../theme';
-import type {SwipeDirection} from '../components/SwipeableCard';
+import type {SwipeDirection} from '../components/DraggableCard';
 
 export interface CardTransition {
   card: ExploreCard;

@@ -21,9 +21,12 @@ export function useExploreMode() {
   function selectMode(activeMode: Mode) {
     if (profile.modes[activeMode]) {
       setUnsavedMode(activeMode);
-      switchMutation.mutate(
-        {activeMode},
-        {onSuccess: () => setUnsavedMode(null)},
+      // The other stack is drawn before the request is built.
+      setTimeout(() =>
+        switchMutation.mutate(
+          {activeMode},
+          {onSuccess: () => setUnsavedMode(null)},
+        ),
       );
     } else {
       optInMutation.reset();

@@ -78,7 +78,8 @@ export function useSwipeLog(onConnected: (connection: Connection) => void) {
 
   function startSwipe(swipe: Swipe) {
     dispatch({type: 'started', swipe});
-    mutate(swipe);
+    // The next card is drawn before the request is built.
+    setTimeout(() => mutate(swipe));
   }
 
   const failures = log.filter(entry => entry.error);
