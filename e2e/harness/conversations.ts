@@ -2,6 +2,8 @@ import {expect, type Page} from '@playwright/test';
 import type {TestUser} from '@samewhere/server/test/fixtures';
 import {getButton, selectTab} from './controls';
 
+export const SENDING_CAPTION = "Sending when you're both online";
+
 /** A bubble's name is "Ines: hello" or "You: hi". */
 export const getMessage = (page: Page, name: string | RegExp) =>
   page.getByRole('article', {name, exact: true});

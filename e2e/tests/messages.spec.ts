@@ -10,12 +10,12 @@ import {
   getMessage,
   openConversation,
   selectMenuAction,
+  SENDING_CAPTION,
 } from '../harness/conversations';
 import {expectTopCard, getTopCard} from '../harness/explore';
 import {test} from '../harness/pairTest';
 
 const SENT_CAPTION = /^Sent \d/;
-const SENDING_CAPTION = "Sending when you're both online";
 
 async function openAttendees(page) {
   await selectTab(page, 'Events');

@@ -4,6 +4,7 @@ import {
   getMessage,
   openConversation,
   selectMenuAction,
+  SENDING_CAPTION,
 } from '../harness/conversations';
 import {test} from '../harness/pairTest';
 
