@@ -17,6 +17,7 @@ const MAX_PACKET_BYTES = 64 * 1024;
 export const MAX_BACKLOG_PACKET_COUNT = 500;
 /** Per user. Each connection runs several queries and sends `presence:online` to every peer. */
 const CONNECTION_RATE_LIMIT = {capacity: 100, refillPerSecond: 2};
+const EXPIRY_CHECK_INTERVAL_MS = 1000;
 
 export function createSocketServer(httpServer: HttpServer): SocketServer {
   return new Server(httpServer, {
@@ -37,12 +38,31 @@ function closeOnBacklog({conn: connection, request}: ServerSocket) {
   });
 }
 
-/** Admits sockets with a valid access token and keeps them no longer than the token lasts. */
+/** Returns a function that limits a socket's lifetime. One periodic check takes less memory than a timer per socket. */
+function createExpiryScheduler(io: SocketServer) {
+  const expiryTimesMs = new WeakMap<ServerSocket, number>();
+  const timer = setInterval(() => {
+    const nowMs = performance.now();
+    for (const socket of io.sockets.sockets.values()) {
+      if ((expiryTimesMs.get(socket) ?? Infinity) <= nowMs) {
+        socket.disconnect(true);
+      }
+    }
+  }, EXPIRY_CHECK_INTERVAL_MS).unref();
+  io.httpServer.on('close', () => clearInterval(timer));
+
+  return function scheduleExpiry(socket: ServerSocket, lifetimeMs: number) {
+    expiryTimesMs.set(socket, performance.now() + lifetimeMs);
+  };
+}
+
+/** Admits sockets with a valid access token and disconnects them within a second of its expiry. */
 export function authenticateSockets(
   {realtime: {io}, logger, getCurrentTime}: AppContext,
   authenticateToken: TokenAuthenticator,
 ) {
   const connectionBuckets = createTokenBuckets(CONNECTION_RATE_LIMIT);
+  const scheduleExpiry = createExpiryScheduler(io);
 
   async function authorizeConnection(token: unknown) {
     const viewer = await authenticateToken(
@@ -82,11 +102,10 @@ export function authenticateSockets(
     if (initialCityId) {
       void socket.join(getCityRoom(initialCityId));
     }
-    const expiryTimer = setTimeout(
-      () => socket.disconnect(true),
+    scheduleExpiry(
+      socket,
       tokenExpiresAt.getTime() - getCurrentTime().getTime(),
     );
-    socket.on('disconnect', () => clearTimeout(expiryTimer));
     closeOnBacklog(socket);
   });
 }

@@ -16,9 +16,12 @@ export function closeTransport(connection: ServerSocket['conn']) {
 /** Returns a function that closes every transport, including those that have not authenticated. */
 export function createTransportCloser(io: SocketServer) {
   const connections = new Set<ServerSocket['conn']>();
+  function removeConnection(this: ServerSocket['conn']) {
+    connections.delete(this);
+  }
   io.engine.on('connection', (connection: ServerSocket['conn']) => {
     connections.add(connection);
-    connection.once('close', () => connections.delete(connection));
+    connection.on('close', removeConnection);
   });
   return () => connections.forEach(closeTransport);
 }
