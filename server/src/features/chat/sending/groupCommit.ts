@@ -62,7 +62,7 @@ export function createMessageSender(context: AppContext) {
     states: SubmissionState[],
     now: Date,
   ) {
-    const admittedSenderKeys = new Set<string>();
+    const slowedSenderKeys = new Set<string>();
     return submissions.flatMap((submission, index): Admission | [] => {
       const state = states[index];
       if (!state || state.isStored) {
@@ -70,7 +70,8 @@ export function createMessageSender(context: AppContext) {
         return [];
       }
       const senderKey = `${submission.input.tribeId}:${submission.senderId}`;
-      if (state.slowModeSeconds > 0 && admittedSenderKeys.has(senderKey)) {
+      const isSlowed = state.slowModeSeconds > 0;
+      if (isSlowed && slowedSenderKeys.has(senderKey)) {
         state.lastSentAt = now.toISOString();
       }
       try {
@@ -79,7 +80,9 @@ export function createMessageSender(context: AppContext) {
         if (!failedMessageIds.delete(submission.messageId)) {
           applyRateRules(submission, state, now);
         }
-        admittedSenderKeys.add(senderKey);
+        if (isSlowed) {
+          slowedSenderKeys.add(senderKey);
+        }
         const draft = buildDraftMessage(submission, state);
         return {submission, draft, sender: state.sender};
       } catch (error) {
