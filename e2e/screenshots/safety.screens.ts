@@ -1,11 +1,13 @@
 import type {Page} from '@playwright/test';
 import {connectChatMember} from '@samewhere/server/test/chatFixtures';
 import type {Fixtures} from '@samewhere/server/test/fixtures';
+import {createVideoFile} from '@samewhere/server/test/mediaFiles';
 import {buildUserRequest} from '@samewhere/server/test/requests';
 import {
   reportMessage,
   reportTarget,
   resolveTarget,
+  saveProfileFields,
   suspendUser,
 } from '@samewhere/server/test/safetyFixtures';
 import {expect, goOffline, test} from '../harness';
@@ -97,6 +99,13 @@ test('admin review', async ({openApp, fixtures, server}) => {
     text: 'He does this every time I post.',
   });
   await reportMessage([maya, kofi], message.id);
+  const video = await nico.api.uploadFile(
+    await createVideoFile({container: 'webm', durationSeconds: 18}),
+  );
+  await saveProfileFields(nico, {
+    photoIds: [await uploadDemoImage(nico, 'portraits/nico')],
+    videoId: video.id,
+  });
   await reportTarget(ines, 'user', nico.userId, {
     reason: 'fake',
     text: 'These photos belong to someone else.',
@@ -127,6 +136,11 @@ test('admin review', async ({openApp, fixtures, server}) => {
   await navigateBack(page);
   await pressCardButton(getReviewCard(page, 'Nico'), 'Details');
   await captureWhenVisible(page, 'As reported', 'admin-report-profile');
+  await pressButton(page, 'Play video, 0:18');
+  await expect
+    .poll(() => page.locator('video').evaluate(player => player.currentTime))
+    .toBeGreaterThan(0);
+  await pressButton(page, 'Close');
   await pressButton(page, 'Remove content');
   await captureWhenVisible(page, 'Clear the profile', 'admin-remove-sheet');
   await closeSheet(page);

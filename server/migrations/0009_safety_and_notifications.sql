@@ -14,6 +14,7 @@ CREATE TABLE reports (
   content_title text NOT NULL DEFAULT '',
   content_text text NOT NULL DEFAULT '',
   content_image_ids uuid[] NOT NULL DEFAULT '{}',
+  content_video_id uuid,
   status text NOT NULL DEFAULT 'open' CHECK (status IN ('open', 'actioned', 'dismissed')),
   -- Set by the retention task once the report is decided; 'infinity' after the evidence is erased.
   evidence_expires_at timestamptz(3),

@@ -58,12 +58,12 @@ export function createMediaUrls(config: Config, getCurrentTime: () => Date) {
     signImage,
     signOptionalImage: (uploadId: string | null, scope?: MediaScope) =>
       uploadId ? signImage(uploadId, scope) : null,
-    signVideo: (uploadId: string) => ({
+    signVideo: (uploadId: string, scope: MediaScope = 'view') => ({
       id: uploadId,
       url: buildUrl(
         uploadId,
         MEDIA_FILE_NAMES.video,
-        issueToken(uploadId, 'view'),
+        issueToken(uploadId, scope),
       ),
     }),
     verifyToken,

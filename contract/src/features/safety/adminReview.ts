@@ -12,7 +12,11 @@ import {
   instantSchema,
 } from '../../common/primitives';
 import type {RouteTable} from '../../common/route';
-import {imageSchema, userSummarySchema} from '../../common/summaries';
+import {
+  imageSchema,
+  userSummarySchema,
+  videoSchema,
+} from '../../common/summaries';
 import {loggedActionSchema, suspensionInputSchema} from './adminSanctions';
 import {reportTargetSchema} from './reports';
 
@@ -37,6 +41,7 @@ const reportedContentSchema = z.object({
   title: z.string(),
   text: z.string(),
   images: z.array(imageSchema),
+  video: videoSchema.nullable(),
 });
 export type ReportedContent = z.infer<typeof reportedContentSchema>;
 

@@ -5,7 +5,6 @@ import {
   type Modes,
   type OwnProfile,
   type ProfileInput,
-  type VideoAsset,
 } from '@samewhere/contract';
 import sql from 'sql-template-tag';
 import type {AppContext} from '../../infrastructure/context';
@@ -14,6 +13,7 @@ import type {
   Transaction,
 } from '../../infrastructure/database/database';
 import {buildCityJson} from '../cities/repository';
+import {buildVideoJson, type VideoRow} from '../uploads/videoRows';
 
 interface ProfileRow {
   userId: string;
@@ -21,7 +21,7 @@ interface ProfileRow {
   birthDate: string;
   bio: string;
   photoIds: string[];
-  video: Omit<VideoAsset, 'url'> | null;
+  video: VideoRow | null;
   cityId: string;
   city: City;
   modes: Modes;
@@ -41,8 +41,7 @@ export async function findProfile(
            profile.city_id, profile.active_mode, profile.updated_at, users.public_key,
            json_build_object('social', profile.social_enabled, 'romantic', profile.romantic_enabled) AS modes,
            ${buildCityJson(sql`profile.city_id`)} AS city,
-           (SELECT json_build_object('id', id, 'width', width, 'height', height, 'durationSeconds', duration_seconds)
-              FROM uploads WHERE id = profile.video_id) AS video
+           ${buildVideoJson(sql`profile.video_id`)} AS video
       FROM profiles profile JOIN users ON users.id = profile.user_id
      WHERE profile.user_id = ${userId}`);
   if (!row) {

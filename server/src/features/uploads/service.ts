@@ -68,19 +68,19 @@ export async function deleteUploads(
 /** Keeps uploads for one report. Once only reports use an upload, it is restricted. */
 export async function retainEvidenceUploads(
   transaction: Transaction,
-  uploadIds: string[],
+  uploadIds: UploadIds,
 ) {
   await transaction.execute(sql`
     UPDATE uploads SET attachment_count = attachment_count + 1, evidence_count = evidence_count + 1
-     WHERE id = ANY(${uploadIds})`);
+     WHERE id = ANY(${listDistinctIds(uploadIds)})`);
 }
 
 export async function releaseEvidenceUploads(
   transaction: Transaction,
-  uploadIds: string[],
+  uploadIds: UploadIds,
 ) {
   await transaction.execute(
-    sql`UPDATE uploads SET evidence_count = evidence_count - 1 WHERE id = ANY(${uploadIds})`,
+    sql`UPDATE uploads SET evidence_count = evidence_count - 1 WHERE id = ANY(${listDistinctIds(uploadIds)})`,
   );
   await deleteUploads(transaction, uploadIds);
 }

@@ -13,6 +13,7 @@ import {
 import {createStyleHook} from '../../../theme';
 import {Avatar, Card, IconLabel, Row, Stack, Text} from '../../../ui';
 import {EvidenceImages} from './EvidenceImages';
+import {EvidenceVideo} from './EvidenceVideo';
 
 interface MessageLineProps {
   author: UserSummary | null;
@@ -70,12 +71,18 @@ function renderContextMessage({
 }
 
 /** The copy that a report keeps of its target. */
-export function ContentCopy({title, text, images}: Partial<ReportedContent>) {
+export function ContentCopy({
+  title,
+  text,
+  images,
+  video,
+}: Partial<ReportedContent>) {
   return (
     <Stack gap={8}>
       {title ? <Text variant="headline">{title}</Text> : null}
       {text ? <Text selectable>{text}</Text> : null}
       <EvidenceImages images={images ?? []} />
+      {video && <EvidenceVideo video={video} />}
     </Stack>
   );
 }

@@ -11,11 +11,11 @@ import {
   Stack,
   Text,
 } from '../../../ui';
+import {VideoViewer} from '../../media/VideoViewer';
 import {isLongName} from '../cardText';
 import {MediaStrip} from './MediaStrip';
 import {ProfileCover} from './ProfileCover';
 import {SharedEventList} from './SharedEventList';
-import {VideoViewer} from './VideoViewer';
 
 interface ProfileContentProps {
   profile: PublicProfile;

@@ -10,6 +10,7 @@ import type {Queryable} from '../../../infrastructure/database/database';
 import {buildPage} from '../../../infrastructure/database/pagination';
 import {buildTimeKeyset} from '../../../infrastructure/database/timeKeyset';
 import type {MediaUrls} from '../../../infrastructure/mediaUrls';
+import {buildVideoJson, type VideoRow} from '../../uploads/videoRows';
 import {
   buildReviewedUserLookup,
   mapReviewedUser,
@@ -20,6 +21,7 @@ export interface ReportedContentRow {
   title: string;
   text: string;
   imageIds: string[];
+  video: VideoRow | null;
 }
 
 export interface ReportGroupRow extends Omit<
@@ -35,7 +37,8 @@ export interface ReportGroupRow extends Omit<
 
 /** A `ReportedContentRow`, for the alias `report`. */
 export const REPORTED_CONTENT_JSON = sql`jsonb_build_object(
-  'title', report.content_title, 'text', report.content_text, 'imageIds', report.content_image_ids)`;
+  'title', report.content_title, 'text', report.content_text, 'imageIds', report.content_image_ids,
+  'video', ${buildVideoJson(sql`report.content_video_id`)})`;
 
 const CONTENT_STATUS = sql`coalesce(CASE report.target_type
   WHEN 'tribe_message' THEN (SELECT status FROM tribe_messages WHERE id = report.target_id)
@@ -59,10 +62,15 @@ const REPORT_GROUP_QUERY = sql`
 
 export function mapReportedContent(
   mediaUrls: MediaUrls,
-  {title, text, imageIds}: ReportedContentRow,
+  {title, text, imageIds, video}: ReportedContentRow,
 ): ReportedContent {
   const images = imageIds.map(id => mediaUrls.signImage(id, 'review'));
-  return {title, text, images};
+  return {
+    title,
+    text,
+    images,
+    video: video && {...video, ...mediaUrls.signVideo(video.id, 'review')},
+  };
 }
 
 export function mapReportGroup(mediaUrls: MediaUrls, row: ReportGroupRow) {

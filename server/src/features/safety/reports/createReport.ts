@@ -78,10 +78,13 @@ async function insertReport(
 ) {
   await transaction.execute(sql`
     INSERT INTO reports (reporter_id, target_type, target_id, target_user_id, tribe_id, reason, text,
-                         content_title, content_text, content_image_ids, created_at)
+                         content_title, content_text, content_image_ids, content_video_id, created_at)
     VALUES (${reporterId}, ${targetType}, ${targetId}, ${target.userId}, ${target.message?.tribeId}, ${reason}, ${text},
-            ${target.title}, ${target.text}, ${target.imageIds}, ${now})`);
-  await retainEvidenceUploads(transaction, target.imageIds);
+            ${target.title}, ${target.text}, ${target.imageIds}, ${target.videoId}, ${now})`);
+  await retainEvidenceUploads(transaction, [
+    ...target.imageIds,
+    target.videoId,
+  ]);
 }
 
 async function applyAutoHide(

@@ -14,14 +14,15 @@ export function eraseExpiredEvidence({database, getCurrentTime}: AppContext) {
   return database.runTransaction(async transaction => {
     await transaction.execute(sql`
       UPDATE reports SET evidence_expires_at = ${expiresAt} WHERE status <> 'open' AND evidence_expires_at IS NULL`);
-    const rows = await transaction.queryRows<{contentImageIds: string[]}>(sql`
-      WITH expired AS (SELECT id, content_image_ids FROM reports WHERE status <> 'open' AND evidence_expires_at <= ${now}),
+    const rows = await transaction.queryRows<{uploadIds: string[]}>(sql`
+      WITH expired AS (SELECT id, array_remove(content_image_ids || content_video_id, NULL) AS upload_ids
+                         FROM reports WHERE status <> 'open' AND evidence_expires_at <= ${now}),
            erased AS (UPDATE reports SET text = '', content_title = '', content_text = '', content_image_ids = '{}',
-                                         evidence_expires_at = 'infinity'
+                                         content_video_id = NULL, evidence_expires_at = 'infinity'
                        WHERE id IN (SELECT id FROM expired))
-      SELECT content_image_ids FROM expired WHERE content_image_ids <> '{}'`);
-    for (const {contentImageIds} of rows) {
-      await releaseEvidenceUploads(transaction, contentImageIds);
+      SELECT upload_ids FROM expired WHERE upload_ids <> '{}'`);
+    for (const {uploadIds} of rows) {
+      await releaseEvidenceUploads(transaction, uploadIds);
     }
   });
 }

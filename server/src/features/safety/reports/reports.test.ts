@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {REPORT_LIMITS, reportTargetTypeSchema} from '@samewhere/contract';
 import sql from 'sql-template-tag';
 import {expect, test} from 'vitest';
-import {uploadPhoto} from '../../../../test/mediaFiles';
+import {createVideoFile, uploadPhoto} from '../../../../test/mediaFiles';
 import {
   buildUserRequest,
   fetchStatusCode,
@@ -206,12 +206,17 @@ test("keeps a message's text and image for admins only after its author deletes 
   ).rejects.toMatchObject({code: 'message_unavailable'});
 });
 
-test("keeps a deleted account's reported photo for admins until the retention period ends", async () => {
+test("keeps a deleted account's reported photo and video for admins until the retention period ends", async () => {
   const {
     members: [mira, nico],
   } = await createEventChat(fixtures, ['Mira', 'Nico']);
   const photo = await uploadPhoto(nico);
-  await saveProfileFields(nico, {bio: 'Selling passes', photoIds: [photo.id]});
+  const video = await nico.api.uploadFile(await createVideoFile());
+  await saveProfileFields(nico, {
+    bio: 'Selling passes',
+    photoIds: [photo.id],
+    videoId: video.id,
+  });
   await reportTarget(mira, 'user', nico.userId, {text: 'Not his photo'});
   expect(await fetchStatusCode(photo.url)).toBe(200);
 
@@ -225,15 +230,17 @@ test("keeps a deleted account's reported photo for admins until the retention pe
   });
   expect(await fetchStatusCode(group?.content.images[0]?.url)).toBe(200);
   expect(await fetchStatusCode(photo.url)).toBe(404);
+  expect(await fetchStatusCode(group?.content.video?.url)).toBe(200);
+  expect(await fetchStatusCode(video.url)).toBe(404);
 
   await resolveTarget(admin, nico.userId, {action: 'remove_content'});
   const countEvidenceRows = async () => {
     await eraseExpiredEvidence(context);
     return database.execute(sql`
-      SELECT FROM uploads WHERE id = ${photo.id}
+      SELECT FROM uploads WHERE id IN (${photo.id}, ${video.id})
       UNION ALL SELECT FROM reports WHERE target_id = ${nico.userId} AND text || content_text || content_title <> ''`);
   };
-  expect(await countEvidenceRows()).toBe(2);
+  expect(await countEvidenceRows()).toBe(3);
   clock.advanceTime(REPORT_LIMITS.evidenceRetentionDays * DAY_MS);
   expect(await countEvidenceRows()).toBe(0);
 });

@@ -19,6 +19,7 @@ export interface TargetSnapshot {
   title: string;
   text: string;
   imageIds: string[];
+  videoId?: string | null;
   message?: LockedMessage;
 }
 
@@ -32,7 +33,7 @@ type SnapshotLoader = (
 /** The target's block or suspension never changes the result, so it neither prevents a report nor is disclosed by one. */
 const loadUserSnapshot: SnapshotLoader = (transaction, reporter, userId) =>
   transaction.queryOptionalRow(sql`
-    SELECT user_id, display_name AS title, photo_ids AS image_ids,
+    SELECT user_id, display_name AS title, photo_ids AS image_ids, video_id,
            array_to_string(nullif(bio, '') || ARRAY(
              SELECT note FROM attendances WHERE user_id = ${userId} AND note <> '' ORDER BY joined_at DESC LIMIT 10
            ), chr(10)) AS text

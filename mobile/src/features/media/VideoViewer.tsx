@@ -2,8 +2,8 @@ import type {VideoAsset} from '@samewhere/contract';
 import {useState} from 'react';
 import {Modal, StatusBar, StyleSheet} from 'react-native';
 import Video from 'react-native-video';
-import {ThemeProvider} from '../../../theme';
-import {EmptyState, NavigationBar, Screen, Spinner, Stack} from '../../../ui';
+import {ThemeProvider} from '../../theme';
+import {EmptyState, NavigationBar, Screen, Spinner, Stack} from '../../ui';
 
 interface VideoPlayerProps {
   video: VideoAsset;
