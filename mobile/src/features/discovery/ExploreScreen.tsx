@@ -1,19 +1,12 @@
 import {MODES, type ExploreFilter, type Intent} from '@samewhere/contract';
-import {useMemo, useState} from 'react';
+import {useCallback, useDeferredValue, useState} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import type {TabScreenProps} from '../../navigation/types';
 import {useOwnProfile} from '../../services';
 import {MODE_DESCRIPTORS, ModeAccent, spacing} from '../../theme';
-import {
-  ConfirmSheet,
-  IconButton,
-  Screen,
-  ScreenHeader,
-  SegmentedControl,
-} from '../../ui';
-import {NotificationBell} from '../notifications/components/NotificationBell';
-import {formatPeopleCount} from './cardText';
+import {ConfirmSheet, Screen, SegmentedControl} from '../../ui';
 import {ActiveFilterChips} from './components/ActiveFilterChips';
+import {ExploreHeader} from './components/ExploreHeader';
 import {FilterSheet} from './components/FilterSheet';
 import {ModeStacks} from './components/ModeStacks';
 import {RomanticOptInSheet} from './components/RomanticOptInSheet';
@@ -30,11 +23,13 @@ export function ExploreScreen({navigation, route}: TabScreenProps<'Explore'>) {
   // The event is a route parameter, so that other screens can open Explore for one event.
   const filter = {eventId: route.params?.eventId, intent};
   const {cityId} = useOwnProfile();
+  // A mode switch shows its card first, and its count afterwards.
+  const summaryMode = useDeferredValue(mode);
   const summaryQuery = useExploreSummaryQuery(
-    {cityId, mode, ...filter},
-    isModeEnabled(mode),
+    {cityId, mode: summaryMode, ...filter},
+    isModeEnabled(summaryMode),
   );
-  const summary = isModeEnabled(mode) ? summaryQuery.data : undefined;
+  const summary = isModeEnabled(summaryMode) ? summaryQuery.data : undefined;
 
   function changeFilter(nextFilter: ExploreFilter) {
     setIntent(nextFilter.intent);
@@ -46,26 +41,13 @@ export function ExploreScreen({navigation, route}: TabScreenProps<'Explore'>) {
     events: summary?.events ?? [],
     onChange: changeFilter,
   };
-  const headerButtons = useMemo(
-    () => (
-      <>
-        <IconButton
-          icon="tune-variant"
-          label="Filters"
-          onPress={() => setIsFilterVisible(true)}
-        />
-        <NotificationBell />
-      </>
-    ),
-    [],
-  );
+  const openFilters = useCallback(() => setIsFilterVisible(true), []);
 
   return (
     <Screen>
-      <ScreenHeader
-        title="Explore"
-        overline={formatPeopleCount(summary?.peopleCount)}
-        trailing={headerButtons}
+      <ExploreHeader
+        peopleCount={summary?.peopleCount}
+        onOpenFilters={openFilters}
       />
       <ScrollView
         alwaysBounceVertical={false}

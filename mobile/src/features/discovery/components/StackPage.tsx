@@ -1,7 +1,7 @@
 import type {Mode} from '@samewhere/contract';
 import {useDeferredValue, type ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
-import {ModeAccent} from '../../../theme';
+import {createStyleHook, ModeAccent} from '../../../theme';
 import {FocusScope, Stack} from '../../../ui';
 
 interface StackPageProps {
@@ -12,6 +12,7 @@ interface StackPageProps {
 
 /** An inactive page stays laid out, invisible below the active one, so that a mode switch mounts no card. */
 export function StackPage({mode, isActive, children}: StackPageProps) {
+  const styles = useStyles();
   const isPreloaded = useDeferredValue(true, false);
   return (
     <Stack
@@ -30,7 +31,8 @@ export function StackPage({mode, isActive, children}: StackPageProps) {
   );
 }
 
-const styles = StyleSheet.create({
-  active: {flexGrow: 1, zIndex: 1},
-  inactive: {opacity: 0, pointerEvents: 'none'},
-});
+const useStyles = createStyleHook(({colors}) => ({
+  // On Android, gestures would pass through a view without a background.
+  active: {flexGrow: 1, zIndex: 1, backgroundColor: colors.background},
+  inactive: {opacity: 0},
+}));

@@ -48,7 +48,7 @@ export function SwipeableCard({
     }
   }, [exitDirection, isMotionReduced, offset, opacity]);
 
-  // A refetch or a second finger can replace the top card during a drag.
+  // A refetch can replace the top card during a drag, and a second finger can reach the next one.
   const finishSwipe = useLatestCallback((direction: SwipeDirection) => {
     if (isTop) {
       onSwipe(direction);
@@ -63,7 +63,7 @@ export function SwipeableCard({
       aria-label={`${displayName}, ${age}`}
       aria-hidden={!isTop}
       collapsable={false}
-      style={[StyleSheet.absoluteFill, !isTop && styles.inactive]}>
+      style={[StyleSheet.absoluteFill, exitDirection && styles.leaving]}>
       <FocusScope isFocusable={isTop}>
         <DraggableCard
           {...cardProps}
@@ -76,4 +76,4 @@ export function SwipeableCard({
   );
 }
 
-const styles = StyleSheet.create({inactive: {pointerEvents: 'none'}});
+const styles = StyleSheet.create({leaving: {pointerEvents: 'none'}});
