@@ -13,9 +13,8 @@ import {createDelayedTask} from '../sync/delayedTask';
 import {systemClock} from '../sync/dependencies';
 import {findSequenceIndex} from '../sync/timeline';
 
-const MIN_PAUSE_MS = 80;
-const PAUSE_PER_MESSAGE_MS = 40;
-const MAX_PAUSE_MS = 500;
+const PAUSE_MS = 80;
+const BURST_PAUSE_MS = 500;
 /** About one screen. */
 const MIN_BURST_MESSAGE_COUNT = 8;
 const BURST_TIMEOUT_MS = 2000;
@@ -35,12 +34,6 @@ function countArrivals(
   return (
     next.length - findSequenceIndex(next, (previous.at(-1)?.sequence ?? 0) + 1)
   );
-}
-
-function getPauseMs(arrivalCount: number) {
-  return arrivalCount < MIN_BURST_MESSAGE_COUNT
-    ? MIN_PAUSE_MS
-    : Math.min(MAX_PAUSE_MS, arrivalCount * PAUSE_PER_MESSAGE_MS);
 }
 
 /**
@@ -80,13 +73,15 @@ export function usePacedMessages() {
       setBurstCount(burstCount + 1);
     }
   }
+  const isBurst = burstCount > 0;
   useEffect(() => {
-    nextRenderAtMsRef.current = Date.now() + getPauseMs(batch.arrivalCount);
-  }, [batch]);
+    nextRenderAtMsRef.current =
+      Date.now() + (isBurst ? BURST_PAUSE_MS : PAUSE_MS);
+  }, [isBurst, messages]);
   useEffect(() => {
     const timer = setTimeout(() => setBurstCount(0), BURST_TIMEOUT_MS);
     return () => clearTimeout(timer);
   }, [burstCount]);
 
-  return {...state, isBurst: burstCount > 0};
+  return {...state, isBurst};
 }
