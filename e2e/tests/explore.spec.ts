@@ -205,3 +205,27 @@ test('shows every person once across several pages', async ({
 
   await expect(page.getByText("You've seen everyone")).toBeVisible();
 });
+
+test('ranks again on a return from another screen, but not from a profile', async ({
+  openApp,
+  fixtures,
+}) => {
+  const {event, noor} = await createStack(fixtures);
+  const page = await openApp({user: noor});
+  await selectTab(page, 'Explore');
+  await expect(page.getByText('3 people at your events')).toBeVisible();
+  await getButton(page, 'Profile').click();
+  await expect(getButton(page, 'Block')).toBeVisible();
+  let requestCount = 0;
+  page.on('request', request => {
+    requestCount += Number(request.url().includes('/explore?mode=social'));
+  });
+
+  await getButton(page, 'Back').click();
+  await getButton(page, /^Notifications/).click();
+  await fixtures.joinEvent([await fixtures.createUser()], event.id);
+  expect(requestCount).toBe(0);
+  await getButton(page, 'Back').click();
+
+  await expect(page.getByText('4 people at your events')).toBeVisible();
+});
