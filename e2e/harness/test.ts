@@ -65,6 +65,17 @@ async function emulateSafeArea(page: Page) {
   });
 }
 
+/** Keeps a press on its target, as a touch does. A mouse click is lost when the layout shifts before its release. */
+async function emulateTouchCapture(page: Page) {
+  await page.addInitScript(() =>
+    window.addEventListener(
+      'pointerdown',
+      ({target, pointerId}) => (target as Element).setPointerCapture(pointerId),
+      {capture: true},
+    ),
+  );
+}
+
 /** The tests of one worker share `server` and its database. */
 export const test = baseTest.extend<TestFixtures, {server: TestServer}>({
   server: [
@@ -110,6 +121,7 @@ export const test = baseTest.extend<TestFixtures, {server: TestServer}>({
       pageErrors.watchPage(page);
       await installNetworkControl(page, publicUrl);
       await emulateSafeArea(page);
+      await emulateTouchCapture(page);
       if (user) {
         await setLaunchSession(page, user);
       }

@@ -77,6 +77,7 @@ describe.each(['viewer', 'author'])('when the %s has made a block', blocker => {
       }),
     ).rejects.toMatchObject({code: 'message_unavailable'});
     await ines.waitForMessage(reply);
+    await ines.socket.waitForEvent('tribe:typing');
     expect(ines.listLiveMessages().map(({text}) => text)).toEqual([
       'Secret text',
       'Thanks @Ivo!',
@@ -175,6 +176,7 @@ test('drops most typing signals of a burst and never echoes one', async () => {
       ines.socket.sendEvent('tribe:typing', {tribeId}),
     ),
   );
+  await mira.socket.waitForEvent('tribe:typing');
   await mira.waitForMessage(await ines.sendMessage('Done'));
 
   expect(mira.socket.listPayloads('tribe:typing').length).toBeOneOf([
