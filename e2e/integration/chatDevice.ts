@@ -1,5 +1,5 @@
 import {setImmediate} from 'node:timers/promises';
-import type {ClientEventName} from '@samewhere/contract';
+import type {ClientEventName, TribeMessage} from '@samewhere/contract';
 import {createChatClient} from '@samewhere/mobile/src/features/chat/sync/chatClient';
 import type {ChatDependencies} from '@samewhere/mobile/src/features/chat/sync/dependencies';
 import {createApiClient} from '@samewhere/mobile/src/services/api/apiClient';
@@ -31,6 +31,11 @@ function createManualClock() {
   };
 }
 
+/** The server writes such an event directly to the socket, ahead of its broadcast, so only a disconnection loses it. */
+function hasViewerState({messages}: {messages?: TribeMessage[]}) {
+  return messages?.some(message => message.viewerState);
+}
+
 /** Runs the app's chat client on its real HTTP and socket clients, behind a network whose `faults` a test sets. */
 export async function startChatDevice(
   serverUrl: string,
@@ -57,7 +62,11 @@ export async function startChatDevice(
 
   /** Decides once per event, however many listeners it has. */
   function isEventDropped(payload: object) {
-    if (faults.droppedEventCount > 0 && !droppedPayloads.has(payload)) {
+    if (
+      faults.droppedEventCount > 0 &&
+      !droppedPayloads.has(payload) &&
+      !hasViewerState(payload)
+    ) {
       faults.droppedEventCount--;
       droppedPayloads.add(payload);
     }

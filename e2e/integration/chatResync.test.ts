@@ -2,6 +2,7 @@ import {
   LIVE_RESYNC_INTERVAL_MS,
   RESYNC_INTERVAL_MS,
 } from '@samewhere/mobile/src/features/chat/sync/synchronizer';
+import {getLiveRoom} from '@samewhere/server/features/chat/subscriptions';
 import {createChatTribe} from '@samewhere/server/test/chatFixtures';
 import {startSuiteServer} from '@samewhere/server/test/suiteServer';
 import sql from 'sql-template-tag';
@@ -57,4 +58,39 @@ test('syncs only after LIVE_RESYNC_INTERVAL_MS while live messages keep arriving
   await receiveMessagesFor(MESSAGE_INTERVAL_MS);
 
   await expect.poll(getPinnedId).toBe(messageId);
+});
+
+test("fetches the user's own reaction when its broadcast arrives between rejoining and the sync", async () => {
+  const {
+    tribeId,
+    members: [ines, noor],
+  } = await createChatTribe(server.fixtures, ['Ines', 'Noor']);
+  const {id: messageId} = await ines.sendMessage('Gate 4');
+  const device = await startChatDevice(server.url, noor, tribeId);
+  onTestFinished(device.stopDevice);
+  device.setOffline(true);
+  const {message} = await noor.socket.sendEvent('tribe:react', {
+    tribeId,
+    messageId,
+    emoji: '👍',
+    isActive: true,
+  });
+  const {io} = server.context.realtime;
+  // Delivers the broadcast as if it had still been queued at the join.
+  io.sockets.adapter.on('join-room', (room, socketId) => {
+    if (room === getLiveRoom(tribeId)) {
+      io.to(socketId).emit('tribe:changes', {
+        tribeId,
+        messages: [{...message, viewerState: undefined}],
+        skippedRevisions: [],
+      });
+    }
+  });
+
+  device.setOffline(false);
+  await device.session.synchronizeMessages();
+
+  expect(device.listMessages()).toMatchObject([
+    {viewerState: {emojis: ['👍']}},
+  ]);
 });

@@ -33,6 +33,8 @@ export function createSynchronizer(
   const liveResyncTask = createDelayedTask(clock, requestSync);
   let isStopped = false;
   let isJoined = false;
+  /** From a join until its fetch. A broadcast that was queued earlier lacks `viewerState`, so it must not move the cursor. */
+  let isCatchingUp = true;
   let isSyncRequested = false;
   let activeSync: Promise<void> | null = null;
   let requestController = new AbortController();
@@ -73,12 +75,14 @@ export function createSynchronizer(
           {params, query: {limit: HISTORY_PAGE_SIZE}},
           options,
         ),
-      page =>
+      page => {
         store.replaceTimeline({
           ...page,
           messages: page.items,
           startSequence: getRangeStart(page),
-        }),
+        });
+        isCatchingUp = false;
+      },
     );
 
   async function loadChanges(timeline: Timeline) {
@@ -105,6 +109,7 @@ export function createSynchronizer(
           timeline.advanceCursor(changes.revision);
           store.setState({pinnedMessageId: changes.pinnedMessageId});
           store.publishTimeline();
+          isCatchingUp &&= changes.hasMore;
           isSyncRequested ||= changes.hasMore;
         }
       },
@@ -119,6 +124,7 @@ export function createSynchronizer(
     let joinError: unknown = null;
     if (!isJoined) {
       isJoined = true;
+      isCatchingUp = true;
       // HTTP can work while the socket does not, so the fetch follows either way.
       await realtime.sendEvent('tribe:join', params).catch(error => {
         isJoined = false;
@@ -191,7 +197,7 @@ export function createSynchronizer(
     timeline.mergeMessages(
       messages.filter(({revision}) => revision > previousCursor),
     );
-    timeline.recordRevisions(revisions);
+    timeline.recordRevisions(isCatchingUp ? [] : revisions);
     store.publishTimeline();
     if (timeline.getCursor() > previousCursor) {
       gapTask.cancelRun();
