@@ -84,3 +84,47 @@ test('the list follows a burst, and neither older nor newer messages move it onc
     .poll(async () => Math.abs((await anchor.boundingBox()).y - initialBox.y))
     .toBeLessThan(2);
 });
+
+test('during a long burst, scrolling up stays near the latest messages, and the unread button reaches the first one', async ({
+  openApp,
+  fixtures,
+}) => {
+  const {
+    tribeId,
+    members: [, noor],
+  } = await createChatTribe(fixtures, ['Ines', 'Noor']);
+  let postedCount = 0;
+  async function postBatches(batchCount) {
+    for (let index = 0; index < batchCount; index++) {
+      await postNumberedMessages(fixtures, tribeId, 15, postedCount + 1);
+      postedCount += 15;
+    }
+  }
+  await postBatches(2);
+  const page = await openTribeChat(await openApp({user: noor}));
+  const latestButton = page.getByRole('button', {name: /^Jump to latest/});
+  async function followBurst() {
+    for (let index = 0; index < 4; index++) {
+      await postBatches(1);
+      await expect(
+        getChatText(page, `Message ${postedCount}`),
+      ).toBeInViewport();
+    }
+  }
+  await expect(getChatText(page, 'Message 30')).toBeInViewport();
+
+  await followBurst();
+  await page.mouse.move(200, 400);
+  await expect(async () => {
+    await page.mouse.wheel(0, -300);
+    await expect(latestButton).toBeVisible({timeout: 5000});
+  }).toPass({timeout: WAIT_TIMEOUT_MS});
+  await expect(
+    getChatText(page, `Message ${postedCount - 18}`),
+  ).toBeInViewport();
+
+  await latestButton.click();
+  await followBurst();
+  await page.getByRole('button', {name: '30 new messages'}).click();
+  await expect(getChatText(page, /^Message 1$/)).toBeInViewport();
+});

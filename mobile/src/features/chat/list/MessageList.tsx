@@ -47,7 +47,7 @@ function LoadedMessageList({ref, tribe, isOnScreen}: MessageListProps) {
   const chat = useChatRows(tribe.lastReadSequence);
   const {rows, hasOlderMessages, hasNewerMessages} = chat;
   const {isAtLatest, jumpToSequence, jumpToLatest, listKey, listProps} =
-    useListScrolling(rows, hasNewerMessages);
+    useListScrolling(chat);
   const olderPage = useMutation({mutationFn: session.loadOlderMessages});
   const newerPage = useMutation({mutationFn: session.loadNewerMessages});
   const [highlightedSequence, setHighlightedSequence] = useState<number | null>(
@@ -109,7 +109,6 @@ function LoadedMessageList({ref, tribe, isOnScreen}: MessageListProps) {
         <FlashList
           key={listKey}
           {...listProps}
-          data={rows}
           keyExtractor={getRowKey}
           getItemType={getRowType}
           renderItem={renderRow}

@@ -30,6 +30,7 @@ export function useChatRows(lastReadSequence: number) {
     hasNewerMessages,
     openingRevision,
     isBurst,
+    isLongBurst,
   } = usePacedMessages();
 
   const layout = useMemo(
@@ -63,5 +64,6 @@ export function useChatRows(lastReadSequence: number) {
     hasNewerMessages,
     openingReadSequence,
     isBurst,
+    isLongBurst,
   };
 }

@@ -10,6 +10,13 @@ import type {NativeScrollEvent, NativeSyntheticEvent} from 'react-native';
 import {useRunWithRetry} from '../../../queryViews';
 import {useChatSession} from '../contexts';
 import type {ChatRow} from './chatRows';
+import {useSlidingRows} from './useSlidingRows';
+
+interface ListContent {
+  rows: readonly ChatRow[];
+  hasNewerMessages: boolean;
+  isLongBurst: boolean;
+}
 
 const END_TOLERANCE = 32;
 const MAX_SCROLL_ATTEMPT_COUNT = 4;
@@ -26,10 +33,11 @@ function findRowIndex(rows: readonly ChatRow[], sequence: number) {
  * Keeps the latest message in view until the user scrolls up, and jumps to messages. FlashList's own autoscroll
  * judges by distance alone, so one large batch would end it.
  */
-export function useListScrolling(
-  rows: readonly ChatRow[],
-  hasNewerMessages: boolean,
-) {
+export function useListScrolling({
+  rows,
+  hasNewerMessages,
+  isLongBurst,
+}: ListContent) {
   const session = useChatSession();
   const runWithRetry = useRunWithRetry();
   const listRef = useRef<FlashListRef<ChatRow>>(null);
@@ -43,6 +51,8 @@ export function useListScrolling(
     key: 0,
   });
   const isAtLatest = isFollowing && !hasNewerMessages;
+  const remountList = () => setMount(({key}) => ({key: key + 1}));
+  const data = useSlidingRows(rows, isLongBurst && isAtLatest, remountList);
 
   const scrollToEnd = () =>
     listRef.current?.getNativeScrollRef()?.scrollToEnd({animated: false});
@@ -114,7 +124,7 @@ export function useListScrolling(
       session.revealLatestMessages();
       lastScrollRef.current = {offset: 0, maxOffset: 0};
       setIsFollowing(true);
-      setMount(({key}) => ({key: key + 1}));
+      remountList();
     }
   }
 
@@ -125,6 +135,7 @@ export function useListScrolling(
     listKey,
     listProps: {
       ref: listRef,
+      data,
       onScroll: handleScroll,
       onContentSizeChange: followLatest,
       onLayout: followLatest,

@@ -17,6 +17,7 @@ const PAUSE_MS = 80;
 const BURST_PAUSE_MS = 500;
 /** About one screen. */
 const MIN_BURST_MESSAGE_COUNT = 8;
+const MIN_LONG_BURST_RENDER_COUNT = 3;
 const BURST_TIMEOUT_MS = 2000;
 
 const selectListState = (state: ChatState) => ({
@@ -83,5 +84,9 @@ export function usePacedMessages() {
     return () => clearTimeout(timer);
   }, [burstCount]);
 
-  return {...state, isBurst};
+  return {
+    ...state,
+    isBurst,
+    isLongBurst: burstCount >= MIN_LONG_BURST_RENDER_COUNT,
+  };
 }
