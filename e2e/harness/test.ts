@@ -94,7 +94,7 @@ export const test = baseTest.extend<TestFixtures, {server: TestServer}>({
       });
       await provide(server);
       await preview.close();
-      await server.close();
+      await server.stopServer();
       await appleIssuer.stopIssuer();
     },
     {scope: 'worker'},

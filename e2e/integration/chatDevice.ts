@@ -129,17 +129,17 @@ export async function startChatDevice(
     const client = createChatClient(dependencies);
     const stopClient = client.startClient();
     const session = client.getSession(tribeId);
-    return {client, session, stopClient, closeChat: session.open()};
+    return {client, session, stopClient, closeChat: session.openChat()};
   }
 
   let app = launchApp();
-  realtime.connect();
+  realtime.connectSocket();
   await app.session.synchronizeMessages();
 
   function stopDevice() {
     app.closeChat();
     app.stopClient();
-    realtime.disconnect();
+    realtime.disconnectSocket();
   }
 
   return {
@@ -169,7 +169,7 @@ export async function startChatDevice(
       await setImmediate();
       app = launchApp();
       if (!faults.isOffline) {
-        realtime.connect();
+        realtime.connectSocket();
       }
       await app.session.synchronizeMessages();
     },

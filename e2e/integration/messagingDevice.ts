@@ -74,7 +74,7 @@ export async function startMessagingDevice(
 
   onTestFinished(() => {
     stopEngine();
-    realtime.disconnect();
+    realtime.disconnectSocket();
     expect(reportedErrors).toEqual([]);
   });
   await setOnline(true);

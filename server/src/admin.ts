@@ -71,7 +71,7 @@ async function runCommandLine([
   await migrateDatabase(databaseUrl);
   const database = createDatabase(databaseUrl, console);
   return runCommand(database, argument, optionalArgument).finally(
-    database.close,
+    database.closePool,
   );
 }
 

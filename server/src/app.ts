@@ -109,7 +109,7 @@ export async function buildApp({
         stopRevalidation?.(),
       ]);
       redisLink?.disconnectClients();
-      await context.database.close();
+      await context.database.closePool();
     },
   };
 }

@@ -10,7 +10,7 @@ async function startInstance(environment?: Record<string, string>) {
   const server = await startTestServer({
     environment: {...environment, REDIS_URL: redisProxy.url},
   });
-  onTestFinished(server.close);
+  onTestFinished(server.stopServer);
   return {...server, redisProxy};
 }
 

@@ -14,7 +14,11 @@ export const runProgram = promisify(execFile);
 export async function createTestDeployment(
   ...options: Parameters<typeof createTestEnvironment>
 ) {
-  const {variables, inbox, close} = await createTestEnvironment(...options);
+  const {
+    variables,
+    inbox,
+    removeEnvironment: close,
+  } = await createTestEnvironment(...options);
   onTestFinished(close);
   return {
     variables,

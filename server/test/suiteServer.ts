@@ -9,6 +9,6 @@ export async function startSuiteServer(
   // A poll while a test has moved the clock would purge sessions and uploads. Tests call `runDueJobs` instead.
   await server.app.jobRunner.stopPolling();
   afterEach(server.clock.resetTime);
-  afterAll(server.close);
+  afterAll(server.stopServer);
   return server;
 }

@@ -51,7 +51,7 @@ export async function createTestEnvironment(
       SMTP_URL: inbox.smtpUrl,
       MAIL_FROM: 'Samewhere <hello@samewhere.example>',
     },
-    async close() {
+    async removeEnvironment() {
       await Promise.all([
         dropDatabase(),
         inbox.stopInbox(),
@@ -96,9 +96,9 @@ export async function startTestServer({
     inbox: testEnvironment.inbox,
     anonymousApi: createHttpApi(url),
     fixtures: createFixtures(app.context, url),
-    async close() {
+    async stopServer() {
       await app.stopServer();
-      await testEnvironment.close();
+      await testEnvironment.removeEnvironment();
     },
   };
 }

@@ -22,7 +22,7 @@ export function OfflineBanner({
   }
 
   function retryConnection() {
-    realtime.connect();
+    realtime.connectSocket();
     void refetch();
   }
 

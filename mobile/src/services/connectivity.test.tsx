@@ -14,8 +14,8 @@ function startWatching() {
   const subscribeToHeartbeat = jest.fn(() => jest.fn());
   AppState.currentState = 'active';
   const stopWatching = watchConnectivity('https://samewhere.test', {
-    connect: () => calls.push('connect'),
-    disconnect: () => calls.push('disconnect'),
+    connectSocket: () => calls.push('connect'),
+    disconnectSocket: () => calls.push('disconnect'),
     subscribeToHeartbeat,
   });
   expect(calls.splice(0)).toEqual(['connect']);

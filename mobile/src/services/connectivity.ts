@@ -27,10 +27,10 @@ function watchNetwork(
       previousState?.isConnected &&
       previousState.type !== type
     ) {
-      realtime.disconnect();
+      realtime.disconnectSocket();
     }
     if (isConnected && focusManager.isFocused()) {
-      realtime.connect();
+      realtime.connectSocket();
     }
     previousState = state;
   });
@@ -46,7 +46,7 @@ function watchAppState(realtime: RealtimeClient): Unsubscribe {
 
   function disconnectIfOverdue() {
     if (Date.now() >= disconnectAtMs) {
-      realtime.disconnect();
+      realtime.disconnectSocket();
     }
   }
 
@@ -57,11 +57,11 @@ function watchAppState(realtime: RealtimeClient): Unsubscribe {
     if (isInForeground) {
       disconnectIfOverdue();
       disconnectAtMs = Infinity;
-      realtime.connect();
+      realtime.connectSocket();
     } else {
       disconnectAtMs = Date.now() + BACKGROUND_DISCONNECT_DELAY_MS;
       disconnectTimer = setTimeout(
-        realtime.disconnect,
+        realtime.disconnectSocket,
         BACKGROUND_DISCONNECT_DELAY_MS,
       );
     }
@@ -93,6 +93,6 @@ export function watchConnectivity(
 
   return () => {
     subscriptions.forEach(unsubscribe => unsubscribe());
-    realtime.disconnect();
+    realtime.disconnectSocket();
   };
 }

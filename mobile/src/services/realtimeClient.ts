@@ -23,7 +23,7 @@ export type RealtimeClient = ReturnType<typeof createRealtimeClient>;
 
 const TIMEOUT_MS = 10_000;
 
-/** The account's one socket. Between `connect` and `disconnect` it reconnects with backoff and renews its token. */
+/** The account's one socket. Between `connectSocket` and `disconnectSocket` it reconnects with backoff and renews its token. */
 export function createRealtimeClient(
   serverUrl: string,
   credentials: Credentials,
@@ -104,14 +104,14 @@ export function createRealtimeClient(
   return {
     statusStore,
     /** Also ends a backoff delay early. */
-    connect() {
+    connectSocket() {
       const status = statusStore.getState();
       if (status === 'idle' || status === 'unreachable') {
         statusStore.setState('connecting');
         openSocket();
       }
     },
-    disconnect() {
+    disconnectSocket() {
       statusStore.setState('idle');
       clearTimeout(reconnectTimer);
       socket.disconnect();

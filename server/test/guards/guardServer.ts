@@ -44,7 +44,7 @@ export async function startGuardServer() {
     environment: {LOG_LEVEL: 'trace'},
   });
   unsubscribe('fastify.initialization', recordRoutes);
-  afterAll(server.close);
+  afterAll(server.stopServer);
   // A job could delete files that a restored database snapshot refers to.
   await server.app.jobRunner.stopPolling();
 

@@ -76,11 +76,11 @@ export function createScriptedPhones(
       reportError,
     });
     const stopEngine = engine.startEngine();
-    account.realtime.connect();
+    account.realtime.connectSocket();
     stopFunctions.set(script.owner, async () => {
       await stopScript();
       stopEngine();
-      account.realtime.disconnect();
+      account.realtime.disconnectSocket();
     });
   }
 

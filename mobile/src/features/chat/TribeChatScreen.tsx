@@ -17,7 +17,7 @@ function TribeChat({tribeId}: {tribeId: string}) {
   const isOnScreen = useIsOnScreen();
   const hasAccess = tribe?.role !== null && isRetryableError(error);
 
-  useEffect(() => session.open(), [session]);
+  useEffect(() => session.openChat(), [session]);
   // A sync that the server refuses erases the cached messages, so it also runs when access is lost.
   useEffect(() => {
     if (isOnScreen) {

@@ -31,7 +31,7 @@ async function createStaleCache(socketUrl = server.url) {
   await queryClient.invalidateQueries();
   expect(requestStatuses.splice(0)).toHaveLength(2);
   onTestFinished(syncQueryCache(queryClient, realtime));
-  onTestFinished(realtime.disconnect);
+  onTestFinished(realtime.disconnectSocket);
   return {
     realtime,
     requestStatuses,
@@ -53,7 +53,7 @@ test.each([
   async (status, socketUrl) => {
     const cache = await createStaleCache(socketUrl);
 
-    cache.realtime.connect();
+    cache.realtime.connectSocket();
     cache.mountList();
     await cache.waitForRefetch();
 

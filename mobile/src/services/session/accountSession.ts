@@ -49,7 +49,7 @@ export function createAccountSession(
     apiClient: createApiClient(serverUrl, credentials),
     async closeSession() {
       isClosed = true;
-      realtime.disconnect();
+      realtime.disconnectSocket();
       // Signing out works offline too: the phone forgets the token, which then expires.
       publicApiClient
         .signOut({body: {refreshToken: credentials.getRefreshToken()}})

@@ -33,7 +33,7 @@ async function createSignedInPhone() {
     'secret',
   );
   onTestFinished(() => {
-    account.realtime.disconnect();
+    account.realtime.disconnectSocket();
     proxy.stopProxy();
   });
 
@@ -48,7 +48,7 @@ async function createSignedInPhone() {
       ...(await platform.keyValueStorage.getAllKeys()),
     ],
     async connectSocket() {
-      account.realtime.connect();
+      account.realtime.connectSocket();
       await expect
         .poll(account.realtime.statusStore.getState)
         .toBe('connected');

@@ -224,7 +224,7 @@ test('signs in 500 people behind one IP address, and refuses its 2,501st code of
 
 test('answers 503 while SMTP is down, using no allowance and keeping the previous code live', async () => {
   const ownServer = await startTestServer();
-  onTestFinished(ownServer.close);
+  onTestFinished(ownServer.stopServer);
   const api = ownServer.anonymousApi;
   const email = generateEmail();
   const code = await requestSignInCode(ownServer, email);

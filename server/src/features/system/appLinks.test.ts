@@ -5,7 +5,7 @@ const FINGERPRINT = Array(32).fill('AB').join(':');
 
 async function fetchAppLinkFiles(environment) {
   const server = await startTestServer({environment});
-  onTestFinished(server.close);
+  onTestFinished(server.stopServer);
   return Promise.all(
     ['apple-app-site-association', 'assetlinks.json'].map(async fileName => {
       // Both systems refuse a redirect and any other content type.

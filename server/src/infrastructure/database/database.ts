@@ -27,7 +27,7 @@ export interface Database extends Queryable {
     totalCount: number;
     waitingCount: number;
   };
-  close(): Promise<void>;
+  closePool(): Promise<void>;
 }
 
 export class DatabaseUnavailableError extends Error {
@@ -151,6 +151,6 @@ export function createDatabase(
       totalCount: pool.totalCount,
       waitingCount: pool.waitingCount,
     }),
-    close: () => pool.end(),
+    closePool: () => pool.end(),
   };
 }

@@ -17,7 +17,7 @@ export function SyncStatusBanner() {
   }
 
   function retryConnection() {
-    realtime.connect();
+    realtime.connectSocket();
     void session.synchronizeMessages();
   }
 

@@ -63,7 +63,7 @@ export function createChatSession(
 
   function clearMemory() {
     cacheRestoration = null;
-    senderLoader?.stop();
+    senderLoader?.stopLoader();
     senderLoader = null;
     store.replaceTimeline(null);
     store.setState({sendersById: {}});
@@ -109,7 +109,7 @@ export function createChatSession(
   }
 
   function stopSession() {
-    synchronizer?.stop();
+    synchronizer?.stopSynchronizer();
     synchronizer = null;
     saveTask.flushRun();
     clearMemory();
@@ -166,7 +166,7 @@ export function createChatSession(
       }
     },
     /** Restores the cached messages and listens for live events. Follow it with `synchronizeMessages`. */
-    open(): Unsubscribe {
+    openChat(): Unsubscribe {
       if (++openCount === 1) {
         startSession();
       }

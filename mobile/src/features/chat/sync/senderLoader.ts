@@ -123,7 +123,7 @@ export function createSenderLoader(
         scheduleFetch();
       }
     },
-    stop() {
+    stopLoader() {
       stopController.abort();
       fetchTask.cancelRun();
       deferralTask.cancelRun();

@@ -22,7 +22,7 @@ interface SynchronizerOptions {
   discardMessages(): void;
 }
 
-/** Keeps `store` equal to the server's view of the tribe, from creation until `stop`. */
+/** Keeps `store` equal to the server's view of the tribe, from creation until `stopSynchronizer`. */
 export function createSynchronizer(
   {apiClient, realtime, clock}: ChatDependencies,
   {tribeId, store, discardMessages}: SynchronizerOptions,
@@ -261,7 +261,7 @@ export function createSynchronizer(
     /** Adds a message from an acknowledgement. */
     receiveMessage: (message: TribeMessage) =>
       applyLiveEvent(() => mergeLiveMessages([message], [])),
-    stop() {
+    stopSynchronizer() {
       isStopped = true;
       requestController.abort();
       gapTask.cancelRun();

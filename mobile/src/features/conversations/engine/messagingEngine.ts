@@ -26,7 +26,7 @@ type PeerOperation<Args extends unknown[], Result> = (
   ...args: Args
 ) => Result | Promise<Result>;
 
-/** One account's private messaging: keys, encrypted history, outbox and presence. It does nothing until `start`. */
+/** One account's private messaging: keys, encrypted history, outbox and presence. It does nothing until `startEngine`. */
 export function createMessagingEngine(dependencies: MessagingDependencies) {
   const {realtime, getCurrentTime, reportError} = dependencies;
   const store = createMessagingStore();
