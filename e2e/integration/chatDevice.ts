@@ -161,7 +161,7 @@ export async function startChatDevice(
     readCache: () => dependencies.cacheStorage.getItem(`tribe-chat:${tribeId}`),
     setOffline(isOffline: boolean) {
       faults.isOffline = isOffline;
-      realtime[isOffline ? 'disconnect' : 'connect']();
+      realtime[isOffline ? 'disconnectSocket' : 'connectSocket']();
     },
     /** Keeps only what the app has stored. */
     async restartApp() {

@@ -54,7 +54,7 @@ export async function startMessagingDevice(
     selectPeerRecord(engine.store.getState(), peer.userId);
 
   async function setOnline(isOnline: boolean) {
-    realtime[isOnline ? 'connect' : 'disconnect']();
+    realtime[isOnline ? 'connectSocket' : 'disconnectSocket']();
     await expect
       .poll(realtime.statusStore.getState)
       .toBe(isOnline ? 'connected' : 'idle');
