@@ -2,6 +2,7 @@
 const TRANSPILED_PACKAGES = [
   '@?react-native',
   '@?expo',
+  '@noble/hashes',
   '@react-navigation',
   '@shopify/flash-list',
   'standard-navigation',
