@@ -27,7 +27,9 @@ export function findHoldReason(
     ['insult', () => isInsult(words)],
     [
       'blocked_word',
-      () => containsBlockedWord(`${foldedText} | ${words}`, blockedWords),
+      () =>
+        blockedWords.length > 0 &&
+        containsBlockedWord(`${foldedText} | ${words}`, blockedWords),
     ],
     ['link', () => isNewMember && containsLink(foldedText)],
     ['payment', () => isNewMember && isPaymentRequest(foldedText)],

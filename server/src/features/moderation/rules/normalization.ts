@@ -3,7 +3,7 @@ import {
   resolveLeetSpeakTransformer,
   type SimpleTransformerContainer,
 } from 'obscenity';
-import {restoreSpelling} from './spelling';
+import {RESTORABLE_WORD, restoreSpelling} from './spelling';
 
 const confusables = resolveConfusablesTransformer();
 const leetSpeak = resolveLeetSpeakTransformer();
@@ -16,6 +16,10 @@ const WORD_OR_CLAUSE_BREAK =
   /[\p{L}\p{N}@$*]+(?:![a-z]{1,4}\b)?|[.,;:!?\n()"–—]+/gu;
 const SPACED_LETTERS =
   /(?<![\p{L}\p{N}])[a-z](?:[ .\-_*][a-z]){2,}(?![\p{L}\p{N}])/gu;
+const IRREGULAR_TOKEN = new RegExp(
+  `(?<![^ ])(?:[a-z]*[^a-z ]|${RESTORABLE_WORD})[^ ]*`,
+  'g',
+);
 const QUANTITY = /^\$?\d+(?:[a-z]{1,2})?$/;
 
 /** Removes differences that a reader does not see as spelling: case, character width and invisible characters. */
@@ -37,7 +41,7 @@ export function normalizeWords(foldedText: string) {
     .replace(/[\u0300-\u036f'’`]/g, '')
     .replace(SPACED_LETTERS, joinSpacedLetters)
     .match(WORD_OR_CLAUSE_BREAK);
-  return (tokens ?? []).map(normalizeToken).filter(Boolean).join(' ');
+  return (tokens ?? []).join(' ').replace(IRREGULAR_TOKEN, normalizeToken);
 }
 
 function joinSpacedLetters(letters: string) {
@@ -50,9 +54,6 @@ function joinSpacedLetters(letters: string) {
 }
 
 function normalizeToken(token: string) {
-  if (/^[a-z]+$/.test(token)) {
-    return restoreSpelling(token);
-  }
   if (/^[.,;:!?\n()"–—]/.test(token)) {
     return '.';
   }

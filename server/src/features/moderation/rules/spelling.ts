@@ -42,6 +42,9 @@ const WORD_BY_COLLAPSED_FORM = new Map(
   DISGUISED_WORDS.map(word => [collapseRepeats(word), word]),
 );
 
+/** Matches the start of each word of letters alone that `restoreSpelling` can change. */
+export const RESTORABLE_WORD = `[a-z]*([a-z])\\1\\1|(?:${[...SPELLING_BY_VARIANT.keys()].join('|')})\\b`;
+
 /** Returns the plain spelling of an abbreviated, stretched or masked word, or `word` itself. */
 export function restoreSpelling(word: string) {
   if (word.includes('*')) {
