@@ -1,7 +1,7 @@
 import type {SocketServer} from './realtime';
 
 /** A write costs a system call per socket, so this many occupy the event loop for several milliseconds. */
-export const MAX_SHARD_SOCKET_COUNT = 250;
+export const MAX_SHARD_SOCKET_COUNT = 150;
 
 /** Part of a room on this instance. A socket stays in its shard until it leaves the room. */
 export interface RoomShard<Item> {
