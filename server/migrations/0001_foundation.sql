@@ -12,6 +12,7 @@ CREATE TABLE users (
   created_at timestamptz(3) NOT NULL DEFAULT now()
 );
 CREATE INDEX users_suspended ON users (id) WHERE suspended_at IS NOT NULL;
+CREATE INDEX users_by_suspension_time ON users (suspended_at, id) WHERE suspended_at IS NOT NULL;
 CREATE INDEX users_admins ON users (id) WHERE role = 'admin';
 
 CREATE TABLE blocks (
