@@ -13,8 +13,7 @@ const MESSAGE_INTERVAL_MS = RESYNC_INTERVAL_MS / 3;
 
 const server = await startSuiteServer();
 
-/** Pins a message without a `tribe:pin` event, so that only a sync can bring the pin to the device. */
-async function createChatWithLostPin() {
+async function createChatWithMessage() {
   const {
     tribeId,
     members: [ines, noor],
@@ -22,6 +21,12 @@ async function createChatWithLostPin() {
   const {id: messageId} = await ines.sendMessage('Gate 4');
   const device = await startChatDevice(server.url, noor, tribeId);
   onTestFinished(device.stopDevice);
+  return {tribeId, ines, noor, messageId, device};
+}
+
+/** Pins a message without a `tribe:pin` event, so that only a sync can bring the pin to the device. */
+async function createChatWithLostPin() {
+  const {tribeId, ines, messageId, device} = await createChatWithMessage();
   await device.session.synchronizeMessages();
   await server.database.execute(
     sql`UPDATE tribes SET pinned_message_id = ${messageId} WHERE id = ${tribeId}`,
@@ -61,13 +66,7 @@ test('syncs only after LIVE_RESYNC_INTERVAL_MS while live messages keep arriving
 });
 
 test("fetches the user's own reaction when its broadcast arrives between rejoining and the sync", async () => {
-  const {
-    tribeId,
-    members: [ines, noor],
-  } = await createChatTribe(server.fixtures, ['Ines', 'Noor']);
-  const {id: messageId} = await ines.sendMessage('Gate 4');
-  const device = await startChatDevice(server.url, noor, tribeId);
-  onTestFinished(device.stopDevice);
+  const {tribeId, noor, messageId, device} = await createChatWithMessage();
   device.setOffline(true);
   const {message} = await noor.socket.sendEvent('tribe:react', {
     tribeId,
